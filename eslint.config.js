@@ -1,0 +1,65 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+/** Each may import only those after it. */
+const DATA_LAYERS = ['device', 'exports', 'drawings', 'locales', 'saved', 'forms', 'timer', 'values'];
+
+const zones = [
+  { target: './src/types', from: ['./src/data', './src/components'] },
+  { target: './src/data', from: './src/components' },
+  ...DATA_LAYERS.slice(1).map((layer, index) => ({
+    target: `./src/data/${layer}`,
+    from: DATA_LAYERS.slice(0, index + 1).map((above) => `./src/data/${above}`),
+  })),
+];
+
+// Node and Chromium have these, so no test would notice them.
+const NOT_IN_HERMES = [
+  ...['toSorted', 'formatToParts'].map((property) => ({ property })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['PluralRules', 'NumberFormat', 'ListFormat', 'Segmenter'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'build/', '.expo/'] },
+  expo,
+  {
+    files: ['index.ts', 'src/**/*.{ts,tsx}'],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-globals': ['error', 'Buffer', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['src/data/**', 'src/types/**'],
+    ignores: ['src/data/device/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo*'] },
+      ],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['tests/**'],
+    languageOptions: { globals: globals.jest },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[property.name=/^(skip|only|todo|fixme)$/]',
+          message: 'Every test runs.',
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,46 @@
+const ES_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'nativewind',
+  'lucide-react-native',
+  'd3-',
+  'internmap',
+  'flatqueue',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULES.join('|')})`];
+
+const onPhone = (platform) => {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/app/**/*.test.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/app/setup.js'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns,
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/tests/app/empty.js',
+      '/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+  };
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'data',
+      testMatch: ['<rootDir>/tests/{data,spice,project}/**/*.test.js'],
+      setupFiles: ['<rootDir>/tests/support/seed.js'],
+      transform: { '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      transformIgnorePatterns,
+    },
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

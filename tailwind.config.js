@@ -1,0 +1,17 @@
+// Tailwind loads this file through a compiler, so it can read the TypeScript theme.
+const { cssVariables, DARK, LIGHT } = require('./src/data/drawings/palette');
+
+module.exports = {
+  content: ['./src/components/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: Object.fromEntries(Object.keys(LIGHT).map((ink) => [ink, `var(--${ink})`])),
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': cssVariables(LIGHT),
+        '@media (prefers-color-scheme: dark)': { ':root': cssVariables(DARK) },
+      }),
+  ],
+};
