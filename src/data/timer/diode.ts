@@ -1,0 +1,57 @@
+import { pairs } from 'd3-array';
+
+export interface DiodeModel {
+  readonly name: string;
+  readonly saturationAmps: number;
+  readonly ideality: number;
+  readonly seriesOhms: number;
+}
+
+/** A straight piece of an I–V curve, `amps = offset + siemens × volts`, that starts at `fromVolts`. */
+export interface Segment {
+  readonly fromVolts: number;
+  readonly fromAmps: number;
+  readonly offset: number;
+  readonly siemens: number;
+}
+
+/** The usual SPICE figures. Its 4 pF of junction capacitance is left out of the model and of the netlist. */
+export const DIODE_1N4148: DiodeModel = {
+  name: '1N4148',
+  saturationAmps: 2.52e-9,
+  ideality: 1.752,
+  seriesOhms: 0.568,
+};
+
+/** kT/q at 27 °C, the temperature at which SPICE diode figures are stated. */
+const THERMAL_VOLTS = 0.025865;
+
+/** A chord a quarter of N·Vt long overstates the current by 0.5 %, which is 0.2 mV of forward voltage. */
+const STEP = 0.25;
+/** By 6 N·Vt of reverse voltage the current is within 0.3 % of saturation. */
+const REVERSE_LIMIT = -6;
+/** More than any allowed supply can drive through 1 Ω. */
+const MAX_AMPS = 20;
+
+const level = (amps: number): Segment => ({ fromVolts: -Infinity, fromAmps: amps, offset: amps, siemens: 0 });
+
+export const NO_DIODE: readonly Segment[] = [level(0)];
+
+/** The Shockley equation as chords. On each chord the circuit is linear, so C follows an exact exponential. */
+export function diodeCurve({ saturationAmps, ideality, seriesOhms }: DiodeModel): readonly Segment[] {
+  const points: { volts: number; amps: number }[] = [];
+  for (let exponent = REVERSE_LIMIT, amps = 0; amps < MAX_AMPS; exponent += STEP) {
+    amps = saturationAmps * Math.expm1(exponent);
+    points.push({ volts: exponent * ideality * THERMAL_VOLTS + amps * seriesOhms, amps });
+  }
+  const chords = pairs(points, (start, end): Segment => {
+    const siemens = (end.amps - start.amps) / (end.volts - start.volts);
+    return {
+      fromVolts: start.volts,
+      fromAmps: start.amps,
+      offset: start.amps - siemens * start.volts,
+      siemens,
+    };
+  });
+  return [level(points[0]!.amps), ...chords];
+}

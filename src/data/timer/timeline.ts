@@ -1,0 +1,36 @@
+import { sum } from 'd3-array';
+import type { Span, Timeline } from '../../types/scope';
+import type { Arc } from '../../types/timer';
+
+export interface PlacedSpan {
+  readonly start: number;
+  readonly span: Span;
+}
+
+export const arcVolts = ({ from, target, tau }: Arc, elapsed: number): number =>
+  tau > 0 ? target + (from - target) * Math.exp(-elapsed / tau) : target;
+
+/** The spans that overlap a stretch of time, in order. */
+export function spansBetween({ lead, cycle }: Timeline, from: number, to: number): PlacedSpan[] {
+  const placed: PlacedSpan[] = [];
+  let start = 0;
+  const place = (span: Span): void => {
+    if (start <= to && start + span.duration > from) placed.push({ start, span });
+    start += span.duration;
+  };
+  lead.forEach(place);
+  const period = sum(cycle, (span) => span.duration);
+  // One period short, so that rounding cannot skip the span that holds `from`.
+  start += period * Math.max(0, Math.floor((from - start) / period) - 1);
+  while (start <= to) cycle.forEach(place);
+  return placed;
+}
+
+export function voltsAt(timeline: Timeline, time: number): { output: number; capacitor: number } {
+  const { start, span } = spansBetween(timeline, time, time)[0]!;
+  let elapsed = time - start;
+  let index = 0;
+  while (index < span.arcs.length - 1 && elapsed > span.arcs[index]!.duration)
+    elapsed -= span.arcs[index++]!.duration;
+  return { output: span.isHigh ? timeline.highVolts : 0, capacitor: arcVolts(span.arcs[index]!, elapsed) };
+}

@@ -1,0 +1,62 @@
+import { format } from 'd3-format';
+import type { DecimalMark, NumberStyle, Quantity, Unit, UnitStyle } from '../../types/values';
+import { BASE_UNITS, PREFIXED_UNITS, unitSize } from './units';
+
+export const DASH = '—';
+
+const RESULT_DIGITS = 4;
+const PART_DIGITS = 12;
+const resultDigits = format(`.${RESULT_DIGITS}r`);
+const roundedDigits = format(`.${RESULT_DIGITS}~r`);
+const partDigits = format(`.${PART_DIGITS}~r`);
+const changeDigits = format('+.3~r');
+
+export const withMark = (digits: string, mark: DecimalMark): string => digits.replace('.', mark);
+
+/** The largest unit that leaves the value at 1 or more. */
+export function unitFor(value: number, quantity: Quantity, units: UnitStyle): Unit {
+  const choices = units === 'prefixed' && value !== 0 ? (PREFIXED_UNITS[quantity] ?? []) : [];
+  return choices.findLast((unit) => Math.abs(value) >= unitSize(unit)) ?? choices[0] ?? BASE_UNITS[quantity];
+}
+
+const formatWith =
+  (digits: (value: number) => string, precision: number) =>
+  (value: number | null | undefined, quantity: Quantity, style: NumberStyle): string => {
+    if (value == null || !Number.isFinite(value)) return DASH;
+    // Round first, so that 999.96 Hz becomes 1.000 kHz.
+    const rounded = Number(value.toPrecision(precision));
+    const unit = unitFor(rounded, quantity, style.units);
+    return `${withMark(digits(rounded / unitSize(unit)), style.mark)} ${unit.symbol}`.trim();
+  };
+
+/** Four significant digits: 6.870 Hz. */
+export const formatResult = formatWith(resultDigits, RESULT_DIGITS);
+
+/** At most four significant digits, for limits and labels: 3.333 V, 6 V. */
+export const formatRounded = formatWith(roundedDigits, RESULT_DIGITS);
+
+/** Every digit that was given, and no trailing zeros: 4.7 kΩ. */
+export const formatPart = formatWith(partDigits, PART_DIGITS);
+
+/** A part value as a bare number of `unit`, with a decimal point. */
+export const formatInUnit = (value: number, unit: Unit): string => partDigits(value / unitSize(unit));
+
+/** A signed percentage: +12.5 %. */
+export const formatChange = (pct: number, { mark }: NumberStyle): string =>
+  `${withMark(changeDigits(pct), mark)} %`;
+
+/** Minutes or hours for a time that is hard to picture in seconds; otherwise nothing. */
+export function formatClock(seconds: number): string | undefined {
+  if (seconds < 120) return undefined;
+  const whole = Math.round(seconds);
+  const minutes = Math.round(seconds / 60);
+  return whole < 3600
+    ? `${Math.floor(whole / 60)} min ${whole % 60} s`
+    : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+/** A time on a graph, with one more digit for each tenfold zoom. */
+export function formatMoment(seconds: number, zoom: number, style: NumberStyle): string {
+  const digits = RESULT_DIGITS + Math.floor(Math.log10(zoom));
+  return formatWith(format(`.${digits}r`), digits)(seconds, 'time', style);
+}
