@@ -1,0 +1,64 @@
+import type { Setup } from '../../types/timer';
+import { quiescentAmps } from '../timer/chipCurves';
+import { flawsOf } from '../timer/flaws';
+import { PIN_NAMES } from '../timer/wiring';
+
+/** Plain ASCII with an exponent, because SPICE reads 1M as a thousandth and 10µF as ten farads. */
+export const spiceNumber = (value: number): string =>
+  Number(value.toPrecision(9)).toExponential().replace('e+', 'e');
+
+/**
+ * A simulator shortens its step as a switch's control nears its level, to within about 50 mV.
+ * Amplifying the controls makes that a tiny part of the swing, so edges are exact even when steps are long.
+ */
+const GAIN = 1000;
+
+/** The chip as a behavioural subcircuit, in B sources and switches, with pins in DIP-8 order. */
+export function spiceChip(setup: Setup): string[] {
+  const { chip, vcc } = setup;
+  const flaws = flawsOf(setup);
+  const n = spiceNumber;
+  const leg = n(chip.dividerLegOhms);
+  const dividerAmps = vcc / (3 * chip.dividerLegOhms);
+  const ofControl = (pin: string): string => `V(${pin},vss)/max(V(cont,vss),0.01)`;
+  // Each is 1 as its comparator trips, and 0 when C is halfway between the two levels.
+  const set = `max(3-4*${ofControl('trig')},0)`;
+  const clear = `u(${ofControl('trig')}-0.5)*max(4*${ofControl('thres')}-3,0)`;
+  const rampFarads = 1e-9;
+  const rampUp = `u(V(q)-0.5)*${n(rampFarads / flaws.triggerDelay)}*min(1,(1.001-V(ramp))*2000)`;
+  const rampDown = `u(0.5-V(q))*${n(rampFarads / flaws.thresholdDelay)}*min(1,(V(ramp)+0.001)*2000)`;
+  const pins = PIN_NAMES.map((name) => (name === 'GND' ? 'vss' : name.toLowerCase()));
+
+  return [
+    `* ${chip.name}${chip.dual ? ' (one half)' : ''}: typical figures at ${vcc} V`,
+    `.subckt ${chip.id} ${pins.join(' ')}`,
+    '* Divider, supply current, inputs',
+    `Rtop vcc cont ${leg}`,
+    `Rmid cont half ${leg}`,
+    `Rbot half vss ${leg}`,
+    `Iq vcc vss ${n(Math.max(0, quiescentAmps(chip, vcc) - dividerAmps))}`,
+    `Ctrig trig vss ${n(flaws.inputFarads)}`,
+    `Cthres thres vss ${n(flaws.inputFarads)}`,
+    `Ithres thres vss ${n(flaws.thresholdAmps)}`,
+    '* Comparators and latch: reset overrides trigger, and trigger overrides threshold',
+    `Bcmp cmp 0 V=${GAIN}*(${set}-${clear}-10*u(0.7-V(reset,vss)))`,
+    'Vone one 0 1',
+    'Slatch one q cmp 0 latch',
+    'Rq q 0 1e3',
+    `.model latch sw(vt=0 vh=${GAIN} ron=1e-3 roff=1e12)`,
+    '* Propagation delays: a clamped ramp that switches at each end',
+    `Bramp 0 ramp I=${rampUp}-${rampDown}`,
+    // An oscillator's trigger is low at power-on, so its output starts high.
+    `Cramp ramp 0 ${n(rampFarads)} ic=${setup.mode === 'mono' ? -0.001 : 1.001}`,
+    `Blate late 0 V=${GAIN}*(2*V(ramp)-1)`,
+    '* Output and discharge transistor',
+    `Vdrop vcc high ${n(flaws.outputDrop)}`,
+    'Shigh high out late 0 drive',
+    'Slow out vss 0 late drive',
+    'Sdisch disch vss 0 late sink',
+    `Idisch disch vss ${n(flaws.dischargeLeakAmps)}`,
+    `.model drive sw(vt=0 vh=${GAIN} ron=10 roff=1e12)`,
+    `.model sink sw(vt=0 vh=${GAIN} ron=${n(flaws.dischargeOhms)} roff=1e12)`,
+    `.ends ${chip.id}`,
+  ];
+}

@@ -1,0 +1,46 @@
+import { createInstance, type i18n, type TFunction } from 'i18next';
+import type { Language, Settings } from '../../types/saved';
+import type { DecimalMark, NumberStyle } from '../../types/values';
+import { en } from './en';
+import { es } from './es';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** All that is needed to put something into the user's words and numbers. */
+export interface Words {
+  readonly t: TFunction;
+  readonly language: Language;
+  readonly style: NumberStyle;
+}
+
+interface SystemLocale {
+  readonly languageCode: string | null;
+  readonly decimalSeparator: string | null;
+}
+
+export function createTranslator(): i18n {
+  const translator = createInstance();
+  void translator.init({
+    resources: { en: { translation: en }, es: { translation: es } },
+    lng: 'en',
+    initAsync: false,
+    // React and the report each escape text for themselves.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}
+
+/** The device's decimal mark wins where it speaks the app's language: Mexico writes 4.7 and Spain 4,7. */
+export function resolveLocale(
+  choice: Settings['language'],
+  system: readonly SystemLocale[],
+): { language: Language; mark: DecimalMark } {
+  const preferred = system.find(({ languageCode }) => languageCode === 'en' || languageCode === 'es');
+  const language = choice !== 'system' ? choice : preferred?.languageCode === 'es' ? 'es' : 'en';
+  const own = system[0]?.languageCode === language ? system[0].decimalSeparator : null;
+  return { language, mark: own === '.' || own === ',' ? own : language === 'es' ? ',' : '.' };
+}
