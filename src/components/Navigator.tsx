@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { usePalette } from './controls/theme';
+import { ModeTabs } from './designer/ModeTabs';
+import { Designer } from './screens/Designer';
+import { Export } from './screens/Export';
+import { Guide } from './screens/Guide';
+import { History } from './screens/History';
+import { Junkbox } from './screens/Junkbox';
+import { Reverse } from './screens/Reverse';
+import { Schematic } from './screens/Schematic';
+import { Settings } from './screens/Settings';
+import { Tolerance } from './screens/Tolerance';
+import { Upgrade } from './screens/Upgrade';
+import { Waveform } from './screens/Waveform';
+import type { Routes } from './state/routes';
+
+const Tabs = createBottomTabNavigator<Routes>();
+
+const SCREENS: Readonly<Record<keyof Routes, ReactNode>> = {
+  astable: <Designer mode="astable" />,
+  mono: <Designer mode="mono" />,
+  pwm: <Designer mode="pwm" />,
+  waveform: <Waveform />,
+  schematic: <Schematic />,
+  reverse: <Reverse />,
+  tolerance: <Tolerance />,
+  export: <Export />,
+  history: <History />,
+  junkbox: <Junkbox />,
+  guide: <Guide />,
+  settings: <Settings />,
+  upgrade: <Upgrade />,
+  historyFull: <Upgrade historyFull />,
+};
+
+/** Tab screens stay mounted by default. Hidden ones must not recompute, so they are emptied. */
+function WhileFocused({ children }: PropsWithChildren): ReactNode {
+  return useIsFocused() ? children : null;
+}
+
+export function Navigator(): ReactNode {
+  const sceneStyle = { backgroundColor: usePalette().page };
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false, sceneStyle }}
+        tabBar={(props) => <ModeTabs {...props} />}
+      >
+        {(Object.keys(SCREENS) as (keyof Routes)[]).map((name) => (
+          <Tabs.Screen key={name} name={name}>
+            {() => <WhileFocused>{SCREENS[name]}</WhileFocused>}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { FieldLabel } from './FieldLabel';
+import { Txt } from './Txt';
+
+interface ChoiceProps<Option extends string> {
+  /** Each option's test ID is `<id>-<option>`. */
+  readonly id: string;
+  readonly label: string;
+  readonly options: readonly Option[];
+  readonly value: Option;
+  readonly onChange: (option: Option) => void;
+  readonly name?: (option: Option) => string;
+}
+
+/** One of a few options, as a row of keys that wraps when it must. */
+export function Choice<Option extends string>({
+  id,
+  label,
+  options,
+  value,
+  onChange,
+  name,
+}: ChoiceProps<Option>): ReactNode {
+  return (
+    <View>
+      <FieldLabel label={label} />
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
+        {options.map((option) => (
+          <Pressable
+            key={option}
+            testID={`${id}-${option}`}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            className={`min-h-11 grow items-center justify-center rounded border px-2 active:opacity-60 ${options.length > 3 ? 'min-w-[30%]' : 'min-w-11'} ${option === value ? 'border-accent bg-accent' : 'border-line bg-panel'}`}
+          >
+            <Txt size="small" bold={option === value} ink={option === value ? 'onAccent' : 'text'}>
+              {name?.(option) ?? option}
+            </Txt>
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}

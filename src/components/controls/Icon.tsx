@@ -1,0 +1,70 @@
+import Activity from 'lucide-react-native/icons/activity';
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Clock from 'lucide-react-native/icons/clock';
+import Cpu from 'lucide-react-native/icons/cpu';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Lock from 'lucide-react-native/icons/lock';
+import Menu from 'lucide-react-native/icons/menu';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Settings from 'lucide-react-native/icons/settings';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { memo, type ReactNode } from 'react';
+import type { Ink } from '../../types/drawing';
+import { usePalette } from './theme';
+
+// Imported one by one, since the package's root adds megabytes.
+const ICONS = {
+  back: ArrowLeft,
+  menu: Menu,
+  close: X,
+  open: ChevronDown,
+  cycle: ChevronsUpDown,
+  minus: Minus,
+  plus: Plus,
+  warning: TriangleAlert,
+  locked: Lock,
+  check: Check,
+  more: EllipsisVertical,
+  delete: Trash,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
+  reset: RotateCcw,
+  waveform: Activity,
+  schematic: Cpu,
+  reverse: Crosshair,
+  junkbox: Archive,
+  tolerance: ChartColumn,
+  export: Share2,
+  history: Clock,
+  guide: BookOpen,
+  settings: Settings,
+  upgrade: Zap,
+} as const;
+
+export type IconName = keyof typeof ICONS;
+
+interface IconProps {
+  readonly name: IconName;
+  readonly ink?: Ink;
+  readonly size?: number;
+}
+
+export const Icon = memo(function Icon({ name, ink = 'text', size = 20 }: IconProps): ReactNode {
+  const Glyph = ICONS[name];
+  return <Glyph aria-hidden color={usePalette()[ink]} size={size} />;
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { FONTS } from './theme';
+
+const SIZES = {
+  caption: 'text-xs',
+  small: 'text-sm',
+  body: 'text-base',
+  title: 'text-lg',
+  custom: '',
+} as const;
+
+const INKS = {
+  text: 'text-text',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  onAccent: 'text-onAccent',
+  caution: 'text-caution',
+  danger: 'text-danger',
+} as const;
+
+export const TYPE = StyleSheet.create({
+  regular: { fontFamily: FONTS.regular },
+  bold: { fontFamily: FONTS.bold },
+  figures: { fontVariant: ['tabular-nums'] },
+});
+
+interface TxtProps extends TextProps {
+  readonly size?: keyof typeof SIZES;
+  readonly ink?: keyof typeof INKS;
+  readonly bold?: boolean;
+  /** Digits of equal width, so that a changing number stays still. */
+  readonly figures?: boolean;
+}
+
+export function Txt({
+  size = 'body',
+  ink = 'text',
+  bold,
+  figures,
+  className = '',
+  style,
+  ...props
+}: TxtProps): ReactNode {
+  return (
+    <Text
+      {...props}
+      className={`${SIZES[size]} ${INKS[ink]} ${className}`}
+      style={[bold ? TYPE.bold : TYPE.regular, figures && TYPE.figures, style]}
+    />
+  );
+}
+
+export function Heading({ children }: { readonly children: string }): ReactNode {
+  return (
+    <Txt role="heading" aria-level={2} bold>
+      {children}
+    </Txt>
+  );
+}
+
+export function Hint(props: TextProps): ReactNode {
+  return <Txt size="small" ink="muted" {...props} />;
+}

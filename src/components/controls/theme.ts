@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+import { useColorScheme } from 'react-native';
+import { DARK, LIGHT } from '../../data/drawings/palette';
+import type { Palette } from '../../types/drawing';
+
+/** Each weight is a family of its own. */
+export const FONTS = { regular: 'Inter_400Regular', bold: 'Inter_600SemiBold' } as const;
+
+/** Set where a part of the screen keeps one palette in both themes. */
+export const PaletteOverride = createContext<Palette | undefined>(undefined);
+
+/** For what takes a colour as a prop. Class names reach the same colours through CSS variables. */
+export function usePalette(): Palette {
+  const system = useColorScheme() === 'dark' ? DARK : LIGHT;
+  return use(PaletteOverride) ?? system;
+}

@@ -1,0 +1,51 @@
+import { memo, type ReactNode, useEffect, useState } from 'react';
+import { Row } from '../controls/Row';
+import { Txt } from '../controls/Txt';
+import { useAppState } from '../state/appState';
+import { useRoutes } from '../state/routes';
+import { useIsPro } from '../state/selectors';
+import { useWords } from '../state/words';
+
+/** An ad that comes later than this stays collapsed, and does not push the results about. */
+const PATIENCE_MS = 2000;
+
+function Banner(): ReactNode {
+  const { t } = useWords();
+  const routes = useRoutes();
+  const { ads } = useAppState().services;
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    let wanted = true;
+    const timer = setTimeout(() => (wanted = false), PATIENCE_MS);
+    ads.load().then(
+      (result) => wanted && setReady(result === 'ready'),
+      () => undefined,
+    );
+    return () => {
+      wanted = false;
+      clearTimeout(timer);
+    };
+  }, [ads]);
+
+  if (!ready) return null;
+  return (
+    <Row
+      testID="ad-slot"
+      onPress={() => routes.navigate('upgrade')}
+      className="h-14 rounded border border-line bg-panel"
+    >
+      <Txt size="caption" ink="muted" bold maxFontSizeMultiplier={1.2}>
+        {t('pro.adLabel')}
+      </Txt>
+      <Txt size="small" maxFontSizeMultiplier={1} numberOfLines={2} className="flex-1">
+        {t('pro.ad')}
+      </Txt>
+    </Row>
+  );
+}
+
+/** Pro never loads the slot. */
+export const AdBanner = memo(function AdBanner(): ReactNode {
+  return useIsPro() ? null : <Banner />;
+});

@@ -1,0 +1,64 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { bandsText } from '../../data/locales/messages';
+import { colourCode } from '../../data/values/colourCode';
+import type { BandColour, Series } from '../../types/values';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../state/words';
+
+const PAINTS: Readonly<Record<BandColour, string>> = {
+  black: '#111111',
+  brown: '#7A4420',
+  red: '#D62718',
+  orange: '#F57A00',
+  yellow: '#FFE000',
+  green: '#1B9440',
+  blue: '#1C5FD6',
+  violet: '#8A35C9',
+  grey: '#7D7D7D',
+  white: '#FFFFFF',
+  gold: '#B8860B',
+  silver: '#B4BCC6',
+};
+
+/** The tolerance band stands apart, as on the part. */
+const BAND_X = [15, 24, 33, 47];
+
+const BODY = (
+  <>
+    <Path d="M0 9H66" stroke="#8B959B" strokeWidth={2} />
+    <Rect x={9} y={1} width={48} height={16} rx={5} fill="#E6D2A8" stroke="#9C8A62" />
+  </>
+);
+
+interface BandsProps {
+  readonly id: string;
+  readonly ohms: number;
+  readonly series: Series;
+}
+
+export const Bands = memo(function Bands({ id, ohms, series }: BandsProps): ReactNode {
+  const words = useWords();
+  const code = colourCode(ohms, series);
+  const text = bandsText(code, words) + (code.standard ? '' : `, ${words.t('field.nonStandard')}`);
+  return (
+    <View
+      testID={`bands-${id}`}
+      accessible
+      role="img"
+      aria-label={text}
+      className="ml-auto shrink flex-row items-center gap-1.5"
+    >
+      <Txt size="caption" ink="muted" className="shrink text-right">
+        {text}
+      </Txt>
+      <Svg aria-hidden width={66} height={18}>
+        {BODY}
+        {code.bands.map((band, index) => (
+          <Rect key={index} x={BAND_X[index]} y={1} width={5} height={16} fill={PAINTS[band]} />
+        ))}
+      </Svg>
+    </View>
+  );
+});

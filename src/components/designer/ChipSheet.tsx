@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
+import { formatPart } from '../../data/values/format';
+import type { ChipId } from '../../types/timer';
+import { Icon } from '../controls/Icon';
+import { Row } from '../controls/Row';
+import { Sheet } from '../controls/Sheet';
+import { Hint, Txt } from '../controls/Txt';
+import { useAppState } from '../state/appState';
+import { useWords } from '../state/words';
+
+export function ChipSheet({
+  chosen,
+  onClose,
+}: {
+  readonly chosen: ChipId;
+  readonly onClose: () => void;
+}): ReactNode {
+  const { t, style } = useWords();
+  const { designer } = useAppState();
+  const choose = (chipId: ChipId): void => {
+    designer.setState({ chipId });
+    onClose();
+  };
+  return (
+    <Sheet title={t('chip.label')} onClose={onClose}>
+      <View role="radiogroup" aria-label={t('chip.label')}>
+        {CHIP_IDS.map((id) => CHIPS[id]).map((chip) => (
+          <Row
+            key={chip.id}
+            testID={`chip-${chip.id}`}
+            role="radio"
+            aria-checked={chip.id === chosen}
+            onPress={() => choose(chip.id)}
+          >
+            <View className="flex-1">
+              <Txt bold>{chip.name}</Txt>
+              <Hint>
+                {t('chip.limits', {
+                  kind: t(`chip.${chip.dual ? 'dual' : chip.process}`),
+                  min: formatPart(chip.vccMin, 'voltage', style),
+                  max: formatPart(chip.vccMax, 'voltage', style),
+                  frequency: formatPart(chip.maxFreqHz, 'frequency', style),
+                })}
+              </Hint>
+            </View>
+            {chip.id === chosen && <Icon name="check" ink="accent" />}
+          </Row>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

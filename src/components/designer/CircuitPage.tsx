@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import type { Analysis } from '../../types/timer';
+import { EmptyState } from '../controls/EmptyState';
+import { Page } from '../controls/Page';
+import { useAppState } from '../state/appState';
+import { type PageName, useRoutes } from '../state/routes';
+import { useAnalysis } from '../state/selectors';
+import { useWords } from '../state/words';
+
+/** Sends the user to the Designer's last tab. */
+export function ToDesigner({ id, message }: { readonly id: string; readonly message: string }): ReactNode {
+  const { t } = useWords();
+  const routes = useRoutes();
+  const { designer } = useAppState();
+  return (
+    <EmptyState
+      id={id}
+      message={message}
+      action={t('action.toDesigner')}
+      onPress={() => routes.navigate(designer.getState().mode)}
+    />
+  );
+}
+
+interface CircuitPageProps {
+  readonly name: PageName;
+  readonly children: (analysis: Analysis) => ReactNode;
+}
+
+/** A page about the Designer's circuit, which has nothing to show until that is valid. */
+export function CircuitPage({ name, children }: CircuitPageProps): ReactNode {
+  const { t } = useWords();
+  const outcome = useAnalysis();
+  return (
+    <Page name={name}>
+      {outcome.kind === 'ready' ? (
+        children(outcome.value)
+      ) : (
+        <ToDesigner id="needs-circuit" message={t('designer.needed')} />
+      )}
+    </Page>
+  );
+}

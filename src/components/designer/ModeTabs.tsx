@@ -1,0 +1,56 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { MODES } from '../../data/timer/levels';
+import type { Mode } from '../../types/timer';
+import { Picture } from '../controls/Picture';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../state/words';
+import { DISPLAY_TEXT_SCALE } from './TraceKey';
+
+const GLYPHS: Readonly<Record<Mode, string>> = {
+  astable: 'M1 14h3V2h8v12h8V2h8v12h3',
+  mono: 'M1 14h9V2h12v12h9',
+  pwm: 'M1 14h2V2h3v12h5V2h6v12h3V2h9v12h2',
+};
+
+/** The tab bar. The other screens are routes of the same navigator, and show none. */
+export function ModeTabs({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useWords();
+  const current = state.routes[state.index]!.name;
+  if (!MODES.some((mode) => mode === current)) return null;
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-line bg-panel"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {MODES.map((mode) => {
+        const selected = mode === current;
+        const ink = selected ? 'accent' : 'muted';
+        return (
+          <Pressable
+            key={mode}
+            testID={`tab-${mode}`}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => navigation.navigate(mode)}
+            className={`min-h-[52px] flex-1 items-center justify-center gap-1 border-t-2 active:bg-tint ${selected ? 'border-accent' : 'border-panel'}`}
+          >
+            <Picture
+              drawing={{
+                width: 32,
+                height: 16,
+                strokes: [{ d: GLYPHS[mode], stroke: ink, width: 1.75 }],
+                labels: [],
+              }}
+            />
+            <Txt size="caption" ink={ink} bold={selected} maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
+              {t(`mode.${mode}`)}
+            </Txt>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

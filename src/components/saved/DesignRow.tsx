@@ -1,0 +1,92 @@
+import { memo, type ReactNode } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { withCircuit } from '../../data/forms/designer';
+import { setupText } from '../../data/locales/messages';
+import { circuitOf } from '../../data/saved/records';
+import { formulaModel } from '../../data/timer/formula';
+import { measure, measureQuantity } from '../../data/timer/times';
+import { formatResult } from '../../data/values/format';
+import type { Design } from '../../types/saved';
+import { IconButton } from '../controls/Button';
+import { Icon } from '../controls/Icon';
+import { Hint, Txt } from '../controls/Txt';
+import { useAppState } from '../state/appState';
+import { deleteWithUndo } from '../state/notify';
+import { useRoutes } from '../state/routes';
+import { useWords } from '../state/words';
+
+interface DesignRowProps {
+  readonly design: Design;
+  readonly dates: Intl.DateTimeFormat;
+  readonly onRename: (design: Design) => void;
+}
+
+const DELETE_PANEL = (
+  <View className="w-32 items-center justify-center bg-danger">
+    <Icon name="delete" ink="page" />
+  </View>
+);
+
+export const DesignRow = memo(function DesignRow({ design, dates, onRename }: DesignRowProps): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  const routes = useRoutes();
+  const { designer, designs } = useAppState();
+  const circuit = circuitOf(design);
+  const { mode } = circuit;
+  const main = formatResult(
+    measure(mode, formulaModel(circuit).times(circuit, circuit)),
+    measureQuantity(mode),
+    style,
+  );
+
+  const load = (): void => {
+    designer.setState((form) => withCircuit(form, circuit, design.series, design.id));
+    routes.navigate(mode);
+  };
+  const rename = (): void => onRename(design);
+  const remove = (): void => deleteWithUndo(designs, design);
+  const actions: Readonly<Record<string, () => void>> = { activate: load, rename, delete: remove };
+
+  return (
+    <ReanimatedSwipeable
+      renderRightActions={() => DELETE_PANEL}
+      rightThreshold={90}
+      onSwipeableWillOpen={remove}
+    >
+      <View className="flex-row items-center border-b border-line bg-panel pr-1">
+        <Pressable
+          testID="history-row"
+          role="button"
+          onPress={load}
+          onLongPress={rename}
+          accessibilityActions={[
+            { name: 'activate' },
+            { name: 'rename', label: t('history.rename') },
+            { name: 'delete', label: t('action.delete') },
+          ]}
+          onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
+            actions[nativeEvent.actionName]?.()
+          }
+          style={({ pressed }) => ({ flex: 1, opacity: pressed ? 0.6 : 1 })}
+        >
+          <View className="py-2 pl-4">
+            <Txt bold>{design.name}</Txt>
+            <Hint>{`${main} · ${setupText(circuit, words)}`}</Hint>
+            <Txt size="caption" ink="muted">
+              {dates.format(design.createdAt)}
+            </Txt>
+          </View>
+        </Pressable>
+        <IconButton
+          testID="history-more"
+          icon="more"
+          label={t('history.more', { name: design.name })}
+          onPress={rename}
+        />
+      </View>
+    </ReanimatedSwipeable>
+  );
+});

@@ -1,0 +1,66 @@
+import { sort } from 'd3-array';
+import { memo, type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { formatPart } from '../../data/values/format';
+import type { JunkCap } from '../../types/saved';
+import { Button } from '../controls/Button';
+import { EmptyState } from '../controls/EmptyState';
+import { Page } from '../controls/Page';
+import { Row } from '../controls/Row';
+import { Hint, Txt } from '../controls/Txt';
+import { CapacitorSheet } from '../saved/CapacitorSheet';
+import { RecordList } from '../saved/RecordList';
+import { useAppState } from '../state/appState';
+import { useWords } from '../state/words';
+
+interface CapacitorRowProps {
+  readonly cap: JunkCap;
+  readonly onEdit: (cap: JunkCap) => void;
+}
+
+const CapacitorRow = memo(function CapacitorRow({ cap, onEdit }: CapacitorRowProps): ReactNode {
+  const { t, style } = useWords();
+  return (
+    <Row testID="junkbox-row" onPress={() => onEdit(cap)} className="border-b border-line bg-panel">
+      <View className="flex-1">
+        <Txt bold figures>
+          {formatPart(cap.value, 'capacitance', style)}
+        </Txt>
+        <Hint>{[t(`dielectric.${cap.dielectric}`), cap.note].filter(Boolean).join(' · ')}</Hint>
+      </View>
+      <Hint>{t('junkbox.stock', { quantity: cap.quantity })}</Hint>
+    </Row>
+  );
+});
+
+export function Junkbox(): ReactNode {
+  const { t } = useWords();
+  const stock = useStore(useAppState().junkbox.store);
+  const caps = useMemo(() => sort(stock, ({ value }) => value), [stock]);
+  const [editing, setEditing] = useState<JunkCap | 'new'>();
+  const add = (): void => setEditing('new');
+
+  return (
+    <Page name="junkbox">
+      {caps.length === 0 ? (
+        <EmptyState
+          id="junkbox-empty"
+          message={t('junkbox.empty')}
+          action={t('junkbox.addFirst')}
+          onPress={add}
+        />
+      ) : (
+        <>
+          <View className="w-full max-w-2xl self-center p-4">
+            <Button testID="junkbox-add" look="primary" icon="plus" label={t('junkbox.add')} onPress={add} />
+          </View>
+          <RecordList items={caps} row={(cap) => <CapacitorRow cap={cap} onEdit={setEditing} />} />
+        </>
+      )}
+      {editing && (
+        <CapacitorSheet cap={editing === 'new' ? undefined : editing} onClose={() => setEditing(undefined)} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { seriesName } from '../../data/locales/messages';
+import { LANGUAGE_CHOICES, UNIT_STYLES } from '../../data/saved/formats';
+import { CHIP_IDS } from '../../data/timer/chips';
+import { formatPart } from '../../data/values/format';
+import { SERIES_CHOICES } from '../../data/values/series';
+import type { Settings as Stored } from '../../types/saved';
+import { Choice } from '../controls/Choice';
+import { FormScroll } from '../controls/FormScroll';
+import { Page } from '../controls/Page';
+import { Hint } from '../controls/Txt';
+import { useAppState } from '../state/appState';
+import { useWords } from '../state/words';
+
+/** Each language under its own name, so that it can be found from any other. */
+const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;
+
+export function Settings(): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  const { settings } = useAppState();
+  const stored = useStore(settings.store);
+  const bind = <Name extends keyof Stored>(
+    name: Name,
+  ): { value: Stored[Name]; onChange: (value: Stored[Name]) => void } => ({
+    value: stored[name],
+    onChange: (value) => settings.update((old) => ({ ...old, [name]: value })),
+  });
+
+  return (
+    <Page name="settings">
+      <FormScroll>
+        <Choice
+          {...bind('language')}
+          id="language"
+          label={t('settings.language')}
+          options={LANGUAGE_CHOICES}
+          name={(choice) => (choice === 'system' ? t('settings.system') : LANGUAGE_NAMES[choice])}
+        />
+        <Choice
+          {...bind('units')}
+          id="units"
+          label={t('settings.units')}
+          options={UNIT_STYLES}
+          name={(units) =>
+            `${t(`settings.${units}`)} (${formatPart(4700, 'resistance', { ...style, units })})`
+          }
+        />
+        <Choice
+          {...bind('defaultSeries')}
+          id="default-series"
+          label={t('settings.defaultSeries')}
+          options={SERIES_CHOICES}
+          name={(series) => seriesName(series, words)}
+        />
+        <Choice
+          {...bind('defaultChipId')}
+          id="default-chip"
+          label={t('settings.defaultChip')}
+          options={CHIP_IDS}
+        />
+        <Hint>{t('settings.defaults')}</Hint>
+        <Hint className="border-t border-line pt-4">{t('settings.privacy')}</Hint>
+      </FormScroll>
+    </Page>
+  );
+}

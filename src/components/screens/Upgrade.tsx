@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { FREE_DESIGNS } from '../../data/saved/records';
+import { Button } from '../controls/Button';
+import { Caution } from '../controls/Caution';
+import { FormScroll } from '../controls/FormScroll';
+import { Icon } from '../controls/Icon';
+import { Page } from '../controls/Page';
+import { Hint, Txt } from '../controls/Txt';
+import { useAppState } from '../state/appState';
+import { useIsPro } from '../state/selectors';
+import { useWords } from '../state/words';
+
+const FEATURES = ['tolerance', 'envelope', 'pdf', 'history', 'noAds'] as const;
+
+export function Upgrade({ historyFull }: { readonly historyFull?: boolean }): ReactNode {
+  const { t } = useWords();
+  const isPro = useIsPro();
+  const { purchase, services } = useAppState();
+  const state = useStore(purchase.store);
+  const pending = state === 'pending';
+
+  return (
+    <Page name="upgrade">
+      <FormScroll>
+        {historyFull && !isPro && (
+          <Caution testID="upgrade-prompt" text={t('pro.historyFull', { limit: FREE_DESIGNS })} />
+        )}
+        <Txt
+          testID={isPro ? 'pro-owned' : undefined}
+          size="title"
+          ink={isPro ? 'accent' : 'text'}
+          aria-live="polite"
+          bold
+        >
+          {t(isPro ? 'pro.owned' : 'pro.pitch')}
+        </Txt>
+        {historyFull && isPro && <Txt>{t('pro.saveAgain')}</Txt>}
+        {FEATURES.map((feature) => (
+          <View key={feature} className="flex-row gap-3">
+            <View className="pt-0.5">
+              <Icon name="check" ink="accent" />
+            </View>
+            <Txt className="flex-1">{t(`pro.${feature}`)}</Txt>
+          </View>
+        ))}
+        {!isPro && (
+          <View className="gap-2 pt-2">
+            <Button
+              testID="purchase"
+              look="primary"
+              label={t('pro.buy')}
+              disabled={pending}
+              onPress={() => void purchase.buy()}
+            />
+            <Button
+              testID="restore"
+              label={t('pro.restore')}
+              disabled={pending}
+              onPress={() => void purchase.restore()}
+            />
+            {(pending || state === 'awaitingApproval') && (
+              <Txt testID={`purchase-${state}`} role="status" size="small">
+                {t(`pro.${state}`)}
+              </Txt>
+            )}
+          </View>
+        )}
+        {services.billing.isTest && <Hint testID="test-purchase">{t('pro.test')}</Hint>}
+      </FormScroll>
+    </Page>
+  );
+}

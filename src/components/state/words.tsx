@@ -1,0 +1,29 @@
+import { useLocales } from 'expo-localization';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { setPageLanguage } from '../../data/device/pageLanguage';
+import { createTranslator, resolveLocale, type Words } from '../../data/locales/words';
+import { useAppState } from './appState';
+
+const WordsContext = createContext<Words | undefined>(undefined);
+
+export const useWords = (): Words => use(WordsContext)!;
+
+export function WordsProvider({ children }: PropsWithChildren): ReactNode {
+  const { language: choice, units } = useStore(useAppState().settings.store);
+  const { language, mark } = resolveLocale(choice, useLocales());
+  const [i18n] = useState(createTranslator);
+  const { t } = useTranslation(undefined, { i18n, lng: language });
+  const words = useMemo(() => ({ t, language, style: { mark, units } }), [t, language, mark, units]);
+  useEffect(() => setPageLanguage(language), [language]);
+  return <WordsContext value={words}>{children}</WordsContext>;
+}
