@@ -25,7 +25,8 @@ const onPhone = (platform) => {
     transformIgnorePatterns,
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/app/empty.js',
-      '/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 };

@@ -2,7 +2,6 @@ import { type ReactNode, use, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { FieldLabel } from './FieldLabel';
 import { FocusedFieldContext } from './FormScroll';
-import { usePalette } from './theme';
 import { Txt, TYPE } from './Txt';
 
 export interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -36,7 +35,6 @@ export function Field({
   after,
   ...input
 }: FieldProps): ReactNode {
-  const palette = usePalette();
   const track = use(FocusedFieldContext);
   const whole = useRef<View>(null);
   const [focused, setFocused] = useState(false);
@@ -56,7 +54,6 @@ export function Field({
             aria-label={label}
             aria-invalid={shownError !== undefined}
             returnKeyType="done"
-            placeholderTextColor={palette.muted}
             {...input}
             onFocus={() => {
               setFocused(true);
@@ -68,7 +65,7 @@ export function Field({
               track(null);
               onLeave?.();
             }}
-            className="min-h-11 min-w-0 flex-1 px-3 py-0 text-[17px] text-text web:outline-none"
+            className="min-h-11 min-w-0 flex-1 px-3 py-0 text-[17px] text-text placeholder:text-muted web:outline-none"
             style={[TYPE.regular, TYPE.figures]}
           />
           {suffix}

@@ -6,11 +6,17 @@ const MARGIN = 8;
 /** A field passes its view on focus, and null on blur. */
 export const FocusedFieldContext = createContext<(field: View | null) => void>(() => undefined);
 
+interface FormScrollProps {
+  readonly className?: string;
+  readonly onEditing?: (editing: boolean) => void;
+}
+
 /** Scrolls, and keeps the field being edited in view as the keyboard opens or its error appears. */
 export function FormScroll({
   children,
   className = 'gap-4 p-4',
-}: PropsWithChildren<{ readonly className?: string }>): ReactNode {
+  onEditing,
+}: PropsWithChildren<FormScrollProps>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef<View>(null);
@@ -24,7 +30,13 @@ export function FormScroll({
       if (y !== offset) scroller.current?.scrollTo({ y, animated: false });
     });
   }, []);
-  const track = useCallback((field: View | null): void => void (focused.current = field), []);
+  const track = useCallback(
+    (field: View | null): void => {
+      focused.current = field;
+      onEditing?.(field !== null);
+    },
+    [onEditing],
+  );
 
   return (
     <ScrollView

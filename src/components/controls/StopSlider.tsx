@@ -49,7 +49,7 @@ export function StopSlider({ testID, label, valueText, stop, last, onChange }: S
       aria-valuetext={valueText}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => nudge(nativeEvent.actionName)}
-      className="flex-1"
+      className="flex-1 web:touch-pan-y"
     >
       <View aria-hidden>
         <Slider

@@ -1,6 +1,6 @@
-import { memo, type ReactNode } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { memo, type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { withCircuit } from '../../data/forms/designer';
 import { setupText } from '../../data/locales/messages';
@@ -11,6 +11,7 @@ import { formatResult } from '../../data/values/format';
 import type { Design } from '../../types/saved';
 import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
+import { Row } from '../controls/Row';
 import { Hint, Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { deleteWithUndo } from '../state/notify';
@@ -50,43 +51,47 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
   const remove = (): void => deleteWithUndo(designs, design);
   const actions: Readonly<Record<string, () => void>> = { activate: load, rename, delete: remove };
 
+  const longPress = Gesture.LongPress().runOnJS(true).onStart(rename);
+  // With a mouse, the end of a short swipe is also a click.
+  const swiped = useRef(false);
+
   return (
     <ReanimatedSwipeable
       renderRightActions={() => DELETE_PANEL}
       rightThreshold={90}
+      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableClose={() => (swiped.current = false)}
       onSwipeableWillOpen={remove}
     >
-      <View className="flex-row items-center border-b border-line bg-panel pr-1">
-        <Pressable
-          testID="history-row"
-          role="button"
-          onPress={load}
-          onLongPress={rename}
-          accessibilityActions={[
-            { name: 'activate' },
-            { name: 'rename', label: t('history.rename') },
-            { name: 'delete', label: t('action.delete') },
-          ]}
-          onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
-            actions[nativeEvent.actionName]?.()
-          }
-          style={({ pressed }) => ({ flex: 1, opacity: pressed ? 0.6 : 1 })}
-        >
-          <View className="py-2 pl-4">
-            <Txt bold>{design.name}</Txt>
-            <Hint>{`${main} · ${setupText(circuit, words)}`}</Hint>
-            <Txt size="caption" ink="muted">
-              {dates.format(design.createdAt)}
-            </Txt>
-          </View>
-        </Pressable>
-        <IconButton
-          testID="history-more"
-          icon="more"
-          label={t('history.more', { name: design.name })}
-          onPress={rename}
-        />
-      </View>
+      <GestureDetector gesture={longPress} touchAction="pan-y">
+        <View collapsable={false} className="flex-row items-center border-b border-line bg-panel pr-1">
+          <Row
+            testID="history-row"
+            onPress={() => !swiped.current && load()}
+            accessibilityActions={[
+              { name: 'activate' },
+              { name: 'rename', label: t('history.rename') },
+              { name: 'delete', label: t('action.delete') },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) => actions[nativeEvent.actionName]?.()}
+            className="flex-1"
+          >
+            <View className="flex-1">
+              <Txt bold>{design.name}</Txt>
+              <Hint>{`${main} · ${setupText(circuit, words)}`}</Hint>
+              <Txt size="caption" ink="muted">
+                {dates.format(design.createdAt)}
+              </Txt>
+            </View>
+          </Row>
+          <IconButton
+            testID="history-more"
+            icon="more"
+            label={t('history.more', { name: design.name })}
+            onPress={rename}
+          />
+        </View>
+      </GestureDetector>
     </ReanimatedSwipeable>
   );
 });

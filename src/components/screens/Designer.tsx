@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { clamp } from '../../data/drawings/shapes';
 import { warningText } from '../../data/locales/messages';
@@ -26,11 +26,12 @@ const TIGHT_HEIGHT = 400;
 interface LiveProps {
   readonly mode: Mode;
   readonly wide: boolean;
+  readonly onEditing: (editing: boolean) => void;
   readonly display: { readonly width: number; readonly height: number; readonly tight: boolean };
 }
 
 /** The part that an edit renders again. */
-function Live({ mode, wide, display }: LiveProps): ReactNode {
+function Live({ mode, wide, display, onEditing }: LiveProps): ReactNode {
   const words = useWords();
   const outcome = useAnalysis(mode);
   const analysis = outcome.kind === 'ready' ? outcome.value : undefined;
@@ -38,7 +39,7 @@ function Live({ mode, wide, display }: LiveProps): ReactNode {
   return (
     <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
       <Instrument mode={mode} outcome={outcome} answers={answers} {...display} />
-      <FormScroll className="gap-3 px-3 pb-6 pt-1">
+      <FormScroll className="gap-3 px-3 pb-6 pt-1" onEditing={onEditing}>
         <Controls mode={mode} />
         {analysis?.warnings.map((warning) => (
           <Caution
@@ -67,7 +68,7 @@ export function Designer({ mode }: { readonly mode: Mode }): ReactNode {
   }));
   const wide = width >= 700 || (width >= 560 && width > window.height);
   const tight = height < TIGHT_HEIGHT;
-  const collapsed = tight && !wide && height < window.height - 2 * TAB_BAR_HEIGHT;
+  const [editing, setEditing] = useState(false);
   const display = wide
     ? { width: width - Math.min(CONTROLS_WIDTH, width / 2), height: height - TOOLBAR_HEIGHT, tight }
     : { width, height: tight ? 190 : clamp(0.41 * height, 236, 380), tight };
@@ -75,8 +76,8 @@ export function Designer({ mode }: { readonly mode: Mode }): ReactNode {
   return (
     <SafeFrame aboveTabs>
       <View onLayout={onLayout} className="flex-1 overflow-hidden">
-        <Toolbar collapsed={collapsed} />
-        <Live mode={mode} wide={wide} display={display} />
+        <Toolbar collapsed={editing && tight && !wide} />
+        <Live mode={mode} wide={wide} display={display} onEditing={setEditing} />
       </View>
     </SafeFrame>
   );

@@ -101,7 +101,9 @@ function Search({ setup }: { readonly setup: Setup }): ReactNode {
         value={form.junkboxOnly}
         onChange={(junkboxOnly) => reverse.setState({ junkboxOnly })}
       />
-      <Results form={searched} setup={setup} />
+      <View testID="reverse-results" aria-busy={searched !== form}>
+        <Results form={searched} setup={setup} />
+      </View>
     </FormScroll>
   );
 }

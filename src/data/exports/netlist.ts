@@ -46,7 +46,7 @@ export function netlistOf({ circuit, formula, real }: Analysis, name: string): s
   const high = timing.high.duration;
   const low = mode === 'mono' ? idleTime(circuit, timing) : timing.low.duration;
   const stop = PERIODS * (high + low);
-  const step = n(Math.max(Math.min(high, low) / STEPS_PER_PHASE, stop / MAX_STEPS));
+  const step = Math.max(Math.min(high, low) / STEPS_PER_PHASE, stop / MAX_STEPS);
   const edge = `v(out) val=${n(timing.outputVolts / 2)}`;
   const { name: diode, saturationAmps, ideality, seriesOhms } = DIODE_1N4148;
 
@@ -54,7 +54,7 @@ export function netlistOf({ circuit, formula, real }: Analysis, name: string): s
     // The fixed ending keeps a name's last characters from being read as a line continuation.
     `.title ${oneLine(name)} - ${chip.name} ${mode}`,
     '',
-    ...spiceChip(circuit),
+    ...spiceChip(circuit, step),
     '',
     `Vcc vcc 0 ${n(vcc)}`,
     ...(vctl === undefined ? [] : [`Vctl ctl 0 ${n(vctl)}`]),
@@ -64,7 +64,7 @@ export function netlistOf({ circuit, formula, real }: Analysis, name: string): s
     ...(mode === 'pwm' ? [`.model D${diode} D(is=${n(saturationAmps)} n=${ideality} rs=${seriesOhms})`] : []),
     '',
     '.options method=gear',
-    `.tran ${step} ${n(stop)} 0 ${step} uic`,
+    `.tran ${n(step)} ${n(stop)} 0 ${n(step)} uic`,
     `.meas tran period trig ${edge} rise=2 targ ${edge} rise=3`,
     `.meas tran high trig ${edge} rise=${mode === 'mono' ? 3 : 2} targ ${edge} fall=3`,
     '.end',

@@ -13,8 +13,14 @@ export const spiceNumber = (value: number): string =>
  */
 const GAIN = 1000;
 
+/**
+ * ngspice gives up on an event far shorter than its largest step, as a 100 ns delay is in a 10-minute timer.
+ * So a delay is at least this part of a step, which is under a millionth of a phase.
+ */
+const MIN_DELAY_STEPS = 1e-4;
+
 /** The chip as a behavioural subcircuit, in B sources and switches, with pins in DIP-8 order. */
-export function spiceChip(setup: Setup): string[] {
+export function spiceChip(setup: Setup, timeStep: number): string[] {
   const { chip, vcc } = setup;
   const flaws = flawsOf(setup);
   const n = spiceNumber;
@@ -25,8 +31,10 @@ export function spiceChip(setup: Setup): string[] {
   const set = `max(3-4*${ofControl('trig')},0)`;
   const clear = `u(${ofControl('trig')}-0.5)*max(4*${ofControl('thres')}-3,0)`;
   const rampFarads = 1e-9;
-  const rampUp = `u(V(q)-0.5)*${n(rampFarads / flaws.triggerDelay)}*min(1,(1.001-V(ramp))*2000)`;
-  const rampDown = `u(0.5-V(q))*${n(rampFarads / flaws.thresholdDelay)}*min(1,(V(ramp)+0.001)*2000)`;
+  const shortest = MIN_DELAY_STEPS * timeStep;
+  const rampAmps = (delay: number): string => n(rampFarads / Math.max(delay, shortest));
+  const rampUp = `u(V(q)-0.5)*${rampAmps(flaws.triggerDelay)}*min(1,(1.001-V(ramp))*2000)`;
+  const rampDown = `u(0.5-V(q))*${rampAmps(flaws.thresholdDelay)}*min(1,(V(ramp)+0.001)*2000)`;
   const pins = PIN_NAMES.map((name) => (name === 'GND' ? 'vss' : name.toLowerCase()));
 
   return [
@@ -47,6 +55,9 @@ export function spiceChip(setup: Setup): string[] {
     'Rq q 0 1e3',
     `.model latch sw(vt=0 vh=${GAIN} ron=1e-3 roff=1e12)`,
     '* Propagation delays: a clamped ramp that switches at each end',
+    ...(shortest > Math.min(flaws.triggerDelay, flaws.thresholdDelay)
+      ? [`* Stretched to ${n(shortest)} s, since this run's time step cannot resolve less`]
+      : []),
     `Bramp 0 ramp I=${rampUp}-${rampDown}`,
     // An oscillator's trigger is low at power-on, so its output starts high.
     `Cramp ramp 0 ${n(rampFarads)} ic=${setup.mode === 'mono' ? -0.001 : 1.001}`,

@@ -43,14 +43,16 @@ const SPELLINGS: Spellings = {
   voltage: new Map([...spell([units.VOLT], VOLTS), ...spell([units.MILLIVOLT], VOLTS, MILLI)]),
   frequency: new Map([
     ...spell([units.HERTZ], HERTZ),
-    ...spell([{ symbol: 'µHz', exponent: -6 }], HERTZ, 'u micro'),
+    ...spell([units.MICROHERTZ], HERTZ, 'u micro'),
     ...spell([units.MILLIHERTZ], HERTZ, MILLI),
     ...spell([units.KILOHERTZ], HERTZ, 'k kilo'),
     ...spell([units.MEGAHERTZ], HERTZ, 'meg mega'),
+    ...spell([units.GIGAHERTZ], HERTZ, 'g giga'),
     ...spell([units.MILLIHERTZ, units.MEGAHERTZ], HERTZ, 'm'),
   ]),
   time: new Map([
     ...spell([units.SECOND], SECONDS),
+    ...spell([units.PICOSECOND], SECONDS, 'p pico'),
     ...spell([units.NANOSECOND], SECONDS, 'n nano'),
     ...spell([units.MICROSECOND], SECONDS, 'u micro'),
     ...spell([units.MILLISECOND], SECONDS, MILLI),

@@ -12,10 +12,13 @@ export const MILLIFARAD = unit('mF', -3);
 export const FARAD = unit('F', 0);
 export const MILLIVOLT = unit('mV', -3);
 export const VOLT = unit('V', 0);
+export const MICROHERTZ = unit('µHz', -6);
 export const MILLIHERTZ = unit('mHz', -3);
 export const HERTZ = unit('Hz', 0);
 export const KILOHERTZ = unit('kHz', 3);
 export const MEGAHERTZ = unit('MHz', 6);
+export const GIGAHERTZ = unit('GHz', 9);
+export const PICOSECOND = unit('ps', -12);
 export const NANOSECOND = unit('ns', -9);
 export const MICROSECOND = unit('µs', -6);
 export const MILLISECOND = unit('ms', -3);
@@ -47,8 +50,8 @@ export const PREFIXED_UNITS: Readonly<Partial<Record<Quantity, readonly Unit[]>>
   resistance: [OHM, KILOHM, MEGOHM],
   capacitance: [PICOFARAD, NANOFARAD, MICROFARAD],
   current: [unit('nA', -9), unit('µA', -6), unit('mA', -3), AMPERE],
-  frequency: [unit('µHz', -6), MILLIHERTZ, HERTZ, KILOHERTZ, MEGAHERTZ, unit('GHz', 9)],
-  time: [unit('ps', -12), NANOSECOND, MICROSECOND, MILLISECOND, SECOND],
+  frequency: [MICROHERTZ, MILLIHERTZ, HERTZ, KILOHERTZ, MEGAHERTZ, GIGAHERTZ],
+  time: [PICOSECOND, NANOSECOND, MICROSECOND, MILLISECOND, SECOND],
 };
 
 /** Joins digits and exponent as text, because `8.2 * 1e6` is not 8200000. */

@@ -1,0 +1,137 @@
+import AxeBuilder from '@axe-core/playwright';
+import { chooseChip, fill, open, tour } from '../acceptance/steps';
+import released from '../fixtures/stored-1.0.json' with { type: 'json' };
+import { expect, test } from './fixtures';
+
+const storedIn = (language) => ({ ...released, settings: { ...released.settings, language } });
+
+/** Runs in the page: text that is cut off, labels that overlap, and controls too small for a thumb. */
+function layoutFaults() {
+  const faults = [];
+  const root = document.querySelector('[aria-modal=true]') ?? document.body;
+  for (const element of root.querySelectorAll('[dir=auto], input')) {
+    const { left, right, width } = element.getBoundingClientRect();
+    const overflows = element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + 1;
+    if (width > 0 && (left < -1 || right > innerWidth + 1 || overflows))
+      faults.push(`clipped: ${element.textContent}`);
+  }
+  for (const svg of root.querySelectorAll('svg')) {
+    const frame = svg.getBoundingClientRect();
+    const labels = [...svg.querySelectorAll('text')].map((text) => ({
+      text: text.textContent,
+      box: text.getBoundingClientRect(),
+    }));
+    labels.forEach(({ text, box }, index) => {
+      if (
+        box.left < frame.left - 1 ||
+        box.right > frame.right + 1 ||
+        box.top < frame.top - 2 ||
+        box.bottom > frame.bottom + 2
+      ) {
+        faults.push(`outside its drawing: ${text}`);
+      }
+      for (const other of labels.slice(index + 1)) {
+        const across = Math.min(box.right, other.box.right) - Math.max(box.left, other.box.left);
+        const down = Math.min(box.bottom, other.box.bottom) - Math.max(box.top, other.box.top);
+        // A text box is a little taller than its letters.
+        if (across > 0 && down > 3) faults.push(`overlap: ${text} / ${other.text}`);
+      }
+    });
+  }
+  for (const control of root.querySelectorAll(
+    'input, [role=button], [role=radio], [role=tab], [role=switch], [role=slider]',
+  )) {
+    const { width, height } = control.getBoundingClientRect();
+    if (width > 0 && Math.min(width, height) < 43.5)
+      faults.push(`small: ${control.ariaLabel ?? control.textContent}`);
+  }
+  if (/NaN|Infinity|undefined|\{\{|\b[a-z]+\.[a-z]+[A-Z]/.test(root.textContent))
+    faults.push('raw value or key');
+  return faults;
+}
+
+async function expectTidy(page, name) {
+  await expect.poll(() => page.evaluate(layoutFaults), { message: name }).toEqual([]);
+}
+
+for (const [width, height] of [
+  [320, 568],
+  [390, 844],
+  [820, 1180],
+  [844, 390],
+]) {
+  for (const language of ['en', 'es']) {
+    test(`every screen fits ${width} × ${height} in ${language}`, async ({ page, launch }) => {
+      await page.setViewportSize({ width, height });
+      await tour(await launch({ stored: storedIn(language) }), (name) => expectTidy(page, name));
+    });
+  }
+}
+
+for (const [colorScheme, language] of [
+  ['light', 'en'],
+  ['dark', 'es'],
+]) {
+  test(`axe finds nothing serious in ${colorScheme}, in ${language}`, async ({ page, launch }) => {
+    await page.emulateMedia({ colorScheme });
+    await tour(await launch({ stored: storedIn(language) }), async (name) => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
+          name,
+        )
+        .toEqual([]);
+    });
+    expect(await page.locator('html').getAttribute('lang')).toBe(language);
+  });
+}
+
+test('the longest values and extreme circuits still fit a small phone', async ({ page, launch }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const app = await launch({ stored: { settings: { language: 'es', units: 'base' } } });
+  await chooseChip(app, 'NE556');
+  await app.tap('half-B');
+  for (const [mode, fields] of [
+    ['astable', { vcc: '12,345', r1: '1234567', r2: '888,88k', c: '123,45p' }],
+    ['astable', { r1: '470', r2: '1', c: '100p' }],
+    ['mono', { r1: '9,999M', c: '9999' }],
+    ['pwm', { r1: '888,88k', r2: '1k', c: '888,88n', vctl: '1,2345' }],
+  ]) {
+    await app.tap(`tab-${mode}`);
+    await fill(app, fields);
+    await expectTidy(page, mode);
+    for (const name of ['schematic', 'waveform']) {
+      await open(app, name);
+      await expectTidy(page, `${mode} ${name}`);
+      await app.tap('back');
+    }
+  }
+});
+
+for (const mode of ['astable', 'mono', 'pwm']) {
+  test(`${mode} shows its result, graph and parts together, and the edited field above a keyboard`, async ({
+    page,
+    launch,
+  }) => {
+    const app = await launch();
+    await app.tap(`tab-${mode}`);
+    const result = mode === 'mono' ? 'formula-high' : 'formula-frequency';
+    const expectInView = async (...ids) => {
+      for (const id of ids) await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.98 });
+    };
+    await expectInView(result, 'graph', 'input-r1', 'input-c', 'slider');
+
+    // A keyboard takes its height from the screen.
+    for (const size of [
+      { width: 390, height: 510 },
+      { width: 320, height: 350 },
+    ]) {
+      await page.getByTestId('input-c').focus();
+      await page.setViewportSize(size);
+      await expectInView(result, 'graph', 'input-c');
+      await expectTidy(page, `${size.height}`);
+    }
+  });
+}

@@ -1,0 +1,81 @@
+import { capacitor, designs } from '../support/records';
+import { expect, test } from './fixtures';
+
+const TEXTS = [
+  '',
+  '0',
+  '1',
+  '5',
+  '9',
+  '12',
+  '50',
+  '4k7',
+  '0,1',
+  '100n',
+  '10M',
+  '1e',
+  '-3',
+  '1e999',
+  '4,700k',
+  '2 min',
+  'NaN',
+  '<b>',
+  '💡',
+  '9'.repeat(50),
+];
+
+/** Runs in the page. It never deletes, so every record that it has seen stored must still be there. */
+async function walk({ steps, seed, texts }) {
+  let state = seed;
+  const pick = (list) => list[(state = (state * 48271) % 2147483647) % list.length];
+  const setValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set;
+  const storedIds = () =>
+    ['designs', 'junkcaps'].flatMap((key) => JSON.parse(localStorage.getItem(key)).map(({ id }) => id));
+  const seen = new Set();
+  const titles = new Set();
+
+  for (let step = 0; step < steps; step += 1) {
+    const root = document.querySelector('[aria-modal=true]') ?? document.body;
+    const controls = [
+      ...root.querySelectorAll('input, [role=button], [role=radio], [role=tab], [role=switch]'),
+    ].filter(({ dataset: { testid = '' } }) => !/delete|share/.test(testid));
+    if (controls.length === 0) return { fault: `nothing to tap at step ${step}` };
+    // The menu gets extra turns, so that the walk leaves the Designer often.
+    const control = pick([
+      ...controls,
+      ...Array(6).fill(root.querySelector('[data-testid=open-menu]') ?? controls[0]),
+    ]);
+    if (control.tagName === 'INPUT') {
+      control.focus();
+      // Most entries are valid, or the screens that need a circuit would seldom have one.
+      setValue.call(control, pick([pick(texts), '5', '9', '12']));
+      control.dispatchEvent(new Event('input', { bubbles: true }));
+    } else {
+      document.activeElement.blur();
+      control.click();
+    }
+    await new Promise((resolve) => setTimeout(resolve));
+
+    const drawn = [...document.querySelectorAll('path')].map((path) => path.getAttribute('d')).join();
+    const shown = document.getElementById('root').innerText;
+    if (/NaN|Infinity|undefined/.test(drawn + shown.replace(/[“«].*?[”»]|^NaN$|· NaN/gm, '')))
+      return { fault: `step ${step}: ${shown}` };
+    const ids = storedIds();
+    if ([...seen].some((id) => !ids.includes(id))) return { fault: `a record was lost at step ${step}` };
+    ids.forEach((id) => seen.add(id));
+    titles.add(document.querySelector('[data-testid^=title-]')?.dataset.testid);
+  }
+  return { screens: titles.size, records: seen.size };
+}
+
+test('2,000 seeded taps and entries end with no crash, no NaN and no record lost', async ({
+  page,
+  launch,
+}) => {
+  test.setTimeout(400_000);
+  await launch({ stored: { designs: designs(3), junkcaps: [capacitor(1e-7)] } });
+  const { fault, screens, records } = await page.evaluate(walk, { steps: 2000, seed: 555, texts: TEXTS });
+  expect(fault).toBeUndefined();
+  expect(screens).toBeGreaterThanOrEqual(10);
+  expect(records).toBeGreaterThan(4);
+});

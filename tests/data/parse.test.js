@@ -1,0 +1,290 @@
+import fc from 'fast-check';
+import { controlRule, PART_RULES } from '../../src/data/forms/designer';
+import { readReverse, STARTING_REVERSE } from '../../src/data/forms/reverse';
+import { CHIPS } from '../../src/data/timer/chips';
+import { entryOf, readField, textUnder } from '../../src/data/values/entry';
+import { formatClock, formatPart, formatResult } from '../../src/data/values/format';
+import * as units from '../../src/data/values/units';
+import cases from '../fixtures/typed-values.json';
+
+const STARTING_UNITS = { ...units.BASE_UNITS, capacitance: units.MICROFARAD };
+const SIGNED = ['temperature', 'tempco', 'percent'];
+const TYPED = ['resistance', 'capacitance', 'voltage', 'frequency', 'time', 'count', ...SIGNED];
+
+const ruleFor = (quantity) => ({
+  quantity,
+  units: [],
+  min: SIGNED.includes(quantity) ? -1e9 : 1e-15,
+  max: 1e12,
+});
+
+/** The value, `empty`, or the problem's code. */
+function read(text, quantity, mark = '.', unit = STARTING_UNITS[quantity]) {
+  const reading = readField({ text, unit, mark }, ruleFor(quantity));
+  return reading.value ?? reading.problem?.code ?? reading.kind;
+}
+
+test.each(cases)(
+  '$quantity "$text" in $locale gives $expect',
+  ({ quantity, locale, text, expect: expected }) => {
+    const result = read(text, quantity, locale === 'es' ? ',' : '.');
+    if (expected === 'error') expect(['unit', 'notNumber', 'separators', 'tooLow']).toContain(result);
+    else expect(result).toBe(expected);
+  },
+);
+
+describe.each([
+  [
+    'resistance',
+    {
+      '4K7': 4700,
+      '4k7Ω': 4700,
+      '4k7 ohms': 4700,
+      '4.7 k\u2126': 4700,
+      R47: 0.47,
+      '1Meg': 1e6,
+      '2,2 megohms': 2.2e6,
+    },
+  ],
+  [
+    'resistance',
+    {
+      '10 kilohms': 1e4,
+      '330 ohmios': 330,
+      '1,000,000': 1e6,
+      '1,000.5k': 1000500,
+      "10'000": 1e4,
+      '10\u202f000': 1e4,
+    },
+  ],
+  [
+    'resistance',
+    {
+      '４．７ｋ': 4700,
+      '\u200e10k\n': 1e4,
+      '+1k': 1000,
+      '5.': 5,
+      '4.7e3': 4700,
+      '0,470k': 470,
+      '1 000,500': 1000.5,
+    },
+  ],
+  [
+    'resistance',
+    {
+      '10³': 'unit',
+      '1/2k': 'unit',
+      '4k7k': 'unit',
+      '4.7k7': 'unit',
+      '10k 5%': 'unit',
+      '0x10': 'unit',
+      NaN: 'notNumber',
+    },
+  ],
+  [
+    'resistance',
+    {
+      '1,00,0k': 'separators',
+      '1 2k': 'separators',
+      '4700,000': 'ambiguous',
+      '1e999': 'tooHigh',
+      ['1'.repeat(41)]: 'tooLong',
+    },
+  ],
+  [
+    'resistance',
+    {
+      '1e': 'unfinished',
+      '1e-': 'unfinished',
+      '.': 'unfinished',
+      '-': 'unfinished',
+      '10 0': 'unfinished',
+      '4.7 oh': 'unfinished',
+    },
+  ],
+  [
+    'capacitance',
+    {
+      10: 10e-6,
+      '4u7': 4.7e-6,
+      '4µ7F': 4.7e-6,
+      n47: 0.47e-9,
+      '10UF': 10e-6,
+      '10 MFD': 10e-6,
+      '10 mfd.': 10e-6,
+      '100 mmf': 1e-10,
+    },
+  ],
+  [
+    'capacitance',
+    {
+      '10uF 16V': 10e-6,
+      '10uF16V': 10e-6,
+      '100n/50VDC': 1e-7,
+      '47 µF, 6.3 V': 47e-6,
+      '1nF (1kV)': 1e-9,
+      '16V 10uF': 10e-6,
+    },
+  ],
+  [
+    'capacitance',
+    {
+      '4,700pF': 4.7e-9,
+      '4,700nF': 'ambiguous',
+      '10MF': 'ambiguous',
+      '10uF/': 'unfinished',
+      '4,7V': 'unit',
+      '10uF X7R': 'unit',
+    },
+  ],
+  ['voltage', { '5 volts': 5, '12VDC': 12, '3300 mV': 3.3, '3,300': 'ambiguous', '9A': 'unit' }],
+  [
+    'frequency',
+    {
+      '38k': 38e3,
+      '1,000': 1000,
+      '1M': 1e6,
+      '2 Mhz': 2e6,
+      '1 mhz': 'ambiguous',
+      '1m': 'ambiguous',
+      '32k768': 32768,
+    },
+  ],
+  [
+    'time',
+    {
+      '10 MS': 0.01,
+      '1,5 h': 5400,
+      '10 minutos': 600,
+      '30 seg': 30,
+      '5m': 'ambiguous',
+      '1h30': 'unit',
+      '1:30': 'unit',
+    },
+  ],
+  ['temperature', { 0: 0, '-0': 0, '−40 °C': -40, '25ºC': 25, '77 °F': 'unit' }],
+  ['percent', { '±5%': 5, '+/- 10 %': 10 }],
+  ['count', { '10,000': 1e4, '10k': 1e4, 2.5: 'notWhole' }],
+])('%s', (quantity, expected) => {
+  test.each(Object.entries(expected))('%j reads as %p', (text, value) =>
+    expect(read(text, quantity)).toBe(value),
+  );
+});
+
+test('a bare number takes the selected unit, and a typed unit overrides it', () => {
+  expect(read('4.7', 'resistance', '.', units.KILOHM)).toBe(4700);
+  expect(read('8.2', 'resistance', '.', units.MEGOHM)).toBe(8_200_000);
+  expect(read('330R', 'resistance', '.', units.MEGOHM)).toBe(330);
+  expect(read('4,700', 'resistance', '.', units.KILOHM)).toBe('ambiguous');
+});
+
+test('the limits themselves are allowed', () => {
+  const kind = (text, rule) => readField({ text, unit: rule.units[0], mark: '.' }, rule).kind;
+  const [r, c, control] = [PART_RULES.r1, PART_RULES.c, controlRule(CHIPS.TLC555, 3.3)];
+  const allowed = [
+    kind('1', r),
+    kind('10M', r),
+    kind('100p', c),
+    kind('10000u', c),
+    kind('0.33', control),
+    kind('2.97', control),
+  ];
+  const refused = [
+    kind('0.99', r),
+    kind('10.1M', r),
+    kind('99p', c),
+    kind('10001u', c),
+    kind('0', control),
+    kind('2.98', control),
+  ];
+  expect(new Set(allowed)).toEqual(new Set(['value']));
+  expect(new Set(refused)).toEqual(new Set(['problem']));
+});
+
+test('an oscillator target may be a frequency or a period', () => {
+  const target = (text) =>
+    readReverse({ ...STARTING_REVERSE, rate: { ...STARTING_REVERSE.rate, text } }, 'astable').value?.target;
+  expect(target('38k')).toMatchObject({ quantity: 'frequency', value: 38e3 });
+  expect(target('20 ms')).toMatchObject({ quantity: 'time', value: 0.02 });
+  expect(target('2 h')).toMatchObject({ quantity: 'time', value: 7200 });
+});
+
+const marks = fc.constantFrom('.', ',');
+const typedText = fc.oneof(
+  fc.string({ unit: 'binary' }),
+  fc.string({ unit: fc.constantFrom(...'00123459.,., -+ekKMmunpµRΩFVHzs/') }),
+);
+
+test('any text gives a finite value, nothing, or a named problem', () => {
+  const codes = [
+    'empty',
+    'tooLong',
+    'notNumber',
+    'separators',
+    'unfinished',
+    'notWhole',
+    'unit',
+    'ambiguous',
+    'tooLow',
+    'tooHigh',
+  ];
+  const check = (text, quantity, mark) => {
+    const result = read(text, quantity, mark);
+    expect(Number.isFinite(result) || codes.includes(result)).toBe(true);
+  };
+  fc.assert(fc.property(typedText, fc.constantFrom(...TYPED), marks, check), { numRuns: 3000 });
+});
+
+test('a change of language keeps what any text reads as', () => {
+  const check = (text, quantity) => {
+    const before = read(text, quantity, '.');
+    fc.pre(typeof before === 'number');
+    expect(read(textUnder({ text, mark: '.' }, ','), quantity, ',')).toBe(before);
+  };
+  const numeric = fc.stringMatching(/^[0-9]{0,4}[.,]?[0-9]{0,3}[.,]?[0-9]{0,3}[kun]?$/);
+  fc.assert(fc.property(numeric, fc.constantFrom('resistance', 'capacitance', 'voltage'), check));
+});
+
+test('formatted and rewritten values read back exactly', () => {
+  const exponents = {
+    resistance: [-2, 3],
+    capacitance: [-13, -6],
+    voltage: [-3, -2],
+    frequency: [-7, 3],
+    time: [-10, 1],
+  };
+  const check = (quantity, digits, position, mark, style) => {
+    const [min, max] = exponents[quantity];
+    const value = Number(`${digits}e${min + (position % (max - min + 1))}`);
+    expect(read(formatPart(value, quantity, { mark, units: style }), quantity, mark)).toBe(value);
+    expect(read(formatResult(value, quantity, { mark, units: style }), quantity, mark)).toBe(value);
+    expect(read(textUnder(entryOf(value, STARTING_UNITS[quantity]), mark), quantity, mark)).toBe(value);
+  };
+  const quantities = fc.constantFrom(...Object.keys(exponents));
+  fc.assert(
+    fc.property(
+      quantities,
+      fc.integer({ min: 1, max: 9999 }),
+      fc.nat(),
+      marks,
+      fc.constantFrom('prefixed', 'base'),
+      check,
+    ),
+  );
+});
+
+test('results show four digits, and parts no trailing zeros', () => {
+  const english = { mark: '.', units: 'prefixed' };
+  expect(formatResult(6870, 'frequency', english)).toBe('6.870 kHz');
+  expect(formatResult(6870, 'frequency', { ...english, units: 'base' })).toBe('6870 Hz');
+  expect(formatResult(999.96, 'frequency', english)).toBe('1.000 kHz');
+  expect(formatPart(4700, 'resistance', { ...english, mark: ',' })).toBe('4,7 kΩ');
+  expect(formatPart(4.7e-3, 'capacitance', english)).toBe('4700 µF');
+  expect([NaN, Infinity, null].map((value) => formatResult(value, 'time', english))).toEqual(['—', '—', '—']);
+  expect([119, 599.7, 3599.8, 5430].map(formatClock)).toEqual([
+    undefined,
+    '10 min 0 s',
+    '1 h 0 min',
+    '1 h 31 min',
+  ]);
+});

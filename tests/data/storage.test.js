@@ -1,0 +1,109 @@
+import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
+import { withoutRecord, withRecord } from '../../src/data/saved/records';
+import { createSlot } from '../../src/data/saved/slot';
+import released from '../fixtures/stored-1.0.json';
+import { memoryStorage } from '../support/memoryStorage';
+import { design, designs } from '../support/records';
+
+const settled = () => new Promise((resolve) => setImmediate(resolve));
+
+async function open(storage, format = DESIGNS) {
+  const troubles = [];
+  const slot = createSlot(format, { storage, now: () => 42 }, (trouble) => troubles.push(trouble));
+  await slot.load();
+  const save = async (item) => {
+    const accepted = slot.update(withRecord(item));
+    await settled();
+    return accepted;
+  };
+  return { ...slot, troubles, save, value: slot.store.getState };
+}
+
+test.each([DESIGNS, JUNKBOX, SETTINGS])(
+  '$key as release 1.0 stored it opens whole, and is written back the same',
+  async (format) => {
+    const storage = memoryStorage(released);
+    const slot = await open(storage, format);
+    expect(slot.value()).toEqual(released[format.key]);
+    slot.update((value) => value);
+    await settled();
+    expect(storage.json(format.key)).toEqual(released[format.key]);
+    expect(slot.troubles).toEqual([]);
+  },
+);
+
+test.each([
+  ['cut-off JSON', JSON.stringify(designs(2)).slice(0, -20), []],
+  ['the wrong shape', '{"designs":3}', []],
+  ['empty text', '', []],
+  [
+    'one bad record among good ones',
+    JSON.stringify([design(0), design(1, { r1: 'x' }), null, design(2)]),
+    [design(0), design(2)],
+  ],
+])('%s is reported, and copied aside before any write', async (_, text, kept) => {
+  const storage = memoryStorage({ designs: text });
+  const slot = await open(storage);
+  expect([slot.value(), slot.troubles, storage.map.get('designs')]).toEqual([kept, ['damaged'], text]);
+  await slot.save(design(9));
+  expect(storage.map.get('designs.damaged.42')).toBe(text);
+  expect(storage.json('designs')).toEqual([...kept, design(9)]);
+});
+
+test('damaged text stays in place while it cannot be copied', async () => {
+  const storage = memoryStorage({ designs: '[{' });
+  const slot = await open(storage);
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('full'));
+  await slot.save(design(9));
+  expect([...storage.map]).toEqual([['designs', '[{']]);
+});
+
+test('one bad setting costs no other, and unknown fields survive', async () => {
+  const slot = await open(memoryStorage({ settings: { language: 'fr', isPro: true, later: 1 } }), SETTINGS);
+  expect(slot.value()).toEqual({ ...SETTINGS.empty, isPro: true, later: 1 });
+  expect((await open(memoryStorage({ designs: [design(0, { later: 1 })] }))).value()[0].later).toBe(1);
+});
+
+test.each([1, 2])('after %p failed reads, new saves join what was stored', async (failures) => {
+  const storage = memoryStorage({ designs: designs(2) });
+  const reads = jest.spyOn(storage, 'getItem');
+  for (let count = 0; count < failures; count += 1) reads.mockRejectedValueOnce(new Error('busy'));
+  const slot = await open(storage);
+  expect([slot.value(), slot.troubles]).toEqual([[], ['unreadable']]);
+  await slot.save(design(2));
+  expect(storage.json('designs')).toEqual(designs(failures === 1 ? 3 : 2));
+  await slot.save(design(3));
+  expect([storage.json('designs'), slot.value()]).toEqual([designs(4), designs(4)]);
+});
+
+test('a full disk keeps the value in memory, and the next write stores it', async () => {
+  const storage = memoryStorage();
+  const slot = await open(storage);
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('full'));
+  await slot.save(design(0));
+  expect([slot.value(), slot.troubles]).toEqual([designs(1), ['writeFailed']]);
+  await slot.save(design(1));
+  expect(storage.json('designs')).toEqual(designs(2));
+});
+
+test('saves made while a slow write is under way all land, in order', async () => {
+  const storage = memoryStorage();
+  const slot = await open(storage);
+  let finish;
+  const slow = (key, value) =>
+    new Promise((resolve) => (finish = resolve)).then(() => storage.map.set(key, value));
+  jest.spyOn(storage, 'setItem').mockImplementationOnce(slow);
+  for (const item of designs(20)) await slot.save(item);
+  finish();
+  await settled();
+  expect(storage.json('designs')).toEqual(designs(20));
+});
+
+test('a save past 1.8 MB is refused by its bytes, and a delete still works', async () => {
+  const stored = [design(0, { name: '💡'.repeat(440_000) }), design(1)];
+  const storage = memoryStorage({ designs: stored });
+  const slot = await open(storage);
+  expect(await slot.save(design(2, { name: '💡'.repeat(10_000) }))).toBe(false);
+  expect([slot.value(), slot.troubles, storage.json('designs')]).toEqual([stored, ['full'], stored]);
+  expect(slot.update(withoutRecord(design(1)))).toBe(true);
+});
