@@ -5,7 +5,11 @@ module.exports = {
   content: ['./src/components/**/*.tsx'],
   presets: [require('nativewind/preset')],
   theme: {
-    colors: Object.fromEntries(Object.keys(LIGHT).map((ink) => [ink, `var(--${ink})`])),
+    colors: {
+      ...Object.fromEntries(Object.keys(LIGHT).map((ink) => [ink, `var(--${ink})`])),
+      // Tailwind's reset paints empty inputs in this colour.
+      gray: { 400: 'var(--muted)' },
+    },
   },
   plugins: [
     ({ addBase }) =>

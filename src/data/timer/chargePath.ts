@@ -14,6 +14,7 @@ export interface ChargePath {
 interface Arrival {
   readonly time: number;
   readonly volts: number;
+  readonly segment: number;
 }
 
 /** The capacitor voltage at which the diode sits at the start of a segment. It falls as the index rises. */
@@ -25,7 +26,9 @@ function kneeVolts(path: ChargePath, index: number): number {
 }
 
 function segmentAt(path: ChargePath, volts: number): number {
-  let first = 0;
+  // With no diode, or one that blocks, the first segment holds.
+  if (kneeVolts(path, 1) < volts) return 0;
+  let first = 1;
   let last = path.diode.length - 1;
   while (first < last) {
     const middle = (first + last + 1) >> 1;
@@ -38,6 +41,7 @@ function segmentAt(path: ChargePath, volts: number): number {
 /**
  * Follows C from `from` until it reaches `limit` or `maxTime` has passed, and adds what it traces to `arcs`.
  * An infinite `limit` only sets the direction. With both infinite, or a limit out of reach, time is Infinity.
+ * Passing the `segment` of an arrival at `from` saves looking it up.
  */
 export function follow(
   path: ChargePath,
@@ -45,16 +49,17 @@ export function follow(
   limit: number,
   maxTime: number,
   arcs?: Arc[],
+  segment = segmentAt(path, from),
 ): Arrival {
   const rising = limit > from;
   let volts = from;
   let time = 0;
-  for (let index = segmentAt(path, from); ; index += rising ? -1 : 1) {
-    const segment = path.diode[index]!;
-    const linkOhms = 1 / (segment.siemens + 1 / path.r2);
+  for (let index = segment; ; index += rising ? -1 : 1) {
+    const { siemens, offset } = path.diode[index]!;
+    const linkOhms = 1 / (siemens + 1 / path.r2);
     const ohms = path.seriesOhms + linkOhms;
     const tau = ohms * path.farads;
-    const target = path.source + segment.offset * linkOhms - ohms * path.leakAmps;
+    const target = path.source + offset * linkOhms - ohms * path.leakAmps;
     const knee = kneeVolts(path, rising ? index : index + 1);
     const stop = knee < limit === rising ? knee : limit;
     const reaches = rising ? target > stop : target < stop;
@@ -62,9 +67,10 @@ export function follow(
     const left = maxTime - time;
 
     arcs?.push({ duration: Math.min(needed, left), from: volts, target, tau });
-    if (needed >= left) return { time: maxTime, volts: target + (volts - target) * Math.exp(-left / tau) };
+    if (needed >= left)
+      return { time: maxTime, volts: target + (volts - target) * Math.exp(-left / tau), segment: index };
     time += needed;
     volts = stop;
-    if (stop === limit) return { time, volts };
+    if (stop === limit) return { time, volts, segment: index };
   }
 }

@@ -30,8 +30,8 @@ export function realModel(setup: Setup, flaws: Flaws = flawsOf(setup)): TimingMo
     return path(vcc * share, parts.r1 * share, parts);
   };
 
-  const peakOf = (charge: ChargePath, arcs?: Arc[]): number =>
-    follow(charge, upper, Infinity, thresholdDelay, arcs).volts;
+  const peakOf = (charge: ChargePath, arcs?: Arc[], segment?: number): number =>
+    follow(charge, upper, Infinity, thresholdDelay, arcs, segment).volts;
   const valleyOf = (discharge: ChargePath, arcs?: Arc[]): number =>
     follow(discharge, lower, -Infinity, mono ? Infinity : triggerDelay, arcs).volts;
 
@@ -40,10 +40,12 @@ export function realModel(setup: Setup, flaws: Flaws = flawsOf(setup)): TimingMo
     const discharge = dischargePath(discharging);
     const valley = valleyOf(discharge);
     // A monostable that idles above its threshold never starts timing.
-    const high = valley < upper ? follow(charge, valley, upper, Infinity).time + thresholdDelay : Infinity;
+    if (mono && valley >= upper) return { high: Infinity, low: Infinity };
+    const rise = follow(charge, valley < lower || mono ? valley : lower, upper, Infinity);
+    const high = rise.time + thresholdDelay;
     if (mono) return { high, low: Infinity };
-    const peak = peakOf(charge);
-    return { high, low: follow(discharge, peak > upper ? peak : upper, lower, Infinity).time + triggerDelay };
+    const peak = high < Infinity ? peakOf(charge, undefined, rise.segment) : upper;
+    return { high, low: follow(discharge, peak, lower, Infinity).time + triggerDelay };
   }
 
   function highPhase(charge: ChargePath, from: number): Phase {

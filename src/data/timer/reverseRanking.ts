@@ -6,10 +6,10 @@ import type { Times } from '../../types/timer';
  * With both the same it is that circuit's error: the larger of the frequency (or time) error in percent
  * and the duty error in points.
  */
-export function leastError({ quantity, value, dutyPct }: Target, shortest: Times, longest: Times): number {
+export function leastError({ quantity, value, dutyPct }: Target, leastDuty: Times, mostDuty: Times): number {
   const pulse = dutyPct === undefined;
-  const minTime = pulse ? shortest.high : shortest.high + shortest.low;
-  const maxTime = pulse ? longest.high : longest.high + longest.low;
+  const minTime = pulse ? leastDuty.high : leastDuty.high + mostDuty.low;
+  const maxTime = pulse ? mostDuty.high : mostDuty.high + leastDuty.low;
   if (minTime === Infinity) return Infinity;
 
   const mainError =
@@ -18,8 +18,8 @@ export function leastError({ quantity, value, dutyPct }: Target, shortest: Times
       : Math.max(0, 1 / (maxTime * value) - 1, 1 - 1 / (minTime * value));
   if (pulse) return 100 * mainError;
 
-  const minDuty = 100 / (1 + longest.low / shortest.high);
-  const maxDuty = 100 / (1 + shortest.low / longest.high);
+  const minDuty = 100 / (1 + leastDuty.low / leastDuty.high);
+  const maxDuty = 100 / (1 + mostDuty.low / mostDuty.high);
   return Math.max(100 * mainError, minDuty - dutyPct, dutyPct - maxDuty);
 }
 
