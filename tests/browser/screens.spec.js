@@ -1,8 +1,9 @@
+import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { chooseChip, fill, open, tour } from '../acceptance/steps';
-import released from '../fixtures/stored-1.0.json' with { type: 'json' };
 import { expect, test } from './fixtures';
 
+const released = JSON.parse(readFileSync('tests/fixtures/stored-1.0.json', 'utf8'));
 const storedIn = (language) => ({ ...released, settings: { ...released.settings, language } });
 
 /** Runs in the page: text that is cut off, labels that overlap, and controls too small for a thumb. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { controlRule, PART_RULES } from '../../src/data/forms/designer';
 import { readReverse, STARTING_REVERSE } from '../../src/data/forms/reverse';
 import { CHIPS } from '../../src/data/timer/chips';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { stepped } from '../../src/data/forms/stepping';
 import { colourCode } from '../../src/data/values/colourCode';
 import { snap } from '../../src/data/values/series';

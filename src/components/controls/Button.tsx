@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
@@ -41,7 +41,12 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'testI
   readonly framed?: boolean;
 }
 
-export function IconButton({ label, icon, framed, ...props }: IconButtonProps): ReactNode {
+export const IconButton = memo(function IconButton({
+  label,
+  icon,
+  framed,
+  ...props
+}: IconButtonProps): ReactNode {
   return (
     <Pressable
       {...props}
@@ -52,4 +57,4 @@ export function IconButton({ label, icon, framed, ...props }: IconButtonProps): 
       <Icon name={icon} ink={framed ? 'accent' : 'text'} />
     </Pressable>
   );
-}
+});

@@ -9,6 +9,7 @@ import { useWords } from '../state/words';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
+import { useStable } from './useStable';
 
 interface NumberFieldProps extends Pick<
   FieldProps,
@@ -34,7 +35,7 @@ interface UnitKeyProps {
   readonly onPress: () => void;
 }
 
-function UnitKey({ id, field, symbol, overridden, onPress }: UnitKeyProps): ReactNode {
+const UnitKey = memo(function UnitKey({ id, field, symbol, overridden, onPress }: UnitKeyProps): ReactNode {
   const { t } = useWords();
   return (
     <Pressable
@@ -50,7 +51,7 @@ function UnitKey({ id, field, symbol, overridden, onPress }: UnitKeyProps): Reac
       <Icon name="cycle" ink="muted" size={14} />
     </Pressable>
   );
-}
+});
 
 /** Shows how its text was read, and tidies that text only when the user leaves. */
 export const NumberField = memo(function NumberField({
@@ -75,6 +76,7 @@ export const NumberField = memo(function NumberField({
   const selectable = rule.units.length > 1;
   const nextUnit =
     rule.units[(rule.units.findIndex((unit) => unit.symbol === symbol) + 1) % rule.units.length]!;
+  const selectNextUnit = useStable(() => onChange({ ...entry, unit: nextUnit }));
 
   return (
     <Field
@@ -108,7 +110,7 @@ export const NumberField = memo(function NumberField({
             field={field.label}
             symbol={symbol}
             overridden={reading.kind === 'value' && reading.unit.symbol !== symbol}
-            onPress={() => onChange({ ...entry, unit: nextUnit })}
+            onPress={selectNextUnit}
           />
         ) : (
           <View className="justify-center pr-3">

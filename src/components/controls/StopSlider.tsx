@@ -1,13 +1,12 @@
 import Slider from '@react-native-community/slider';
-import { type ReactNode, useRef } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
 import { clamp } from '../../data/drawings/shapes';
 import { usePalette } from './theme';
+import { useStable } from './useStable';
 
-interface StopSliderProps {
+interface TrackProps {
   readonly testID: string;
-  readonly label: string;
-  readonly valueText: string;
   /** From 0 to `last`. */
   readonly stop: number;
   readonly last: number;
@@ -23,13 +22,42 @@ const STEPS: Readonly<Record<string, number>> = {
   ArrowLeft: -1,
   ArrowDown: -1,
 };
-const TRACK = { height: 44 };
+
+const Track = memo(function Track({ testID, stop, last, onChange }: TrackProps): ReactNode {
+  const palette = usePalette();
+  // Under a finger the thumb moves itself, and a late `stop` must not pull it back.
+  const [grabbedAt, setGrabbedAt] = useState<number>();
+  return (
+    <View aria-hidden>
+      <Slider
+        testID={testID}
+        value={grabbedAt ?? stop}
+        minimumValue={0}
+        maximumValue={last}
+        step={1}
+        tapToSeek
+        onSlidingStart={() => setGrabbedAt(stop)}
+        onValueChange={onChange}
+        onSlidingComplete={(moved) => {
+          setGrabbedAt(undefined);
+          onChange(moved);
+        }}
+        minimumTrackTintColor={palette.accent}
+        maximumTrackTintColor={palette.edge}
+        thumbTintColor={palette.accent}
+        style={{ height: 44 }}
+      />
+    </View>
+  );
+});
+
+interface StopSliderProps extends TrackProps {
+  readonly label: string;
+  readonly valueText: string;
+}
 
 /** The wrapper speaks for the slider, which would otherwise announce a bare position, and on the web nothing. */
 export function StopSlider({ testID, label, valueText, stop, last, onChange }: StopSliderProps): ReactNode {
-  const palette = usePalette();
-  // On the web the slider also reports positions that it was given, which must not overwrite a typed value.
-  const held = useRef(false);
   const nudge = (name: string): void => {
     const step = STEPS[name];
     if (step) onChange(clamp(stop + step, 0, last));
@@ -48,29 +76,11 @@ export function StopSlider({ testID, label, valueText, stop, last, onChange }: S
       aria-valuenow={stop}
       aria-valuetext={valueText}
       accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => nudge(nativeEvent.actionName)}
+      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName)}
       className="flex-1 web:touch-pan-y"
     >
-      <View aria-hidden>
-        <Slider
-          testID={testID}
-          value={stop}
-          minimumValue={0}
-          maximumValue={last}
-          step={1}
-          tapToSeek
-          onSlidingStart={() => (held.current = true)}
-          onValueChange={(moved) => held.current && onChange(moved)}
-          onSlidingComplete={(moved) => {
-            held.current = false;
-            onChange(moved);
-          }}
-          minimumTrackTintColor={palette.accent}
-          maximumTrackTintColor={palette.edge}
-          thumbTintColor={palette.accent}
-          style={TRACK}
-        />
-      </View>
+      {/* The graph is drawn first, and the thumb follows it. */}
+      <Track testID={testID} stop={useDeferredValue(stop)} last={last} onChange={useStable(onChange)} />
     </View>
   );
 }

@@ -1,37 +1,30 @@
-import { memo, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Txt } from './Txt';
 
-interface TableRowProps {
-  readonly label: string;
-  readonly first: string;
-  readonly second: string;
-  readonly firstID?: string;
-  readonly secondID?: string;
-  readonly heading?: boolean;
-  readonly secondStandsOut?: boolean;
-}
+/** The props of a figure in a table. */
+export const CELL = { size: 'small', figures: true, className: 'w-[31%] text-right' } as const;
 
-/** A label and two figures. */
-export const TableRow = memo(function TableRow(props: TableRowProps): ReactNode {
-  const { label, first, second, firstID, secondID, heading, secondStandsOut } = props;
-  const cell = { size: 'small', figures: true, bold: heading, className: 'w-[31%] text-right' } as const;
+/** A label and two cells. */
+export function TableRow({ label, children }: PropsWithChildren<{ readonly label: string }>): ReactNode {
   return (
     <View accessible className="flex-row items-center border-b border-line py-2">
       <Txt size="small" ink="muted" className="flex-1">
         {label}
       </Txt>
-      <Txt {...cell} testID={firstID}>
-        {first}
-      </Txt>
-      <Txt
-        {...cell}
-        testID={secondID}
-        ink={secondStandsOut ? 'caution' : 'text'}
-        bold={heading || secondStandsOut}
-      >
-        {second}
-      </Txt>
+      {children}
     </View>
   );
-});
+}
+
+export function TableHead({ titles }: { readonly titles: readonly [string, string] }): ReactNode {
+  return (
+    <TableRow label="">
+      {titles.map((title) => (
+        <Txt key={title} {...CELL} bold>
+          {title}
+        </Txt>
+      ))}
+    </TableRow>
+  );
+}

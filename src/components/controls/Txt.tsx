@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONTS } from './theme';
 
@@ -25,7 +25,7 @@ export const TYPE = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
 });
 
-interface TxtProps extends TextProps {
+export interface TxtProps extends TextProps {
   readonly size?: keyof typeof SIZES;
   readonly ink?: keyof typeof INKS;
   readonly bold?: boolean;
@@ -33,7 +33,7 @@ interface TxtProps extends TextProps {
   readonly figures?: boolean;
 }
 
-export function Txt({
+export const Txt = memo(function Txt({
   size = 'body',
   ink = 'text',
   bold,
@@ -49,7 +49,7 @@ export function Txt({
       style={[bold ? TYPE.bold : TYPE.regular, figures && TYPE.figures, style]}
     />
   );
-}
+});
 
 export function Heading({ children }: { readonly children: string }): ReactNode {
   return (

@@ -32,6 +32,16 @@ const BODY = (
   </>
 );
 
+const Band = memo(function Band({
+  x,
+  colour,
+}: {
+  readonly x: number;
+  readonly colour: BandColour;
+}): ReactNode {
+  return <Rect x={x} y={1} width={5} height={16} fill={PAINTS[colour]} />;
+});
+
 interface BandsProps {
   readonly id: string;
   readonly ohms: number;
@@ -56,7 +66,7 @@ export const Bands = memo(function Bands({ id, ohms, series }: BandsProps): Reac
       <Svg aria-hidden width={66} height={18}>
         {BODY}
         {code.bands.map((band, index) => (
-          <Rect key={index} x={BAND_X[index]} y={1} width={5} height={16} fill={PAINTS[band]} />
+          <Band key={index} x={BAND_X[index]!} colour={band} />
         ))}
       </Svg>
     </View>

@@ -4,7 +4,7 @@ import { EmptyState } from '../controls/EmptyState';
 import { Page } from '../controls/Page';
 import { useAppState } from '../state/appState';
 import { type PageName, useRoutes } from '../state/routes';
-import { useAnalysis } from '../state/selectors';
+import { useResults } from '../state/selectors';
 import { useWords } from '../state/words';
 
 /** Sends the user to the Designer's last tab. */
@@ -30,14 +30,10 @@ interface CircuitPageProps {
 /** A page about the Designer's circuit, which has nothing to show until that is valid. */
 export function CircuitPage({ name, children }: CircuitPageProps): ReactNode {
   const { t } = useWords();
-  const outcome = useAnalysis();
+  const analysis = useResults((results) => results.analysis);
   return (
     <Page name={name}>
-      {outcome.kind === 'ready' ? (
-        children(outcome.value)
-      ) : (
-        <ToDesigner id="needs-circuit" message={t('designer.needed')} />
-      )}
+      {analysis ? children(analysis) : <ToDesigner id="needs-circuit" message={t('designer.needed')} />}
     </Page>
   );
 }

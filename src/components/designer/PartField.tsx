@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { PART_RULES } from '../../data/forms/designer';
 import { snappingFor, stepped, usedValue } from '../../data/forms/stepping';
 import { partLabel } from '../../data/locales/messages';
@@ -6,7 +6,7 @@ import type { Mode, PartName } from '../../types/timer';
 import type { Series } from '../../types/values';
 import { IconButton } from '../controls/Button';
 import { NumberField } from '../controls/NumberField';
-import { useAppState } from '../state/appState';
+import { useStable } from '../controls/useStable';
 import { useWords } from '../state/words';
 import { Bands } from './Bands';
 import { useModeField } from './useModeField';
@@ -25,29 +25,15 @@ export const PartField = memo(function PartField({
   onActivate,
 }: PartFieldProps): ReactNode {
   const { t } = useWords();
-  const { designer } = useAppState();
   const [entry, setEntry] = useModeField(mode, part);
   const label = partLabel(part, mode);
   const ohms = part === 'c' ? undefined : usedValue(part, entry, series);
 
-  // The keys read the entry when pressed, so that typing does not render them again.
-  const [down, up] = useMemo(
-    () =>
-      (['down', 'up'] as const).map((way) => (
-        <IconButton
-          key={way}
-          testID={`${way}-${part}`}
-          framed
-          icon={way === 'up' ? 'plus' : 'minus'}
-          label={t(`field.${way}`, { field: label })}
-          onPress={() => {
-            onActivate(part);
-            setEntry(stepped(part, designer.getState().modes[mode][part], series, way === 'up' ? 1 : -1));
-          }}
-        />
-      )),
-    [designer, label, mode, onActivate, part, series, setEntry, t],
-  );
+  const step = (direction: 1 | -1): void => {
+    onActivate(part);
+    setEntry(stepped(part, entry, series, direction));
+  };
+  const [down, up] = [useStable(() => step(-1)), useStable(() => step(1))];
 
   return (
     <NumberField
@@ -59,8 +45,24 @@ export const PartField = memo(function PartField({
       onChange={setEntry}
       onEnter={() => onActivate(part)}
       aside={ohms !== undefined && <Bands id={part} ohms={ohms} series={series} />}
-      before={down}
-      after={up}
+      before={
+        <IconButton
+          testID={`down-${part}`}
+          framed
+          icon="minus"
+          label={t('field.down', { field: label })}
+          onPress={down}
+        />
+      }
+      after={
+        <IconButton
+          testID={`up-${part}`}
+          framed
+          icon="plus"
+          label={t('field.up', { field: label })}
+          onPress={up}
+        />
+      }
     />
   );
 });

@@ -1,104 +1,109 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { textWidth } from '../../data/drawings/shapes';
-import { FIGURE_QUANTITIES, figureLabel, mainFigure, verdictText } from '../../data/locales/messages';
-import { formatClock, formatResult } from '../../data/values/format';
-import type { Analysis, Answers, Figures, Mode } from '../../types/timer';
+import { figureLabel, mainFigure, verdictText } from '../../data/locales/messages';
+import { formatClock } from '../../data/values/format';
+import type { Answers, Mode } from '../../types/timer';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';
+import { useResults } from '../state/selectors';
 import { useWords } from '../state/words';
+import { Figure } from './Figure';
 import { DISPLAY_TEXT_SCALE, TraceKey } from './TraceKey';
 
-const MAX_DIGIT_SIZE = 28;
 const SMALL = { size: 'small', maxFontSizeMultiplier: DISPLAY_TEXT_SCALE } as const;
-
-interface AnswerProps {
-  readonly answer: keyof Answers;
-  readonly mode: Mode;
-  readonly figures?: Figures;
-  readonly standsOut?: boolean;
-  readonly width: number;
-  readonly tight: boolean;
-}
-
-function Answer({ answer, mode, figures, standsOut = false, width, tight }: AnswerProps): ReactNode {
-  const words = useWords();
-  const { t, style } = words;
-  const main = mainFigure(mode);
-  const text = formatResult(figures?.[main], FIGURE_QUANTITIES[main], style);
-  const fontSize = Math.min(tight ? 20 : MAX_DIGIT_SIZE, width / textWidth(text, 1.05));
-  const ink = answer === 'formula' ? 'accent' : standsOut ? 'caution' : 'text';
-  return (
-    <View accessible className="flex-1">
-      <TraceKey trace={answer} drawn={answer === 'formula' || (standsOut && figures !== undefined)} />
-      <Txt
-        testID={`${answer}-${main}`}
-        size="custom"
-        ink={ink}
-        bold={answer === 'formula' || standsOut}
-        figures
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: tight ? 26 : 34 }}
-      >
-        {text}
-      </Txt>
-      <View className="flex-row gap-1.5">
-        {mode === 'mono' ? (
-          <Txt {...SMALL} ink="muted" figures>
-            {(figures && formatClock(figures.high)) ?? figureLabel(main, mode, words)}
-          </Txt>
-        ) : (
-          <>
-            <Txt {...SMALL} testID={`${answer}-duty`} ink={ink} figures>
-              {formatResult(figures?.duty, 'percent', style)}
-            </Txt>
-            <Txt {...SMALL} ink="muted">
-              {t('designer.duty')}
-            </Txt>
-          </>
-        )}
-      </View>
-    </View>
-  );
-}
 
 interface ReadoutProps {
   readonly mode: Mode;
-  readonly analysis?: Analysis;
-  readonly answers?: Answers;
   readonly width: number;
   /** Little height is left, as with the keyboard open on a small phone. */
   readonly tight: boolean;
 }
 
-/** The main figure of both answers, and one line on how they compare. */
-export function Readout({ mode, analysis, answers, width, tight }: ReadoutProps): ReactNode {
+interface AnswerProps extends ReadoutProps {
+  readonly answer: keyof Answers;
+  readonly standsOut: boolean;
+  readonly drawn: boolean;
+}
+
+function PulseCaption({ answer }: Pick<AnswerProps, 'answer'>): ReactNode {
   const words = useWords();
-  const standsOut = analysis && (analysis.departure !== undefined || analysis.real.kind === 'stalled');
-  const warnings = analysis?.warnings.length ?? 0;
-  const shared = { mode, tight, width: width / 2 - 20 };
+  const clock = useResults(({ answers }) => formatClock(answers?.[answer]?.high ?? 0));
+  return (
+    <Txt {...SMALL} ink="muted" figures>
+      {clock ?? figureLabel('high', 'mono', words)}
+    </Txt>
+  );
+}
+
+function Answer({ answer, mode, standsOut, drawn, width, tight }: AnswerProps): ReactNode {
+  const { t } = useWords();
+  const ink = answer === 'formula' ? 'accent' : standsOut ? 'caution' : 'text';
+  const [largest, lineHeight] = tight ? [20, 26] : [28, 34];
+  return (
+    <View accessible className="flex-1">
+      <TraceKey trace={answer} drawn={drawn} />
+      <Figure
+        answer={answer}
+        name={mainFigure(mode)}
+        size="custom"
+        ink={ink}
+        bold={standsOut}
+        allowFontScaling={false}
+        styleFor={(text) => ({
+          fontSize: Math.min(largest, (width / 2 - 20) / textWidth(text, 1.05)),
+          lineHeight,
+        })}
+      />
+      {mode === 'mono' ? (
+        <PulseCaption answer={answer} />
+      ) : (
+        <View className="flex-row gap-1.5">
+          <Figure {...SMALL} answer={answer} name="duty" ink={ink} />
+          <Txt {...SMALL} ink="muted">
+            {t('designer.duty')}
+          </Txt>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Verdict({ standsOut }: Pick<AnswerProps, 'standsOut'>): ReactNode {
+  const words = useWords();
+  const text = useResults(({ analysis }) => analysis && verdictText(analysis, words));
+  return (
+    <Txt {...SMALL} testID="verdict" size="caption" ink={standsOut ? 'caution' : 'muted'} className="flex-1">
+      {text}
+    </Txt>
+  );
+}
+
+/** The main figure of both answers, and one line on how they compare. */
+export function Readout(props: ReadoutProps): ReactNode {
+  const { t } = useWords();
+  const [departs, stalls, warnings] = useResults(
+    ({ analysis }) =>
+      [
+        analysis?.departure !== undefined,
+        analysis?.real.kind === 'stalled',
+        analysis?.warnings.length ?? 0,
+      ] as const,
+  );
   return (
     <View className="px-3 pt-2">
       <View className="flex-row gap-3">
-        <Answer {...shared} answer="formula" figures={answers?.formula} />
-        <Answer {...shared} answer="real" figures={answers?.real} standsOut={standsOut} />
+        <Answer {...props} answer="formula" standsOut drawn />
+        <Answer {...props} answer="real" standsOut={departs || stalls} drawn={departs} />
       </View>
-      {!tight && (
+      {!props.tight && (
         <View className="mt-1.5 min-h-6 flex-row items-center gap-2 border-y border-line">
-          <Txt
-            {...SMALL}
-            testID="verdict"
-            size="caption"
-            ink={standsOut ? 'caution' : 'muted'}
-            className="flex-1"
-          >
-            {analysis && verdictText(analysis, words)}
-          </Txt>
+          <Verdict standsOut={departs || stalls} />
           {warnings > 0 && (
             <View
               accessible
               role="img"
-              aria-label={words.t('designer.warnings', { total: warnings })}
+              aria-label={t('designer.warnings', { total: warnings })}
               className="flex-row items-center gap-1"
             >
               <Icon name="warning" ink="caution" size={14} />

@@ -9,7 +9,7 @@ import type { Circuit } from '../../types/timer';
 import type { ToleranceRun } from '../../types/tolerance';
 import { Caution } from '../controls/Caution';
 import { Plate } from '../controls/Plate';
-import { TableRow } from '../controls/TableRow';
+import { CELL, TableHead, TableRow } from '../controls/TableRow';
 import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../state/words';
 
@@ -31,20 +31,16 @@ export const RunResults = memo(function RunResults({
       <View className="gap-2">
         <Heading>{t('tolerance.corners')}</Heading>
         <View>
-          <TableRow heading label="" first={t('tolerance.min')} second={t('tolerance.max')} />
-          {corners.map(({ label, min, max }, index) => {
-            const id = index === 0 ? 'corner' : 'duty';
-            return (
-              <TableRow
-                key={id}
-                label={label}
-                first={min}
-                second={max}
-                firstID={`${id}-min`}
-                secondID={`${id}-max`}
-              />
-            );
-          })}
+          <TableHead titles={[t('tolerance.min'), t('tolerance.max')]} />
+          {corners.map((row, index) => (
+            <TableRow key={row.label} label={row.label}>
+              {(['min', 'max'] as const).map((end) => (
+                <Txt key={end} {...CELL} testID={`${index === 0 ? 'corner' : 'duty'}-${end}`}>
+                  {row[end]}
+                </Txt>
+              ))}
+            </TableRow>
+          ))}
         </View>
         {stalls && <Caution testID="corner-stalls" text={stalls} />}
         <Hint>{`${conditions} ${chipError}`}</Hint>

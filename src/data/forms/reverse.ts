@@ -1,7 +1,8 @@
 import type { Outcome, ReverseForm } from '../../types/forms';
 import type { ReverseQuery } from '../../types/reverse';
-import type { Mode, Times } from '../../types/timer';
+import type { Circuit, Mode } from '../../types/timer';
 import type { Entry, FieldRule } from '../../types/values';
+import { formulaModel } from '../timer/formula';
 import { dutyPct, measure } from '../timer/times';
 import { entryOf } from '../values/entry';
 import { parseEntry } from '../values/parse';
@@ -53,8 +54,9 @@ export function readReverse(
   }));
 }
 
-/** Targets an oscillator's present frequency and duty, as the readout rounds them. */
-export function aimedAt(form: ReverseForm, times: Times): ReverseForm {
+/** The formula's figures are what the user set out to get, so they become the target, rounded as shown. */
+export function aimedAt(form: ReverseForm, circuit: Circuit): ReverseForm {
+  const times = formulaModel(circuit).times(circuit, circuit);
   const shown = (value: number): number => Number(value.toPrecision(4));
   return {
     ...form,

@@ -143,6 +143,7 @@ export const en = {
     silver: 'silver',
   },
   graph: {
+    time: 'Time',
     output: 'Output',
     capacitor: 'Capacitor',
     trigger: 'Trigger',
@@ -155,7 +156,6 @@ export const en = {
       'Graph of the trigger, the output and the capacitor. Each trigger gives a pulse of {{high}}, while the capacitor charges to {{to}}.',
   },
   waveform: {
-    time: 'Time',
     cursor: 'Cursor',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',

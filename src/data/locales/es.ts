@@ -149,6 +149,7 @@ export const es: Strings = {
     silver: 'plata',
   },
   graph: {
+    time: 'Tiempo',
     output: 'Salida',
     capacitor: 'Condensador',
     trigger: 'Disparo',
@@ -161,7 +162,6 @@ export const es: Strings = {
       'Gráfica del disparo, la salida y el condensador. Cada disparo da un pulso de {{high}} mientras el condensador se carga hasta {{to}}.',
   },
   waveform: {
-    time: 'Tiempo',
     cursor: 'Cursor',
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',

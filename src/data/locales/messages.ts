@@ -1,10 +1,11 @@
 import type { Scope } from '../../types/scope';
-import type { Analysis, Circuit, Figures, Mode, PartName, Times, Warning } from '../../types/timer';
+import type { Analysis, Circuit, Figures, Mode, PartName, Times, Timing, Warning } from '../../types/timer';
 import type { ColourCode, FieldRule, NumberStyle, Quantity, Series, TextProblem } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { STANDS_OUT_PCT } from '../timer/analyse';
 import { formulaModel } from '../timer/formula';
-import { dutyPct, measure, measureQuantity } from '../timer/times';
+import { pwmFilter } from '../timer/pwmFilter';
+import { dutyPct, measure, measureQuantity, timesOf } from '../timer/times';
 import { wiringOf } from '../timer/wiring';
 import { formatPart, formatResult, formatRounded, withMark } from '../values/format';
 import { MAX_TEXT_LENGTH } from '../values/parse';
@@ -128,6 +129,16 @@ export function warningText(warning: Warning, { mode, chip }: Circuit, { t, styl
     case 'stalls':
       return `${t(mode === 'mono' ? 'verdict.neverTimesOut' : 'verdict.neverOscillates')}. ${t(`warning.${warning.reason}`, names)}`;
   }
+}
+
+export function filterText(timing: Timing, { t, style }: Words): string {
+  const filter = pwmFilter(timesOf(timing));
+  if (!filter) return t('designer.noFilter');
+  return t('designer.filter', {
+    r: formatPart(filter.ohms, 'resistance', style),
+    c: formatPart(filter.farads, 'capacitance', style),
+    settling: formatResult(filter.settling, 'time', style),
+  });
 }
 
 /** What someone building the circuit needs to know besides the drawing. */
