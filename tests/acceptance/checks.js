@@ -11,7 +11,7 @@ export const checks = (expect) => ({
     await fill(app, { vcc: '9', r1: '1k', r2: '10k', c: '10' });
     expect(await app.text('formula-frequency')).toBe('6.870 Hz');
     expect(await app.text('formula-duty')).toBe('52.38 %');
-    expect(await app.text('formula-supplyDischarging')).toBe('14.80 mA');
+    await app.until(async () => expect(await app.text('formula-supplyDischarging')).toBe('14.80 mA'));
   },
 
   async '2. a monostable reads 1.10 s'(launch) {

@@ -69,6 +69,31 @@ for (const [width, height] of [
   }
 }
 
+/** Text at 160 %, as a phone's setting makes it: boxes keep their size, and the fixed bars stop at 130 %. */
+const LARGE_TEXT = Object.entries({ xs: [12, 16], sm: [14, 20], base: [16, 24], lg: [18, 28] })
+  .flatMap(([name, [size, line]]) =>
+    [
+      ['', 1.6],
+      [
+        ':is(.bg-glass, [role=tablist], [data-testid=chip-picker], [data-testid=tornado-row], [data-testid=ad-slot])',
+        1.3,
+      ],
+    ].map(
+      ([within, scale]) =>
+        `${within} .text-${name} { font-size: ${size * scale}px; line-height: ${line * scale}px }`,
+    ),
+  )
+  .join('');
+
+test('every screen fits with large text, in Spanish', async ({ page, launch }) => {
+  const app = await launch({ stored: storedIn('es') });
+  await page.addStyleTag({ content: LARGE_TEXT });
+  await tour(app, async (name) => {
+    await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+    await expectTidy(page, name);
+  });
+});
+
 for (const [colorScheme, language] of [
   ['light', 'en'],
   ['dark', 'es'],

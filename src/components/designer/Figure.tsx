@@ -16,9 +16,8 @@ interface FigureProps extends TxtProps {
 /** One live result: its number and unit, or a dash. */
 export function Figure({ answer, name, styleFor, ...look }: FigureProps): ReactNode {
   const { style } = useWords();
-  const text = useResults(({ answers }) =>
-    formatResult(answers?.[answer]?.[name], FIGURE_QUANTITIES[name], style),
-  );
+  const value = useResults(({ answers }) => answers?.[answer]?.[name]);
+  const text = formatResult(value, FIGURE_QUANTITIES[name], style);
   return (
     <Txt {...look} testID={`${answer}-${name}`} figures style={styleFor?.(text)}>
       {text}

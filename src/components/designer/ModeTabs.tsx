@@ -5,6 +5,7 @@ import { MODES } from '../../data/timer/levels';
 import type { Mode } from '../../types/timer';
 import { Picture } from '../controls/Picture';
 import { Txt } from '../controls/Txt';
+import { useAppState } from '../state/appState';
 import { useWords } from '../state/words';
 import { DISPLAY_TEXT_SCALE } from './TraceKey';
 
@@ -17,6 +18,7 @@ const GLYPHS: Readonly<Record<Mode, string>> = {
 /** The tab bar. The other screens are routes of the same navigator, and show none. */
 export function ModeTabs({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useWords();
+  const { designer } = useAppState();
   const current = state.routes[state.index]!.name;
   if (!MODES.some((mode) => mode === current)) return null;
   return (
@@ -34,7 +36,11 @@ export function ModeTabs({ state, navigation, insets }: BottomTabBarProps): Reac
             testID={`tab-${mode}`}
             role="tab"
             aria-selected={selected}
-            onPress={() => navigation.navigate(mode)}
+            onPress={() => {
+              // Set first, so that the new tab's first render already has its own results.
+              designer.setState({ mode });
+              navigation.navigate(mode);
+            }}
             className={`min-h-[52px] flex-1 items-center justify-center gap-1 border-t-2 active:bg-tint ${selected ? 'border-accent' : 'border-panel'}`}
           >
             <Picture

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { readDesigner } from '../../data/forms/designer';
 import { aimedAt } from '../../data/forms/reverse';
@@ -12,9 +12,8 @@ import { useWords } from '../state/words';
 
 function Filter(): ReactNode {
   const words = useWords();
-  const text = useResults(
-    ({ analysis }) => analysis?.real.kind === 'running' && filterText(analysis.real, words),
-  );
+  const real = useDeferredValue(useResults(({ analysis }) => analysis?.real));
+  const text = useMemo(() => real?.kind === 'running' && filterText(real, words), [real, words]);
   return (
     <Txt testID="pwm-filter" size="small">
       {text}

@@ -71,10 +71,10 @@ function Answer({ answer, mode, standsOut, drawn, width, tight }: AnswerProps): 
 
 function Verdict({ standsOut }: Pick<AnswerProps, 'standsOut'>): ReactNode {
   const words = useWords();
-  const text = useResults(({ analysis }) => analysis && verdictText(analysis, words));
+  const analysis = useResults((results) => results.analysis);
   return (
     <Txt {...SMALL} testID="verdict" size="caption" ink={standsOut ? 'caution' : 'muted'} className="flex-1">
-      {text}
+      {analysis && verdictText(analysis, words)}
     </Txt>
   );
 }
@@ -82,14 +82,9 @@ function Verdict({ standsOut }: Pick<AnswerProps, 'standsOut'>): ReactNode {
 /** The main figure of both answers, and one line on how they compare. */
 export function Readout(props: ReadoutProps): ReactNode {
   const { t } = useWords();
-  const [departs, stalls, warnings] = useResults(
-    ({ analysis }) =>
-      [
-        analysis?.departure !== undefined,
-        analysis?.real.kind === 'stalled',
-        analysis?.warnings.length ?? 0,
-      ] as const,
-  );
+  const departs = useResults(({ analysis }) => analysis?.departure !== undefined);
+  const stalls = useResults(({ analysis }) => analysis?.real.kind === 'stalled');
+  const warnings = useResults(({ analysis }) => analysis?.warnings.length ?? 0);
   return (
     <View className="px-3 pt-2">
       <View className="flex-row gap-3">

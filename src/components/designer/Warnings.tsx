@@ -6,13 +6,12 @@ import { useWords } from '../state/words';
 
 export function Warnings(): ReactNode {
   const words = useWords();
-  const texts = useResults(({ analysis }) =>
-    Object.fromEntries(
-      analysis?.warnings.map((warning) => [warning.code, warningText(warning, analysis.circuit, words)]) ??
-        [],
-    ),
-  );
-  return Object.entries(texts).map(([code, text]) => (
-    <Caution key={code} testID={`warning-${code}`} text={text} />
+  const analysis = useResults((results) => results.analysis);
+  return analysis?.warnings.map((warning) => (
+    <Caution
+      key={warning.code}
+      testID={`warning-${warning.code}`}
+      text={warningText(warning, analysis.circuit, words)}
+    />
   ));
 }

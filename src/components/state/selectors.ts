@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
 import { readDesigner } from '../../data/forms/designer';
 import { readTolerance } from '../../data/forms/tolerance';
 import { analyse } from '../../data/timer/analyse';
@@ -31,10 +30,7 @@ function resultsOf(form: DesignerForm): Results {
 
 /** Renders its user again only when what it picks has changed, which keeps an edit within one frame. */
 export const useResults = <Picked>(pick: (results: Results) => Picked): Picked =>
-  useStore(
-    useAppState().designer,
-    useShallow((form) => pick(resultsOf(form))),
-  );
+  useStore(useAppState().designer, (form) => pick(resultsOf(form)));
 
 export const useIsPro = (): boolean => useStore(useAppState().settings.store, (settings) => settings.isPro);
 
