@@ -29,7 +29,7 @@ export async function figure(app, id) {
   return Number(digits.replace(',', '.')) * (PREFIXES[unit[0]] ?? 1);
 }
 
-export const PAGES = [
+const PAGES = [
   'waveform',
   'schematic',
   'reverse',

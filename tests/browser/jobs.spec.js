@@ -79,6 +79,7 @@ for (const language of ['en', 'es']) {
     await app.type('tolerance-r', '1');
     await app.tap('tolerance-run');
     await appears(app, 'corner-min');
+    await expect(page.getByTestId('tornado-row').first()).toBeInViewport();
     const slowest = await app.text('corner-min');
     await app.tap('back');
     await open(app, 'export');

@@ -1,8 +1,11 @@
 import { type ReactNode, use, useRef, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { FieldLabel } from './FieldLabel';
 import { FocusedFieldContext } from './FormScroll';
 import { Txt, TYPE } from './Txt';
+
+/** On the web the selection comes a moment after focus, and would swallow a quick first keystroke. */
+export const SELECT_ON_FOCUS = Platform.OS !== 'web';
 
 export interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The input's test ID is `input-<id>` unless one is given, and the error's is `error-<id>`. */

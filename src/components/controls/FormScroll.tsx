@@ -1,10 +1,19 @@
-import { createContext, type PropsWithChildren, type ReactNode, useCallback, useRef } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, use, useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 const MARGIN = 8;
 
 /** A field passes its view on focus, and null on blur. */
 export const FocusedFieldContext = createContext<(field: View | null) => void>(() => undefined);
+
+/** Scrolls into view as it appears. */
+export function Revealed({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View ref={use(FocusedFieldContext)} collapsable={false}>
+      {children}
+    </View>
+  );
+}
 
 interface FormScrollProps {
   readonly className?: string;

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { MAX_NAME_LENGTH, nameProblem, oneLine } from '../../data/values/name';
 import { useWords } from '../state/words';
 import { Button } from './Button';
-import { Field } from './Field';
+import { Field, SELECT_ON_FOCUS } from './Field';
 import { Sheet } from './Sheet';
 
 interface NameSheetProps {
@@ -36,7 +36,7 @@ export function NameSheet({
         onChangeText={setText}
         onSubmitEditing={save}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={SELECT_ON_FOCUS}
         error={
           problem &&
           (problem === 'empty' ? t('problem.noName') : t('problem.tooLong', { limit: MAX_NAME_LENGTH }))

@@ -6,7 +6,7 @@ import { formatPart } from '../../data/values/format';
 import { snap } from '../../data/values/series';
 import type { Entry, FieldRule, Series } from '../../types/values';
 import { useWords } from '../state/words';
-import { Field, type FieldProps } from './Field';
+import { Field, type FieldProps, SELECT_ON_FOCUS } from './Field';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
 import { useStable } from './useStable';
@@ -92,7 +92,7 @@ export const NumberField = memo(function NumberField({
       autoCorrect={false}
       autoCapitalize="none"
       autoComplete="off"
-      selectTextOnFocus
+      selectTextOnFocus={SELECT_ON_FOCUS}
       aside={
         <>
           {typed !== undefined && (selectable || readAs !== `${text} ${symbol}`.trim()) && (

@@ -58,12 +58,12 @@ export const Bands = memo(function Bands({ id, ohms, series }: BandsProps): Reac
       accessible
       role="img"
       aria-label={text}
-      className="ml-auto shrink flex-row items-center gap-1.5"
+      className="min-w-36 flex-1 flex-row items-center justify-end gap-1.5"
     >
-      <Txt size="caption" ink="muted" className="shrink text-right">
+      <Txt size="caption" ink="muted" className="shrink text-right leading-3">
         {text}
       </Txt>
-      <Svg aria-hidden width={66} height={18}>
+      <Svg aria-hidden width={66} height={18} style={{ flexShrink: 0 }}>
         {BODY}
         {code.bands.map((band, index) => (
           <Band key={index} x={BAND_X[index]!} colour={band} />

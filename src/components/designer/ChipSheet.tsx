@@ -35,10 +35,12 @@ export function ChipSheet({
             onPress={() => choose(chip.id)}
           >
             <View className="flex-1">
-              <Txt bold>{chip.name}</Txt>
+              <Txt bold>
+                {chip.name}
+                <Hint>{`  ${t(`chip.${chip.dual ? 'dual' : chip.process}`)}`}</Hint>
+              </Txt>
               <Hint>
                 {t('chip.limits', {
-                  kind: t(`chip.${chip.dual ? 'dual' : chip.process}`),
                   min: formatPart(chip.vccMin, 'voltage', style),
                   max: formatPart(chip.vccMax, 'voltage', style),
                   frequency: formatPart(chip.maxFreqHz, 'frequency', style),

@@ -17,14 +17,13 @@ import { PartSlider } from './PartSlider';
 import { useModeField } from './useModeField';
 
 function SupplyField(): ReactNode {
-  const { t } = useWords();
   const { designer } = useAppState();
   const chip = useStore(designer, (form) => CHIPS[form.chipId]);
   const entry = useStore(designer, (form) => form.vcc);
   return (
     <NumberField
       id="vcc"
-      label={t('field.vcc')}
+      label="Vcc"
       entry={entry}
       rule={supplyRule(chip)}
       onChange={(vcc) => designer.setState({ vcc })}

@@ -78,10 +78,8 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
           >
             <View className="flex-1">
               <Txt bold>{design.name}</Txt>
-              <Hint>{`${main} · ${setupText(circuit, words)}`}</Hint>
-              <Txt size="caption" ink="muted">
-                {dates.format(design.createdAt)}
-              </Txt>
+              <Hint>{setupText(circuit, words)}</Hint>
+              <Hint>{`${main} · ${dates.format(design.createdAt)}`}</Hint>
             </View>
           </Row>
           <IconButton

@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { setupText } from '../../data/locales/messages';
 import type { Circuit } from '../../types/timer';
 import { Button } from '../controls/Button';
-import { FormScroll } from '../controls/FormScroll';
+import { FormScroll, Revealed } from '../controls/FormScroll';
 import { Hint } from '../controls/Txt';
 import { CircuitPage } from '../designer/CircuitPage';
 import { useIsPro, useTolerances } from '../state/selectors';
@@ -52,7 +52,11 @@ function Analysis({ circuit }: { readonly circuit: Circuit }): ReactNode {
           <Button testID="tolerance-cancel" label={t('action.cancel')} onPress={cancel} />
         </View>
       )}
-      {run && <RunResults circuit={circuit} run={run} />}
+      {run && (
+        <Revealed>
+          <RunResults circuit={circuit} run={run} />
+        </Revealed>
+      )}
     </FormScroll>
   );
 }

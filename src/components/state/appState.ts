@@ -12,7 +12,7 @@ import type { Services } from '../../types/services';
 import { notify } from './notify';
 
 /** Forms live here and not in their screens, so that leaving a screen loses nothing. */
-export interface AppState {
+interface AppState {
   readonly services: Services;
   readonly designs: Slot<readonly Design[]>;
   readonly junkbox: Slot<readonly JunkCap[]>;

@@ -5,7 +5,7 @@ import { unitFor, withMark } from '../values/format';
 import { HOUR, MINUTE, unitSize } from '../values/units';
 import { textWidth } from './shapes';
 
-export interface Tick {
+interface Tick {
   readonly value: number;
   readonly text: string;
 }

@@ -1,6 +1,6 @@
 import type { Palette, Stroke } from '../../types/drawing';
 
-export interface PathPaint {
+interface PathPaint {
   readonly d: string;
   readonly fill: string;
   readonly stroke?: string;

@@ -3,7 +3,7 @@ import type { Net, PinName, Wiring } from '../../types/wiring';
 
 export const SHEET = { width: 390, height: 372 };
 export const CHIP_BODY = { left: 190, right: 300, top: 120, bottom: 290 };
-export const PIN_LENGTH = 18;
+const PIN_LENGTH = 18;
 
 export interface PartPlace {
   /** Every part stands upright, with its first lead at `top`. */
@@ -14,7 +14,7 @@ export interface PartPlace {
 }
 
 /** Where things go. Wires join only where one has a point on the other. */
-export interface SchematicLayout {
+interface SchematicLayout {
   /** The outer end of each pin. */
   readonly pins: Readonly<Record<PinName, Point>>;
   readonly parts: Readonly<Record<string, PartPlace>>;

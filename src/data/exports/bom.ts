@@ -8,7 +8,7 @@ import { formatPart } from '../values/format';
 import { oneLine } from '../values/name';
 import { snap } from '../values/series';
 
-export interface BomLine {
+interface BomLine {
   readonly ref: string;
   readonly value: string;
   readonly description: string;

@@ -1,5 +1,5 @@
 import type { Analysis, Circuit } from '../../types/timer';
-import type { ToleranceRun } from '../../types/tolerance';
+import type { Corners, ToleranceRun } from '../../types/tolerance';
 import { drawHistogram, drawTornadoBar } from '../drawings/charts';
 import { LIGHT } from '../drawings/palette';
 import { drawSchematic } from '../drawings/schematic';
@@ -85,8 +85,8 @@ function results(analysis: Analysis, words: Words): Markup {
   return section(t('export.results'), table(['', t('answer.formula'), t('answer.real')], rows), notes);
 }
 
-function waveform(analysis: Analysis, words: Words): Markup {
-  const scope = scopeOf(analysis);
+function waveform(analysis: Analysis, envelope: Corners, words: Words): Markup {
+  const scope = scopeOf(analysis, { envelope });
   const keys = scope.traces.map(
     ({ role }) => markup`${svgOf(drawTraceKey(role))} ${words.t(`answer.${role}`)} &emsp;`,
   );
@@ -140,7 +140,7 @@ export function reportOf(analysis: Analysis, run: ToleranceRun, name: string, wo
         t('export.warnings'),
         paragraphs(...warnings.map((warning) => warningText(warning, circuit, words))),
       ),
-    waveform(analysis, words),
+    waveform(analysis, run.corners, words),
     section(
       t('screen.schematic'),
       svgOf(drawSchematic(circuit, words)),

@@ -31,7 +31,7 @@ export const en = {
     bipolar: 'Bipolar',
     cmos: 'CMOS',
     dual: 'Dual bipolar',
-    limits: '{{kind}} · {{min}} to {{max}} · up to {{frequency}}',
+    limits: '{{min}} to {{max}} · up to {{frequency}}',
     half: 'Half of the NE556',
   },
   series: { label: 'Resistor series', none: 'None' },
@@ -244,7 +244,7 @@ export const en = {
     reference: 'Reference',
     value: 'Value',
     description: 'Description',
-    estimate: 'Real parts is an estimate from typical datasheet figures.',
+    estimate: 'The real-parts figures are estimates from typical datasheet values.',
   },
   part: {
     timer: 'Timer, DIP-8',

@@ -37,7 +37,7 @@ export const es: Strings = {
     bipolar: 'Bipolar',
     cmos: 'CMOS',
     dual: 'Bipolar doble',
-    limits: '{{kind}} · de {{min}} a {{max}} · hasta {{frequency}}',
+    limits: 'De {{min}} a {{max}} · hasta {{frequency}}',
     half: 'Mitad del NE556',
   },
   series: { label: 'Serie de resistencias', none: 'Ninguna' },

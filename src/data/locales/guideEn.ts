@@ -13,7 +13,7 @@ export const guideEn = {
   },
   real: {
     title: 'Why real circuits differ',
-    body: 'The comparators take 0.1 to 0.6 µs to act, and C overshoots meanwhile. At 250 kHz an NE555 runs about 30 % slow.\n\nThe discharge transistor has some 6 to 75 Ω of resistance. With a small R1 it cannot pull C towards 0 V, which stretches the low time and can take an astable’s duty under 50 %.\n\nThe PWM diode drops about 0.5 V, which slows charging most at a low supply. At 5 V, a design for 721 Hz and 50 % runs near 630 Hz and 56 %.\n\nPin capacitance matters below about 200 pF, and leakage above about 1 MΩ. Real parts allows for all of these at typical values. It does not know your own parts’ tolerances, your load or your wiring.',
+    body: 'The comparators take 0.1 to 0.6 µs to act, and C overshoots meanwhile. At 250 kHz an NE555 runs about 30 % slow.\n\nThe discharge transistor has some 6 to 75 Ω of resistance. With a small R1 it cannot pull C towards 0 V, which stretches the low time and can take an astable’s duty under 50 %.\n\nThe PWM diode drops about 0.5 V, which slows charging most at a low supply. At 5 V, a design for 721 Hz and 50 % runs near 630 Hz and 56 %.\n\nPin capacitance matters below about 200 pF, and leakage above about 1 MΩ. The real-parts estimate allows for all of these at typical values. It does not know your own parts’ tolerances, your load or your wiring.',
   },
   pinout: {
     title: 'DIP-8 pinout',

@@ -5,7 +5,7 @@ import type { Slot } from './slot';
 
 /** Owned is `isPro` in the settings, so it is not repeated here. */
 export type PurchaseState = 'idle' | 'pending' | 'awaitingApproval' | 'failed';
-export type PurchaseNotice = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
+type PurchaseNotice = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
 
 export interface Purchase {
   readonly store: StoreApi<PurchaseState>;

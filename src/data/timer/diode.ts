@@ -1,6 +1,6 @@
 import { pairs } from 'd3-array';
 
-export interface DiodeModel {
+interface DiodeModel {
   readonly name: string;
   readonly saturationAmps: number;
   readonly ideality: number;

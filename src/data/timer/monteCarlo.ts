@@ -8,7 +8,7 @@ import { cornersOf, driftPctPerC, partsAt, sensitivitiesOf } from './tolerance';
 const SLICE_MS = 4;
 const RUNS_PER_CLOCK_CHECK = 20;
 
-export interface RunControls {
+interface RunControls {
   readonly random: () => number;
   readonly now: () => number;
   readonly onProgress?: (fraction: number) => void;

@@ -10,7 +10,7 @@ const TRIGGER_SPACING = 1.5;
 /** As a multiple of its shortest pulse. */
 const TRIGGER_WIDTH = 0.1;
 
-export interface ScopeOptions {
+interface ScopeOptions {
   readonly fromPowerOn?: boolean;
   readonly envelope?: Corners;
 }

@@ -18,7 +18,7 @@ export const DIELECTRIC_TEMPCOS: Readonly<Record<Dielectric, number>> = {
 };
 
 /** Where each part sits in its tolerance, from −1 to 1. */
-export type Offsets = Readonly<Record<PartName, number>>;
+type Offsets = Readonly<Record<PartName, number>>;
 const CENTRED: Offsets = { r1: 0, r2: 0, c: 0 };
 
 export function partsAt(nominal: Parts, limits: Tolerances, offsets: Offsets, celsius: number): Parts {

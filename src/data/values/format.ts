@@ -2,7 +2,7 @@ import { format } from 'd3-format';
 import type { DecimalMark, NumberStyle, Quantity, Unit, UnitStyle } from '../../types/values';
 import { BASE_UNITS, PREFIXED_UNITS, unitSize } from './units';
 
-export const DASH = '—';
+const DASH = '—';
 
 const RESULT_DIGITS = 4;
 const PART_DIGITS = 12;

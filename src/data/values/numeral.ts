@@ -1,6 +1,6 @@
 import type { DecimalMark } from '../../types/values';
 
-export interface Numeral {
+interface Numeral {
   /** Digits with at most one `.`, ready for `Number`. */
   readonly digits: string;
   /** The decimal reading, where `digits` took a lone mark to group thousands. */

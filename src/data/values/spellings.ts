@@ -2,7 +2,7 @@ import type { Quantity, Unit } from '../../types/values';
 import * as units from './units';
 
 /** One unit, or the two that the spelling could mean. */
-export type Meaning = readonly [Unit] | readonly [Unit, Unit];
+type Meaning = readonly [Unit] | readonly [Unit, Unit];
 
 const words = (list: string): string[] => list.split(' ');
 
