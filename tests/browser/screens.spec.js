@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { chooseChip, fill, open, tour } from '../acceptance/steps';
 import { expect, test } from './fixtures';
 
