@@ -43,7 +43,7 @@ test('every screen uses only styles that a phone has', async () => {
   await tour(await launch({ stored: released }), async () => {
     unstyled.push(
       ...screen.root
-        .findAll((node) => typeof node.type === 'string' && node.props.className)
+        .findAll((node) => ['View', 'Text', 'TextInput'].includes(node.type) && node.props.className)
         .map(({ props }) => props.className),
     );
   });

@@ -24,7 +24,7 @@ interface DesignRowProps {
   readonly onRename: (design: Design) => void;
 }
 
-const DELETE_PANEL = (
+const deletePanel = (): ReactNode => (
   <View className="w-32 items-center justify-center bg-danger">
     <Icon name="delete" ink="page" />
   </View>
@@ -57,7 +57,7 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
 
   return (
     <ReanimatedSwipeable
-      renderRightActions={() => DELETE_PANEL}
+      renderRightActions={deletePanel}
       rightThreshold={90}
       onSwipeableOpenStartDrag={() => (swiped.current = true)}
       onSwipeableClose={() => (swiped.current = false)}
