@@ -4,6 +4,9 @@ const { cssVariables, DARK, LIGHT } = require('./src/data/drawings/palette');
 module.exports = {
   content: ['./src/components/**/*.tsx'],
   presets: [require('nativewind/preset')],
+  // With the default, NativeWind throws as the development server's page loads. No class here uses `dark:`,
+  // so the theme still follows the system through the media query below.
+  darkMode: 'class',
   theme: {
     colors: {
       ...Object.fromEntries(Object.keys(LIGHT).map((ink) => [ink, `var(--${ink})`])),
