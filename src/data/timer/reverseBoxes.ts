@@ -74,21 +74,24 @@ function boxOf(
   return { space, c, first1, last1, first2, last2, leastDuty, mostDuty, bound, halves: undefined };
 }
 
+/** Whether R1's range moves the timing more than R2's. An astable's R1 hardly counts beside a large R2. */
+function widestInR1({ space: { setup, r1, r2 }, first1, last1, first2, last2 }: Box): boolean {
+  if (first2 === last2) return true;
+  const inSeries = setup.mode === 'astable' ? r2[first2]! : 0;
+  return (r1[last1]! + inSeries) / (r1[first1]! + inSeries) > r2[last2]! / r2[first2]!;
+}
+
 /** A cut across R1 leaves each half with one of the whole box's extremes. */
 export function halvesOf(box: Box): readonly Box[] {
   const { space, c, first1, last1, first2, last2 } = box;
   const middle1 = (first1 + last1) >> 1;
   const middle2 = (first2 + last2) >> 1;
-  return (box.halves ??=
-    last1 - first1 > last2 - first2
-      ? [
-          boxOf(space, c, first1, middle1, first2, last2, box.leastDuty),
-          boxOf(space, c, middle1 + 1, last1, first2, last2, undefined, box.mostDuty),
-        ]
-      : [
-          boxOf(space, c, first1, last1, first2, middle2),
-          boxOf(space, c, first1, last1, middle2 + 1, last2),
-        ]);
+  return (box.halves ??= widestInR1(box)
+    ? [
+        boxOf(space, c, first1, middle1, first2, last2, box.leastDuty),
+        boxOf(space, c, middle1 + 1, last1, first2, last2, undefined, box.mostDuty),
+      ]
+    : [boxOf(space, c, first1, last1, first2, middle2), boxOf(space, c, first1, last1, middle2 + 1, last2)]);
 }
 
 export function rootBoxes(query: ReverseQuery, mode: Mode): Box[] {
