@@ -51,6 +51,8 @@ export function FormScroll({
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      // As a flex box, a browser lays out all of its content again whenever any text in it changes.
+      className="web:block"
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (port.current.offset = nativeEvent.contentOffset.y)}

@@ -9,7 +9,13 @@ import { useWords } from '../state/words';
 export function Graph({ scope, ...frame }: WaveformFrame & { readonly scope: Scope }): ReactNode {
   const words = useWords();
   return (
-    <View testID="graph" accessible role="img" aria-label={scopeText(scope, words)} className="absolute">
+    <View
+      testID="graph"
+      accessible
+      role="img"
+      aria-label={scopeText(scope, words)}
+      className="absolute web:block"
+    >
       <Picture drawing={drawWaveform(scope, frame, words)} />
     </View>
   );

@@ -4,6 +4,7 @@ import { clamp } from '../../data/drawings/shapes';
 import type { Mode } from '../../types/timer';
 import { FormScroll } from '../controls/FormScroll';
 import { SafeFrame } from '../controls/Page';
+import { Pane } from '../controls/Pane';
 import { useSize } from '../controls/useSize';
 import { AdBanner } from '../designer/AdBanner';
 import { Controls } from '../designer/Controls';
@@ -45,13 +46,15 @@ export function Designer({ mode }: { readonly mode: Mode }): ReactNode {
         <Toolbar collapsed={editing && tight && !wide} />
         <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
           <Instrument mode={mode} tight={tight} {...display} />
-          <FormScroll className="gap-3 px-3 pb-6 pt-1" onEditing={setEditing}>
-            <Controls mode={mode} />
-            <Warnings />
-            <AdBanner />
-            <Details mode={mode} />
-            {mode === 'pwm' && <PwmAdvice />}
-          </FormScroll>
+          <Pane className="flex-1">
+            <FormScroll className="gap-3 px-3 pb-6 pt-1" onEditing={setEditing}>
+              <Controls mode={mode} />
+              <Warnings />
+              <AdBanner />
+              <Details mode={mode} />
+              {mode === 'pwm' && <PwmAdvice />}
+            </FormScroll>
+          </Pane>
         </View>
       </View>
     </SafeFrame>
