@@ -11,6 +11,29 @@ import { useWords } from '../state/words';
 import { Bands } from './Bands';
 import { useModeField } from './useModeField';
 
+const WAYS = { down: { icon: 'minus', direction: -1 }, up: { icon: 'plus', direction: 1 } } as const;
+
+interface StepKeyProps {
+  readonly part: PartName;
+  readonly label: string;
+  readonly way: keyof typeof WAYS;
+  readonly onStep: (direction: 1 | -1) => void;
+}
+
+const StepKey = memo(function StepKey({ part, label, way, onStep }: StepKeyProps): ReactNode {
+  const { t } = useWords();
+  const { icon, direction } = WAYS[way];
+  return (
+    <IconButton
+      testID={`${way}-${part}`}
+      framed
+      icon={icon}
+      label={t(`field.${way}`, { field: label })}
+      onPress={() => onStep(direction)}
+    />
+  );
+});
+
 interface PartFieldProps {
   readonly mode: Mode;
   readonly part: PartName;
@@ -24,16 +47,14 @@ export const PartField = memo(function PartField({
   series,
   onActivate,
 }: PartFieldProps): ReactNode {
-  const { t } = useWords();
   const [entry, setEntry] = useModeField(mode, part);
   const label = partLabel(part, mode);
   const ohms = part === 'c' ? undefined : usedValue(part, entry, series);
 
-  const step = (direction: 1 | -1): void => {
+  const step = useStable((direction: 1 | -1): void => {
     onActivate(part);
     setEntry(stepped(part, entry, series, direction));
-  };
-  const [down, up] = [useStable(() => step(-1)), useStable(() => step(1))];
+  });
 
   return (
     <NumberField
@@ -45,24 +66,8 @@ export const PartField = memo(function PartField({
       onChange={setEntry}
       onEnter={() => onActivate(part)}
       aside={ohms !== undefined && <Bands id={part} ohms={ohms} series={series} />}
-      before={
-        <IconButton
-          testID={`down-${part}`}
-          framed
-          icon="minus"
-          label={t('field.down', { field: label })}
-          onPress={down}
-        />
-      }
-      after={
-        <IconButton
-          testID={`up-${part}`}
-          framed
-          icon="plus"
-          label={t('field.up', { field: label })}
-          onPress={up}
-        />
-      }
+      before={<StepKey part={part} label={label} way="down" onStep={step} />}
+      after={<StepKey part={part} label={label} way="up" onStep={step} />}
     />
   );
 });

@@ -19,26 +19,33 @@ interface PartSliderProps {
   readonly series: Series;
 }
 
-/** Sweeps the part that was touched last. It has one place on the screen, so nothing shifts when that changes. */
-export function PartSlider({ mode, part, series }: PartSliderProps): ReactNode {
-  const { t, style } = useWords();
+function Sweep({ mode, part, series, label }: PartSliderProps & { readonly label: string }): ReactNode {
+  const { style } = useWords();
   const [entry, setEntry] = useModeField(mode, part);
   const stops = useMemo(() => sliderStops(part, series), [part, series]);
   const value = usedValue(part, entry, series);
-  const label = partLabel(part, mode);
+  return (
+    <StopSlider
+      testID="slider"
+      label={label}
+      valueText={formatPart(value, PART_RULES[part].quantity, style)}
+      stop={nearestIndex(stops, value ?? 0)}
+      last={stops.length - 1}
+      onChange={(stop) => setEntry(entryOf(stops[stop], entry.unit))}
+    />
+  );
+}
+
+/** Sweeps the part that was touched last. It has one place on the screen, so nothing shifts when that changes. */
+export function PartSlider(props: PartSliderProps): ReactNode {
+  const { t } = useWords();
+  const field = partLabel(props.part, props.mode);
   return (
     <View className="flex-row items-center gap-1">
       <Txt size="small" ink="accent" bold className="min-w-11 text-center">
-        {label}
+        {field}
       </Txt>
-      <StopSlider
-        testID="slider"
-        label={t('field.slider', { field: label })}
-        valueText={formatPart(value, PART_RULES[part].quantity, style)}
-        stop={nearestIndex(stops, value ?? 0)}
-        last={stops.length - 1}
-        onChange={(stop) => setEntry(entryOf(stops[stop], entry.unit))}
-      />
+      <Sweep {...props} label={t('field.slider', { field })} />
     </View>
   );
 }

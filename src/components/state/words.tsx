@@ -11,7 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { setPageLanguage } from '../../data/device/pageLanguage';
-import { createTranslator, resolveLocale, type Words } from '../../data/locales/words';
+import { createTranslator, remembering, resolveLocale, type Words } from '../../data/locales/words';
 import { useAppState } from './appState';
 
 const WordsContext = createContext<Words | undefined>(undefined);
@@ -23,7 +23,10 @@ export function WordsProvider({ children }: PropsWithChildren): ReactNode {
   const { language, mark } = resolveLocale(choice, useLocales());
   const [i18n] = useState(createTranslator);
   const { t } = useTranslation(undefined, { i18n, lng: language });
-  const words = useMemo(() => ({ t, language, style: { mark, units } }), [t, language, mark, units]);
+  const words = useMemo(
+    () => ({ t: remembering(t), language, style: { mark, units } }),
+    [t, language, mark, units],
+  );
   useEffect(() => setPageLanguage(language), [language]);
   return <WordsContext value={words}>{children}</WordsContext>;
 }

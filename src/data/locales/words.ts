@@ -1,4 +1,4 @@
-import { createInstance, type i18n, type TFunction } from 'i18next';
+import { createInstance, type i18n, type ParseKeys, type TFunction } from 'i18next';
 import type { Language, Settings } from '../../types/saved';
 import type { DecimalMark, NumberStyle } from '../../types/values';
 import { en } from './en';
@@ -32,6 +32,16 @@ export function createTranslator(): i18n {
     interpolation: { escapeValue: false },
   });
   return translator;
+}
+
+/** Looks a phrase with no values up only once. An edit asks for a dozen, and each lookup is slow. */
+export function remembering(t: TFunction): TFunction {
+  const phrases = new Map<ParseKeys, string>();
+  return ((key: ParseKeys, values?: never) => {
+    if (values) return t(key, values);
+    if (!phrases.has(key)) phrases.set(key, t(key));
+    return phrases.get(key);
+  }) as TFunction;
 }
 
 /** The device's decimal mark wins where it speaks the app's language: Mexico writes 4.7 and Spain 4,7. */
