@@ -16,6 +16,23 @@ export const flows = (expect) => ({
     expect([await app.has('trace-output-real'), await app.has('warning-too-fast')]).toEqual([true, true]);
   },
 
+  async 'the lower rows and the PWM filter follow an edit'(launch) {
+    const app = await launch();
+    const rows = () =>
+      Promise.all(['tauCharge', 'tauDischarge', 'firstHigh'].map((name) => app.text(`formula-${name}`)));
+    expect(await rows()).toEqual(['110.0 ms', '100.0 ms', '120.8 ms']);
+    await app.type('input-r2', '20k');
+    await app.until(async () => expect(await rows()).toEqual(['210.0 ms', '200.0 ms', '230.7 ms']));
+    await app.type('input-r2', '');
+    await app.until(async () => expect(await rows()).toEqual(['—', '—', '—']));
+
+    // For 1 % ripple, RC must pass 100·high·low/period: 37 ms on 100 nF, and ten times that on 1 µF.
+    await app.tap('tab-pwm');
+    expect(await app.text('pwm-filter')).toMatch(/12 kΩ.*3\.3 µF/);
+    await app.type('input-c', '1');
+    await app.until(async () => expect(await app.text('pwm-filter')).toMatch(/12 kΩ.*33 µF/));
+  },
+
   async 'empty, zero and half-typed text show dashes, and an error only once left'(launch) {
     const app = await launch();
     for (const text of ['', '0', '1e']) {

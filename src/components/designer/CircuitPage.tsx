@@ -4,7 +4,7 @@ import { EmptyState } from '../controls/EmptyState';
 import { Page } from '../controls/Page';
 import { useAppState } from '../state/appState';
 import { type PageName, useRoutes } from '../state/routes';
-import { useResults } from '../state/selectors';
+import { useResults } from '../state/results';
 import { useWords } from '../state/words';
 
 /** Sends the user to the Designer's last tab. */

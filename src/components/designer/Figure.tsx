@@ -3,24 +3,25 @@ import { FIGURE_QUANTITIES } from '../../data/locales/messages';
 import { formatResult } from '../../data/values/format';
 import type { Answers, Figures } from '../../types/timer';
 import { Txt, type TxtProps } from '../controls/Txt';
-import { useResults } from '../state/selectors';
+import { useResults } from '../state/results';
 import { useWords } from '../state/words';
 
-interface FigureProps extends TxtProps {
+interface FigureName {
   readonly answer: keyof Answers;
   readonly name: keyof Figures;
-  /** For text whose size depends on its length. */
-  readonly styleFor?: (text: string) => TxtProps['style'];
+}
+
+/** Bare text, so that an edit changes the characters without rendering the styled view around them. */
+function FigureText({ answer, name }: FigureName): string {
+  const value = useResults(({ answers }) => answers?.[answer]?.[name]);
+  return formatResult(value, FIGURE_QUANTITIES[name], useWords().style);
 }
 
 /** One live result: its number and unit, or a dash. */
-export function Figure({ answer, name, styleFor, ...look }: FigureProps): ReactNode {
-  const { style } = useWords();
-  const value = useResults(({ answers }) => answers?.[answer]?.[name]);
-  const text = formatResult(value, FIGURE_QUANTITIES[name], style);
+export function Figure({ answer, name, ...look }: FigureName & TxtProps): ReactNode {
   return (
-    <Txt {...look} testID={`${answer}-${name}`} figures style={styleFor?.(text)}>
-      {text}
+    <Txt {...look} testID={`${answer}-${name}`} figures>
+      <FigureText answer={answer} name={name} />
     </Txt>
   );
 }

@@ -3,10 +3,11 @@ import { Pressable, View } from 'react-native';
 import { scopeOf } from '../../data/timer/scope';
 import type { Mode } from '../../types/timer';
 import { Display } from '../controls/Display';
+import { Pane } from '../controls/Pane';
 import { Txt } from '../controls/Txt';
 import { type Size, useSize } from '../controls/useSize';
 import { useRoutes } from '../state/routes';
-import { useResults } from '../state/selectors';
+import { useResults } from '../state/results';
 import { useWords } from '../state/words';
 import { Graph } from './Graph';
 import { Readout } from './Readout';
@@ -32,7 +33,7 @@ export function Instrument({ mode, width, height, tight }: InstrumentProps): Rea
   const [graph, onLayout] = useSize(() => ({ width, height: height - READOUT_HEIGHT }));
 
   return (
-    <View style={{ width, height }}>
+    <Pane style={{ width, height }}>
       <Display className="flex-1">
         {kind !== 'invalid' && <Readout mode={mode} width={width} tight={tight} />}
         {kind === 'ready' ? (
@@ -53,6 +54,6 @@ export function Instrument({ mode, width, height, tight }: InstrumentProps): Rea
           </View>
         )}
       </Display>
-    </View>
+    </Pane>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { readDesigner } from '../../data/forms/designer';
 import { aimedAt } from '../../data/forms/reverse';
@@ -7,18 +7,13 @@ import { Button } from '../controls/Button';
 import { Heading, Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
-import { useResults } from '../state/selectors';
+import { AfterTheGraph, useResults } from '../state/results';
 import { useWords } from '../state/words';
 
-function Filter(): ReactNode {
+function FilterText(): ReactNode {
   const words = useWords();
-  const real = useDeferredValue(useResults(({ analysis }) => analysis?.real));
-  const text = useMemo(() => real?.kind === 'running' && filterText(real, words), [real, words]);
-  return (
-    <Txt testID="pwm-filter" size="small">
-      {text}
-    </Txt>
-  );
+  const real = useResults(({ analysis }) => analysis?.real);
+  return real?.kind === 'running' && filterText(real, words);
 }
 
 export function PwmAdvice(): ReactNode {
@@ -38,7 +33,11 @@ export function PwmAdvice(): ReactNode {
       {runs && (
         <>
           <Heading>{t('designer.filterTitle')}</Heading>
-          <Filter />
+          <Txt testID="pwm-filter" size="small">
+            <AfterTheGraph>
+              <FilterText />
+            </AfterTheGraph>
+          </Txt>
         </>
       )}
       <Button testID="pwm-optimise" icon="reverse" label={t('designer.optimise')} onPress={findParts} />

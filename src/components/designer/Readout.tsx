@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { textWidth } from '../../data/drawings/shapes';
-import { figureLabel, mainFigure, verdictText } from '../../data/locales/messages';
-import { formatClock } from '../../data/values/format';
+import { FIGURE_QUANTITIES, figureLabel, mainFigure, verdictText } from '../../data/locales/messages';
+import { formatClock, formatResult } from '../../data/values/format';
 import type { Answers, Mode } from '../../types/timer';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';
-import { useResults } from '../state/selectors';
+import { useResults } from '../state/results';
 import { useWords } from '../state/words';
 import { Figure } from './Figure';
 import { DISPLAY_TEXT_SCALE, TraceKey } from './TraceKey';
@@ -26,37 +26,37 @@ interface AnswerProps extends ReadoutProps {
   readonly drawn: boolean;
 }
 
-function PulseCaption({ answer }: Pick<AnswerProps, 'answer'>): ReactNode {
+function PulseText({ answer }: Pick<AnswerProps, 'answer'>): string {
   const words = useWords();
   const clock = useResults(({ answers }) => formatClock(answers?.[answer]?.high ?? 0));
-  return (
-    <Txt {...SMALL} ink="muted" figures>
-      {clock ?? figureLabel('high', 'mono', words)}
-    </Txt>
-  );
+  return clock ?? figureLabel('high', 'mono', words);
 }
 
 function Answer({ answer, mode, standsOut, drawn, width, tight }: AnswerProps): ReactNode {
-  const { t } = useWords();
+  const { t, style } = useWords();
+  const name = mainFigure(mode);
   const ink = answer === 'formula' ? 'accent' : standsOut ? 'caution' : 'text';
   const [largest, lineHeight] = tight ? [20, 26] : [28, 34];
+  const fontSize = useResults(({ answers }) => {
+    const text = formatResult(answers?.[answer]?.[name], FIGURE_QUANTITIES[name], style);
+    return Math.min(largest, (width / 2 - 20) / textWidth(text, 1.05));
+  });
   return (
     <View accessible className="flex-1">
       <TraceKey trace={answer} drawn={drawn} />
       <Figure
         answer={answer}
-        name={mainFigure(mode)}
+        name={name}
         size="custom"
         ink={ink}
         bold={standsOut}
         allowFontScaling={false}
-        styleFor={(text) => ({
-          fontSize: Math.min(largest, (width / 2 - 20) / textWidth(text, 1.05)),
-          lineHeight,
-        })}
+        style={{ fontSize, lineHeight }}
       />
       {mode === 'mono' ? (
-        <PulseCaption answer={answer} />
+        <Txt {...SMALL} ink="muted" figures>
+          <PulseText answer={answer} />
+        </Txt>
       ) : (
         <View className="flex-row gap-1.5">
           <Figure {...SMALL} answer={answer} name="duty" ink={ink} />
@@ -69,14 +69,10 @@ function Answer({ answer, mode, standsOut, drawn, width, tight }: AnswerProps): 
   );
 }
 
-function Verdict({ standsOut }: Pick<AnswerProps, 'standsOut'>): ReactNode {
+function VerdictText(): ReactNode {
   const words = useWords();
   const analysis = useResults((results) => results.analysis);
-  return (
-    <Txt {...SMALL} testID="verdict" size="caption" ink={standsOut ? 'caution' : 'muted'} className="flex-1">
-      {analysis && verdictText(analysis, words)}
-    </Txt>
-  );
+  return analysis && verdictText(analysis, words);
 }
 
 /** The main figure of both answers, and one line on how they compare. */
@@ -93,7 +89,15 @@ export function Readout(props: ReadoutProps): ReactNode {
       </View>
       {!props.tight && (
         <View className="mt-1.5 min-h-6 flex-row items-center gap-2 border-y border-line">
-          <Verdict standsOut={departs || stalls} />
+          <Txt
+            {...SMALL}
+            testID="verdict"
+            size="caption"
+            ink={departs || stalls ? 'caution' : 'muted'}
+            className="flex-1"
+          >
+            <VerdictText />
+          </Txt>
           {warnings > 0 && (
             <View
               accessible

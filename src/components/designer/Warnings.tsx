@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { warningText } from '../../data/locales/messages';
 import { Caution } from '../controls/Caution';
-import { useResults } from '../state/selectors';
+import { useResults } from '../state/results';
 import { useWords } from '../state/words';
 
 export function Warnings(): ReactNode {
