@@ -5,7 +5,7 @@ import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeabl
 import { withCircuit } from '../../data/forms/designer';
 import { setupText } from '../../data/locales/messages';
 import { circuitOf } from '../../data/saved/records';
-import { formulaModel } from '../../data/timer/formula';
+import { formulaTimes } from '../../data/timer/formula';
 import { measure, measureQuantity } from '../../data/timer/times';
 import { formatResult } from '../../data/values/format';
 import type { Design } from '../../types/saved';
@@ -37,11 +37,7 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
   const { designer, designs } = useAppState();
   const circuit = circuitOf(design);
   const { mode } = circuit;
-  const main = formatResult(
-    measure(mode, formulaModel(circuit).times(circuit, circuit)),
-    measureQuantity(mode),
-    style,
-  );
+  const main = formatResult(measure(mode, formulaTimes(circuit)), measureQuantity(mode), style);
 
   const load = (): void => {
     designer.setState((form) => withCircuit(form, circuit, design.series, design.id));

@@ -2,7 +2,7 @@ import type { Outcome, ReverseForm } from '../../types/forms';
 import type { ReverseQuery } from '../../types/reverse';
 import type { Circuit, Mode } from '../../types/timer';
 import type { Entry, FieldRule } from '../../types/values';
-import { formulaModel } from '../timer/formula';
+import { formulaTimes } from '../timer/formula';
 import { dutyPct, measure } from '../timer/times';
 import { entryOf } from '../values/entry';
 import { parseEntry } from '../values/parse';
@@ -56,7 +56,7 @@ export function readReverse(
 
 /** The formula's figures are what the user set out to get, so they become the target, rounded as shown. */
 export function aimedAt(form: ReverseForm, circuit: Circuit): ReverseForm {
-  const times = formulaModel(circuit).times(circuit, circuit);
+  const times = formulaTimes(circuit);
   const shown = (value: number): number => Number(value.toPrecision(4));
   return {
     ...form,

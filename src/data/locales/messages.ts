@@ -3,7 +3,7 @@ import type { Analysis, Circuit, Figures, Mode, PartName, Times, Timing, Warning
 import type { ColourCode, FieldRule, NumberStyle, Quantity, Series, TextProblem } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { STANDS_OUT_PCT } from '../timer/analyse';
-import { formulaModel } from '../timer/formula';
+import { formulaTimes } from '../timer/formula';
 import { pwmFilter } from '../timer/pwmFilter';
 import { dutyPct, measure, measureQuantity, timesOf } from '../timer/times';
 import { wiringOf } from '../timer/wiring';
@@ -170,7 +170,7 @@ export function scopeText({ circuit, traces: [{ cycle }] }: Scope, { t, style }:
 /** What a circuit is called until the user names it. */
 export const defaultName = (circuit: Circuit, words: Words): string => {
   const { mode } = circuit;
-  const main = measure(mode, formulaModel(circuit).times(circuit, circuit));
+  const main = measure(mode, formulaTimes(circuit));
   return `${words.t(`mode.${mode}`)} ${formatRounded(main, measureQuantity(mode), words.style)}`;
 };
 

@@ -1,4 +1,4 @@
-import type { Parts, Phase, Setup, Times, Timing, TimingModel } from '../../types/timer';
+import type { Circuit, Parts, Phase, Setup, Times, Timing, TimingModel } from '../../types/timer';
 import { chargingOhms, thresholdVolts } from './levels';
 
 interface FormulaModel extends TimingModel {
@@ -38,3 +38,5 @@ export function formulaModel(setup: Setup): FormulaModel {
 
   return { timing, times };
 }
+
+export const formulaTimes = (circuit: Circuit): Times => formulaModel(circuit).times(circuit, circuit);
