@@ -16,13 +16,14 @@ export const flows = (expect) => ({
     expect([await app.has('trace-output-real'), await app.has('warning-too-fast')]).toEqual([true, true]);
   },
 
-  async 'the lower rows and the PWM filter follow an edit'(launch) {
+  async 'the lower rows, the graph’s description and the PWM filter follow an edit'(launch) {
     const app = await launch();
     const rows = () =>
       Promise.all(['tauCharge', 'tauDischarge', 'firstHigh'].map((name) => app.text(`formula-${name}`)));
     expect(await rows()).toEqual(['110.0 ms', '100.0 ms', '120.8 ms']);
     await app.type('input-r2', '20k');
     await app.until(async () => expect(await rows()).toEqual(['210.0 ms', '200.0 ms', '230.7 ms']));
+    expect(await app.label('graph')).toMatch(/145\.6 ms.*138\.6 ms/);
     await app.type('input-r2', '');
     await app.until(async () => expect(await rows()).toEqual(['—', '—', '—']));
 

@@ -1,9 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { bandsText } from '../../data/locales/messages';
 import { colourCode } from '../../data/values/colourCode';
-import type { BandColour, Series } from '../../types/values';
+import type { BandColour, ColourCode, Series } from '../../types/values';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../state/words';
 
@@ -25,13 +25,6 @@ const PAINTS: Readonly<Record<BandColour, string>> = {
 /** The tolerance band stands apart, as on the part. */
 const BAND_X = [15, 24, 33, 47];
 
-const BODY = (
-  <>
-    <Path d="M0 9H66" stroke="#8B959B" strokeWidth={2} />
-    <Rect x={9} y={1} width={48} height={16} rx={5} fill="#E6D2A8" stroke="#9C8A62" />
-  </>
-);
-
 const Band = memo(function Band({
   x,
   colour,
@@ -42,6 +35,24 @@ const Band = memo(function Band({
   return <Rect x={x} y={1} width={5} height={16} fill={PAINTS[colour]} />;
 });
 
+const BODY = (
+  <>
+    <Path d="M0 9H66" stroke="#8B959B" strokeWidth={2} />
+    <Rect x={9} y={1} width={48} height={16} rx={5} fill="#E6D2A8" stroke="#9C8A62" />
+  </>
+);
+
+const Resistor = memo(function Resistor({ bands }: Pick<ColourCode, 'bands'>): ReactNode {
+  return (
+    <Svg aria-hidden width={66} height={18} style={{ flexShrink: 0 }}>
+      {BODY}
+      {bands.map((band, index) => (
+        <Band key={index} x={BAND_X[index]!} colour={band} />
+      ))}
+    </Svg>
+  );
+});
+
 interface BandsProps {
   readonly id: string;
   readonly ohms: number;
@@ -50,7 +61,7 @@ interface BandsProps {
 
 export const Bands = memo(function Bands({ id, ohms, series }: BandsProps): ReactNode {
   const words = useWords();
-  const code = colourCode(ohms, series);
+  const code = useMemo(() => colourCode(ohms, series), [ohms, series]);
   const text = bandsText(code, words) + (code.standard ? '' : `, ${words.t('field.nonStandard')}`);
   return (
     <View
@@ -63,12 +74,7 @@ export const Bands = memo(function Bands({ id, ohms, series }: BandsProps): Reac
       <Txt size="caption" ink="muted" className="shrink text-right leading-3">
         {text}
       </Txt>
-      <Svg aria-hidden width={66} height={18} style={{ flexShrink: 0 }}>
-        {BODY}
-        {code.bands.map((band, index) => (
-          <Band key={index} x={BAND_X[index]!} colour={band} />
-        ))}
-      </Svg>
+      <Resistor bands={useDeferredValue(code.bands)} />
     </View>
   );
 });

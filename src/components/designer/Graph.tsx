@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { drawWaveform, type WaveformFrame } from '../../data/drawings/waveform';
 import { scopeText } from '../../data/locales/messages';
@@ -6,17 +6,22 @@ import type { Scope } from '../../types/scope';
 import { Picture } from '../controls/Picture';
 import { useWords } from '../state/words';
 
-export function Graph({ scope, ...frame }: WaveformFrame & { readonly scope: Scope }): ReactNode {
+/** Describes the graph to a screen reader. It stands apart, so that moving the traces does not render it. */
+export function Graph({ scope, children }: PropsWithChildren<{ readonly scope?: Scope }>): ReactNode {
   const words = useWords();
   return (
     <View
       testID="graph"
       accessible
       role="img"
-      aria-label={scopeText(scope, words)}
+      aria-label={scope && scopeText(scope, words)}
       className="absolute web:block"
     >
-      <Picture drawing={drawWaveform(scope, frame, words)} />
+      {children}
     </View>
   );
+}
+
+export function Plot({ scope, ...frame }: WaveformFrame & { readonly scope: Scope }): ReactNode {
+  return <Picture drawing={drawWaveform(scope, frame, useWords())} />;
 }

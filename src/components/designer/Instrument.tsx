@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { scopeOf } from '../../data/timer/scope';
 import type { Mode } from '../../types/timer';
@@ -9,7 +9,7 @@ import { type Size, useSize } from '../controls/useSize';
 import { useRoutes } from '../state/routes';
 import { useResults } from '../state/results';
 import { useWords } from '../state/words';
-import { Graph } from './Graph';
+import { Graph, Plot } from './Graph';
 import { Readout } from './Readout';
 
 interface InstrumentProps extends Size {
@@ -20,9 +20,14 @@ interface InstrumentProps extends Size {
 /** About what the readout takes, for the first frame. */
 const READOUT_HEIGHT = 108;
 
-function LiveGraph(size: Size): ReactNode {
+function LateGraph({ children }: PropsWithChildren): ReactNode {
+  const analysis = useResults((results) => results.analysis, 'late');
+  return <Graph scope={analysis && scopeOf(analysis)}>{children}</Graph>;
+}
+
+function LivePlot(size: Size): ReactNode {
   const analysis = useResults((results) => results.analysis);
-  return analysis && <Graph scope={scopeOf(analysis)} {...size} />;
+  return analysis && <Plot scope={scopeOf(analysis)} {...size} />;
 }
 
 /** The readout over the graph. Its size never depends on the results, so the controls stay under the thumb. */
@@ -44,7 +49,9 @@ export function Instrument({ mode, width, height, tight }: InstrumentProps): Rea
             onLayout={onLayout}
             className="flex-1 active:opacity-70"
           >
-            <LiveGraph {...graph} />
+            <LateGraph>
+              <LivePlot {...graph} />
+            </LateGraph>
           </Pressable>
         ) : (
           <View className="flex-1 items-center justify-center p-4">

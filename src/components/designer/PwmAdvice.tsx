@@ -7,12 +7,12 @@ import { Button } from '../controls/Button';
 import { Heading, Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
-import { AfterTheGraph, useResults } from '../state/results';
+import { useResults } from '../state/results';
 import { useWords } from '../state/words';
 
 function FilterText(): ReactNode {
   const words = useWords();
-  const real = useResults(({ analysis }) => analysis?.real);
+  const real = useResults(({ analysis }) => analysis?.real, 'late');
   return real?.kind === 'running' && filterText(real, words);
 }
 
@@ -34,9 +34,7 @@ export function PwmAdvice(): ReactNode {
         <>
           <Heading>{t('designer.filterTitle')}</Heading>
           <Txt testID="pwm-filter" size="small">
-            <AfterTheGraph>
-              <FilterText />
-            </AfterTheGraph>
+            <FilterText />
           </Txt>
         </>
       )}

@@ -14,6 +14,7 @@ import { PwmAdvice } from '../designer/PwmAdvice';
 import { Toolbar, TOOLBAR_HEIGHT } from '../designer/Toolbar';
 import { Warnings } from '../designer/Warnings';
 import { useAppState } from '../state/appState';
+import { LateResults } from '../state/results';
 
 const TAB_BAR_HEIGHT = 53;
 const CONTROLS_WIDTH = 390;
@@ -41,22 +42,24 @@ export function Designer({ mode }: { readonly mode: Mode }): ReactNode {
     : { width, height: tight ? 190 : clamp(0.41 * height, 236, 380) };
 
   return (
-    <SafeFrame aboveTabs>
-      <View onLayout={onLayout} className="flex-1 overflow-hidden">
-        <Toolbar collapsed={editing && tight && !wide} />
-        <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
-          <Instrument mode={mode} tight={tight} {...display} />
-          <Pane className="flex-1">
-            <FormScroll className="gap-3 px-3 pb-6 pt-1" onEditing={setEditing}>
-              <Controls mode={mode} />
-              <Warnings />
-              <AdBanner />
-              <Details mode={mode} />
-              {mode === 'pwm' && <PwmAdvice />}
-            </FormScroll>
-          </Pane>
+    <LateResults>
+      <SafeFrame aboveTabs>
+        <View onLayout={onLayout} className="flex-1 overflow-hidden">
+          <Toolbar collapsed={editing && tight && !wide} />
+          <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
+            <Instrument mode={mode} tight={tight} {...display} />
+            <Pane className="flex-1">
+              <FormScroll className="gap-3 px-3 pb-6 pt-1" onEditing={setEditing}>
+                <Controls mode={mode} />
+                <Warnings />
+                <AdBanner />
+                <Details mode={mode} />
+                {mode === 'pwm' && <PwmAdvice />}
+              </FormScroll>
+            </Pane>
+          </View>
         </View>
-      </View>
-    </SafeFrame>
+      </SafeFrame>
+    </LateResults>
   );
 }

@@ -36,14 +36,17 @@ function resultsOf(form: DesignerForm): Results {
 
 const LateFormContext = createContext<StoreApi<DesignerForm> | undefined>(undefined);
 
+/** A `late` result follows just after the graph, and does not hold it up. It needs a `LateResults` above. */
+export type Pace = 'live' | 'late';
+
 /** Renders its user again only when what it picks has changed, which keeps an edit within one frame. */
-export function useResults<Picked>(pick: (results: Results) => Picked): Picked {
+export function useResults<Picked>(pick: (results: Results) => Picked, pace: Pace = 'live'): Picked {
   const { designer } = useAppState();
-  return useStore(use(LateFormContext) ?? designer, (form) => pick(resultsOf(form)));
+  return useStore(pace === 'late' ? use(LateFormContext)! : designer, (form) => pick(resultsOf(form)));
 }
 
-/** For results that are seldom in view: they follow just after the graph, and do not hold it up. */
-export function AfterTheGraph({ children }: PropsWithChildren): ReactNode {
+/** Keeps a copy of the Designer's fields that trails them by one render. */
+export function LateResults({ children }: PropsWithChildren): ReactNode {
   const form = useDeferredValue(useStore(useAppState().designer));
   const [late] = useState(() => createStore(() => form));
   useLayoutEffect(() => late.setState(form, true), [late, form]);

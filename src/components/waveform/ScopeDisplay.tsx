@@ -9,7 +9,7 @@ import type { Scope } from '../../types/scope';
 import { Display } from '../controls/Display';
 import { Txt } from '../controls/Txt';
 import { type Size, useSize } from '../controls/useSize';
-import { Graph } from '../designer/Graph';
+import { Graph, Plot } from '../designer/Graph';
 import { DISPLAY_TEXT_SCALE, TraceKey } from '../designer/TraceKey';
 import { useWords } from '../state/words';
 import { createGestures, type Viewport } from './viewport';
@@ -43,8 +43,8 @@ function CursorText({
   );
 }
 
-function ViewedGraph({ scope, viewport, ...size }: ScopeProps & Size): ReactNode {
-  return <Graph scope={scope} {...size} {...useStore(viewport)} />;
+function ViewedPlot({ scope, viewport, ...size }: ScopeProps & Size): ReactNode {
+  return <Plot scope={scope} {...size} {...useStore(viewport)} />;
 }
 
 export function ScopeDisplay(props: ScopeProps): ReactNode {
@@ -65,7 +65,9 @@ export function ScopeDisplay(props: ScopeProps): ReactNode {
       </View>
       <GestureDetector gesture={gesture}>
         <View onLayout={onLayout} collapsable={false} className="mt-1 flex-1 web:select-none">
-          <ViewedGraph {...props} {...size} />
+          <Graph scope={props.scope}>
+            <ViewedPlot {...props} {...size} />
+          </Graph>
         </View>
       </GestureDetector>
       <View className="flex-row flex-wrap gap-x-4 px-3 py-2">
