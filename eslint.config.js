@@ -8,6 +8,7 @@ const DATA_LAYERS = ['device', 'exports', 'drawings', 'locales', 'saved', 'forms
 const zones = [
   { target: './src/types', from: ['./src/data', './src/components'] },
   { target: './src/data', from: './src/components' },
+  { target: './src/components/controls', from: './src/components', except: ['./controls'] },
   ...DATA_LAYERS.slice(1).map((layer, index) => ({
     target: `./src/data/${layer}`,
     from: DATA_LAYERS.slice(0, index + 1).map((above) => `./src/data/${above}`),

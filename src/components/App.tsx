@@ -8,10 +8,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../types/services';
 import { FONTS, usePalette } from './controls/theme';
-import { Toasts } from './controls/Toasts';
-import { Navigator } from './Navigator';
+import { Toasts } from './frame/Toasts';
+import { Navigator } from './frame/Navigator';
 import { AppStateContext, createAppState, useAppState } from './state/appState';
-import { WordsProvider } from './state/words';
+import { WordsProvider } from './state/WordsProvider';
 
 /** Sits inside the providers, so that a toast can be shown as soon as loading starts. */
 function Launch(): ReactNode {

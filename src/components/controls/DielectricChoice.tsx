@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { DIELECTRICS } from '../../data/saved/formats';
 import type { Dielectric } from '../../types/saved';
-import { Choice } from '../controls/Choice';
-import { useWords } from '../state/words';
+import { Choice } from './Choice';
+import { useWords } from './words';
 
 interface DielectricChoiceProps {
   readonly value: Dielectric;

@@ -5,7 +5,7 @@ import { entryOf, readField, textUnder, valueOf } from '../../data/values/entry'
 import { formatPart } from '../../data/values/format';
 import { snap } from '../../data/values/series';
 import type { Entry, FieldRule, Series } from '../../types/values';
-import { useWords } from '../state/words';
+import { useWords } from './words';
 import { Field, type FieldProps, SELECT_ON_FOCUS } from './Field';
 import { Icon } from './Icon';
 import { Txt } from './Txt';

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWords } from '../state/words';
+import { useWords } from './words';
 import { IconButton } from './Button';
 import { FormScroll } from './FormScroll';
 import { Txt } from './Txt';

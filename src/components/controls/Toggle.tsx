@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useWords } from '../state/words';
+import { useWords } from './words';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
 

@@ -4,7 +4,7 @@ import { Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
 import { useIsPro } from '../state/selectors';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 /** An ad that comes later than this stays collapsed, and does not push the results about. */
 const PATIENCE_MS = 2000;

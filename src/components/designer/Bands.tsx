@@ -5,7 +5,7 @@ import { bandsText } from '../../data/locales/messages';
 import { colourCode } from '../../data/values/colourCode';
 import type { BandColour, ColourCode, Series } from '../../types/values';
 import { Txt } from '../controls/Txt';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 const PAINTS: Readonly<Record<BandColour, string>> = {
   black: '#111111',

@@ -8,7 +8,7 @@ import { Row } from '../controls/Row';
 import { Sheet } from '../controls/Sheet';
 import { Hint, Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 export function ChipSheet({
   chosen,

@@ -5,7 +5,7 @@ import { STANDS_OUT_PCT } from '../../data/timer/analyse';
 import type { Figures, Mode } from '../../types/timer';
 import { CELL, TableHead, TableRow } from '../controls/TableRow';
 import { useResults } from '../state/results';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 import { Figure } from './Figure';
 
 /** The rows after these are seldom in view. */

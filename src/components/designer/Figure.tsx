@@ -4,7 +4,7 @@ import { formatResult } from '../../data/values/format';
 import type { Answers, Figures } from '../../types/timer';
 import { Txt, type TxtProps } from '../controls/Txt';
 import { type Pace, useResults } from '../state/results';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 interface FigureProps {
   readonly answer: keyof Answers;

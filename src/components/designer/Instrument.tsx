@@ -8,8 +8,8 @@ import { Txt } from '../controls/Txt';
 import { type Size, useSize } from '../controls/useSize';
 import { useRoutes } from '../state/routes';
 import { useResults } from '../state/results';
-import { useWords } from '../state/words';
-import { Graph, Plot } from './Graph';
+import { useWords } from '../controls/words';
+import { Graph, Plot } from '../circuit/Graph';
 import { Readout } from './Readout';
 
 interface InstrumentProps extends Size {

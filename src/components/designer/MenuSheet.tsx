@@ -5,7 +5,7 @@ import { Sheet } from '../controls/Sheet';
 import { Txt } from '../controls/Txt';
 import { PAGE_NAMES, useRoutes } from '../state/routes';
 import { useIsPro } from '../state/selectors';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 export function MenuSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { t } = useWords();

@@ -7,7 +7,7 @@ import type { Series } from '../../types/values';
 import { IconButton } from '../controls/Button';
 import { NumberField } from '../controls/NumberField';
 import { useStable } from '../controls/useStable';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 import { Bands } from './Bands';
 import { useModeField } from './useModeField';
 

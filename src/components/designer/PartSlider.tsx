@@ -10,7 +10,7 @@ import type { Mode, PartName } from '../../types/timer';
 import type { Series } from '../../types/values';
 import { StopSlider } from '../controls/StopSlider';
 import { Txt } from '../controls/Txt';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 import { useModeField } from './useModeField';
 
 interface PartSliderProps {

@@ -8,7 +8,7 @@ import { Heading, Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
 import { useResults } from '../state/results';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 function FilterText(): ReactNode {
   const words = useWords();

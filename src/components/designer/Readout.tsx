@@ -7,9 +7,9 @@ import type { Answers, Mode } from '../../types/timer';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';
 import { useResults } from '../state/results';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 import { Figure } from './Figure';
-import { DISPLAY_TEXT_SCALE, TraceKey } from './TraceKey';
+import { DISPLAY_TEXT_SCALE, TraceKey } from '../circuit/TraceKey';
 
 const SMALL = { size: 'small', maxFontSizeMultiplier: DISPLAY_TEXT_SCALE } as const;
 

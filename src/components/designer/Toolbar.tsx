@@ -8,15 +8,15 @@ import { CHIPS } from '../../data/timer/chips';
 import type { Circuit } from '../../types/timer';
 import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
-import { NameSheet } from '../controls/NameSheet';
+import { NameSheet } from '../saved/NameSheet';
 import { Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { notify } from '../state/notify';
 import { useRoutes } from '../state/routes';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 import { ChipSheet } from './ChipSheet';
 import { MenuSheet } from './MenuSheet';
-import { DISPLAY_TEXT_SCALE } from './TraceKey';
+import { DISPLAY_TEXT_SCALE } from '../circuit/TraceKey';
 
 export const TOOLBAR_HEIGHT = 48;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { warningText } from '../../data/locales/messages';
 import { Caution } from '../controls/Caution';
 import { useResults } from '../state/results';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 export function Warnings(): ReactNode {
   const words = useWords();

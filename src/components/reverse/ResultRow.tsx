@@ -7,7 +7,7 @@ import { formatPart, formatRounded } from '../../data/values/format';
 import type { ReverseRow } from '../../types/reverse';
 import { Row } from '../controls/Row';
 import { Txt } from '../controls/Txt';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 interface ResultRowProps {
   readonly row: ReverseRow;

@@ -13,7 +13,7 @@ import { EmptyState } from '../controls/EmptyState';
 import { Hint } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 import { ResultRow } from './ResultRow';
 
 export const Results = memo(function Results({
@@ -48,7 +48,7 @@ export const Results = memo(function Results({
   const load = (circuit: Circuit): void => {
     // A coarser series would snap the row to other values.
     designer.setState((state) => withCircuit(state, circuit, state.series === 'none' ? 'none' : series));
-    routes.navigate(circuit.mode);
+    routes.navigate('designer');
   };
 
   return (

@@ -18,7 +18,7 @@ import { Pair } from '../controls/Pair';
 import { Sheet } from '../controls/Sheet';
 import { useAppState } from '../state/appState';
 import { deleteWithUndo } from '../state/notify';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 /** Edits `cap`, or adds a capacitor if there is none. */
 export function CapacitorSheet({

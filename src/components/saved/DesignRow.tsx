@@ -16,7 +16,7 @@ import { Hint, Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { deleteWithUndo } from '../state/notify';
 import { useRoutes } from '../state/routes';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 interface DesignRowProps {
   readonly design: Design;
@@ -41,7 +41,7 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
 
   const load = (): void => {
     designer.setState((form) => withCircuit(form, circuit, design.series, design.id));
-    routes.navigate(mode);
+    routes.navigate('designer');
   };
   const rename = (): void => onRename(design);
   const remove = (): void => deleteWithUndo(designs, design);

@@ -1,9 +1,9 @@
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { clamp } from '../../data/drawings/shapes';
-import type { Mode } from '../../types/timer';
 import { FormScroll } from '../controls/FormScroll';
-import { SafeFrame } from '../controls/Page';
+import { SafeFrame } from '../frame/Page';
 import { Pane } from '../controls/Pane';
 import { useSize } from '../controls/useSize';
 import { AdBanner } from '../designer/AdBanner';
@@ -25,9 +25,9 @@ const TIGHT_HEIGHT = 400;
  * The display stays put while the controls scroll under it or, on a wide screen, beside it.
  * An edit does not render this: each field and figure follows the store by itself.
  */
-export function Designer({ mode }: { readonly mode: Mode }): ReactNode {
+export function Designer(): ReactNode {
   const { designer } = useAppState();
-  useLayoutEffect(() => designer.setState({ mode }), [designer, mode]);
+  const mode = useStore(designer, (form) => form.mode);
 
   const window = useWindowDimensions();
   const [{ width, height }, onLayout] = useSize(() => ({
@@ -50,7 +50,7 @@ export function Designer({ mode }: { readonly mode: Mode }): ReactNode {
             <Instrument mode={mode} tight={tight} {...display} />
             <Pane className="flex-1">
               <FormScroll className="gap-3 px-3 pb-6 pt-1" onEditing={setEditing}>
-                <Controls mode={mode} />
+                <Controls key={mode} mode={mode} />
                 <Warnings />
                 <AdBanner />
                 <Details mode={mode} />

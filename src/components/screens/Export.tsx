@@ -13,12 +13,12 @@ import type { Tolerances } from '../../types/tolerance';
 import { Button } from '../controls/Button';
 import { FormScroll } from '../controls/FormScroll';
 import { Heading, Hint, Txt } from '../controls/Txt';
-import { CircuitPage } from '../designer/CircuitPage';
+import { CircuitPage } from '../frame/CircuitPage';
 import { useAppState } from '../state/appState';
 import { notify } from '../state/notify';
 import { useRoutes } from '../state/routes';
 import { useIsPro, useTolerances } from '../state/selectors';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 const TEXT_EXPORTS: readonly (readonly [TextExport, testID: string])[] = [
   ['bomText', 'share-bom-text'],

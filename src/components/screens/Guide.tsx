@@ -4,10 +4,10 @@ import { drawPinout } from '../../data/drawings/pinout';
 import { MODES } from '../../data/timer/levels';
 import { DUAL_PINS, PIN_NAMES } from '../../data/timer/wiring';
 import { FormScroll } from '../controls/FormScroll';
-import { Page } from '../controls/Page';
+import { Page } from '../frame/Page';
 import { Plate } from '../controls/Plate';
 import { Hint, Txt } from '../controls/Txt';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 type Topic = 'formulas' | 'theory' | 'real' | 'pinout' | 'esr' | 'decoupling' | 'filtering';
 

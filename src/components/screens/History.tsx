@@ -4,16 +4,16 @@ import { useStore } from 'zustand';
 import { FREE_DESIGNS, withRecord } from '../../data/saved/records';
 import type { Design } from '../../types/saved';
 import { Button } from '../controls/Button';
-import { NameSheet } from '../controls/NameSheet';
-import { Page } from '../controls/Page';
+import { NameSheet } from '../saved/NameSheet';
+import { Page } from '../frame/Page';
 import { Hint } from '../controls/Txt';
-import { ToDesigner } from '../designer/CircuitPage';
+import { ToDesigner } from '../frame/CircuitPage';
 import { DesignRow } from '../saved/DesignRow';
 import { RecordList } from '../saved/RecordList';
 import { useAppState } from '../state/appState';
 import { deleteWithUndo } from '../state/notify';
 import { useIsPro } from '../state/selectors';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 export function History(): ReactNode {
   const { t, language } = useWords();

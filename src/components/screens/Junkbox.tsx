@@ -6,13 +6,13 @@ import { formatPart } from '../../data/values/format';
 import type { JunkCap } from '../../types/saved';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../controls/EmptyState';
-import { Page } from '../controls/Page';
+import { Page } from '../frame/Page';
 import { Row } from '../controls/Row';
 import { Hint, Txt } from '../controls/Txt';
 import { CapacitorSheet } from '../saved/CapacitorSheet';
 import { RecordList } from '../saved/RecordList';
 import { useAppState } from '../state/appState';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 interface CapacitorRowProps {
   readonly cap: JunkCap;

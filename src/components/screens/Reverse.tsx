@@ -11,13 +11,13 @@ import type { Setup } from '../../types/timer';
 import { Choice } from '../controls/Choice';
 import { FormScroll } from '../controls/FormScroll';
 import { NumberField } from '../controls/NumberField';
-import { Page } from '../controls/Page';
+import { Page } from '../frame/Page';
 import { Pair } from '../controls/Pair';
 import { Toggle } from '../controls/Toggle';
-import { ToDesigner } from '../designer/CircuitPage';
+import { ToDesigner } from '../frame/CircuitPage';
 import { Results } from '../reverse/Results';
 import { useAppState } from '../state/appState';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 const SERIES = ['E12', 'E24'] as const;
 const AIMS = ['real', 'formula'] as const;

@@ -7,9 +7,9 @@ import type { Circuit } from '../../types/timer';
 import { FormScroll } from '../controls/FormScroll';
 import { Plate } from '../controls/Plate';
 import { Heading, Hint } from '../controls/Txt';
-import { CircuitPage } from '../designer/CircuitPage';
-import { HalfChoice } from '../designer/HalfChoice';
-import { useWords } from '../state/words';
+import { CircuitPage } from '../frame/CircuitPage';
+import { HalfChoice } from '../circuit/HalfChoice';
+import { useWords } from '../controls/words';
 
 function Sheet({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const words = useWords();

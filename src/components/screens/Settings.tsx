@@ -8,10 +8,10 @@ import { SERIES_CHOICES } from '../../data/values/series';
 import type { Settings as Stored } from '../../types/saved';
 import { Choice } from '../controls/Choice';
 import { FormScroll } from '../controls/FormScroll';
-import { Page } from '../controls/Page';
+import { Page } from '../frame/Page';
 import { Hint } from '../controls/Txt';
 import { useAppState } from '../state/appState';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 /** Each language under its own name, so that it can be found from any other. */
 const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;

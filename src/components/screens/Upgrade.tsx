@@ -6,11 +6,11 @@ import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
 import { FormScroll } from '../controls/FormScroll';
 import { Icon } from '../controls/Icon';
-import { Page } from '../controls/Page';
+import { Page } from '../frame/Page';
 import { Hint, Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
 import { useIsPro } from '../state/selectors';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 const FEATURES = ['tolerance', 'envelope', 'pdf', 'history', 'noAds'] as const;
 

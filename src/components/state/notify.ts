@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import type { Strings } from '../../data/locales/en';
+import type { Strings } from '../../data/locales/languages';
 import { withoutRecord, withRecord } from '../../data/saved/records';
 import type { Slot } from '../../data/saved/slot';
 

@@ -1,6 +1,5 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { Mode } from '../../types/timer';
 
 /** In the menu's order. */
 export const PAGE_NAMES = [
@@ -19,7 +18,7 @@ export const PAGE_NAMES = [
 export type PageName = (typeof PAGE_NAMES)[number];
 
 /** `historyFull` is the Upgrade screen, opened by a save that the free tier has no room for. */
-export type Routes = Record<Mode | PageName | 'historyFull', undefined>;
+export type Routes = Record<'designer' | PageName | 'historyFull', undefined>;
 
 export const useRoutes = (): BottomTabNavigationProp<Routes> =>
   useNavigation<BottomTabNavigationProp<Routes>>();

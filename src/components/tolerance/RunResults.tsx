@@ -11,7 +11,7 @@ import { Caution } from '../controls/Caution';
 import { Plate } from '../controls/Plate';
 import { CELL, TableHead, TableRow } from '../controls/TableRow';
 import { Heading, Hint, Txt } from '../controls/Txt';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 export const RunResults = memo(function RunResults({
   circuit,

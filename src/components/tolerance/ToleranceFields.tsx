@@ -6,7 +6,7 @@ import { DielectricChoice } from '../controls/DielectricChoice';
 import { NumberField } from '../controls/NumberField';
 import { Pair } from '../controls/Pair';
 import { useAppState } from '../state/appState';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 export const ToleranceFields = memo(function ToleranceFields(): ReactNode {
   const { t } = useWords();

@@ -9,9 +9,9 @@ import type { Scope } from '../../types/scope';
 import { Display } from '../controls/Display';
 import { Txt } from '../controls/Txt';
 import { type Size, useSize } from '../controls/useSize';
-import { Graph, Plot } from '../designer/Graph';
-import { DISPLAY_TEXT_SCALE, TraceKey } from '../designer/TraceKey';
-import { useWords } from '../state/words';
+import { Graph, Plot } from '../circuit/Graph';
+import { DISPLAY_TEXT_SCALE, TraceKey } from '../circuit/TraceKey';
+import { useWords } from '../controls/words';
 import { createGestures, type Viewport } from './viewport';
 
 export interface ScopeProps {

@@ -6,7 +6,7 @@ import { formatRounded } from '../../data/values/format';
 import { IconButton } from '../controls/Button';
 import { StopSlider } from '../controls/StopSlider';
 import { Txt } from '../controls/Txt';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 import { type ScopeProps, useCursorText } from './ScopeDisplay';
 
 const CURSOR_STOPS = 200;

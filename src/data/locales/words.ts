@@ -1,8 +1,7 @@
 import { createInstance, type i18n, type ParseKeys, type TFunction } from 'i18next';
 import type { Language, Settings } from '../../types/saved';
 import type { DecimalMark, NumberStyle } from '../../types/values';
-import { en } from './en';
-import { es } from './es';
+import { en, es } from './languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

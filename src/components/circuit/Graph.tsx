@@ -4,7 +4,7 @@ import { drawWaveform, type WaveformFrame } from '../../data/drawings/waveform';
 import { scopeText } from '../../data/locales/messages';
 import type { Scope } from '../../types/scope';
 import { Picture } from '../controls/Picture';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 /** Describes the graph to a screen reader. It stands apart, so that moving the traces does not render it. */
 export function Graph({ scope, children }: PropsWithChildren<{ readonly scope?: Scope }>): ReactNode {

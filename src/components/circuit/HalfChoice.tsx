@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { CHIPS, HALVES } from '../../data/timer/chips';
 import { Choice } from '../controls/Choice';
 import { useAppState } from '../state/appState';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 /** Shown only for a dual timer. */
 export function HalfChoice(): ReactNode {

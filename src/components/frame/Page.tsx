@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type PageName, useRoutes } from '../state/routes';
-import { useWords } from '../state/words';
-import { IconButton } from './Button';
-import { Txt } from './Txt';
+import { useWords } from '../controls/words';
+import { IconButton } from '../controls/Button';
+import { Txt } from '../controls/Txt';
 
 /** Keeps its content clear of the notch, the home bar and the keyboard. A tab bar clears the home bar itself. */
 export function SafeFrame({

@@ -1,27 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { usePalette } from './controls/theme';
-import { ModeTabs } from './designer/ModeTabs';
-import { Designer } from './screens/Designer';
-import { Export } from './screens/Export';
-import { Guide } from './screens/Guide';
-import { History } from './screens/History';
-import { Junkbox } from './screens/Junkbox';
-import { Reverse } from './screens/Reverse';
-import { Schematic } from './screens/Schematic';
-import { Settings } from './screens/Settings';
-import { Tolerance } from './screens/Tolerance';
-import { Upgrade } from './screens/Upgrade';
-import { Waveform } from './screens/Waveform';
-import type { Routes } from './state/routes';
+import { usePalette } from '../controls/theme';
+import { ModeTabs } from './ModeTabs';
+import { Designer } from '../screens/Designer';
+import { Export } from '../screens/Export';
+import { Guide } from '../screens/Guide';
+import { History } from '../screens/History';
+import { Junkbox } from '../screens/Junkbox';
+import { Reverse } from '../screens/Reverse';
+import { Schematic } from '../screens/Schematic';
+import { Settings } from '../screens/Settings';
+import { Tolerance } from '../screens/Tolerance';
+import { Upgrade } from '../screens/Upgrade';
+import { Waveform } from '../screens/Waveform';
+import type { Routes } from '../state/routes';
 
 const Tabs = createBottomTabNavigator<Routes>();
 
 const SCREENS: Readonly<Record<keyof Routes, ReactNode>> = {
-  astable: <Designer mode="astable" />,
-  mono: <Designer mode="mono" />,
-  pwm: <Designer mode="pwm" />,
+  designer: <Designer />,
   waveform: <Waveform />,
   schematic: <Schematic />,
   reverse: <Reverse />,

@@ -1,23 +1,20 @@
 import type { ReactNode } from 'react';
 import type { Analysis } from '../../types/timer';
 import { EmptyState } from '../controls/EmptyState';
-import { Page } from '../controls/Page';
-import { useAppState } from '../state/appState';
+import { Page } from './Page';
 import { type PageName, useRoutes } from '../state/routes';
 import { useResults } from '../state/results';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
-/** Sends the user to the Designer's last tab. */
 export function ToDesigner({ id, message }: { readonly id: string; readonly message: string }): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
-  const { designer } = useAppState();
   return (
     <EmptyState
       id={id}
       message={message}
       action={t('action.toDesigner')}
-      onPress={() => routes.navigate(designer.getState().mode)}
+      onPress={() => routes.navigate('designer')}
     />
   );
 }

@@ -1,13 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
 import { MODES } from '../../data/timer/levels';
 import type { Mode } from '../../types/timer';
 import { Picture } from '../controls/Picture';
 import { Txt } from '../controls/Txt';
 import { useAppState } from '../state/appState';
-import { useWords } from '../state/words';
-import { DISPLAY_TEXT_SCALE } from './TraceKey';
+import { useWords } from '../controls/words';
+import { DISPLAY_TEXT_SCALE } from '../circuit/TraceKey';
 
 const GLYPHS: Readonly<Record<Mode, string>> = {
   astable: 'M1 14h3V2h8v12h8V2h8v12h3',
@@ -16,11 +17,11 @@ const GLYPHS: Readonly<Record<Mode, string>> = {
 };
 
 /** The tab bar. The other screens are routes of the same navigator, and show none. */
-export function ModeTabs({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function ModeTabs({ state, insets }: BottomTabBarProps): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState();
-  const current = state.routes[state.index]!.name;
-  if (!MODES.some((mode) => mode === current)) return null;
+  const current = useStore(designer, (form) => form.mode);
+  if (state.routes[state.index]!.name !== 'designer') return null;
   return (
     <View
       role="tablist"
@@ -36,11 +37,7 @@ export function ModeTabs({ state, navigation, insets }: BottomTabBarProps): Reac
             testID={`tab-${mode}`}
             role="tab"
             aria-selected={selected}
-            onPress={() => {
-              // Set first, so that the new tab's first render already has its own results.
-              designer.setState({ mode });
-              navigation.navigate(mode);
-            }}
+            onPress={() => designer.setState({ mode })}
             className={`min-h-[52px] flex-1 items-center justify-center gap-1 border-t-2 active:bg-tint ${selected ? 'border-accent' : 'border-panel'}`}
           >
             <Picture

@@ -3,10 +3,10 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { NoticeProps } from '../state/notify';
-import { useWords } from '../state/words';
-import { IconButton } from './Button';
-import { Display } from './Display';
-import { Txt } from './Txt';
+import { useWords } from '../controls/words';
+import { IconButton } from '../controls/Button';
+import { Display } from '../controls/Display';
+import { Txt } from '../controls/Txt';
 
 const ABOVE_TABS = 64;
 

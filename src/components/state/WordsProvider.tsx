@@ -1,22 +1,11 @@
 import { useLocales } from 'expo-localization';
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  use,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { setPageLanguage } from '../../data/device/pageLanguage';
-import { createTranslator, remembering, resolveLocale, type Words } from '../../data/locales/words';
+import { createTranslator, remembering, resolveLocale } from '../../data/locales/words';
+import { WordsContext } from '../controls/words';
 import { useAppState } from './appState';
-
-const WordsContext = createContext<Words | undefined>(undefined);
-
-export const useWords = (): Words => use(WordsContext)!;
 
 export function WordsProvider({ children }: PropsWithChildren): ReactNode {
   const { language: choice, units } = useStore(useAppState().settings.store);

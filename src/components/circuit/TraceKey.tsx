@@ -4,7 +4,7 @@ import { drawTraceKey } from '../../data/drawings/traceKey';
 import type { TraceRole } from '../../types/scope';
 import { Picture } from '../controls/Picture';
 import { Txt } from '../controls/Txt';
-import { useWords } from '../state/words';
+import { useWords } from '../controls/words';
 
 /** Text on the display grows less than elsewhere, so that the fields keep their room. */
 export const DISPLAY_TEXT_SCALE = 1.3;

@@ -1,9 +1,9 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { MAX_NAME_LENGTH, nameProblem, oneLine } from '../../data/values/name';
-import { useWords } from '../state/words';
-import { Button } from './Button';
-import { Field, SELECT_ON_FOCUS } from './Field';
-import { Sheet } from './Sheet';
+import { useWords } from '../controls/words';
+import { Button } from '../controls/Button';
+import { Field, SELECT_ON_FOCUS } from '../controls/Field';
+import { Sheet } from '../controls/Sheet';
 
 interface NameSheetProps {
   readonly title: string;

@@ -1,0 +1,36 @@
+import type { Translated } from '../../types/words';
+import * as build from './strings/build';
+import * as common from './strings/common';
+import * as designer from './strings/designer';
+import * as guide from './strings/guide';
+import * as pro from './strings/pro';
+import * as reverse from './strings/reverse';
+import * as saved from './strings/saved';
+import * as tolerance from './strings/tolerance';
+import * as typing from './strings/typing';
+
+export const en = {
+  ...build.en,
+  ...common.en,
+  ...designer.en,
+  ...guide.en,
+  ...pro.en,
+  ...reverse.en,
+  ...saved.en,
+  ...tolerance.en,
+  ...typing.en,
+};
+
+export type Strings = Translated<typeof en>;
+
+export const es: Strings = {
+  ...build.es,
+  ...common.es,
+  ...designer.es,
+  ...guide.es,
+  ...pro.es,
+  ...reverse.es,
+  ...saved.es,
+  ...tolerance.es,
+  ...typing.es,
+};

@@ -1,0 +1,93 @@
+import type { Translated } from '../../../types/words';
+
+export const en = {
+  guide: {
+    formulas: {
+      title: 'Formulas',
+      astable:
+        'tHigh = ln 2 · (R1 + R2) · C\ntLow = ln 2 · R2 · C\nT = tHigh + tLow,  f = 1 / T\nduty = tHigh / T',
+      mono: 'T = ln 3 · R · C ≈ 1.1 · R · C',
+      pwm: 'tHigh = ln 2 · R1 · C\ntLow = ln 2 · R2 · C\nWith a control voltage:\ntHigh = R1 · C · ln((Vcc − Vctl/2) / (Vcc − Vctl))',
+      body: 'Many calculators round 1 / ln 2 = 1.4427 to 1.44. For 1 kΩ, 10 kΩ and 10 µF they show 6.857 Hz, where the exact formula gives 6.870 Hz.',
+    },
+    theory: {
+      title: 'How a 555 works',
+      body: 'Three equal resistors inside the chip set two levels, ⅓ and ⅔ of the supply. When TRIG falls below the lower level, a latch sets: the output goes high and the discharge transistor turns off. When THRES rises above the upper level, the latch clears: the output goes low and the transistor turns on.\n\nIn an astable, C charges through R1 and R2 and discharges through R2 alone, so the formula’s duty is always over 50 %. The first high time is 1.585 times the others, because C starts from 0 V.\n\nIn a monostable, C is held empty until a trigger arrives, then charges once through R.\n\nIn PWM, a diode carries the charging current past R2, so R1 sets the high time and R2 the low time. A voltage on CONT replaces the upper level, and half of it becomes the lower one.',
+    },
+    real: {
+      title: 'Why real circuits differ',
+      body: 'The comparators take 0.1 to 0.6 µs to act, and C overshoots meanwhile. At 250 kHz an NE555 runs about 30 % slow.\n\nThe discharge transistor has some 6 to 75 Ω of resistance. With a small R1 it cannot pull C towards 0 V, which stretches the low time and can take an astable’s duty under 50 %.\n\nThe PWM diode drops about 0.5 V, which slows charging most at a low supply. At 5 V, a design for 721 Hz and 50 % runs near 630 Hz and 56 %.\n\nPin capacitance matters below about 200 pF, and leakage above about 1 MΩ. The real-parts estimate allows for all of these at typical values. It does not know your own parts’ tolerances, your load or your wiring.',
+    },
+    pinout: {
+      title: 'DIP-8 pinout',
+      label: 'The eight-pin package from above, with pin 1 to the left of the notch',
+      GND: 'Ground.',
+      TRIG: 'Below ⅓ Vcc, sets the output high. Overrides THRES.',
+      OUT: 'The output.',
+      RESET: 'Below about 0.7 V, forces the output low. Tie it to Vcc if unused.',
+      CONT: 'The upper level. Add 10 nF to ground unless you drive it.',
+      THRES: 'Above ⅔ Vcc, sets the output low.',
+      DISCH: 'Conducts to ground while the output is low.',
+      VCC: 'The positive supply.',
+      dual: 'NE556: pin {{a}} (half A), {{b}} (half B).',
+    },
+    esr: {
+      title: 'Capacitor ESR and leakage',
+      body: 'A capacitor’s equivalent series resistance (ESR) adds a voltage step each time the current reverses, so the thresholds are reached early. With resistors of 1 kΩ and up, an ESR of an ohm or so changes the timing by well under 1 %. It rises in old or cold electrolytics.\n\nLeakage and tolerance usually matter more. An electrolytic may be 20 % off its marked value and leak microamps, enough to stop a long timer. X7R ceramics change with temperature and lose capacitance under DC. For steady timing, use film or C0G.',
+    },
+    decoupling: {
+      title: 'Decoupling',
+      body: 'A bipolar 555 draws a spike of 100 mA or more each time its output switches, which can retrigger it or upset nearby chips. Put a 100 nF ceramic right at the supply pins, and add 10 µF or so when the leads are long or the load is heavy. CMOS versions draw far less but still need the 100 nF.\n\nA 10 nF capacitor on CONT keeps supply noise off the thresholds.',
+    },
+    filtering: {
+      title: 'PWM filtering',
+      body: 'An RC low-pass turns PWM into a steady voltage: the duty D times the output’s high level. Peak-to-peak ripple is about D · (1 − D) / (f · R · C) of the swing, and is worst at 50 %. There, 1 % ripple needs R · C of 25 periods.\n\nThe output settles to within 1 % in 4.6 · R · C, so less ripple means a slower response. Raising the frequency improves both. Keep the load at least 100 times R, or buffer the filter.',
+    },
+  },
+} as const;
+
+export const es: Translated<typeof en> = {
+  guide: {
+    formulas: {
+      title: 'Fórmulas',
+      astable:
+        'tAlto = ln 2 · (R1 + R2) · C\ntBajo = ln 2 · R2 · C\nT = tAlto + tBajo,  f = 1 / T\nciclo = tAlto / T',
+      mono: 'T = ln 3 · R · C ≈ 1,1 · R · C',
+      pwm: 'tAlto = ln 2 · R1 · C\ntBajo = ln 2 · R2 · C\nCon tensión de control:\ntAlto = R1 · C · ln((Vcc − Vctl/2) / (Vcc − Vctl))',
+      body: 'Muchas calculadoras redondean 1 / ln 2 = 1,4427 a 1,44. Con 1 kΩ, 10 kΩ y 10 µF muestran 6,857 Hz, mientras que la fórmula exacta da 6,870 Hz.',
+    },
+    theory: {
+      title: 'Cómo funciona un 555',
+      body: 'Tres resistencias iguales dentro del chip fijan dos niveles, ⅓ y ⅔ de la alimentación. Cuando TRIG cae por debajo del nivel inferior se activa un biestable: la salida pasa a alto y el transistor de descarga se corta. Cuando THRES supera el nivel superior, el biestable se borra: la salida pasa a bajo y el transistor conduce.\n\nEn un astable, C se carga por R1 y R2 y se descarga solo por R2, así que el ciclo de trabajo de la fórmula siempre supera el 50 %. El primer tiempo en alto es 1,585 veces los demás, porque C parte de 0 V.\n\nEn un monoestable, C se mantiene vacío hasta que llega un disparo y entonces se carga una vez por R.\n\nEn PWM, un diodo desvía de R2 la corriente de carga, de modo que R1 fija el tiempo en alto y R2 el tiempo en bajo. Una tensión en CONT sustituye al nivel superior, y su mitad pasa a ser el inferior.',
+    },
+    real: {
+      title: 'Por qué difiere el circuito real',
+      body: 'Los comparadores tardan de 0,1 a 0,6 µs en actuar y, mientras tanto, C rebasa el umbral. A 250 kHz un NE555 va un 30 % más lento.\n\nEl transistor de descarga tiene entre 6 y 75 Ω de resistencia. Con una R1 pequeña no puede llevar C hacia 0 V, lo que alarga el tiempo en bajo y puede dejar el ciclo de un astable por debajo del 50 %.\n\nEn el diodo del PWM caen unos 0,5 V, lo que frena la carga sobre todo con poca alimentación. A 5 V, un diseño de 721 Hz y 50 % funciona a unos 630 Hz y 56 %.\n\nLa capacidad de los pines importa por debajo de unos 200 pF, y las fugas por encima de 1 MΩ. «Piezas reales» tiene en cuenta todo esto con valores típicos. No conoce las tolerancias de tus piezas, ni tu carga, ni tu cableado.',
+    },
+    pinout: {
+      title: 'Patillaje DIP-8',
+      label: 'El encapsulado de ocho pines visto desde arriba, con el pin 1 a la izquierda de la muesca',
+      GND: 'Masa.',
+      TRIG: 'Por debajo de ⅓ Vcc pone la salida en alto. Prevalece sobre THRES.',
+      OUT: 'La salida.',
+      RESET: 'Por debajo de unos 0,7 V fuerza la salida a bajo. Conéctalo a Vcc si no lo usas.',
+      CONT: 'El nivel superior. Añade 10 nF a masa si no le aplicas tensión.',
+      THRES: 'Por encima de ⅔ Vcc pone la salida en bajo.',
+      DISCH: 'Conduce a masa mientras la salida está en bajo.',
+      VCC: 'La alimentación positiva.',
+      dual: 'NE556: pin {{a}} (mitad A), {{b}} (mitad B).',
+    },
+    esr: {
+      title: 'ESR y fugas del condensador',
+      body: 'La resistencia serie equivalente (ESR) de un condensador añade un escalón de tensión cada vez que la corriente se invierte, y los umbrales se alcanzan antes. Con resistencias de 1 kΩ o más, una ESR de alrededor de un ohmio cambia los tiempos bastante menos del 1 %. Aumenta en los electrolíticos viejos o fríos.\n\nLas fugas y la tolerancia suelen importar más. Un electrolítico puede desviarse un 20 % de su valor marcado y tener microamperios de fuga, suficientes para detener un temporizador largo. Los cerámicos X7R varían con la temperatura y pierden capacidad con tensión continua. Para tiempos estables, usa película o C0G.',
+    },
+    decoupling: {
+      title: 'Desacoplo',
+      body: 'Un 555 bipolar consume un pico de 100 mA o más cada vez que conmuta su salida, lo que puede redispararlo o afectar a los chips cercanos. Pon un cerámico de 100 nF junto a los pines de alimentación y añade unos 10 µF si los cables son largos o la carga es grande. Las versiones CMOS consumen mucho menos, pero también necesitan los 100 nF.\n\nUn condensador de 10 nF en CONT aparta de los umbrales el ruido de la alimentación.',
+    },
+    filtering: {
+      title: 'Filtrado de PWM',
+      body: 'Un filtro RC de paso bajo convierte el PWM en una tensión continua: el ciclo de trabajo D por el nivel alto de la salida. El rizado de pico a pico es de aproximadamente D · (1 − D) / (f · R · C) de la excursión, y es máximo al 50 %. En ese caso, un rizado del 1 % exige un R · C de 25 periodos.\n\nLa salida se estabiliza al 1 % en 4,6 · R · C, así que menos rizado supone una respuesta más lenta. Subir la frecuencia mejora ambas cosas. Mantén la carga en al menos 100 veces R, o pon un seguidor tras el filtro.',
+    },
+  },
+};
