@@ -11,11 +11,12 @@ export type Quantity =
   | 'tempco'
   | 'count';
 
-/** One of this unit is `factor × 10^exponent` base units. Only minutes and hours have a factor. */
+/** One of this unit is `factor × 10^exponent / divisor` base units. */
 export interface Unit {
   readonly symbol: string;
   readonly exponent: number;
   readonly factor?: number;
+  readonly divisor?: number;
 }
 
 export type DecimalMark = '.' | ',';
@@ -56,7 +57,15 @@ export type TextProblem =
 export type Reading =
   | { readonly kind: 'empty' }
   | { readonly kind: 'problem'; readonly problem: TextProblem }
-  | { readonly kind: 'value'; readonly value: number; readonly unit: Unit };
+  | {
+      readonly kind: 'value';
+      readonly value: number;
+      readonly unit: Unit;
+      /** The capacitor marking that the value was read from. */
+      readonly marking?: string;
+      /** The text began with ±. */
+      readonly bothWays?: boolean;
+    };
 
 export type BandColour =
   | 'black'

@@ -1,14 +1,16 @@
-import type { Entry, Quantity, Reading, TextProblem, Unit } from '../../types/values';
+import type { DecimalMark, Entry, Quantity, Reading, TextProblem, Unit } from '../../types/values';
+import { durationReadings } from './duration';
+import { bareCapacitor, bareResistor, markedFarads } from './markings';
 import { readNumeral } from './numeral';
 import { beginsUnit, meaningOf } from './spellings';
-import { fromDigits } from './units';
+import { fromDigits, PICOFARAD, SECOND } from './units';
 
 export const MAX_TEXT_LENGTH = 40;
 
 /** The units in which numbers over a thousand are usual, so that `5,000` needs no question. */
 const GROUPING_UNITS = new Set(['Ω', 'Hz', 'pF', 'µF', '']);
 
-/** Letters that may stand in for the decimal mark (IEC 60062), as in 4k7. Times have none: 1h30 is not 1.3 h. */
+/** Letters that may stand in for the decimal mark (IEC 60062), as in 4k7. */
 const LETTER_AS_MARK: Readonly<Partial<Record<Quantity, RegExp>>> = {
   resistance: /^(\d*)([rkmω])(\d+) ?(ω|r|ohms?|ohmios?)?$/i,
   capacitance: /^(\d*)([pnum])(\d+) ?(f)?$/i,
@@ -17,11 +19,6 @@ const LETTER_AS_MARK: Readonly<Partial<Record<Quantity, RegExp>>> = {
 };
 
 const NUMBER_THEN_UNIT = /^([\d.,]+(?:[ '’]\d[\d.,]*)*)(?:e([+-]?\d+))?(.*)$/i;
-
-const RATING = String.raw`\d+(?:[.,]\d+)? ?k?v(?:\d|dc|ac|olts?)?`;
-const RATING_AFTER = new RegExp(String.raw`^(.*?\S)(?: ?[/@x×(] ?|, | )${RATING}\)?$`, 'i');
-const RATING_AFTER_UNIT = new RegExp(String.raw`^(.*f|.*fd)[,-]?${RATING}$`, 'i');
-const RATING_BEFORE = new RegExp(String.raw`^${RATING}(?: ?/ ?|,? )(.+)$`, 'i');
 
 const problem = (found: TextProblem): Reading => ({ kind: 'problem', problem: found });
 
@@ -36,15 +33,33 @@ const fold = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-function withoutRating(text: string): string {
-  const rated = RATING_AFTER.exec(text) ?? RATING_AFTER_UNIT.exec(text) ?? RATING_BEFORE.exec(text);
-  return rated?.[1] ?? text;
+const BARE: Readonly<Partial<Record<Quantity, (text: string) => string>>> = {
+  resistance: bareResistor,
+  capacitance: bareCapacitor,
+};
+
+const PLUS_OR_MINUS = /^(\+\/?-|±) ?/;
+const STATED_BOTH_WAYS: readonly Quantity[] = ['percent', 'tempco'];
+
+/** A capacitor's marking or a time in several parts, which are not one number with one unit. */
+function parseSpecial(text: string, quantity: Quantity, mark: DecimalMark): Reading | undefined {
+  const marked = quantity === 'capacitance' && markedFarads(text);
+  if (marked) return { kind: 'value', value: marked, unit: PICOFARAD, marking: text };
+  const [value, rival] = (quantity === 'time' && durationReadings(text, mark)) || [];
+  if (value === undefined) return undefined;
+  return rival === undefined
+    ? { kind: 'value', value, unit: SECOND }
+    : problem({ code: 'ambiguous', readings: [value, rival] });
 }
 
 function parseFolded(folded: string, quantity: Quantity, { unit: selected, mark }: Entry): Reading {
   const sign = folded.startsWith('-') ? -1 : 1;
-  const unsigned = folded.replace(quantity === 'percent' ? /^(\+\/?-|[±+-]) ?/ : /^[+-] ?/, '');
-  const bare = quantity === 'capacitance' ? withoutRating(unsigned) : unsigned;
+  const bothWays = STATED_BOTH_WAYS.includes(quantity) && PLUS_OR_MINUS.test(folded);
+  const unsigned = folded.replace(bothWays ? PLUS_OR_MINUS : /^[+-] ?/, '');
+  const bare = BARE[quantity]?.(unsigned) ?? unsigned;
+  const special = sign > 0 && parseSpecial(bare, quantity, mark);
+  if (special) return special;
+
   const coded = LETTER_AS_MARK[quantity]?.exec(bare);
   const match = NUMBER_THEN_UNIT.exec(
     coded ? `${coded[1]}${mark}${coded[3]}${coded[2]}${coded[4] ?? ''}` : bare,
@@ -66,7 +81,7 @@ function parseFolded(folded: string, quantity: Quantity, { unit: selected, mark 
   // An exponent of 21 digits or more would itself print with an exponent.
   const power = Math.max(-999, Math.min(999, Number(exponent)));
   const valueOf = (digits: string, unit: Unit): number =>
-    sign * fromDigits(digits, power + unit.exponent) * (unit.factor ?? 1);
+    (sign * fromDigits(digits, power + unit.exponent) * (unit.factor ?? 1)) / (unit.divisor ?? 1);
   const [unit, rival] = meaning;
   const value = valueOf(numeral.digits, unit);
   const grouped = GROUPING_UNITS.has(unit.symbol) && numeralText.search(/[.,]/) <= 3 && power === 0;
@@ -78,11 +93,11 @@ function parseFolded(folded: string, quantity: Quantity, { unit: selected, mark 
   if (!Number.isFinite(value + alternative)) return problem({ code: sign < 0 ? 'tooLow' : 'tooHigh' });
   if (alternative !== value) return problem({ code: 'ambiguous', readings: [value, alternative] });
   // Adding zero turns -0 into 0.
-  return { kind: 'value', value: value + 0, unit };
+  return { kind: 'value', value: value + 0, unit, bothWays };
 }
 
-/** Endings that finish an exponent, a group of thousands or a voltage rating. */
-const COMPLETIONS = ['1', '00', 'V', '1V'];
+/** Endings that finish an exponent, a group of thousands, a rating, a tolerance or a marking. */
+const COMPLETIONS = ['1', '00', 'V', '1V', '%', '1%', 'W', '4W', '104', '04'];
 
 /** Reads one quantity as people type it. Text on its way to being valid is `unfinished`. */
 export function parseEntry(entry: Entry, quantity: Quantity): Reading {

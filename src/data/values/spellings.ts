@@ -48,6 +48,7 @@ const SPELLINGS: Spellings = {
     ...spell([units.KILOHERTZ], HERTZ, 'k kilo'),
     ...spell([units.MEGAHERTZ], HERTZ, 'meg mega'),
     ...spell([units.GIGAHERTZ], HERTZ, 'g giga'),
+    ...spell([units.BEATS_PER_MINUTE], 'bpm rpm lpm ppm /min'),
     ...spell([units.MILLIHERTZ, units.MEGAHERTZ], HERTZ, 'm'),
   ]),
   time: new Map([

@@ -18,6 +18,7 @@ export const HERTZ = unit('Hz', 0);
 export const KILOHERTZ = unit('kHz', 3);
 export const MEGAHERTZ = unit('MHz', 6);
 export const GIGAHERTZ = unit('GHz', 9);
+export const BEATS_PER_MINUTE: Unit = { symbol: 'bpm', exponent: 0, divisor: 60 };
 export const PICOSECOND = unit('ps', -12);
 export const NANOSECOND = unit('ns', -9);
 export const MICROSECOND = unit('µs', -6);
@@ -58,4 +59,5 @@ export const PREFIXED_UNITS: Readonly<Partial<Record<Quantity, readonly Unit[]>>
 export const fromDigits = (digits: string | number, exponent: number): number =>
   Number(`${digits}e${exponent}`);
 
-export const unitSize = ({ exponent, factor = 1 }: Unit): number => fromDigits(factor, exponent);
+export const unitSize = ({ exponent, factor = 1, divisor = 1 }: Unit): number =>
+  fromDigits(factor, exponent) / divisor;
