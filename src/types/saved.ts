@@ -1,4 +1,5 @@
 import type { ChipId, Half, Mode } from './timer';
+import type { Tolerances } from './tolerance';
 import type { Series, UnitStyle } from './values';
 
 export interface Design {
@@ -13,11 +14,19 @@ export interface Design {
   readonly c: number;
   readonly series: Series;
   readonly pwmControl?: number;
+  readonly circuit?: 'classic' | 'square' | 'mono' | 'edge' | 'diode' | 'dimmer';
+  readonly pot?: number;
+  readonly potOn?: 'r1' | 'r2';
+  readonly wiper?: number;
+  readonly trigger?: number;
+  readonly dielectric?: Dielectric;
+  readonly measuredC?: number;
+  readonly tolerances?: Partial<Tolerances>;
   readonly createdAt: number;
   readonly updatedAt: number;
 }
 
-export type Dielectric = 'ceramic' | 'film' | 'electrolytic' | 'tantalum' | 'other';
+export type Dielectric = 'ceramic' | 'c0g' | 'film' | 'electrolytic' | 'tantalum' | 'other';
 
 export interface JunkCap {
   readonly id: string;

@@ -2,6 +2,7 @@ import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
 import { withoutRecord, withRecord } from '../../src/data/saved/records';
 import { createSlot } from '../../src/data/saved/slot';
 import released from '../fixtures/stored-1.0.json';
+import second from '../fixtures/stored-1.1.json';
 import { memoryStorage } from '../support/memoryStorage';
 import { design, designs } from '../support/records';
 
@@ -106,4 +107,8 @@ test('a save past 1.8 MB is refused by its bytes, and a delete still works', asy
   expect(await slot.save(design(2, { name: '💡'.repeat(10_000) }))).toBe(false);
   expect([slot.value(), slot.troubles, storage.json('designs')]).toEqual([stored, ['full'], stored]);
   expect(slot.update(withoutRecord(design(1)))).toBe(true);
+});
+
+test.each([DESIGNS, JUNKBOX, SETTINGS])('$key of format 1.1 opens whole', async (format) => {
+  expect((await open(memoryStorage(second), format)).value()).toEqual(second[format.key]);
 });

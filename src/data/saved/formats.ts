@@ -14,6 +14,7 @@ export interface Format<Value> {
 
 export const DIELECTRICS = [
   'ceramic',
+  'c0g',
   'film',
   'electrolytic',
   'tantalum',
@@ -44,15 +45,25 @@ const design = v.pipe(
     chipId: v.picklist(CHIP_IDS),
     half: absentIfNull(v.picklist(HALVES)),
     vcc: positive,
-    r1: positive,
+    r1: v.pipe(v.number(), v.finite(), v.minValue(0)),
     r2: absentIfNull(positive),
     c: positive,
     series: v.picklist(SERIES_CHOICES),
     pwmControl: absentIfNull(positive),
+    circuit: absentIfNull(v.picklist(['classic', 'square', 'mono', 'edge', 'diode', 'dimmer'])),
+    pot: absentIfNull(positive),
+    potOn: absentIfNull(v.picklist(['r1', 'r2'])),
+    wiper: absentIfNull(v.pipe(v.number(), v.minValue(0), v.maxValue(1))),
+    trigger: absentIfNull(positive),
+    dielectric: absentIfNull(v.picklist(DIELECTRICS)),
+    measuredC: absentIfNull(positive),
+    tolerances: absentIfNull(v.looseObject({})),
     createdAt: timestamp,
     updatedAt: timestamp,
   }),
-  v.check(({ mode, r2 }) => mode === 'mono' || r2 !== undefined),
+  v.check(
+    ({ mode, r2, pot, circuit }) => mode === 'mono' || circuit === 'square' || (r2 ?? pot) !== undefined,
+  ),
 );
 
 const junkCap = v.looseObject({

@@ -11,6 +11,7 @@ const NOMINAL_CELSIUS = 25;
 /** Rough starting points in ppm/°C, from each dielectric's change over its rated range. Ceramic is X7R. */
 export const DIELECTRIC_TEMPCOS: Readonly<Record<Dielectric, number>> = {
   ceramic: 1500,
+  c0g: 30,
   film: 600,
   electrolytic: 1000,
   tantalum: 1000,

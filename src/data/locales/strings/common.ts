@@ -38,6 +38,7 @@ export const en = {
   dielectric: {
     label: 'Dielectric',
     ceramic: 'Ceramic',
+    c0g: 'C0G',
     film: 'Film',
     electrolytic: 'Electrolytic',
     tantalum: 'Tantalum',
@@ -88,6 +89,7 @@ export const es: Translated<typeof en> = {
   dielectric: {
     label: 'Dieléctrico',
     ceramic: 'Cerámico',
+    c0g: 'C0G',
     film: 'Película',
     electrolytic: 'Electrolítico',
     tantalum: 'Tantalio',
