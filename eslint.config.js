@@ -3,12 +3,28 @@ const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** Each may import only those after it. */
-const DATA_LAYERS = ['device', 'exports', 'drawings', 'locales', 'saved', 'forms', 'timer', 'values'];
+const DATA_LAYERS = [
+  'device',
+  'exports',
+  'drawings',
+  'locales',
+  'saved',
+  'forms',
+  'measuring',
+  'solving',
+  'search',
+  'tolerance',
+  'circuits',
+  'timer',
+  'values',
+];
 
 const zones = [
   { target: './src/types', from: ['./src/data', './src/components'] },
   { target: './src/data', from: './src/components' },
   { target: './src/components/controls', from: './src/components', except: ['./controls'] },
+  { target: './src/components/!(designer|screens)/**', from: './src/components/designer' },
+  { target: './src/components/screens/!(Designer).tsx', from: './src/components/designer' },
   ...DATA_LAYERS.slice(1).map((layer, index) => ({
     target: `./src/data/${layer}`,
     from: DATA_LAYERS.slice(0, index + 1).map((above) => `./src/data/${above}`),
@@ -35,6 +51,10 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-properties': ['error', ...NOT_IN_HERMES],
       'no-restricted-globals': ['error', 'Buffer', 'fetch', 'XMLHttpRequest', 'WebSocket'],
+      'import/order': [
+        'error',
+        { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },

@@ -9,6 +9,7 @@ const ES_MODULES = [
   'd3-',
   'internmap',
   'flatqueue',
+  'react-error-boundary',
   'standard-navigation',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULES.join('|')})`];
@@ -23,6 +24,10 @@ const onPhone = (platform) => {
     setupFilesAfterEnv: ['<rootDir>/tests/app/setup.js'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns,
+    // React's scheduler runs on these, and would be left waiting on a fake one.
+    fakeTimers: {
+      doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask', 'performance'],
+    },
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/app/empty.js',
       '^react-native-gesture-handler/ReanimatedSwipeable$':

@@ -7,8 +7,6 @@ module.exports = {
   // With the default, NativeWind throws as the development server's page loads. No class here uses `dark:`,
   // so the theme still follows the system through the media query below.
   darkMode: 'class',
-  // Otherwise every element sets 51 unused variables, which a browser resolves again at each restyle.
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       ...Object.fromEntries(Object.keys(LIGHT).map((ink) => [ink, `var(--${ink})`])),

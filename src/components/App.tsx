@@ -4,12 +4,18 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../types/services';
+import { KeyboardProvider } from './controls/keyboard';
+import { Guarded, TapGuardProvider } from './controls/TapGuard';
 import { FONTS, usePalette } from './controls/theme';
-import { Toasts } from './frame/Toasts';
+import { UnitKeysProvider } from './controls/UnitKeys';
+import { Crash } from './frame/Crash';
 import { Navigator } from './frame/Navigator';
+import { Toasts } from './frame/Toasts';
 import { AppStateContext, createAppState, useAppState } from './state/appState';
 import { WordsProvider } from './state/WordsProvider';
 
@@ -20,10 +26,30 @@ function Launch(): ReactNode {
     [FONTS.regular]: Inter_400Regular,
     [FONTS.bold]: Inter_600SemiBold,
   });
-  const [loaded, setLoaded] = useState(false);
-  useEffect(() => void load().then(() => setLoaded(true)), [load]);
-  useEffect(() => (loaded ? purchase.watch() : undefined), [loaded, purchase]);
-  return loaded && (fontsLoaded || fontError) ? <Navigator /> : null;
+  const [loaded, setLoaded] = useState<{ writeWork: () => void }>();
+  useEffect(() => void load().then((writeWork) => setLoaded({ writeWork })), [load]);
+
+  useEffect(() => {
+    if (!loaded) return undefined;
+    const stopWatching = purchase.watch();
+    purchase.refresh();
+    // The system may end an app in the background without another word.
+    const changes = AppState.addEventListener('change', (state) =>
+      state === 'active' ? purchase.refresh() : loaded.writeWork(),
+    );
+    return () => {
+      stopWatching();
+      changes?.remove();
+      loaded.writeWork();
+    };
+  }, [loaded, purchase]);
+
+  if (!loaded || !(fontsLoaded || fontError)) return null;
+  return (
+    <ErrorBoundary FallbackComponent={Crash}>
+      <Navigator />
+    </ErrorBoundary>
+  );
 }
 
 export function App({ services }: { readonly services: Services }): ReactNode {
@@ -31,13 +57,21 @@ export function App({ services }: { readonly services: Services }): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().page }}>
       <SafeAreaProvider>
-        <AppStateContext value={state}>
-          <WordsProvider>
-            <StatusBar style="auto" />
-            <Launch />
-            <Toasts />
-          </WordsProvider>
-        </AppStateContext>
+        <KeyboardProvider>
+          <AppStateContext value={state}>
+            <WordsProvider>
+              <TapGuardProvider>
+                <StatusBar style="auto" />
+                <UnitKeysProvider>
+                  <Guarded>
+                    <Launch />
+                  </Guarded>
+                  <Toasts />
+                </UnitKeysProvider>
+              </TapGuardProvider>
+            </WordsProvider>
+          </AppStateContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

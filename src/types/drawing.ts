@@ -9,11 +9,17 @@ export type Ink =
   | 'accent'
   | 'onAccent'
   | 'tint'
+  | 'real'
   | 'caution'
   | 'danger';
 
 export type Palette = Readonly<Record<Ink, string>>;
 export type Point = readonly [x: number, y: number];
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
 
 export interface Stroke {
   readonly d: string;
@@ -37,9 +43,7 @@ export interface Label {
 }
 
 /** Geometry that the screen and the PDF both paint. Labels go over the strokes. */
-export interface Drawing {
-  readonly width: number;
-  readonly height: number;
+export interface Drawing extends Size {
   readonly strokes: readonly Stroke[];
   readonly labels: readonly Label[];
 }

@@ -1,16 +1,27 @@
-import type { Aim } from './reverse';
-import type { Dielectric } from './saved';
-import type { ChipId, Half, Mode, PartName } from './timer';
+import type { ChipId, Half } from './chip';
+import type { CircuitId, Dielectric, Mode, PartName, ResistorName } from './circuit';
+import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
-import type { Entry, Series, ResistorSeries } from './values';
+import type { Entry, ResistorSeries, Series } from './values';
 
-/** Only `ready` carries numbers, so NaN cannot reach a screen. */
-export type Outcome<Value> =
-  { readonly kind: 'incomplete' | 'invalid' } | { readonly kind: 'ready'; readonly value: Value };
+/** Only `ready` carries numbers, so NaN cannot reach a screen. `waiting` means that the user is still typing. */
+export type Outcome<Value, Field extends string = string> =
+  | { readonly kind: 'incomplete' | 'invalid' | 'waiting'; readonly field: Field }
+  | { readonly kind: 'ready'; readonly value: Value };
 
-export type ModeField = PartName | 'vctl';
+export type CircuitField = PartName | 'wiper' | 'vctl' | 'trigger';
+export type DesignerField = CircuitField | 'vcc';
+export type ToleranceField = Exclude<keyof Tolerances, 'tcCBothWays'>;
 
-export interface ModeForm extends Readonly<Record<ModeField, Entry>> {
+/** Only the fields that the user set. The rest follow the capacitor's kind, or a fixed default. */
+export type ToleranceForm = Readonly<Partial<Record<ToleranceField, Entry>>>;
+
+export interface CircuitForm extends Readonly<Record<CircuitField, Entry>> {
+  readonly potOn: ResistorName;
+  readonly series: Series;
+  readonly tolerances: ToleranceForm;
+  readonly dielectric?: Dielectric;
+  readonly measuredC?: number;
   /** The design that this circuit was last saved as or loaded from. */
   readonly designId?: string;
 }
@@ -19,30 +30,52 @@ export interface DesignerForm {
   readonly mode: Mode;
   readonly chipId: ChipId;
   readonly half: Half;
-  readonly series: Series;
   readonly vcc: Entry;
-  readonly modes: Readonly<Record<Mode, ModeForm>>;
+  readonly lead: Answer;
+  /** The circuit chosen on each tab. */
+  readonly tabs: Readonly<Record<Mode, CircuitId>>;
+  readonly circuits: Readonly<Record<CircuitId, CircuitForm>>;
 }
 
-export interface ReverseForm {
-  /** An oscillator's target: a frequency or a period. */
+/** A signal, wanted or measured. */
+export interface SignalForm {
+  /** An oscillator's frequency or period. */
   readonly rate: Entry;
   readonly pulse: Entry;
+  /** A percentage or a high time. */
   readonly duty: Entry;
+}
+
+export interface ReverseForm extends SignalForm {
   readonly window: Entry;
   /** Until one is chosen here, it follows the Designer. */
   readonly series?: ResistorSeries;
-  readonly aim: Aim;
+  readonly aim: Answer;
   readonly junkboxOnly: boolean;
 }
 
-export interface ToleranceForm extends Readonly<Record<keyof Tolerances, Entry>> {
-  readonly dielectric: Dielectric;
+export interface SolveForm extends SignalForm {
+  readonly goal: 'value' | 'range';
+  /** The other end of a range. */
+  readonly end: Entry;
+  /** Until one is chosen, the circuit's usual one. */
+  readonly part?: PartName;
+  readonly changesC: boolean;
+  readonly aim: Answer;
+}
+
+/** All that the user has typed and not saved. */
+export interface Work {
+  readonly designer: DesignerForm;
+  readonly reverse: ReverseForm;
+  readonly solve: SolveForm;
+  readonly reading: SignalForm;
 }
 
 export interface CapacitorForm {
   readonly value: Entry;
   readonly quantity: Entry;
-  readonly dielectric: Dielectric;
+  /** Until one is chosen, it follows the value. */
+  readonly dielectric?: Dielectric;
   readonly note: string;
 }

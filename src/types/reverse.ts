@@ -1,30 +1,24 @@
-import type { Circuit, Setup, Times, Warning } from './timer';
+import type { Circuit, Setup } from './circuit';
+import type { Target } from './target';
+import type { Answer, Times, Warning } from './timer';
 import type { ResistorSeries } from './values';
 
-export type Aim = 'real' | 'formula';
-
-export interface Target {
-  /** `time` is the period, or a monostable's pulse. */
-  readonly quantity: 'frequency' | 'time';
-  readonly value: number;
-  /** Absent for a monostable. */
-  readonly dutyPct?: number;
-}
+export type Capacitor = Pick<Circuit, 'c' | 'dielectric'>;
 
 export interface ReverseQuery {
   readonly setup: Setup;
   readonly target: Target;
   readonly series: ResistorSeries;
   readonly windowPct: number;
-  readonly aim: Aim;
-  readonly capacitors: readonly number[];
+  readonly aim: Answer;
+  readonly capacitors: readonly Capacitor[];
 }
 
 export interface ReverseRow {
   readonly circuit: Circuit;
   readonly errorPct: number;
-  readonly formula: Times;
-  readonly real: Times;
+  /** Of the answer aimed at. */
+  readonly times: Times;
   readonly warnings: readonly Warning[];
 }
 

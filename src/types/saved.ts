@@ -1,4 +1,5 @@
-import type { ChipId, Half, Mode } from './timer';
+import type { ChipId, Half } from './chip';
+import type { CircuitId, Dielectric, Mode, ResistorName } from './circuit';
 import type { Tolerances } from './tolerance';
 import type { Series, UnitStyle } from './values';
 
@@ -13,20 +14,22 @@ export interface Design {
   readonly r2?: number;
   readonly c: number;
   readonly series: Series;
+  /** The control voltage, in any circuit. */
   readonly pwmControl?: number;
-  readonly circuit?: 'classic' | 'square' | 'mono' | 'edge' | 'diode' | 'dimmer';
+  /** Absent for the circuit that the tab opens on. */
+  readonly circuit?: CircuitId;
   readonly pot?: number;
-  readonly potOn?: 'r1' | 'r2';
+  readonly potOn?: ResistorName;
+  /** A share of the travel, from 0 to 1. */
   readonly wiper?: number;
   readonly trigger?: number;
   readonly dielectric?: Dielectric;
   readonly measuredC?: number;
+  /** Only those that the user set. */
   readonly tolerances?: Partial<Tolerances>;
   readonly createdAt: number;
   readonly updatedAt: number;
 }
-
-export type Dielectric = 'ceramic' | 'c0g' | 'film' | 'electrolytic' | 'tantalum' | 'other';
 
 export interface JunkCap {
   readonly id: string;
@@ -49,3 +52,9 @@ export interface Settings {
 }
 
 export type StorageTrouble = 'unreadable' | 'damaged' | 'writeFailed' | 'full';
+
+/** A stored list. Records that this release does not understand are kept as they came. */
+export interface Shelf<Item> {
+  readonly records: readonly Item[];
+  readonly foreign: readonly unknown[];
+}

@@ -1,27 +1,33 @@
-import type { Circuit, Phase } from './timer';
+import type { Circuit } from './circuit';
+import type { Answer, Phase } from './timer';
 
 export interface Span extends Phase {
   readonly isHigh: boolean;
 }
 
-/** `lead` plays once from time zero, then `cycle` repeats. */
+/** `opening` plays once from time zero, then `cycle` repeats. */
 export interface Timeline {
-  readonly lead: readonly Span[];
+  readonly opening: readonly Span[];
   readonly cycle: readonly Span[];
   readonly highVolts: number;
 }
 
-export type TraceRole = 'formula' | 'real' | 'fastest' | 'slowest';
-
 export interface Trace extends Timeline {
-  readonly role: TraceRole;
+  readonly answer: Answer;
 }
 
 /** All that the graph shows, on one time axis. */
 export interface Scope {
   readonly circuit: Circuit;
+  /** Of the lead; for a monostable, the time between triggers. */
+  readonly period: number;
+  /** Three periods. */
   readonly duration: number;
-  /** The formula's comes first. */
-  readonly traces: readonly [Trace, ...Trace[]];
+  readonly lead: Trace;
+  /** The other answer, if it has a figure. It is drawn only where it stands out. */
+  readonly other?: Trace;
+  readonly standsOut: boolean;
+  readonly envelope?: readonly [fastest: Timeline, slowest: Timeline];
+  /** Its arcs, if it has any, are the voltage on TRIG behind a coupling capacitor. */
   readonly trigger?: Timeline;
 }

@@ -1,6 +1,7 @@
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
 }
 
 export type BillingFailure = 'cancelled' | 'awaitingApproval' | 'error';
@@ -16,6 +17,8 @@ export interface Billing {
   purchase(): Promise<BillingResult>;
   restore(): Promise<BillingResult>;
   getStatus(): Promise<BillingResult>;
+  /** The store's own text for the price, in the user's currency. */
+  getPrice(): Promise<string | undefined>;
   /** Reports a purchase that completes with no call waiting, such as one approved later. */
   watch(onOwned: (result: BillingResult) => void): () => void;
 }
@@ -39,11 +42,19 @@ export interface Sharer {
   sharePdf(name: string, html: string): Promise<ShareOutcome>;
 }
 
+/** A file that the user chose. Its size is known before it is read. */
+export interface PickedFile {
+  readonly bytes: number;
+  readonly text: () => Promise<string>;
+}
+
 export interface Services {
   readonly storage: KeyValueStorage;
   readonly billing: Billing;
   readonly ads: AdSlot;
   readonly sharer: Sharer;
+  /** Gives nothing if the user cancels. */
+  readonly pickFile: () => Promise<PickedFile | undefined>;
   readonly now: () => number;
   readonly random: () => number;
 }

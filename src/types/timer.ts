@@ -1,50 +1,4 @@
-export type Mode = 'astable' | 'mono' | 'pwm';
-export type ChipId = 'NE555' | 'NE556' | 'LMC555' | 'TLC555' | 'ICM7555';
-export type Half = 'A' | 'B';
-export type PartName = 'r1' | 'r2' | 'c';
-
-/** A datasheet figure against supply voltage, as `[volts, figure]` in rising order of volts. */
-export type SupplyCurve = readonly (readonly [number, number])[];
-
-export interface Chip {
-  readonly id: ChipId;
-  readonly name: string;
-  readonly process: 'bipolar' | 'cmos';
-  readonly dual: boolean;
-  readonly vccMin: number;
-  readonly vccMax: number;
-  /** For the whole package, with the output low. */
-  readonly iqCurve: readonly { readonly vcc: number; readonly mA: number }[];
-  readonly highOutputSavingA: number;
-  readonly maxFreqHz: number;
-  readonly minPulseS?: number;
-  readonly maxChargingOhms?: SupplyCurve;
-  readonly maxPinA: number;
-  readonly thresholdLeakageA: number;
-  readonly dischargeLeakageA: number;
-  readonly dischargeOhms: SupplyCurve;
-  readonly triggerDelayS: SupplyCurve;
-  readonly thresholdDelayS: SupplyCurve;
-  readonly inputF: number;
-  /** How far a lightly loaded high output sits below the supply. */
-  readonly outputDropV: number;
-  readonly dividerLegOhms: number;
-  readonly initialErrorPct: { readonly mono: number; readonly astable: number };
-}
-
-/** The timing parts. A monostable has its discharge pin straight on C, so its `r2` is 0. */
-export type Parts = Readonly<Record<PartName, number>>;
-
-/** Everything about a circuit but its timing parts. */
-export interface Setup {
-  readonly mode: Mode;
-  readonly chip: Chip;
-  readonly half: Half;
-  readonly vcc: number;
-  readonly vctl?: number;
-}
-
-export type Circuit = Setup & Parts;
+import type { Circuit, PartName, Parts } from './circuit';
 
 /** The capacitor moving from `from` towards `target` along an exponential. */
 export interface Arc {
@@ -68,7 +22,7 @@ export interface Timing {
   /** The high phase after power-on, when C starts at 0 V. */
   readonly firstHigh: Phase;
   readonly outputVolts: number;
-  /** The current through R1 while the discharge pin conducts. */
+  /** The current from the supply into the discharge pin while it conducts. */
   readonly dischargeAmps: number;
 }
 
@@ -85,11 +39,13 @@ export interface Times {
 
 export interface TimingModel {
   readonly timing: (parts: Parts) => Timing | Stall;
-  /** Passing different parts for the two phases gives bounds over a range of parts. */
-  readonly times: (charging: Parts, discharging: Parts) => Times;
+  /** Passing other parts for the discharge gives bounds over a range of parts. */
+  readonly times: (parts: Parts, discharging?: Parts) => Times;
 }
 
-/** `null` marks a figure that the mode does not have. */
+export type Answer = 'formula' | 'real';
+
+/** `null` marks a figure that the circuit does not have. */
 export interface Figures {
   readonly frequency: number | null;
   readonly period: number | null;
@@ -104,33 +60,48 @@ export interface Figures {
   readonly outputAverage: number | null;
 }
 
-/** A circuit that stalls has no real-parts figures. */
-export interface Answers {
-  readonly formula: Figures;
-  readonly real?: Figures;
+/** Real parts are absent when they give no figure. */
+export interface Both<Value> {
+  readonly formula: Value;
+  readonly real?: Value;
 }
 
-export type Cause = 'diode' | 'delay' | 'discharge' | 'capacitance' | 'leakage';
+export type Cause =
+  'leakage' | 'diode' | 'delay' | 'discharge' | 'capacitance' | 'output' | 'trigger' | 'measured';
+
+export interface Departure {
+  readonly figure: 'frequency' | 'high' | 'low';
+  /** Infinity where the formula gives no time at all, as at the end of a pot. */
+  readonly pct: number;
+  readonly cause: Cause;
+}
 
 export type Warning =
-  | { readonly code: 'low-resistance' }
+  | { readonly code: 'low-resistance'; readonly part: PartName }
   | {
       readonly code: 'power';
-      readonly reason: 'resistor' | 'pin';
+      /** The resistor that overheats; absent when it is a pin that carries too much. */
+      readonly part?: PartName;
       readonly actual: number;
       readonly limit: number;
     }
   | { readonly code: 'too-fast'; readonly reason: 'frequency' | 'pulse'; readonly limit: number }
-  | { readonly code: 'chip-leakage'; readonly limit: number }
-  | { readonly code: 'capacitor-leakage'; readonly leakage: number; readonly charging: number }
-  | { readonly code: 'stalls'; readonly reason: Stall['reason'] };
+  | { readonly code: 'chip-leakage'; readonly reason: 'resistance' | 'shift'; readonly amount: number }
+  | { readonly code: 'capacitor-leakage'; readonly leakage: number; readonly least: number }
+  | { readonly code: 'control-range'; readonly reason: 'low' | 'high'; readonly limit: number }
+  | { readonly code: 'headroom'; readonly volts: number }
+  | { readonly code: 'trigger-held' }
+  | { readonly code: 'stalls'; readonly reason: Stall['reason']; readonly atPotEnd: boolean };
 
 export interface Analysis {
   readonly circuit: Circuit;
   readonly formula: Timing;
-  readonly real: Timing | Stall;
-  /** Present when real parts are more than 2 % from the formula. */
-  readonly departure?: { readonly cause: Cause; readonly figure: 'frequency' | 'high'; readonly pct: number };
+  /** `unknown` means that the chip is outside the range in which it behaves as modelled. */
+  readonly real: Timing | Stall | { readonly kind: 'unknown' };
+  /** The figure in which real parts are furthest from the formula. Present whenever they run. */
+  readonly departure?: Departure;
+  /** With a pot: the times at 0 and at 100 % of its travel. */
+  readonly ends?: readonly Both<Times>[];
   readonly warnings: readonly Warning[];
 }
 

@@ -1,12 +1,15 @@
-import type { PartName, Parts } from './timer';
+import type { PartName, Parts } from './circuit';
 
 export interface Tolerances {
   readonly rTolPct: number;
+  readonly potTolPct: number;
   readonly cTolPct: number;
   readonly tempMin: number;
   readonly tempMax: number;
+  /** Always taken both ways, as resistor datasheets state it. */
   readonly tcRppm: number;
   readonly tcCppm: number;
+  readonly tcCBothWays?: boolean;
   readonly runs: number;
 }
 
@@ -15,22 +18,25 @@ export interface Range {
   readonly max: number;
 }
 
-/** "Measure" is the frequency, or a monostable's pulse length. */
+/** All that differs from one built unit to the next. */
+export type Variable = PartName | 'chip';
+
 export interface Corners {
   readonly total: number;
   readonly stalled: number;
   /** Over the corners that run; absent when none does. */
   readonly running?: {
-    readonly measure: Range;
+    /** The frequency, or a monostable's pulse. */
+    readonly main: Range;
     readonly duty?: Range;
     readonly fastest: Parts;
     readonly slowest: Parts;
   };
 }
 
-/** The change in the measure at each end of one part's tolerance; `null` where that end stalls. */
+/** The change in the main figure at each end of one tolerance; `null` where that end stalls. */
 export interface Sensitivity {
-  readonly part: PartName;
+  readonly variable: Variable;
   readonly atMinPct: number | null;
   readonly atMaxPct: number | null;
   /** From one end to the other, leaving out an end that stalls. */
@@ -38,14 +44,17 @@ export interface Sensitivity {
 }
 
 export interface MonteCarlo {
-  /** The measure of each run that did not stall. */
+  /** The main figure of each run that did not stall. */
   readonly samples: readonly number[];
   readonly stalled: number;
 }
 
 export interface ToleranceRun extends MonteCarlo {
   readonly tolerances: Tolerances;
+  /** The main figure with every part at its marked value; absent if that stalls. */
+  readonly nominal?: number;
   readonly corners: Corners;
   readonly sensitivities: readonly Sensitivity[];
-  readonly driftPctPerC: number | null;
+  /** The least and the most, as the tempcos go one way or the other. */
+  readonly driftPctPerC?: Range;
 }

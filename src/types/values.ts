@@ -29,23 +29,29 @@ export interface NumberStyle {
 
 export type ResistorSeries = 'E12' | 'E24';
 export type Series = ResistorSeries | 'none';
-export type StandardSeries = ResistorSeries | 'E6';
+export type StandardSeries = ResistorSeries | 'E6' | 'pots';
 
-/** What a numeric field holds: the text, the unit a bare number takes, and the mark it was typed under. */
+/** What a numeric field holds: the text, and the mark it was typed under. */
 export interface Entry {
   readonly text: string;
-  readonly unit: Unit;
   readonly mark: DecimalMark;
+  /** Set until the user leaves the field. `waiting` text may yet become valid, so its error waits for a pause. */
+  readonly draft?: 'typed' | 'waiting';
+  /** The capacitor marking that the text was read from. */
+  readonly marking?: string;
 }
 
 export interface FieldRule {
   readonly quantity: Quantity;
-  /** The units on the field's selector. */
-  readonly units: readonly Unit[];
   readonly min: number;
   readonly max: number;
-  /** An empty optional field has a meaning of its own, so a zero in it is out of range and not empty. */
+  /** The unit keys. */
+  readonly units?: readonly Unit[];
   readonly optional?: boolean;
+  /** Elsewhere a zero that is out of range counts as not filled in. */
+  readonly zeroIsTooLow?: boolean;
+  /** A second quantity that the field takes, when the text names its unit in full. */
+  readonly or?: FieldRule;
 }
 
 export type TextProblem =

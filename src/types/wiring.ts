@@ -1,4 +1,6 @@
-export type Net = 'vcc' | 'gnd' | 'out' | 'cap' | 'disch' | 'ctl' | 'trig';
+export type Net =
+  'vcc' | 'gnd' | 'out' | 'cap' | 'disch' | 'ctl' | 'trig' | 'in' | 'pot' | 'pota' | 'potb' | 'back';
+
 export type PinName = 'GND' | 'TRIG' | 'OUT' | 'RESET' | 'CONT' | 'THRES' | 'DISCH' | 'VCC';
 
 export interface ChipPin {
@@ -7,25 +9,50 @@ export interface ChipPin {
   readonly net: Net;
 }
 
-export type PartRole =
-  'timingResistor' | 'timingCapacitor' | 'steering' | 'pullUp' | 'control' | 'decoupling';
+/** A part has this name on every screen and in every file. */
+export type Ref = 'R' | 'R1' | 'R2' | 'R3' | 'P' | 'C' | 'C2' | 'C3' | 'C4' | 'D1' | 'D2';
 
-/** `nets[0]` is the anode of a diode and the positive lead of a capacitor. */
+export type PartRole =
+  | 'timingResistor'
+  | 'timingCapacitor'
+  | 'pot'
+  | 'steering'
+  | 'clamp'
+  | 'pullUp'
+  | 'coupling'
+  | 'control'
+  | 'decoupling';
+
+/**
+ * `nets[0]` is the anode of a diode, the positive lead of a capacitor, and the end of a pot that its wiper
+ * starts from.
+ */
 export type WiredPart = {
-  readonly ref: string;
+  readonly ref: Ref;
   readonly role: PartRole;
   readonly nets: readonly [Net, Net];
 } & (
   | { readonly kind: 'resistor'; readonly value: number }
+  | { readonly kind: 'pot'; readonly value: number; readonly wiperNet: Net }
   | { readonly kind: 'capacitor'; readonly value: number; readonly polarised: boolean }
   | { readonly kind: 'diode'; readonly model: string }
 );
+
+/** What one circuit adds to the wiring that they all share. */
+export interface Network {
+  readonly triggerPin: Net;
+  readonly dischargePin: Net;
+  readonly parts: readonly WiredPart[];
+  /** Where a monostable's trigger comes in. */
+  readonly input?: Net;
+}
 
 export interface Wiring {
   readonly pins: readonly ChipPin[];
   /** The inputs of an NE556's unused half. */
   readonly sparePins: readonly ChipPin[];
   readonly parts: readonly WiredPart[];
+  readonly input?: Net;
   /** The nets that leave the circuit, besides the supply. */
   readonly ports: readonly Net[];
 }

@@ -11,7 +11,7 @@ export const checks = (expect) => ({
     await fill(app, { vcc: '9', r1: '1k', r2: '10k', c: '10' });
     expect(await app.text('formula-frequency')).toBe('6.870 Hz');
     expect(await app.text('formula-duty')).toBe('52.38 %');
-    await app.until(async () => expect(await app.text('formula-supplyDischarging')).toBe('14.80 mA'));
+    expect(await app.text('formula-supplyDischarging')).toBe('14.80 mA');
   },
 
   async '2. a monostable reads 1.10 s'(launch) {
@@ -32,7 +32,10 @@ export const checks = (expect) => ({
     expect(await app.text('formula-low')).toBe('32.58 ms');
     expect(await app.label('bands-r2')).toBe('yellow-violet-red-silver');
     await app.leave('input-r2');
-    expect(await app.value('input-r2')).toBe('4700');
+    expect(await app.value('input-r2')).toBe('4.7 kΩ');
+    await fill(app, { r2: '1k' });
+    await fill(app, { r2: '5000' });
+    expect(await app.label('bands-r2')).toBe('yellow-violet-red-silver');
   },
 
   async '4. an ICM7555 at 20 V shows a range error and hides the results'(launch) {
@@ -45,7 +48,7 @@ export const checks = (expect) => ({
       await app.has('real-period'),
       await app.has('graph'),
     ]).toEqual([false, false, false]);
-    expect(await app.value('input-r2')).toBe('10000');
+    expect(await app.value('input-r2')).toBe('10 kΩ');
   },
 
   async '5. an empty junkbox gets a message and a link'(launch) {
@@ -74,14 +77,16 @@ export const checks = (expect) => ({
     const rows = await app.texts('reverse-row');
     expect(rows.length).toBeGreaterThan(0);
     for (const row of rows)
-      expect(Number(/Error ([\d.]+)/.exec(row)[1]) <= 5 || row.includes('Out of tolerance')).toBe(true);
+      expect(Number(/[+−]([\d.]+) %/.exec(row)[1]) <= 5 || row.includes('Out of tolerance')).toBe(true);
   },
 
   async '7. a sixth free design opens the upgrade prompt and saves nothing'(launch) {
     const app = await launch({ stored: { designs: designs(4) } });
     await app.tap('save', 'save-confirm');
     await app.until(async () => expect(await app.stored('designs')).toHaveLength(5));
-    await app.tap('save');
+    await app.tap('save', 'save-confirm');
+    await appears(app, 'upgrade-prompt');
+    await app.tap('back', 'tab-pwm', 'save');
     expect(await app.text('upgrade-prompt')).toContain('5 designs');
     expect(await app.stored('designs')).toHaveLength(5);
   },
@@ -99,10 +104,8 @@ export const checks = (expect) => ({
     await app.tap('back');
     await open(app, 'waveform');
     await app.tap('envelope');
-    expect([await app.has('trace-output-fastest'), await app.has('trace-capacitor-slowest')]).toEqual([
-      true,
-      true,
-    ]);
+    expect(await app.has('envelope-band')).toBe(true);
+    expect(await app.text('envelope-figures')).toMatch(/^Worst case: (4\.9|5\.0)\d+ Hz to 9\.[23]\d+ Hz$/);
     await app.tap('back');
     await open(app, 'export');
     expect(await app.report()).toContain('6.870 Hz');
@@ -124,7 +127,12 @@ export const checks = (expect) => ({
     await appears(app, 'corner-min');
     expect(await figure(app, 'corner-min')).toBeLessThan(6.87);
     expect(await figure(app, 'corner-max')).toBeGreaterThan(6.87);
-    expect((await app.texts('tornado-row')).map((row) => row.split(' ')[0])).toEqual(['C', 'R2', 'R1']);
+    expect((await app.texts('tornado-row')).map((row) => row.split(' ')[0])).toEqual([
+      'C',
+      'R2',
+      'Chip',
+      'R1',
+    ]);
     expect(await app.has('histogram-bars')).toBe(true);
   },
 
@@ -132,15 +140,14 @@ export const checks = (expect) => ({
     const app = await launch();
     await open(app, 'export');
     expect(await app.share('share-netlist')).toEqual({
-      name: '555-Astable-6-87-Hz.cir',
+      name: '555-Astable-6.87-Hz-formula.cir',
       contents: expect.stringContaining('\n.tran '),
     });
   },
 
   async '11. Spanish changes the labels and keeps the values'(launch) {
     const app = await launch();
-    await app.type('input-r2', '5,000');
-    await app.type('input-c', '4.7');
+    await fill(app, { r2: '5,000', c: '4.7' });
     expect(await app.text('formula-frequency')).toBe('27.91 Hz');
     await open(app, 'settings');
     await app.tap('language-es');
@@ -149,9 +156,9 @@ export const checks = (expect) => ({
     expect([await app.text('tab-mono'), await app.text('save')]).toEqual(['Monoestable', 'Guardar']);
     expect([
       await app.text('formula-frequency'),
-      await app.text('reading-r2'),
+      await app.value('input-r2'),
       await app.value('input-c'),
-    ]).toEqual(['27,91 Hz', '5 kΩ', '4,7']);
+    ]).toEqual(['27,91 Hz', '5 kΩ', '4,7 µF']);
     expect(await app.label('bands-r2')).toBe('verde-negro-rojo-oro, no estándar');
   },
 
@@ -166,5 +173,6 @@ export const checks = (expect) => ({
     await open(app, 'guide');
     expect(await app.text('guide-formulas')).toContain('6.857 Hz');
     expect(await app.has('pinout')).toBe(true);
+    expect(await app.requests()).toEqual([]);
   },
 });

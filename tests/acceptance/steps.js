@@ -2,12 +2,16 @@ export const open = (app, page) => app.tap('open-menu', `open-${page}`);
 
 export const chooseChip = (app, chip) => app.tap('chip-picker', `chip-${chip}`);
 
+export const chooseCircuit = (app, id) => app.tap('circuit-picker', `circuit-${id}`);
+
+export async function enter(app, id, text) {
+  await app.type(id, text);
+  await app.leave(id);
+}
+
 /** Types into each of the Designer's fields, and leaves it. */
 export async function fill(app, fields) {
-  for (const [field, text] of Object.entries(fields)) {
-    await app.type(`input-${field}`, text);
-    await app.leave(`input-${field}`);
-  }
+  for (const [field, text] of Object.entries(fields)) await enter(app, `input-${field}`, text);
 }
 
 export const appears = (app, id) =>
@@ -42,13 +46,36 @@ const PAGES = [
   'upgrade',
 ];
 
+/** The Designer's other circuits and views, and the screens that open from its display. */
+async function tourTools(app, look) {
+  await chooseCircuit(app, 'dimmer');
+  await look('dimmer');
+  await app.tap('flip');
+  await look('live schematic');
+  await app.tap('flip');
+  await chooseCircuit(app, 'diode');
+  await app.tap('more');
+  await fill(app, { pot: '50k', vctl: '4' });
+  await look('more');
+  await app.tap('open-solve');
+  await app.type('solve-target', '200');
+  await look('solve');
+  await app.tap('solve-goal-range');
+  await enter(app, 'solve-end', '400');
+  await look('range');
+  await app.tap('back', 'open-measured');
+  await enter(app, 'measured-value', '300');
+  await look('measured');
+  await app.tap('back');
+}
+
 /** Shows every screen and sheet to `look`. It needs Pro, and a saved design and capacitor. */
 export async function tour(app, look) {
   for (const mode of ['mono', 'astable', 'pwm']) {
     await app.tap(`tab-${mode}`);
     await look(mode);
   }
-  for (const sheet of ['chip-picker', 'open-menu', 'save']) {
+  for (const sheet of ['chip-picker', 'circuit-picker', 'open-menu', 'save']) {
     await app.tap(sheet);
     await look(sheet);
     await app.tap('close');
@@ -66,8 +93,14 @@ export async function tour(app, look) {
       await look('capacitor');
       await app.tap('close');
     }
+    if (page === 'settings') {
+      await app.tap('open-privacy');
+      await look('privacy');
+      await app.tap('back');
+    }
     await app.tap('back');
   }
+  await tourTools(app, look);
   await fill(app, { r1: '22' });
   await look('warnings');
   await fill(app, { c: '10k' });

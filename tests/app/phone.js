@@ -1,8 +1,11 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { useLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
 import { App } from '../../src/components/App';
 import { createLocalBilling } from '../../src/data/device/localBilling';
+import { pickFile } from '../../src/data/device/pickFile';
 import { sharer } from '../../src/data/device/sharer';
 import { memoryStorage } from '../support/memoryStorage';
 
@@ -11,7 +14,7 @@ const { files } = jest.requireMock('expo-file-system');
 const all = (id) => screen.queryAllByTestId(id, { includeHiddenElements: true });
 
 function textOf(node) {
-  if (typeof node === 'string') return node;
+  if (typeof node === 'string') return node.replaceAll('\u00a0', ' ');
   return (node.props.content ?? '') + node.children.map(textOf).join('');
 }
 
@@ -23,10 +26,18 @@ const one = (id, index = 0) => {
 
 export const fire = (id, event, ...data) => act(async () => fireEvent(one(id), event, ...data));
 
+export const changeAppState = (state) => act(async () => AppState.addEventListener.mock.lastCall[1](state));
+
 /** The app under a jest-expo preset, behind the same driver as the browser's. */
-export async function launch({ stored, language = 'en', billing, services } = {}) {
+export async function launch({
+  stored,
+  locale = { languageCode: 'en', decimalSeparator: '.' },
+  billing,
+  services,
+} = {}) {
   const storage = services?.storage ?? memoryStorage(stored);
-  useLocales.mockReturnValue([{ languageCode: language, decimalSeparator: language === 'es' ? ',' : '.' }]);
+  useLocales.mockReturnValue([locale]);
+  const fetch = jest.spyOn(globalThis, 'fetch').mockClear().mockRejectedValue(new Error('Offline'));
   const until = (check) => waitFor(check, { timeout: 20_000 });
   const ads = { load: async () => 'ready' };
   const start = async () => {
@@ -34,7 +45,8 @@ export async function launch({ stored, language = 'en', billing, services } = {}
       storage,
       ads,
       sharer,
-      billing: createLocalBilling({ ...billing, delayMs: 20 }),
+      pickFile,
+      billing: createLocalBilling({ ...billing, delayMs: 200 }),
       now: Date.now,
       random: Math.random,
     };
@@ -66,6 +78,12 @@ export async function launch({ stored, language = 'en', billing, services } = {}
       await fire(id, 'focus');
       await fire(id, 'changeText', text);
     },
+    async pick(id, contents) {
+      files.set('file:///cache/picked', contents);
+      getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/picked' }] });
+      await tap(id);
+    },
+    focus: (id) => fire(id, 'focus'),
     leave: (id) => fire(id, 'blur'),
     has: async (id) => all(id).length > 0,
     text: async (id) => textOf(one(id)),
@@ -75,10 +93,11 @@ export async function launch({ stored, language = 'en', billing, services } = {}
     path: async (id) => one(id).props.d,
     stored: async (key) => storage.json(key),
     async goOffline() {
-      jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Offline'));
       ads.load = async () => 'unavailable';
     },
+    requests: async () => fetch.mock.calls,
     async restart() {
+      await changeAppState('background');
       screen.unmount();
       await start();
     },

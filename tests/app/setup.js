@@ -3,10 +3,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
-// Stand-ins for the cache folder, the printer and the share sheet, so that the app's own sharer runs.
+// Stand-ins for the cache folder, the picker, the printer and the share sheet, so that the app's own sharer runs.
 jest.mock('expo-file-system', () => {
   const files = new Map();
   class File {
@@ -20,6 +22,12 @@ jest.mock('expo-file-system', () => {
     write(contents) {
       files.set(this.uri, contents);
     }
+    get size() {
+      return files.get(this.uri).length;
+    }
+    async text() {
+      return files.get(this.uri);
+    }
     async move(target, options) {
       target.create(options);
       target.write(files.get(this.uri));
@@ -29,10 +37,10 @@ jest.mock('expo-file-system', () => {
   return { File, Paths: { cache: 'file:///cache' }, files };
 });
 jest.mock('expo-print', () => ({
-  async printToFileAsync({ html }) {
+  printToFileAsync: jest.fn(async ({ html }) => {
     require('expo-file-system').files.set('file:///cache/Print/1.pdf', html);
     return { uri: 'file:///cache/Print/1.pdf' };
-  },
+  }),
 }));
 jest.mock('expo-sharing', () => ({
   isAvailableAsync: jest.fn(async () => true),

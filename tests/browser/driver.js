@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 
+const plain = (text) => text.replaceAll('\u00a0', ' ');
+
 /** The web build in a page, behind the same driver as the phone presets'. */
 export async function launchIn(page, url, { stored = {}, billing = {} } = {}) {
   await page.addInitScript((entries) => {
@@ -9,6 +11,7 @@ export async function launchIn(page, url, { stored = {}, billing = {} } = {}) {
     for (const [key, value] of entries)
       localStorage.setItem(key, typeof value === 'string' ? value : JSON.stringify(value));
   }, Object.entries(stored));
+  const requests = [];
   const all = (id) => page.getByTestId(id);
   const one = (id) => all(id).first();
   await page.goto(`${url}?${new URLSearchParams(billing)}`);
@@ -30,15 +33,28 @@ export async function launchIn(page, url, { stored = {}, billing = {} } = {}) {
       return page.locator('#report-frame').getAttribute('srcdoc');
     },
     type: (id, text) => one(id).fill(text),
+    async pick(id, contents) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(id)]);
+      await chooser.setFiles({
+        name: 'backup.json',
+        mimeType: 'application/json',
+        buffer: Buffer.from(contents),
+      });
+    },
+    focus: (id) => one(id).focus(),
     leave: (id) => one(id).blur(),
     has: async (id) => (await all(id).count()) > 0,
-    text: (id) => one(id).textContent(),
-    texts: (id) => all(id).allTextContents(),
+    text: async (id) => plain(await one(id).textContent()),
+    texts: async (id) => (await all(id).allTextContents()).map(plain),
     value: (id) => one(id).inputValue(),
     label: (id) => one(id).getAttribute('aria-label'),
     path: (id) => one(id).getAttribute('d'),
     stored: (key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key),
-    goOffline: () => page.context().setOffline(true),
+    async goOffline() {
+      page.on('request', (request) => requests.push(request.url()));
+      await page.context().setOffline(true);
+    },
+    requests: async () => requests,
     async restart() {
       await page.reload();
       await one('input-vcc').waitFor();
@@ -46,8 +62,8 @@ export async function launchIn(page, url, { stored = {}, billing = {} } = {}) {
   };
 }
 
-/** Real touches, through the DevTools protocol. Each frame lists one [x, y] for each finger. */
-export async function touch(page, frames, { hold = 0 } = {}) {
+/** Real touches, through the DevTools protocol. Each frame lists one [x, y] for each finger. They lift once `held` resolves. */
+export async function touch(page, frames, held) {
   const session = await page.context().newCDPSession(page);
   const send = (type, fingers) =>
     session.send('Input.dispatchTouchEvent', {
@@ -56,7 +72,7 @@ export async function touch(page, frames, { hold = 0 } = {}) {
     });
   for (const [index, fingers] of frames.entries())
     await send(index === 0 ? 'touchStart' : 'touchMove', fingers);
-  await page.waitForTimeout(hold);
+  await held?.();
   await send('touchEnd', []);
   await session.detach();
 }

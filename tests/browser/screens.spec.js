@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { chooseChip, fill, open, tour } from '../acceptance/steps';
+import { circuit, VARIANTS } from '../support/circuits';
+import { design } from '../support/records';
 import { expect, test } from './fixtures';
 
 const released = JSON.parse(readFileSync('tests/fixtures/stored-1.0.json', 'utf8'));
@@ -114,6 +116,48 @@ for (const [colorScheme, language] of [
   });
 }
 
+test('every circuit’s schematic is tidy on a small phone, with the longest values', async ({
+  page,
+  launch,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const long = (value) => value && 888_800;
+  const stored = VARIANTS.map((changes, index) => {
+    const { topology, r1, r2, pot, potOn, vctl } = circuit(changes);
+    const parts = {
+      r1: long(r1),
+      r2: long(r2),
+      pot: long(pot) || undefined,
+      c: 888.8e-9,
+      potOn,
+      pwmControl: vctl && 4.444,
+    };
+    return design(-index, {
+      mode: topology.mode,
+      circuit: topology.id,
+      chipId: 'NE556',
+      half: 'B',
+      ...parts,
+    });
+  });
+  const app = await launch({ stored: { designs: stored } });
+  for (const [index, { id }] of stored.entries()) {
+    await page.evaluate((only) => localStorage.setItem('designs', JSON.stringify([only])), stored[index]);
+    await app.restart();
+    await open(app, 'history');
+    await app.tap('history-row');
+    await open(app, 'schematic');
+    await expectTidy(page, `${id} ${JSON.stringify(VARIANTS[index])}`);
+  }
+});
+
+test('in landscape the cause line and the gravest warning stay in view', async ({ page, launch }) => {
+  await page.setViewportSize({ width: 667, height: 375 });
+  await fill(await launch(), { r1: '470' });
+  for (const id of ['verdict', 'gravest', 'graph', 'open-solve'])
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.98 });
+});
+
 test('the longest values and extreme circuits still fit a small phone', async ({ page, launch }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   const app = await launch({ stored: { settings: { language: 'es', units: 'base' } } });
@@ -126,6 +170,7 @@ test('the longest values and extreme circuits still fit a small phone', async ({
     ['pwm', { r1: '888,88k', r2: '1k', c: '888,88n', vctl: '1,2345' }],
   ]) {
     await app.tap(`tab-${mode}`);
+    if (fields.vctl) await app.tap('more');
     await fill(app, fields);
     await expectTidy(page, mode);
     for (const name of ['schematic', 'waveform']) {
@@ -137,7 +182,7 @@ test('the longest values and extreme circuits still fit a small phone', async ({
 });
 
 for (const mode of ['astable', 'mono', 'pwm']) {
-  test(`${mode} shows its result, graph and parts together, and the edited field above a keyboard`, async ({
+  test(`${mode} shows its result, graph, warning and parts together, and the edited field above a keyboard`, async ({
     page,
     launch,
   }) => {
@@ -147,7 +192,9 @@ for (const mode of ['astable', 'mono', 'pwm']) {
     const expectInView = async (...ids) => {
       for (const id of ids) await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.98 });
     };
-    await expectInView(result, 'graph', 'input-r1', 'input-c', 'slider');
+    await expectInView(result, 'graph', 'input-r1', 'input-c', 'slider-c', 'real-high', 'verdict');
+    await fill(app, { r1: '470' });
+    await expectInView('gravest', 'warning-low-resistance', 'input-r1', 'input-c');
 
     // A keyboard takes its height from the screen.
     for (const size of [

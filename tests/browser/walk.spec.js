@@ -38,7 +38,7 @@ async function walk({ steps, seed, texts }) {
     const root = document.querySelector('[aria-modal=true]') ?? document.body;
     const controls = [
       ...root.querySelectorAll('input, [role=button], [role=radio], [role=tab], [role=switch]'),
-    ].filter(({ dataset: { testid = '' } }) => !/delete|share/.test(testid));
+    ].filter(({ dataset: { testid = '' } }) => !/delete|share|backup|undo/.test(testid));
     if (controls.length === 0) return { fault: `nothing to tap at step ${step}` };
     // The menu gets extra turns, so that the walk leaves the Designer often.
     const control = pick([
@@ -60,6 +60,7 @@ async function walk({ steps, seed, texts }) {
     const shown = document.getElementById('root').innerText;
     if (/NaN|Infinity|undefined/.test(drawn + shown.replace(/[“«].*?[”»]|^NaN$|· NaN/gm, '')))
       return { fault: `step ${step}: ${shown}` };
+    if (document.querySelector('[data-testid=crash]')) return { fault: `a crash at step ${step}` };
     const ids = storedIds();
     if ([...seen].some((id) => !ids.includes(id))) return { fault: `a record was lost at step ${step}` };
     ids.forEach((id) => seen.add(id));
@@ -68,14 +69,14 @@ async function walk({ steps, seed, texts }) {
   return { screens: titles.size, records: seen.size };
 }
 
-test('2,000 seeded taps and entries end with no crash, no NaN and no record lost', async ({
+test('3,000 seeded taps and entries end with no crash, no NaN and no record lost', async ({
   page,
   launch,
 }) => {
   test.setTimeout(400_000);
   await launch({ stored: { designs: designs(3), junkcaps: [capacitor(1e-7)] } });
-  const { fault, screens, records } = await page.evaluate(walk, { steps: 2000, seed: 555, texts: TEXTS });
+  const { fault, screens, records } = await page.evaluate(walk, { steps: 3000, seed: 555, texts: TEXTS });
   expect(fault).toBeUndefined();
-  expect(screens).toBeGreaterThanOrEqual(10);
+  expect(screens).toBeGreaterThanOrEqual(14);
   expect(records).toBeGreaterThan(4);
 });

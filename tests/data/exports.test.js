@@ -1,49 +1,100 @@
 import { randomLcg } from 'd3-random';
 import { parse } from 'papaparse';
-import { textFile } from '../../src/data/exports/files';
+import { fileName, textFile } from '../../src/data/exports/files';
 import { reportOf } from '../../src/data/exports/report';
+import { usualTolerances } from '../../src/data/forms/tolerance';
 import { analyse } from '../../src/data/timer/analyse';
-import { runTolerance } from '../../src/data/timer/monteCarlo';
+import { runTolerance } from '../../src/data/tolerance/monteCarlo';
 import { circuit, randomCircuit, wordsIn } from '../support/circuits';
 import { AWKWARD_NAMES } from '../support/records';
 
-const LIMITS = { rTolPct: 5, cTolPct: 10, tempMin: 0, tempMax: 70, tcRppm: 100, tcCppm: 200, runs: 100 };
-const file = (kind, changes, name = 'Test', language = 'en') =>
-  textFile(kind, analyse(circuit(changes)), name, wordsIn(language));
-const rowsOf = ({ contents }) => parse(contents).data;
-const report = async (tried, name, language, limits = LIMITS) =>
-  reportOf(
-    analyse(tried),
-    await runTolerance(tried, limits, { random: randomLcg(9), now: () => 0 }),
-    name,
+function file(kind, changes, name = 'Test', language = 'en') {
+  const tried = circuit(changes);
+  return textFile(
+    kind,
+    { name, analysis: analyse(tried), tolerances: usualTolerances(tried) },
     wordsIn(language),
   );
+}
+const rowsOf = ({ contents }, delimiter = ',') => parse(contents, { delimiter }).data;
+const described = (changes, ref) => rowsOf(file('bomCsv', changes)).find(([name]) => name === ref)[3];
+
+async function report(tried, name, language, changes) {
+  const run = await runTolerance(
+    tried,
+    { ...usualTolerances(tried), runs: 100, ...changes },
+    { now: () => 0 },
+  );
+  return reportOf(analyse(tried), language === 'en' ? 'formula' : 'real', run, name, wordsIn(language));
+}
 
 test.each([
-  [{}, 'U1 NE555, R1 1 kΩ, R2 10 kΩ, C1 10 µF, C2 100 nF, C3 10 nF'],
-  [{ mode: 'mono', r1: 100e3 }, 'U1 NE555, R1 100 kΩ, R2 10 kΩ, C1 10 µF, C2 100 nF, C3 10 nF'],
-  [{ mode: 'pwm', vctl: 4, chip: 'TLC555' }, 'U1 TLC555, R1 1 kΩ, R2 10 kΩ, C1 10 µF, C2 100 nF, D1 1N4148'],
+  [{}, 'U1 NE555, R1 1 kΩ, R2 10 kΩ, C 10 µF, C2 100 nF, C3 10 nF'],
+  [{ r2: 0, pot: 50e3 }, 'U1 NE555, R1 1 kΩ, P 50 kΩ, C 10 µF, C2 100 nF, C3 10 nF'],
+  [{ circuit: 'square', measuredC: 90e-9 }, 'U1 NE555, R 10 kΩ, C 100 nF, C2 100 nF, C3 10 nF'],
+  [{ circuit: 'mono' }, 'U1 NE555, R 100 kΩ, R3 10 kΩ, C 10 µF, C2 100 nF, C3 10 nF'],
+  [
+    { circuit: 'edge', c: 1e-9 },
+    'U1 NE555, R 100 kΩ, R3 10 kΩ, C4 1 nF, D1 1N4148, C 1 nF, C2 100 nF, C3 10 nF',
+  ],
+  [
+    { circuit: 'diode', vctl: 4, chip: 'TLC555' },
+    'U1 TLC555, R1 10 kΩ, R2 10 kΩ, D1 1N4148, C 100 nF, C2 100 nF',
+  ],
+  [{ circuit: 'dimmer' }, 'U1 NE555, R1 1 kΩ, P 100 kΩ, D1 1N4148, D2 1N4148, C 10 nF, C2 100 nF, C3 10 nF'],
 ])('the BOM of %j lists all that is needed to build it', (changes, expected) => {
   const [, ...rows] = rowsOf(file('bomCsv', changes));
   expect(rows.map(([ref, , value]) => `${ref} ${value}`).join(', ')).toBe(expected);
 });
 
-test('a Spanish CSV keeps a decimal comma inside its cell', () => {
-  expect(rowsOf(file('bomCsv', { r2: 4700 }, 'Prueba', 'es'))[3]).toEqual([
+test('a BOM line holds the kind, tolerance, voltage, wattage and leakage to order', () => {
+  // 12 V across 100 Ω, for half the time, is 0.72 W.
+  expect(described({ vcc: 12, r1: 100 }, 'R1')).toBe('Timing resistor, ±5 %, rated 1 W or more');
+  expect(described({}, 'R1')).toBe('Timing resistor, ±5 %');
+  expect(described({ circuit: 'mono', r1: 1e6, c: 100e-6 }, 'C')).toBe(
+    'Timing capacitor, electrolytic, polarised, ±20 %, rated 16 V or more, low leakage',
+  );
+  expect(described({ c: 4.7e-6, dielectric: 'film' }, 'C')).toBe(
+    'Timing capacitor, film, ±10 %, rated 16 V or more',
+  );
+});
+
+test('every export of a circuit that stalls says so', () => {
+  const [text, csv, netlist] = ['bomText', 'bomCsv', 'netlist'].map(
+    (kind) => file(kind, { r1: 22 }).contents,
+  );
+  expect([text, csv]).toEqual(Array(2).fill(expect.stringContaining('Will not oscillate')));
+  expect(netlist).toMatch(/^\* .*stalls/m);
+});
+
+test('a Spanish CSV parts its columns at semicolons', () => {
+  expect(rowsOf(file('bomCsv', { r2: 4700 }, 'Prueba', 'es'), ';')[3].slice(0, 3)).toEqual([
     'R2',
     '1',
     '4,7 kΩ',
-    'Resistencia de temporización',
-    'Prueba',
   ]);
 });
 
 test('a netlist is plain ASCII with exponents, and the same in both languages', () => {
   const { contents } = file('netlist', { r1: 1e6, r2: 4700 });
-  expect(contents).toMatch(/^\.title Test[\n -~]*$/);
-  expect(contents).toContain('R1 vcc disch 1e6\nR2 disch cap 4.7e3\nC1 cap 0 1e-5');
+  expect(contents).toMatch(/^\.title [\n -~]*$/);
+  expect(contents).toContain('R1 vcc disch 1e6\nR2 disch cap 4.7e3\nC cap 0 1e-5');
   expect(file('netlist', { r1: 1e6, r2: 4700 }, 'Test', 'es').contents).toBe(contents);
 });
+
+test('a monostable’s netlist measures no period', () => {
+  expect(file('netlist', { circuit: 'mono' }).contents.match(/^\.meas tran \w+/gm)).toEqual([
+    '.meas tran high',
+  ]);
+});
+
+test.each([
+  ['Monostable 109.9 µs', '555-Monostable-109.9-µs'],
+  ['4,7 kΩ al 50 %', '555-4,7-kΩ-al-50-pct'],
+  ['Мигалка 点滅器 ñ 💡', '555-Мигалка-点滅器-ñ-💡'],
+  ['.5 s, 1/4 W, -5 V', '555-0.5-s-1∕4-W-−5-V'],
+  ['../a\\b:c?\u202egpj', '555-a-b-c-gpj'],
+])('the file for %j is named %j', (name, expected) => expect(fileName(name, '')).toBe(expected));
 
 test.each(AWKWARD_NAMES)('the name %j stays text in every export', async (name) => {
   const shown = name.replace(/\s+/g, ' ');
@@ -53,18 +104,26 @@ test.each(AWKWARD_NAMES)('the name %j stays text in every export', async (name) 
   expect(text.contents.split('\n')[0]).toBe(`Bill of materials: ${shown}`);
   expect(netlist.contents.split('\n')[0]).toContain(shown);
   expect(netlist.contents.split('\n').slice(1)).toEqual(file('netlist', {}).contents.split('\n').slice(1));
-  for (const each of [csv, text, netlist]) expect(each.name).toMatch(/^555[\w-]*\.(csv|txt|cir)$/);
+  for (const each of [csv, text, netlist])
+    expect(each.name).toMatch(/^555[^\s/\\:*?"<>|#%.]*\.(csv|txt|cir)$/);
 
   const tags = (html) => html.match(/<\/?\w+/g);
   expect(tags(await report(circuit(), name, 'en'))).toEqual(tags(await report(circuit(), 'Test', 'en')));
 });
 
-test('the report of any circuit, stalled or exact, has no hole in it', async () => {
+test('a PWM report has its filter', async () => {
+  expect(await report(circuit({ circuit: 'diode' }), 'Test', 'en')).toMatch(/12 kΩ and 3\.3 µF hold ripple/);
+});
+
+test('no export of any circuit, stalled or exact, has a hole in it', async () => {
   const random = randomLcg(10);
-  for (let run = 0; run < 60; run += 1) {
-    const limits = run % 4 ? LIMITS : { ...LIMITS, rTolPct: 0, cTolPct: 0, tempMax: 0 };
-    expect(await report(randomCircuit(random), 'Test', run % 2 ? 'en' : 'es', limits)).not.toMatch(
-      /NaN|Infinity|undefined|\{\{|\[object/,
-    );
+  for (let run = 0; run < 200; run += 1) {
+    const [tried, language] = [randomCircuit(random), run % 2 ? 'en' : 'es'];
+    const design = { name: 'Test', analysis: analyse(tried), tolerances: usualTolerances(tried) };
+    const texts = ['bomText', 'netlist'].map((kind) => textFile(kind, design, wordsIn(language)).contents);
+    const html = await report(tried, 'Test', language, run % 4 ? {} : { rTolPct: 0, cTolPct: 0, tempMax: 0 });
+    expect(
+      [html, ...texts].join().match(/.{0,40}(NaN|Infinity|undefined|\{\{|\[object)/)?.[0],
+    ).toBeUndefined();
   }
 });

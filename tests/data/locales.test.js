@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { DARK, LIGHT } from '../../src/data/drawings/palette';
 import { en, es } from '../../src/data/locales/languages';
 import { resolveLocale } from '../../src/data/locales/words';
@@ -29,9 +30,24 @@ test.each([
 ])(
   'the choice %s on a device in %s with "%s" gives %j',
   (choice, languageCode, decimalSeparator, expected) => {
-    expect(resolveLocale(choice, [{ languageCode, decimalSeparator }])).toEqual(expected);
+    expect(resolveLocale(choice, [{ languageCode, decimalSeparator }], false)).toMatchObject(expected);
   },
 );
+
+test('a German phone gets English, with its own keypad and dates', () => {
+  const german = [{ languageCode: 'de', regionCode: 'DE', decimalSeparator: ',' }];
+  expect(resolveLocale('system', german, true)).toEqual({
+    language: 'en',
+    mark: '.',
+    region: { mark: ',', tag: 'en-DE' },
+  });
+});
+
+test.each([en, es])('the page to host carries the app’s privacy text', ({ privacy }) => {
+  expect(readFileSync('docs/privacy.md', 'utf8').replace(/\s+/g, ' ')).toContain(
+    privacy.body.replace(/\s+/g, ' '),
+  );
+});
 
 // WCAG 2 relative luminance.
 function luminance(colour) {
@@ -41,7 +57,7 @@ function luminance(colour) {
 }
 
 test.each([LIGHT, DARK])('text keeps a contrast of 4.5 on every ground', (palette) => {
-  const pairs = ['text', 'muted', 'accent', 'caution', 'danger'].flatMap((ink) =>
+  const pairs = ['text', 'muted', 'accent', 'real', 'caution', 'danger'].flatMap((ink) =>
     ['page', 'panel', 'glass', 'tint'].map((ground) => [ink, ground]),
   );
   const contrast = ([a, b]) => Math.exp(Math.abs(Math.log(luminance(palette[a]) / luminance(palette[b]))));

@@ -1,26 +1,27 @@
 import { cross, pairs } from 'd3-array';
 import { drawSchematic } from '../../src/data/drawings/schematic';
-import { layoutOf } from '../../src/data/drawings/schematicLayout';
-import { wiringOf } from '../../src/data/timer/wiring';
-import { circuit, wordsIn } from '../support/circuits';
-
-const VARIANTS = [{}, { mode: 'mono' }, { mode: 'pwm' }, { mode: 'pwm', vctl: 4 }];
+import { GRID, SUPPLY } from '../../src/data/drawings/layouts/layout';
+import { LAYOUTS } from '../../src/data/drawings/layouts/table';
+import { wiringOf } from '../../src/data/circuits/wiring';
+import { circuit, VARIANTS, wordsIn } from '../support/circuits';
 
 const between = (value, a, b) => value >= Math.min(a, b) && value <= Math.max(a, b);
 const onSegment = ([x, y], [a, b]) => between(x, a[0], b[0]) && between(y, a[1], b[1]);
 
 test.each(VARIANTS)('the drawn wires of %j join exactly the nets of the circuit', (changes) => {
   const wiring = wiringOf(circuit(changes));
-  const layout = layoutOf(wiring);
+  const layout = LAYOUTS[changes.circuit](circuit(changes));
   const segments = layout.wires.flatMap((wire) => pairs(wire));
   const terminals = [
     ...wiring.pins.map(({ name, net }) => [layout.pins[name], net]),
-    ...wiring.parts.flatMap(({ ref, nets }) =>
-      ['top', 'bottom'].map((end, lead) => [[layout.parts[ref].x, layout.parts[ref][end]], nets[lead]]),
-    ),
+    ...wiring.parts.flatMap(({ ref, nets, wiperNet }) => [
+      [layout.parts[ref].from, nets[0]],
+      [layout.parts[ref].to, nets[1]],
+      ...(wiperNet ? [[layout.parts[ref].wiper, wiperNet]] : []),
+    ]),
     ...wiring.ports.map((net) => [layout.ports[net], net]),
     ...layout.grounds.map((point) => [point, 'gnd']),
-    [layout.supply, 'vcc'],
+    [SUPPLY, 'vcc'],
   ];
 
   const parents = new Map();
@@ -45,6 +46,11 @@ test.each([
   ['NE556', 'A', 'GND 7, TRIG 6, OUT 5, RESET 4, CONT 3, THRES 2, DISCH 1, VCC 14'],
   ['NE556', 'B', 'GND 7, TRIG 8, OUT 9, RESET 10, CONT 11, THRES 12, DISCH 13, VCC 14'],
 ])('the %s, half %s, is labelled with its datasheet pins', (chip, half, expected) => {
-  const texts = drawSchematic(circuit({ chip, half }), wordsIn('en')).labels.map(({ text }) => text);
+  const texts = drawSchematic(circuit({ chip, half }), GRID, wordsIn('en')).labels.map(({ text }) => text);
   expect(texts.join(' ')).toContain(expected.replaceAll(',', ''));
+});
+
+test('on a 320-point phone no pin name is under 11 points', () => {
+  const { width, labels } = drawSchematic(circuit(), { width: 320, height: 340 }, wordsIn('en'));
+  expect((Math.min(...labels.map(({ size }) => size)) * 320) / width).toBeGreaterThanOrEqual(11);
 });

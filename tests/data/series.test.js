@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
-import { stepped } from '../../src/data/forms/stepping';
+import { CAPACITOR, RESISTOR } from '../../src/data/forms/rules';
+import { stopFrom, stopsOf } from '../../src/data/forms/stops';
 import { colourCode } from '../../src/data/values/colourCode';
 import { snap } from '../../src/data/values/series';
-import { MICROFARAD, OHM } from '../../src/data/values/units';
 
 // IEC 60063.
 const DIGITS = {
@@ -51,16 +51,15 @@ test('bands decode to the value rounded to two digits', () => {
 });
 
 test.each([
-  ['r1', '4700', 'E12', 1, '5600'],
-  ['r1', '5000', 'E12', -1, '3900'],
-  ['r1', '5000', 'none', -1, '4700'],
-  ['r1', '10M', 'E24', 1, '10000000'],
-  ['r1', '50M', 'E24', -1, '10000000'],
-  ['r1', '', 'E24', 1, '10000'],
-  ['c', '100n', 'E24', 1, '0.12'],
-  ['c', '100p', 'none', -1, '0.0001'],
-])('stepping %s from "%s" in %s by %p gives %s', (part, text, series, direction, expected) => {
-  expect(
-    stepped(part, { text, unit: part === 'c' ? MICROFARAD : OHM, mark: '.' }, series, direction).text,
-  ).toBe(expected);
+  ['r1', 4700, 'E12', 1, 5600],
+  ['r1', 4700, 'E12', -12, 470],
+  ['r1', 5000, 'none', -1, 4700],
+  ['r1', 5000, 'none', 1, 5100],
+  ['r1', 10e6, 'E24', 1, 10e6],
+  ['r1', 50e6, 'E24', -1, 10e6],
+  ['pot', 10e3, 'E24', 1, 20e3],
+  ['c', 100e-9, 'E24', 1, 120e-9],
+  ['c', 100e-12, 'none', -1, 100e-12],
+])('stepping %s from %p in %s by %p gives %p', (part, value, series, steps, expected) => {
+  expect(stopFrom(stopsOf(part, part === 'c' ? CAPACITOR : RESISTOR, series), value, steps)).toBe(expected);
 });

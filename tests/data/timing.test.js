@@ -1,4 +1,5 @@
 import { randomLcg } from 'd3-random';
+import { spreadText, verdictText } from '../../src/data/locales/resultText';
 import { analyse } from '../../src/data/timer/analyse';
 import { quiescentAmps } from '../../src/data/timer/chipCurves';
 import { CHIPS } from '../../src/data/timer/chips';
@@ -7,8 +8,9 @@ import { FLAWLESS } from '../../src/data/timer/flaws';
 import { formulaModel } from '../../src/data/timer/formula';
 import { pwmFilter } from '../../src/data/timer/pwmFilter';
 import { realModel } from '../../src/data/timer/realParts';
+import further from '../fixtures/circuits.json';
 import references from '../fixtures/real-parts.json';
-import { circuit, errorPct, logUniform, randomCircuit } from '../support/circuits';
+import { circuit, errorPct, logUniform, randomCircuit, wordsIn } from '../support/circuits';
 
 const answers = (changes) => answersOf(analyse(circuit(changes)));
 
@@ -26,14 +28,14 @@ describe('the formula', () => {
   });
 
   test('monostable', () => {
-    expect(answers({ mode: 'mono', r1: 100e3 }).formula).toMatchObject({
+    expect(answers({ circuit: 'mono', r1: 100e3 }).formula).toMatchObject({
       high: expect.closeTo(1.0986, 4),
       frequency: null,
     });
   });
 
   test('PWM, with and without a control voltage', () => {
-    const pwm = { mode: 'pwm', vcc: 5, r1: 10e3, r2: 10e3, c: 100e-9 };
+    const pwm = { circuit: 'diode', vcc: 5, r1: 10e3, r2: 10e3, c: 100e-9 };
     expect(answers(pwm).formula).toMatchObject({
       frequency: expect.closeTo(721.3, 1),
       outputAverage: expect.closeTo(2.5, 9),
@@ -42,6 +44,20 @@ describe('the formula', () => {
       high: expect.closeTo(1e-3 * Math.log((5 - 2) / (5 - 4)), 12),
       low: expect.closeTo(1e-3 * Math.LN2, 12),
     });
+  });
+
+  test.each([
+    ['square', { r1: 10e3 }, 10e3, 10e3],
+    ['square', { r1: 0, pot: 10e3, wiper: 0.25 }, 2500, 2500],
+    ['classic', { r1: 1e3, r2: 2e3, pot: 10e3, potOn: 'r1', wiper: 0.5 }, 8e3, 2e3],
+    ['classic', { r1: 1e3, r2: 2e3, pot: 10e3, potOn: 'r2', wiper: 0.5 }, 8e3, 7e3],
+    ['dimmer', { r1: 1e3, r2: 2e3, pot: 10e3, wiper: 0.3 }, 4e3, 9e3],
+  ])('%s with %j charges through %p Ω and discharges through %p Ω', (id, parts, up, down) => {
+    const { high, low } = answers({ circuit: id, ...parts, c: 1e-6, vctl: 4 }).formula;
+    expect([high, low]).toEqual([
+      expect.closeTo(up * 1e-6 * Math.log(7 / 5), 12),
+      expect.closeTo(down * 1e-6 * Math.LN2, 12),
+    ]);
   });
 
   test.each([
@@ -57,10 +73,10 @@ describe('the formula', () => {
 
 describe('real parts', () => {
   // Leakage stalls only a corner of the range, which uniform draws seldom reach.
-  const LEAKY = { mode: 'pwm', ohms: [3e6, 10e6], changes: { vcc: 4.5, vctl: 4.05 } };
+  const LEAKY = { circuit: 'diode', ohms: [3e6, 10e6], chip: 'NE555', changes: { vcc: 4.5, vctl: 4.05 } };
 
   test.each(references)(
-    '$chip $mode runs at $frequency Hz ($source)',
+    '$chip $circuit runs at $frequency Hz ($source)',
     ({ frequency, dutyPct, withinPct, source, ...values }) => {
       const { real } = answers(values);
       expect(errorPct(real.frequency, frequency)).toBeLessThanOrEqual(withinPct);
@@ -68,12 +84,24 @@ describe('real parts', () => {
     },
   );
 
+  test.each(further)('$circuit on a $chip at $vcc V meets its case ($source)', (known) => {
+    const { frequency, high, dutyPct, dutyBetween, withinPct, warning, source, ...values } = known;
+    const { real } = answers(values);
+    if (withinPct)
+      expect(errorPct(frequency ? real.frequency : real.high, frequency ?? high)).toBeLessThanOrEqual(
+        withinPct,
+      );
+    const [least, most] = dutyBetween ?? (dutyPct ? [dutyPct - 1, dutyPct + 1] : [0, 100]);
+    expect(real.duty >= least && real.duty <= most).toBe(true);
+    if (warning) expect(analyse(circuit(values)).warnings.map(({ code }) => code)).toContain(warning);
+  });
+
   test('an ideal chip and diode give the formula', () => {
     const random = randomLcg(1);
     for (let run = 0; run < 500; run += 1) {
-      const tried = randomCircuit(random);
+      const tried = randomCircuit(random, { changes: { wiper: 0.05 + 0.9 * random() }, ohms: [100, 10e6] });
       const [ideal, formula] = [realModel(tried, FLAWLESS).timing(tried), formulaModel(tried).timing(tried)];
-      for (const phase of tried.mode === 'mono' ? ['high'] : ['high', 'low', 'firstHigh']) {
+      for (const phase of tried.topology.oneShot ? ['high'] : ['high', 'low', 'firstHigh']) {
         expect(errorPct(ideal[phase].duration, formula[phase].duration)).toBeLessThan(0.001);
       }
     }
@@ -82,14 +110,19 @@ describe('real parts', () => {
   test('every allowed circuit gives finite, positive figures or a named stall', () => {
     const random = randomLcg(2);
     const seen = new Set();
+    const words = wordsIn('en');
     for (let run = 0; run < 5000; run += 1) {
       const tried = randomCircuit(random, run % 20 ? {} : LEAKY);
       const analysis = analyse(tried);
       const quick = realModel(tried).times(tried, tried);
       const { real } = answersOf(analysis);
-      seen.add(analysis.real.reason ?? 'runs');
+      seen.add(analysis.real.reason ?? analysis.real.kind);
+      expect(verdictText(analysis, words) + spreadText(analysis, words)).not.toMatch(
+        /NaN|Infinity|undefined/,
+      );
+      if (analysis.real.kind === 'unknown') continue;
       if (!real) {
-        expect(tried.mode === 'mono' ? quick.high : quick.high + quick.low).toBe(Infinity);
+        expect(tried.topology.oneShot ? quick.high : quick.high + quick.low).toBe(Infinity);
         continue;
       }
       expect(
@@ -98,45 +131,97 @@ describe('real parts', () => {
       expect(errorPct(quick.high, real.high) + (real.low ? errorPct(quick.low, real.low) : 0)).toBeLessThan(
         1e-9,
       );
-      expect(Number.isFinite(analysis.departure?.pct ?? 0)).toBe(true);
     }
-    expect(seen).toEqual(new Set(['runs', 'cannotCharge', 'cannotDischarge']));
+    expect(seen).toEqual(new Set(['running', 'unknown', 'cannotCharge', 'cannotDischarge']));
   });
 
   test.each([
-    [undefined, {}],
-    ['diode', { mode: 'pwm', vcc: 5, r1: 10e3, r2: 10e3, c: 100e-9 }],
+    ['output', { circuit: 'square', vcc: 5 }],
+    ['trigger', { circuit: 'mono', trigger: 5 }],
+    ['measured', { measuredC: 12e-6 }],
+    ['diode', { circuit: 'diode', vcc: 5, r1: 10e3, r2: 10e3, c: 100e-9 }],
     ['delay', { r2: 2380, c: 1e-9 }],
     ['discharge', { r1: 150 }],
     ['capacitance', { chip: 'LMC555', r1: 1e6, r2: 1e6, c: 100e-12 }],
-    ['leakage', { mode: 'mono', vcc: 5, r1: 10e6, c: 1e-6 }],
+    ['leakage', { circuit: 'mono', vcc: 5, r1: 10e6, c: 1e-6 }],
   ])('the main cause is %s', (cause, changes) =>
     expect(analyse(circuit(changes)).departure?.cause).toBe(cause),
   );
 });
 
+describe('the cause line', () => {
+  const line = (changes) => verdictText(analyse(circuit(changes)), wordsIn('en'));
+
+  test('names the largest departure: a 1.525 ms pulse that is really 1.918 ms', () => {
+    expect(line({ circuit: 'diode', chip: 'TLC555', vcc: 5, r1: 22e3, r2: 270e3, c: 100e-9 })).toBe(
+      'High 26 % longer: the diode’s forward drop',
+    );
+  });
+
+  test('names the opening circuit’s low time, and promises nothing', () => {
+    expect(line()).toMatch(/^Low 3\.[56] % longer: discharge/);
+    expect(line({ circuit: 'mono', r1: 56e3, c: 100e-6 })).not.toMatch(/within/i);
+  });
+
+  test('has a figure where the formula gives no low time', () => {
+    expect(line({ circuit: 'dimmer', wiper: 1 })).toMatch(/^Low is not zero: /);
+  });
+
+  test('the range for a 20 % capacitor holds the 7.4 s that a 56 kΩ, 100 µF build measured', () => {
+    const text = spreadText(analyse(circuit({ circuit: 'mono', r1: 56e3, c: 100e-6 })), wordsIn('en'));
+    expect(text).toMatch(/^With C ±20 %: 4\.9\d s to 7\.(39|4) s$/);
+  });
+});
+
 describe('warnings', () => {
   test.each([
     ['', {}],
-    ['', { mode: 'mono', r1: 100e3 }],
-    ['', { mode: 'mono', r1: 150e3, c: 100e-6 }],
-    ['', { mode: 'pwm', vcc: 15, r1: 1e3, r2: 1e3, c: 100e-9 }],
+    ['', { circuit: 'mono', r1: 100e3 }],
+    ['', { circuit: 'mono', r1: 150e3, c: 100e-6 }],
+    ['', { circuit: 'diode', vcc: 15, r1: 1e3, r2: 1e3, c: 100e-9 }],
     ['', { chip: 'TLC555', r1: 10e6, r2: 10e6, c: 1e-6 }],
     ['low-resistance', { r2: 999 }],
     ['power low-resistance', { vcc: 12, r1: 220 }],
     ['power low-resistance', { chip: 'LMC555', r1: 100e3, r2: 47 }],
-    ['power', { chip: 'ICM7555', mode: 'mono', vcc: 18 }],
+    ['power', { chip: 'ICM7555', circuit: 'mono', r1: 1e3, vcc: 18 }],
     ['too-fast', { r2: 2380, c: 1e-9 }],
-    ['too-fast', { mode: 'mono', c: 4.7e-9 }],
-    ['', { vcc: 5, r1: 1.7e6, r2: 1.7e6, c: 1e-9 }],
+    ['too-fast', { circuit: 'mono', r1: 1e3, c: 4.7e-9 }],
+    ['', { vcc: 5, r1: 470e3, r2: 470e3, c: 1e-9 }],
+    ['chip-leakage', { vcc: 5, r1: 1.7e6, r2: 1.7e6, c: 1e-9 }],
+    ['chip-leakage', { circuit: 'diode', vcc: 5, r1: 560e3, r2: 9.1e6, c: 3.3e-9 }],
+    ['capacitor-leakage chip-leakage', { circuit: 'diode', r1: 110e3, r2: 9.1e6, c: 100e-6 }],
+    ['capacitor-leakage', { circuit: 'mono', chip: 'TLC555', r1: 5.6e6, c: 4.7e-6 }],
+    ['', { circuit: 'mono', chip: 'TLC555', r1: 5.6e6, c: 4.7e-6, dielectric: 'film' }],
+    ['capacitor-leakage', { circuit: 'mono', chip: 'TLC555', r1: 5.6e6, c: 470e-9, dielectric: 'tantalum' }],
+    ['control-range', { circuit: 'diode', vcc: 5, r1: 10e3, c: 100e-9, vctl: 0.5 }],
+    ['control-range', { chip: 'TLC555', vcc: 5, vctl: 4.2 }],
+    ['', { chip: 'TLC555', vcc: 5, vctl: 4 }],
+    ['headroom', { circuit: 'square', vcc: 5 }],
+    ['', { circuit: 'square', vcc: 9 }],
+    ['', { circuit: 'square', chip: 'TLC555', vcc: 2 }],
+    ['trigger-held', { circuit: 'mono', r1: 100e3, trigger: 2 }],
+    ['trigger-held', { circuit: 'mono', r1: 10e3, pot: 100e3, wiper: 1, trigger: 0.5 }],
+    ['', { circuit: 'edge', r1: 100e3, trigger: 2 }],
+    ['', { circuit: 'dimmer', vcc: 12, wiper: 1 }],
+    ['', { r2: 0, pot: 100e3, potOn: 'r2' }],
+    ['stalls power', { r1: 0, pot: 100e3, potOn: 'r1' }],
+    ['too-fast', { r2: 1e3, c: 1e-9, pot: 100e3, potOn: 'r2' }],
     ['chip-leakage', { vcc: 5, r1: 1.8e6, r2: 1.7e6, c: 1e-9 }],
-    ['capacitor-leakage', { mode: 'mono', r1: 180e3, c: 100e-6 }],
+    ['capacitor-leakage', { circuit: 'mono', r1: 180e3, c: 100e-6 }],
     ['stalls power low-resistance', { vcc: 5, r1: 33 }],
-    ['stalls chip-leakage', { mode: 'pwm', vcc: 5, vctl: 4.5, r1: 10e6, c: 1e-9 }],
+    ['stalls chip-leakage', { circuit: 'diode', vcc: 5, vctl: 4.5, r1: 10e6, c: 1e-9 }],
   ])('"%s" for %j', (codes, changes) => {
     const raised = analyse(circuit(changes)).warnings.map(({ code }) => code);
     expect(raised.join(' ')).toBe(codes);
   });
+});
+
+test('under 1.5 V of control a bipolar chip gets no real figure, and a CMOS one does', () => {
+  const low = { circuit: 'diode', vcc: 5, r1: 10e3, c: 100e-9, vctl: 0.5 };
+  expect([answers(low).real, answers({ ...low, chip: 'LMC555' }).real]).toEqual([
+    undefined,
+    expect.any(Object),
+  ]);
 });
 
 test('the PWM filter holds ripple to 1 % with little to spare', () => {

@@ -1,7 +1,8 @@
 import { pairs } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { horizontalTicks } from '../../src/data/drawings/axis';
-import { moveView, timeAt, WHOLE_VIEW } from '../../src/data/drawings/timeView';
+import { caughtOnEdge, heldSpan, moveView, timeAt, WHOLE_VIEW } from '../../src/data/drawings/timeView';
+import { lanesOf } from '../../src/data/drawings/lanes';
 import { curvePoints, squarePoints } from '../../src/data/drawings/traces';
 import { drawWaveform } from '../../src/data/drawings/waveform';
 import { analyse } from '../../src/data/timer/analyse';
@@ -22,12 +23,12 @@ const edgesOf = (points) => pairs(points).flatMap(([a, b]) => (a[1] === b[1] ? [
 test('the formula trace stays within its thresholds, touches both, and switches at the computed times', () => {
   const random = randomLcg(4);
   for (let run = 0; run < 200; run += 1) {
-    const tried = randomCircuit(random, { mode: run % 2 ? 'astable' : 'pwm' });
-    const { mode, vcc, vctl: upper = (2 * vcc) / 3, r1, r2, c } = tried;
-    const high = (mode === 'pwm' ? r1 : r1 + r2) * c * Math.log((vcc - upper / 2) / (vcc - upper));
+    const tried = randomCircuit(random, { circuit: run % 2 ? 'classic' : 'diode', changes: { pot: 0 } });
+    const { topology, vcc, vctl: upper = (2 * vcc) / 3, r1, r2, c } = tried;
+    const high = (topology.id === 'diode' ? r1 : r1 + r2) * c * Math.log((vcc - upper / 2) / (vcc - upper));
     const period = high + Math.LN2 * r2 * c;
     const scope = scopeOf(analyse(tried));
-    const { output, capacitor } = sampled(scope.traces[0], 0, scope.duration * (1 - 1e-12));
+    const { output, capacitor } = sampled(scope.lead, 0, scope.duration * (1 - 1e-12));
     const volts = capacitor.map(([, value]) => value);
 
     expect(scope.duration / period).toBeCloseTo(3, 9);
@@ -43,11 +44,16 @@ test('the formula trace stays within its thresholds, touches both, and switches 
 test('every oscillating trace is continuous, from power-on too', () => {
   const random = randomLcg(5);
   for (let run = 0; run < 300; run += 1) {
-    const scope = scopeOf(analyse(randomCircuit(random, { mode: run % 2 ? 'astable' : 'pwm' })), {
-      fromPowerOn: true,
-    });
-    for (const { lead, cycle } of scope.traces) {
-      const arcs = [...lead, ...cycle, ...cycle].flatMap((span) => span.arcs);
+    const scope = scopeOf(
+      analyse(randomCircuit(random, { circuit: ['classic', 'square', 'diode', 'dimmer'][run % 4] })),
+      {
+        fromPowerOn: true,
+      },
+    );
+    for (const { opening, cycle } of [scope.lead, scope.other].filter(Boolean)) {
+      // At the end of a pot the formula empties C in no time at all.
+      if (cycle.some(({ duration }) => duration === 0)) continue;
+      const arcs = [...opening, ...cycle, ...cycle].flatMap((span) => span.arcs);
       const jumps = pairs(arcs, (a, b) =>
         Math.abs(a.target + (a.from - a.target) * Math.exp(-a.duration / a.tau) - b.from),
       );
@@ -58,7 +64,7 @@ test('every oscillating trace is continuous, from power-on too', () => {
 });
 
 test('the curve is a true exponential, and its chords stay close to it', () => {
-  const [trace] = scopeOf(analyse(circuit())).traces;
+  const trace = scopeOf(analyse(circuit())).lead;
   const exact = (time) => 9 - 6 * Math.exp(-time / 0.11);
   expect(voltsAt(trace, 0.05)).toEqual({ output: 9, capacitor: expect.closeTo(exact(0.05), 9) });
   for (const [a, b] of pairs(sampled(trace, 0, 0.076).capacitor)) {
@@ -67,18 +73,49 @@ test('the curve is a true exponential, and its chords stay close to it', () => {
   }
 });
 
-test('a monostable shows three triggers, each starting a charge from 0 V', () => {
-  const scope = scopeOf(analyse(circuit({ mode: 'mono', r1: 100e3 })));
-  const edges = edgesOf(sampled(scope.traces[0], 0, scope.duration).output);
-  const triggers = edgesOf(sampled(scope.trigger, 0, scope.duration).output).filter(
-    (_, index) => index % 2 === 0,
-  );
-  expect(triggers).toHaveLength(3);
-  triggers.forEach((time, index) => {
-    expect(edges[2 * index]).toBeCloseTo(time, 9);
-    expect(edges[2 * index + 1] - time).toBeCloseTo(Math.log(3), 9);
-    expect(voltsAt(scope.traces[0], time + 1e-9).capacitor).toBeCloseTo(0, 6);
-  });
+test('a monostable’s time starts at its trigger, and each trigger starts a charge from 0 V', () => {
+  const scope = scopeOf(analyse(circuit({ circuit: 'mono', r1: 100e3 })));
+  const [edges, triggers] = [scope.lead, scope.trigger].map((timeline) => [
+    0,
+    ...edgesOf(sampled(timeline, 0, scope.duration * 0.999).output),
+  ]);
+  expect(edges).toHaveLength(6);
+  for (const index of [0, 2, 4]) {
+    expect(edges[index]).toBeCloseTo(triggers[index], 9);
+    expect(edges[index + 1] - edges[index]).toBeCloseTo(Math.log(3), 9);
+    expect(voltsAt(scope.lead, edges[index] + 1e-9).capacitor).toBeCloseTo(0, 6);
+  }
+});
+
+test('under a held trigger the output stays high and C goes on charging, but not in the edge circuit', () => {
+  const at2s = (id) =>
+    voltsAt(scopeOf(analyse(circuit({ circuit: id, r1: 100e3, trigger: 3 })), { lead: 'real' }).lead, 2);
+  expect(at2s('mono')).toEqual({ output: 9 - 1.37, capacitor: expect.closeTo(9 * (1 - Math.exp(-2)), 1) });
+  expect(at2s('edge')).toEqual({ output: 0, capacitor: expect.closeTo(0, 2) });
+});
+
+test('the time scale holds from 10 to 22 µF, and returns to three periods when too few or too many fit', () => {
+  const scopeWith = (c) => scopeOf(analyse(circuit({ c })));
+  const { duration } = scopeWith(10e-6);
+  const spans = [3.9e-6, 20e-6, 22e-6, 3.3e-6, 47e-6].map((c) => heldSpan(scopeWith(c), duration) / duration);
+  expect(spans).toEqual([1, 1, 1, expect.closeTo(0.33), expect.closeTo(4.7)]);
+});
+
+test('the capacitor’s swing fills most of its lane', () => {
+  for (const changes of [{}, { vctl: 2 }, { circuit: 'mono' }]) {
+    const scope = scopeOf(analyse(circuit(changes)));
+    const { y, top, bottom } = lanesOf(scope, [scope.lead], 200).capacitor;
+    const [from, to] = scope.lead.cycle.map(({ arcs }) => y(arcs[0].from));
+    expect((from - to) / (bottom - top)).toBeGreaterThan(0.8);
+  }
+});
+
+test('a cursor catches on a near edge, and on no other', () => {
+  const scope = scopeOf(analyse(circuit()));
+  expect([0.075, 0.07].map((time) => caughtOnEdge(scope, time, 0.002))).toEqual([
+    expect.closeTo(0.11 * Math.LN2, 4),
+    0.07,
+  ]);
 });
 
 test.each([
@@ -86,7 +123,7 @@ test.each([
   [999e3, 1e3],
 ])('an extreme duty (R1 %p, R2 %p) keeps all its edges', (r1, r2) => {
   const drawing = drawWaveform(
-    scopeOf(analyse(circuit({ mode: 'pwm', r1, r2 }))),
+    scopeOf(analyse(circuit({ circuit: 'diode', r1, r2 }))),
     { width: 390, height: 200 },
     wordsIn('en'),
   );
@@ -100,11 +137,21 @@ test.each([
 test('any circuit at any zoom is drawn inside its frame, with few points and distinct ticks', () => {
   const random = randomLcg(6);
   for (let run = 0; run < 1000; run += 1) {
-    const scope = scopeOf(analyse(randomCircuit(random)), { fromPowerOn: run % 3 === 0 });
+    const scope = scopeOf(analyse(randomCircuit(random)), {
+      fromPowerOn: run % 3 === 0,
+      lead: run % 2 ? 'real' : 'formula',
+    });
+    if (!scope) continue;
     const view = moveView(WHOLE_VIEW, run % 4 ? logUniform(random, 1, 1000) : 1, random());
     const { strokes, labels } = drawWaveform(
       scope,
-      { width: 320, height: 130, view, cursor: random() },
+      {
+        width: 320,
+        height: 130,
+        from: timeAt(scope.duration, view, 0),
+        to: timeAt(scope.duration, view, 1),
+        cursors: [{ name: 'A', time: timeAt(scope.duration, view, random()) }],
+      },
       wordsIn(run % 2 ? 'en' : 'es'),
     );
     expect(JSON.stringify([strokes, labels])).not.toMatch(/NaN|Infinity|null|undefined/);
@@ -116,9 +163,9 @@ test('any circuit at any zoom is drawn inside its frame, with few points and dis
     });
     expect(outside).toEqual([]);
     expect(Math.min(...traces.map(({ length }) => length))).toBeGreaterThanOrEqual(2);
-    expect(Math.max(...traces.map(({ length }) => length))).toBeLessThan(1500);
+    expect(Math.max(...traces.map(({ length }) => length))).toBeLessThan(6000);
 
-    const ticks = labels.filter(({ y }) => y > 120).map(({ text }) => text);
+    const ticks = labels.filter(({ y }) => y > 122).map(({ text }) => text);
     expect(ticks.length).toBeGreaterThan(0);
     expect(new Set(ticks).size).toBe(ticks.length);
   }

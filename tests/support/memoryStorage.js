@@ -11,6 +11,7 @@ export function memoryStorage(stored = {}) {
     json: (key) => JSON.parse(map.get(key) ?? 'null'),
     getItem: async (key) => map.get(key) ?? null,
     setItem: async (key, value) => void map.set(key, value),
+    getAllKeys: async () => [...map.keys()],
     removeItem: async (key) => void map.delete(key),
   };
 }

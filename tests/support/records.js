@@ -33,5 +33,7 @@ export const AWKWARD_NAMES = [
   'Luz 💡 ñ',
   'a\n.end',
   '"q", \'r\'; {x} $t(chip.label)',
+  '*ng_script',
+  '* ng_script_with_params',
   'tail \\\\',
 ];

@@ -1,5 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import type { Ink } from '../../types/drawing';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -39,12 +40,14 @@ export function Button({ label, icon, look = 'plain', className = '', ...props }
 interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'testID' | 'disabled'> {
   readonly icon: IconName;
   readonly framed?: boolean;
+  readonly ink?: Ink;
 }
 
-export const IconButton = memo(function IconButton({
+export function IconButton({
   label,
   icon,
   framed,
+  ink = framed ? 'accent' : 'text',
   ...props
 }: IconButtonProps): ReactNode {
   return (
@@ -54,7 +57,7 @@ export const IconButton = memo(function IconButton({
       aria-label={label}
       className={`min-h-11 w-11 items-center justify-center rounded active:bg-tint ${framed ? 'border border-line bg-panel' : ''} ${props.disabled ? 'opacity-40' : ''}`}
     >
-      <Icon name={icon} ink={framed ? 'accent' : 'text'} />
+      <Icon name={icon} ink={ink} />
     </Pressable>
   );
-});
+}

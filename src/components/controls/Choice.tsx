@@ -8,7 +8,9 @@ interface ChoiceProps<Option extends string> {
   readonly id: string;
   readonly label: string;
   readonly options: readonly Option[];
-  readonly value: Option;
+  /** Several, where one choice covers more than one option. */
+  readonly value: Option | readonly Option[];
+  readonly hideLabel?: boolean;
   readonly onChange: (option: Option) => void;
   readonly name?: (option: Option) => string;
 }
@@ -19,23 +21,25 @@ export function Choice<Option extends string>({
   label,
   options,
   value,
+  hideLabel,
   onChange,
   name,
 }: ChoiceProps<Option>): ReactNode {
+  const chosen = (option: Option): boolean => [value].flat().some((each) => each === option);
   return (
     <View>
-      <FieldLabel label={label} />
+      {!hideLabel && <FieldLabel label={label} />}
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
         {options.map((option) => (
           <Pressable
             key={option}
             testID={`${id}-${option}`}
             role="radio"
-            aria-checked={option === value}
+            aria-checked={chosen(option)}
             onPress={() => onChange(option)}
-            className={`min-h-11 grow items-center justify-center rounded border px-2 active:opacity-60 ${options.length > 3 ? 'min-w-[30%]' : 'min-w-11'} ${option === value ? 'border-accent bg-accent' : 'border-line bg-panel'}`}
+            className={`min-h-11 grow items-center justify-center rounded border px-2 active:opacity-60 ${options.length > 4 ? 'min-w-[30%]' : 'min-w-11'} ${chosen(option) ? 'border-accent bg-tint' : 'border-line bg-panel'}`}
           >
-            <Txt size="small" bold={option === value} ink={option === value ? 'onAccent' : 'text'}>
+            <Txt size="small" bold={chosen(option)} ink={chosen(option) ? 'accent' : 'text'}>
               {name?.(option) ?? option}
             </Txt>
           </Pressable>

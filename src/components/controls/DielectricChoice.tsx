@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { DIELECTRICS } from '../../data/saved/formats';
-import type { Dielectric } from '../../types/saved';
+import { DIELECTRICS } from '../../data/timer/capacitors';
+import type { Dielectric } from '../../types/circuit';
 import { Choice } from './Choice';
 import { useWords } from './words';
 
 interface DielectricChoiceProps {
+  readonly id: string;
   readonly value: Dielectric;
   readonly onChange: (dielectric: Dielectric) => void;
 }
@@ -14,7 +15,6 @@ export function DielectricChoice(props: DielectricChoiceProps): ReactNode {
   return (
     <Choice
       {...props}
-      id="dielectric"
       label={t('dielectric.label')}
       options={DIELECTRICS}
       name={(option) => t(`dielectric.${option}`)}

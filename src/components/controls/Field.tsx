@@ -1,57 +1,71 @@
-import { createContext, memo, type ReactNode, type Ref, use, useRef, useState } from 'react';
-import { Platform, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { type FocusEvent, Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { FieldLabel } from './FieldLabel';
-import { FocusedFieldContext } from './FormScroll';
 import { Txt, TYPE } from './Txt';
-
-/** On the web the selection comes a moment after focus, and would swallow a quick first keystroke. */
-export const SELECT_ON_FOCUS = Platform.OS !== 'web';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The input's test ID is `input-<id>` unless one is given, and the error's is `error-<id>`. */
   readonly id: string;
   readonly label: string;
+  readonly ref?: Ref<TextInput>;
   readonly error?: string;
-  /** Holds the error back while the user is typing. */
-  readonly errorOnLeave?: boolean;
+  /** How the text was read. */
+  readonly reading?: string;
   readonly onEnter?: () => void;
   readonly onLeave?: () => void;
-  /** Beside the label. */
+  /** Beside the label, and beside the box. */
   readonly aside?: ReactNode;
-  /** Inside the box, after the text. */
-  readonly suffix?: ReactNode;
-  readonly before?: ReactNode;
   readonly after?: ReactNode;
 }
 
-type Slots = Pick<FieldProps, 'aside' | 'before' | 'suffix' | 'after'> & { readonly input: ReactNode };
+/** The web's own `selectTextOnFocus` comes a moment late, and would swallow a quick first keystroke. */
+const selectAtOnce = ({ target }: FocusEvent): void => (target as unknown as HTMLInputElement).select();
 
-const SlotsContext = createContext<Slots | undefined>(undefined);
+const ON_WEB = Platform.OS === 'web';
 
-const Slot = ({ name }: { readonly name: keyof Slots }): ReactNode => use(SlotsContext)![name];
-
-interface FrameProps extends Pick<FieldProps, 'id' | 'label' | 'error'> {
-  readonly ref: Ref<View>;
-  readonly focused: boolean;
-}
-
-/** What changes with each keystroke arrives through slots, so that these views do not render for it. */
-const Frame = memo(function Frame({ ref, id, label, error, focused }: FrameProps): ReactNode {
+/** A labelled text box with its error under it. */
+export function Field({
+  id,
+  label,
+  error,
+  reading = '',
+  onEnter,
+  onLeave,
+  aside,
+  after,
+  selectTextOnFocus,
+  ...props
+}: FieldProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  useAnnouncement(error && `${label}: ${error}`);
   const border = error ? 'border-danger' : focused ? 'border-accent' : 'border-edge';
   return (
-    <View ref={ref} collapsable={false}>
-      <FieldLabel label={label}>
-        <Slot name="aside" />
+    <View>
+      <FieldLabel label={label} reading={{ testID: `reading-${id}`, text: reading }}>
+        {aside}
       </FieldLabel>
-      <View className="flex-row gap-1">
-        <Slot name="before" />
-        <View
-          className={`flex-1 flex-row items-stretch rounded border ${border} ${focused ? 'bg-tint' : 'bg-panel'}`}
-        >
-          <Slot name="input" />
-          <Slot name="suffix" />
-        </View>
-        <Slot name="after" />
+      <View className="flex-row gap-2">
+        <TextInput
+          testID={`input-${id}`}
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          disableFullscreenUI
+          selectTextOnFocus={selectTextOnFocus && !ON_WEB}
+          {...props}
+          onFocus={(event) => {
+            if (selectTextOnFocus && ON_WEB) selectAtOnce(event);
+            setFocused(true);
+            onEnter?.();
+          }}
+          onBlur={() => {
+            setFocused(false);
+            onLeave?.();
+          }}
+          className={`min-h-11 w-0 min-w-0 flex-1 rounded border px-2.5 py-0 text-[17px] text-text placeholder:text-muted web:outline-none ${border} ${focused ? 'bg-tint' : 'bg-panel'}`}
+          style={[TYPE.regular, TYPE.figures]}
+        />
+        {after}
       </View>
       {error !== undefined && (
         <Txt testID={`error-${id}`} role="alert" size="small" ink="danger" className="pt-1">
@@ -59,52 +73,5 @@ const Frame = memo(function Frame({ ref, id, label, error, focused }: FrameProps
         </Txt>
       )}
     </View>
-  );
-});
-
-/** A labelled text box with its error under it. */
-export function Field({
-  id,
-  label,
-  error,
-  errorOnLeave,
-  onEnter,
-  onLeave,
-  aside,
-  suffix,
-  before,
-  after,
-  ...props
-}: FieldProps): ReactNode {
-  const track = use(FocusedFieldContext);
-  const whole = useRef<View>(null);
-  const [focused, setFocused] = useState(false);
-  const shownError = focused && errorOnLeave ? undefined : error;
-
-  const input = (
-    <TextInput
-      testID={`input-${id}`}
-      aria-label={label}
-      aria-invalid={shownError !== undefined}
-      returnKeyType="done"
-      {...props}
-      onFocus={() => {
-        setFocused(true);
-        track(whole.current);
-        onEnter?.();
-      }}
-      onBlur={() => {
-        setFocused(false);
-        track(null);
-        onLeave?.();
-      }}
-      className="min-h-11 min-w-0 flex-1 px-3 py-0 text-[17px] text-text placeholder:text-muted web:outline-none"
-      style={[TYPE.regular, TYPE.figures]}
-    />
-  );
-  return (
-    <SlotsContext value={{ aside, before, input, suffix, after }}>
-      <Frame ref={whole} id={id} label={label} error={shownError} focused={focused} />
-    </SlotsContext>
   );
 }

@@ -5,16 +5,20 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Lock from 'lucide-react-native/icons/lock';
 import Menu from 'lucide-react-native/icons/menu';
 import Minus from 'lucide-react-native/icons/minus';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
@@ -33,7 +37,11 @@ const ICONS = {
   menu: Menu,
   close: X,
   open: ChevronDown,
-  cycle: ChevronsUpDown,
+  fold: ChevronUp,
+  fit: MoveHorizontal,
+  new: FilePlus,
+  solve: Crosshair,
+  measured: Gauge,
   minus: Minus,
   plus: Plus,
   warning: TriangleAlert,
@@ -46,7 +54,7 @@ const ICONS = {
   reset: RotateCcw,
   waveform: Activity,
   schematic: Cpu,
-  reverse: Crosshair,
+  reverse: Search,
   junkbox: Archive,
   tolerance: ChartColumn,
   export: Share2,

@@ -1,19 +1,21 @@
-import { memo, type ReactNode } from 'react';
-import { Platform, Pressable, View } from 'react-native';
-import { problemText } from '../../data/locales/messages';
-import { entryOf, readField, textUnder, valueOf } from '../../data/values/entry';
+import { type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
+import { partStyle } from '../../data/locales/names';
+import { problemText } from '../../data/locales/problemText';
+import type { Words } from '../../data/locales/words';
+import { fromKeypad, readField, ruleFor, settledEntry, textUnder, typedEntry } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
+import { numberIn } from '../../data/values/parse';
 import { snap } from '../../data/values/series';
-import type { Entry, FieldRule, Series } from '../../types/values';
-import { useWords } from './words';
-import { Field, type FieldProps, SELECT_ON_FOCUS } from './Field';
-import { Icon } from './Icon';
-import { Txt } from './Txt';
+import type { Entry, FieldRule, Reading, Series, Unit } from '../../types/values';
+import { Field, type FieldProps } from './Field';
+import { useUnitKeys } from './UnitKeys';
 import { useStable } from './useStable';
+import { useWords } from './words';
 
-interface NumberFieldProps extends Pick<
+export interface NumberFieldProps extends Pick<
   FieldProps,
-  'id' | 'testID' | 'label' | 'placeholder' | 'aside' | 'before' | 'after' | 'onEnter' | 'autoFocus'
+  'id' | 'ref' | 'testID' | 'label' | 'placeholder' | 'aside' | 'after' | 'onEnter' | 'autoFocus'
 > {
   readonly entry: Entry;
   readonly rule: FieldRule;
@@ -23,103 +25,85 @@ interface NumberFieldProps extends Pick<
   readonly required?: boolean;
 }
 
+/** How long text that may yet become valid keeps its error back. */
+const PAUSE_MS = 1200;
+
 /** A decimal keypad has no minus sign. */
 const SIGNED_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' } as const);
 
-interface UnitKeyProps {
-  readonly id: string;
-  readonly field: string;
-  readonly symbol: string;
-  /** The text names a unit of its own. */
-  readonly overridden: boolean;
-  readonly onPress: () => void;
+/** How the text was read, where that is not plain from the text itself. */
+function readAs(
+  entry: Entry,
+  reading: Reading,
+  rule: FieldRule,
+  series: Series,
+  { t, style }: Words,
+): string {
+  if (reading.kind !== 'value') return '';
+  const part = (value: number): string => formatPart(value, rule.quantity, partStyle(style));
+  const [typed, used] = [part(reading.value), part(snap(reading.value, series))];
+  if (entry.marking) return t('field.marking', { text: entry.marking });
+  if (reading.marking) return `${t('field.marking', { text: reading.marking })} = ${typed}`;
+  if (!entry.draft) return used === typed ? '' : `→ ${used}`;
+  return used === typed ? typed : `${typed} → ${used}`;
 }
 
-const UnitKey = memo(function UnitKey({ id, field, symbol, overridden, onPress }: UnitKeyProps): ReactNode {
-  const { t } = useWords();
-  return (
-    <Pressable
-      testID={`unit-${id}`}
-      role="button"
-      aria-label={t('field.unit', { field, unit: symbol })}
-      onPress={onPress}
-      className="min-w-16 flex-row items-center justify-center gap-1 border-l border-line px-2 active:opacity-60"
-    >
-      <Txt bold ink={overridden ? 'muted' : 'accent'} className={overridden ? 'line-through' : ''}>
-        {symbol}
-      </Txt>
-      <Icon name="cycle" ink="muted" size={14} />
-    </Pressable>
-  );
-});
-
-/** Shows how its text was read, and tidies that text only when the user leaves. */
-export const NumberField = memo(function NumberField({
+/** At rest it shows its value as people write it. Only typing changes it, so a visit never does. */
+export function NumberField({
   entry,
   rule,
   onChange,
   series = 'none',
   required,
-  aside,
+  onEnter,
   ...field
 }: NumberFieldProps): ReactNode {
   const words = useWords();
-  const { style } = words;
+  const { mark } = words.style;
+  const keys = useUnitKeys();
   const reading = readField(entry, rule);
-  const typed = valueOf(reading);
-  const used = typed && snap(typed, series);
+  const inForce = ruleFor(entry, rule);
+  const text = textUnder(entry, mark);
+  const waiting = entry.draft === 'waiting';
   const problem = reading.kind === 'problem' ? reading.problem : undefined;
-  const part = (value: number | undefined): string => formatPart(value, rule.quantity, style);
-  const text = textUnder(entry, style.mark);
-  const { symbol } = entry.unit;
-  const readAs = used === typed ? part(used) : `${part(typed)} → ${part(used)}`;
-  const selectable = rule.units.length > 1;
-  const nextUnit =
-    rule.units[(rule.units.findIndex((unit) => unit.symbol === symbol) + 1) % rule.units.length]!;
-  const selectNextUnit = useStable(() => onChange({ ...entry, unit: nextUnit }));
+  const wrong = !waiting && (problem || (required && reading.kind === 'empty'));
+
+  const settle = (typed: Entry): void => onChange(settledEntry(typed, rule, (value) => snap(value, series)));
+  const onUnit = useStable(({ symbol }: Unit): void => {
+    const number = numberIn({ text, mark });
+    if (number) settle({ text: `${number} ${symbol}`, mark });
+  });
+  const stopWaiting = useStable(() => onChange({ ...entry, draft: 'typed' }));
+  useEffect(() => {
+    if (!waiting) return undefined;
+    const timer = setTimeout(stopWaiting, PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [waiting, text, stopWaiting]);
+
+  const leave = useStable((): void => {
+    if (keys.getState()?.onUnit === onUnit) keys.setState(undefined, true);
+    if (entry.draft) settle(entry);
+  });
+  // A field that is taken off the screen is never told that it lost focus.
+  useEffect(() => leave, [leave]);
 
   return (
     <Field
       {...field}
       value={text}
-      onChangeText={(changed) => onChange({ ...entry, text: changed, mark: style.mark })}
-      onLeave={() => reading.kind === 'value' && onChange(entryOf(used, entry.unit, reading.unit))}
-      error={
-        problem || (required && reading.kind === 'empty') ? problemText(problem, rule, words) : undefined
-      }
-      errorOnLeave={!problem || problem.code === 'unfinished'}
+      onChangeText={(typed) => onChange(typedEntry(fromKeypad(typed, words.region.mark, mark), mark, rule))}
+      onEnter={() => {
+        keys.setState({ units: rule.units ?? [], onUnit }, true);
+        onEnter?.();
+      }}
+      onLeave={leave}
+      error={wrong ? problemText(problem, inForce, words) : undefined}
       keyboardType={rule.min < 0 || rule.quantity === 'temperature' ? SIGNED_KEYBOARD : 'decimal-pad'}
       autoCorrect={false}
       autoCapitalize="none"
       autoComplete="off"
-      selectTextOnFocus={SELECT_ON_FOCUS}
-      aside={
-        <>
-          {typed !== undefined && (selectable || readAs !== `${text} ${symbol}`.trim()) && (
-            <Txt testID={`reading-${field.id}`} size="small" ink="accent" bold figures>
-              {readAs}
-            </Txt>
-          )}
-          {aside}
-        </>
-      }
-      suffix={
-        selectable ? (
-          <UnitKey
-            id={field.id}
-            field={field.label}
-            symbol={symbol}
-            overridden={reading.kind === 'value' && reading.unit.symbol !== symbol}
-            onPress={selectNextUnit}
-          />
-        ) : (
-          <View className="justify-center pr-3">
-            <Txt size="small" ink="muted">
-              {symbol}
-            </Txt>
-          </View>
-        )
-      }
+      selectTextOnFocus
+      reading={readAs(entry, reading, inForce, series, words)}
     />
   );
-});
+}

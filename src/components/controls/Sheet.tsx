@@ -1,59 +1,80 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import type { PropsWithChildren, ReactNode, RefObject } from 'react';
+import { Modal, Pressable, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWords } from './words';
 import { IconButton } from './Button';
 import { FormScroll } from './FormScroll';
+import { KeyboardAvoidingView } from './keyboard';
+import { Guarded, useTapGuard } from './TapGuard';
 import { Txt } from './Txt';
+import { UnitKeys, UnitKeysProvider } from './UnitKeys';
+import { useWords } from './words';
 
 interface SheetProps {
   readonly title: string;
   readonly onClose: () => void;
-  /** A stray tap outside must not throw typed text away. */
-  readonly holdsText?: boolean;
+  /** A stray tap outside must not throw what is typed away. */
+  readonly holds?: 'text' | 'numbers';
+  /** Focused once the sheet is up. `autoFocus` comes too early on Android, and selects nothing on iOS. */
+  readonly firstField?: RefObject<TextInput | null>;
 }
 
 const ORIENTATIONS = ['portrait', 'landscape'] as const;
 
-export function Sheet({ title, onClose, holdsText, children }: PropsWithChildren<SheetProps>): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  holds,
+  firstField,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
+  useTapGuard();
   return (
     <Modal
+      testID="sheet"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={[...ORIENTATIONS]}
       aria-label={title}
       onRequestClose={onClose}
+      onShow={() => firstField?.current?.focus()}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000099' }}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={holdsText}
-          onPress={onClose}
-          className="flex-1"
-          style={{ minHeight: top + 16 }}
-        />
-        <View
-          className="w-full max-w-xl shrink self-center rounded-t-lg bg-page"
-          style={{ paddingBottom: bottom }}
-        >
-          <View className="flex-row items-center border-b border-line py-1 pl-4 pr-1">
-            <Txt role="heading" size="title" bold className="flex-1">
-              {title}
-            </Txt>
-            <IconButton
-              testID="close"
-              icon="close"
-              label={t(holdsText ? 'action.cancel' : 'action.close')}
-              onPress={onClose}
-            />
+      <Guarded>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000099' }}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            disabled={holds !== undefined}
+            onPress={onClose}
+            className="flex-1"
+            style={{ minHeight: top + 16 }}
+          />
+          <View
+            className="w-full max-w-xl shrink self-center rounded-t-lg bg-page"
+            style={{ paddingBottom: bottom }}
+          >
+            <View className="flex-row items-center border-b border-line py-1 pl-4 pr-1">
+              <Txt role="heading" size="title" bold className="flex-1">
+                {title}
+              </Txt>
+              <IconButton
+                testID="close"
+                icon="close"
+                label={t(holds ? 'action.cancel' : 'action.close')}
+                onPress={onClose}
+              />
+            </View>
+            <UnitKeysProvider>
+              <FormScroll typed={holds === 'numbers'} className={holds ? 'gap-3 p-4' : 'py-1'}>
+                {children}
+              </FormScroll>
+              <UnitKeys />
+            </UnitKeysProvider>
           </View>
-          <FormScroll className={holdsText ? 'gap-3 p-4' : 'py-1'}>{children}</FormScroll>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Guarded>
     </Modal>
   );
 }

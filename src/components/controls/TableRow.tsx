@@ -3,13 +3,18 @@ import { View } from 'react-native';
 import { Txt } from './Txt';
 
 /** The props of a figure in a table. */
-export const CELL = { size: 'small', figures: true, className: 'w-[31%] text-right' } as const;
+export const CELL = {
+  size: 'small',
+  figures: true,
+  numberOfLines: 1,
+  className: 'min-w-[28%] pl-2 text-right',
+} as const;
 
 /** A label and two cells. */
 export function TableRow({ label, children }: PropsWithChildren<{ readonly label: string }>): ReactNode {
   return (
-    <View accessible className="flex-row items-center border-b border-line py-2">
-      <Txt size="small" ink="muted" className="flex-1">
+    <View accessible className="flex-row flex-wrap items-center justify-end border-b border-line py-2">
+      <Txt size="small" ink="muted" className="min-w-[36%] flex-1">
         {label}
       </Txt>
       {children}

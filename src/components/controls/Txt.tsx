@@ -1,5 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { unbroken } from '../../data/values/format';
 import { FONTS } from './theme';
 
 const SIZES = {
@@ -15,6 +16,7 @@ const INKS = {
   muted: 'text-muted',
   accent: 'text-accent',
   onAccent: 'text-onAccent',
+  real: 'text-real',
   caution: 'text-caution',
   danger: 'text-danger',
 } as const;
@@ -33,13 +35,14 @@ export interface TxtProps extends TextProps {
   readonly figures?: boolean;
 }
 
-export const Txt = memo(function Txt({
+export function Txt({
   size = 'body',
   ink = 'text',
   bold,
   figures,
   className = '',
   style,
+  children,
   ...props
 }: TxtProps): ReactNode {
   return (
@@ -47,9 +50,11 @@ export const Txt = memo(function Txt({
       {...props}
       className={`${SIZES[size]} ${INKS[ink]} ${className}`}
       style={[bold ? TYPE.bold : TYPE.regular, figures && TYPE.figures, style]}
-    />
+    >
+      {typeof children === 'string' && props.numberOfLines !== 1 ? unbroken(children) : children}
+    </Text>
   );
-});
+}
 
 export function Heading({ children }: { readonly children: string }): ReactNode {
   return (

@@ -14,3 +14,6 @@ export function usePalette(): Palette {
   const system = useColorScheme() === 'dark' ? DARK : LIGHT;
   return use(PaletteOverride) ?? system;
 }
+
+/** Text on the display and the bars grows less than elsewhere, so that the fields keep their room. */
+export const DISPLAY_TEXT_SCALE = 1.3;

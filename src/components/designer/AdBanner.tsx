@@ -1,10 +1,10 @@
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Row } from '../controls/Row';
 import { Txt } from '../controls/Txt';
-import { useAppState } from '../state/appState';
-import { useRoutes } from '../state/routes';
-import { useIsPro } from '../state/selectors';
 import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useIsPro } from '../state/hooks';
+import { useRoutes } from '../state/routes';
 
 /** An ad that comes later than this stays collapsed, and does not push the results about. */
 const PATIENCE_MS = 2000;
@@ -46,6 +46,6 @@ function Banner(): ReactNode {
 }
 
 /** Pro never loads the slot. */
-export const AdBanner = memo(function AdBanner(): ReactNode {
+export function AdBanner(): ReactNode {
   return useIsPro() ? null : <Banner />;
-});
+}

@@ -1,9 +1,10 @@
-import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { bandsText } from '../../data/locales/messages';
+import { bandsText } from '../../data/locales/names';
 import { colourCode } from '../../data/values/colourCode';
 import type { BandColour, ColourCode, Series } from '../../types/values';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 
@@ -25,16 +26,6 @@ const PAINTS: Readonly<Record<BandColour, string>> = {
 /** The tolerance band stands apart, as on the part. */
 const BAND_X = [15, 24, 33, 47];
 
-const Band = memo(function Band({
-  x,
-  colour,
-}: {
-  readonly x: number;
-  readonly colour: BandColour;
-}): ReactNode {
-  return <Rect x={x} y={1} width={5} height={16} fill={PAINTS[colour]} />;
-});
-
 const BODY = (
   <>
     <Path d="M0 9H66" stroke="#8B959B" strokeWidth={2} />
@@ -42,16 +33,16 @@ const BODY = (
   </>
 );
 
-const Resistor = memo(function Resistor({ bands }: Pick<ColourCode, 'bands'>): ReactNode {
+function Resistor({ bands }: Pick<ColourCode, 'bands'>): ReactNode {
   return (
     <Svg aria-hidden width={66} height={18} style={{ flexShrink: 0 }}>
       {BODY}
       {bands.map((band, index) => (
-        <Band key={index} x={BAND_X[index]!} colour={band} />
+        <Rect key={index} x={BAND_X[index]} y={1} width={5} height={16} fill={PAINTS[band]} />
       ))}
     </Svg>
   );
-});
+}
 
 interface BandsProps {
   readonly id: string;
@@ -59,9 +50,9 @@ interface BandsProps {
   readonly series: Series;
 }
 
-export const Bands = memo(function Bands({ id, ohms, series }: BandsProps): ReactNode {
+export function Bands({ id, ohms, series }: BandsProps): ReactNode {
   const words = useWords();
-  const code = useMemo(() => colourCode(ohms, series), [ohms, series]);
+  const code = colourCode(ohms, series);
   const text = bandsText(code, words) + (code.standard ? '' : `, ${words.t('field.nonStandard')}`);
   return (
     <View
@@ -69,12 +60,17 @@ export const Bands = memo(function Bands({ id, ohms, series }: BandsProps): Reac
       accessible
       role="img"
       aria-label={text}
-      className="min-w-36 flex-1 flex-row items-center justify-end gap-1.5"
+      className="h-5 min-w-0 flex-1 flex-row items-center justify-end gap-1.5"
     >
-      <Txt size="caption" ink="muted" className="shrink text-right leading-3">
+      <Txt
+        size="custom"
+        ink="muted"
+        maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
+        className="shrink text-right text-[11px] leading-[10px]"
+      >
         {text}
       </Txt>
-      <Resistor bands={useDeferredValue(code.bands)} />
+      <Resistor bands={code.bands} />
     </View>
   );
-});
+}

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
 import { formatPart } from '../../data/values/format';
-import type { ChipId } from '../../types/timer';
+import type { ChipId } from '../../types/chip';
 import { Icon } from '../controls/Icon';
 import { Row } from '../controls/Row';
 import { Sheet } from '../controls/Sheet';
 import { Hint, Txt } from '../controls/Txt';
-import { useAppState } from '../state/appState';
 import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
 
 export function ChipSheet({
   chosen,
@@ -18,7 +18,7 @@ export function ChipSheet({
   readonly onClose: () => void;
 }): ReactNode {
   const { t, style } = useWords();
-  const { designer } = useAppState();
+  const { designer } = useAppState().forms;
   const choose = (chipId: ChipId): void => {
     designer.setState({ chipId });
     onClose();

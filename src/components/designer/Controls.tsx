@@ -1,94 +1,61 @@
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { controlRule, supplyOf, supplyRule } from '../../data/forms/designer';
-import { seriesName } from '../../data/locales/messages';
-import { CHIPS } from '../../data/timer/chips';
-import { partsOf } from '../../data/timer/levels';
+import { circuitFormOf } from '../../data/forms/designer';
+import { withOwn } from '../../data/forms/edits';
+import { seriesName } from '../../data/locales/names';
 import { SERIES_CHOICES } from '../../data/values/series';
-import type { Mode, PartName } from '../../types/timer';
-import { Choice } from '../controls/Choice';
-import { NumberField } from '../controls/NumberField';
-import { useAppState } from '../state/appState';
-import { useWords } from '../controls/words';
+import type { Topology } from '../../types/circuit';
 import { HalfChoice } from '../circuit/HalfChoice';
-import { PartField } from './PartField';
-import { PartSlider } from './PartSlider';
-import { useModeField } from './useModeField';
+import { Choice } from '../controls/Choice';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+import { CircuitField } from './CircuitField';
+import { MoreParts } from './MoreParts';
+import { CapacitorField, PotField, ResistorField, WiperField } from './PartFields';
 
-function SupplyField(): ReactNode {
-  const { designer } = useAppState();
-  const chip = useStore(designer, (form) => CHIPS[form.chipId]);
-  const entry = useStore(designer, (form) => form.vcc);
-  return (
-    <NumberField
-      id="vcc"
-      label="Vcc"
-      entry={entry}
-      rule={supplyRule(chip)}
-      onChange={(vcc) => designer.setState({ vcc })}
-    />
-  );
-}
-
-function ControlField(): ReactNode {
-  const { t } = useWords();
-  const { designer } = useAppState();
-  const chipId = useStore(designer, (form) => form.chipId);
-  const vcc = useStore(designer, (form) => form.vcc);
-  const rule = useMemo(() => controlRule(CHIPS[chipId], supplyOf({ chipId, vcc })), [chipId, vcc]);
-  const [entry, setEntry] = useModeField('pwm', 'vctl');
-  return (
-    <NumberField
-      id="vctl"
-      label={t('field.vctl')}
-      placeholder={t('field.vctlEmpty')}
-      entry={entry}
-      rule={rule}
-      onChange={setEntry}
-    />
-  );
-}
-
-function Parts({ mode }: { readonly mode: Mode }): ReactNode {
-  const series = useStore(useAppState().designer, (form) => form.series);
-  const [active, setActive] = useState<PartName>(mode === 'mono' ? 'r1' : 'r2');
-  return (
-    <>
-      {partsOf(mode).map((part) => (
-        <PartField key={part} mode={mode} part={part} series={series} onActivate={setActive} />
-      ))}
-      <PartSlider mode={mode} part={active} series={series} />
-    </>
-  );
-}
-
-/** Every input of one mode. Each field follows the store by itself, so an edit renders only its own field. */
-export const Controls = memo(function Controls({ mode }: { readonly mode: Mode }): ReactNode {
+function SeriesChoice(): ReactNode {
   const words = useWords();
-  const { t } = words;
-  const { designer } = useAppState();
-  const series = useStore(designer, (form) => form.series);
+  const { designer } = useAppState().forms;
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+    <Choice
+      id="series"
+      label={words.t('series.label')}
+      options={SERIES_CHOICES}
+      value={useDesigner((form) => circuitFormOf(form).series)}
+      name={(option) => seriesName(option, words)}
+      onChange={(series) => designer.setState((form) => withOwn(form, { series }))}
+    />
+  );
+}
+
+/** Every input of one circuit, with the parts first. Each follows the store by itself. */
+export function Controls({ topology }: { readonly topology: Topology }): ReactNode {
+  const { resistors, ownPot } = topology;
+  const optional = ownPot?.optional ?? [];
+  const fieldsOf = (names: Topology['resistors']): ReactNode =>
+    names.map((part) => <ResistorField key={part} part={part} />);
+  return (
+    <View className="gap-0.5">
+      {ownPot && (
+        <>
+          <WiperField />
+          <PotField />
+        </>
+      )}
+      {fieldsOf(resistors.filter((part) => !optional.includes(part)))}
+      <CapacitorField />
+      {fieldsOf(optional)}
+      <View className="flex-row flex-wrap gap-x-2">
         <View className="grow basis-24">
-          <SupplyField />
+          <CircuitField field="vcc" />
         </View>
-        <View className="grow">
-          <Choice
-            id="series"
-            label={t('series.label')}
-            options={SERIES_CHOICES}
-            value={series}
-            name={(option) => seriesName(option, words)}
-            onChange={(chosen) => designer.setState({ series: chosen })}
-          />
+        <View className="grow-[1.8] basis-44">
+          <SeriesChoice />
         </View>
       </View>
-      <Parts mode={mode} />
-      {mode === 'pwm' && <ControlField />}
       <HalfChoice />
+      <MoreParts topology={topology} />
     </View>
   );
-});
+}

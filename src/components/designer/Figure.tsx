@@ -1,28 +1,30 @@
 import type { ReactNode } from 'react';
-import { FIGURE_QUANTITIES } from '../../data/locales/messages';
+import { FIGURE_QUANTITIES } from '../../data/timer/figures';
 import { formatResult } from '../../data/values/format';
-import type { Answers, Figures } from '../../types/timer';
+import type { Answer, Figures } from '../../types/timer';
 import { Txt, type TxtProps } from '../controls/Txt';
-import { type Pace, useResults } from '../state/results';
 import { useWords } from '../controls/words';
+import { useResults } from '../state/hooks';
 
-interface FigureProps {
-  readonly answer: keyof Answers;
-  readonly name: keyof Figures;
-  readonly pace?: Pace;
+export function useFigureText(answer: Answer, name: keyof Figures): string {
+  const { style } = useWords();
+  return formatResult(
+    useResults(({ answers }) => answers?.[answer]?.[name]),
+    FIGURE_QUANTITIES[name],
+    style,
+  );
 }
 
-/** Bare text, so that an edit changes the characters without rendering the styled view around them. */
-function FigureText({ answer, name, pace }: FigureProps): string {
-  const value = useResults(({ answers }) => answers?.[answer]?.[name], pace);
-  return formatResult(value, FIGURE_QUANTITIES[name], useWords().style);
+interface FigureProps extends TxtProps {
+  readonly answer: Answer;
+  readonly name: keyof Figures;
 }
 
 /** One live result: its number and unit, or a dash. */
-export function Figure({ answer, name, pace, ...look }: FigureProps & TxtProps): ReactNode {
+export function Figure({ answer, name, ...look }: FigureProps): ReactNode {
   return (
-    <Txt {...look} testID={`${answer}-${name}`} figures>
-      <FigureText answer={answer} name={name} pace={pace} />
+    <Txt {...look} testID={`${answer}-${name}`} figures numberOfLines={1}>
+      {useFigureText(answer, name)}
     </Txt>
   );
 }

@@ -1,37 +1,70 @@
 import type { ReactNode } from 'react';
-import { Icon } from '../controls/Icon';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../controls/Icon';
 import { Row } from '../controls/Row';
 import { Sheet } from '../controls/Sheet';
 import { Txt } from '../controls/Txt';
-import { PAGE_NAMES, useRoutes } from '../state/routes';
-import { useIsPro } from '../state/selectors';
 import { useWords } from '../controls/words';
+import { startAfresh } from '../state/actions';
+import { useAppState } from '../state/appState';
+import { useIsPro } from '../state/hooks';
+import { type PageName, useRoutes } from '../state/routes';
+
+type Item = (PageName & IconName) | 'new';
+
+const GROUPS = {
+  design: ['reverse', 'new'],
+  circuit: ['schematic', 'waveform', 'tolerance', 'export'],
+  library: ['history', 'junkbox'],
+  app: ['guide', 'settings', 'upgrade'],
+} as const satisfies Record<string, readonly Item[]>;
+
+function MenuItem({ item, onClose }: { readonly item: Item; readonly onClose: () => void }): ReactNode {
+  const { t } = useWords();
+  const routes = useRoutes();
+  const app = useAppState();
+  const isPro = useIsPro();
+  const label =
+    item === 'new'
+      ? t('action.newDesign')
+      : item === 'upgrade' && isPro
+        ? t('pro.title')
+        : t(`screen.${item}`);
+  const locked = item === 'tolerance' && !isPro;
+  return (
+    <Row
+      testID={item === 'new' ? 'new-design' : `open-${item}`}
+      aria-label={locked ? t('pro.locked', { feature: label }) : label}
+      onPress={() => {
+        onClose();
+        if (item === 'new') startAfresh(app);
+        else routes.navigate(item);
+      }}
+      className="min-w-[50%]"
+    >
+      <Icon name={item} ink="accent" />
+      <Txt size="small">{label}</Txt>
+      {locked && <Icon name="locked" ink="muted" size={14} />}
+    </Row>
+  );
+}
 
 export function MenuSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { t } = useWords();
-  const routes = useRoutes();
-  const isPro = useIsPro();
   return (
     <Sheet title={t('action.menu')} onClose={onClose}>
-      {PAGE_NAMES.map((page) => {
-        const label = page === 'upgrade' && isPro ? t('pro.title') : t(`screen.${page}`);
-        const locked = page === 'tolerance' && !isPro;
-        return (
-          <Row
-            key={page}
-            testID={`open-${page}`}
-            aria-label={locked ? t('pro.locked', { feature: label }) : label}
-            onPress={() => {
-              onClose();
-              routes.navigate(page);
-            }}
-          >
-            <Icon name={page} ink="accent" />
-            <Txt className="flex-1">{label}</Txt>
-            {locked && <Icon name="locked" ink="muted" size={16} />}
-          </Row>
-        );
-      })}
+      {(Object.keys(GROUPS) as (keyof typeof GROUPS)[]).map((group) => (
+        <View key={group} className="pt-2">
+          <Txt role="heading" aria-level={2} size="caption" ink="muted" bold className="px-4">
+            {t(`menu.${group}`)}
+          </Txt>
+          <View className="flex-row flex-wrap">
+            {GROUPS[group].map((item) => (
+              <MenuItem key={item} item={item} onClose={onClose} />
+            ))}
+          </View>
+        </View>
+      ))}
     </Sheet>
   );
 }

@@ -1,43 +1,48 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { readDesigner } from '../../data/forms/designer';
-import { aimedAt } from '../../data/forms/reverse';
-import { filterText } from '../../data/locales/messages';
+import { signalOf } from '../../data/forms/signal';
+import { filterText } from '../../data/locales/resultText';
+import { leadTimes } from '../../data/timer/scope';
 import { Button } from '../controls/Button';
 import { Heading, Txt } from '../controls/Txt';
-import { useAppState } from '../state/appState';
-import { useRoutes } from '../state/routes';
-import { useResults } from '../state/results';
 import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useResults } from '../state/hooks';
+import { resultsOf } from '../state/results';
+import { useRoutes } from '../state/routes';
 
-function FilterText(): ReactNode {
+function Filter(): ReactNode {
   const words = useWords();
-  const real = useResults(({ analysis }) => analysis?.real, 'late');
-  return real?.kind === 'running' && filterText(real, words);
+  const text = useResults(
+    ({ analysis }) => analysis?.real.kind === 'running' && filterText(analysis.real, words),
+  );
+  return (
+    text && (
+      <>
+        <Heading>{words.t('designer.filterTitle')}</Heading>
+        <Txt testID="pwm-filter" size="small">
+          {text}
+        </Txt>
+      </>
+    )
+  );
 }
 
 export function PwmAdvice(): ReactNode {
   const { t } = useWords();
-  const { designer, reverse } = useAppState();
+  const { designer, reverse } = useAppState().forms;
   const routes = useRoutes();
-  const runs = useResults(({ analysis }) => analysis?.real.kind === 'running');
 
+  // The lead's figures are what the user set out to get, so they become the target.
   function findParts(): void {
-    const outcome = readDesigner(designer.getState());
-    if (outcome.kind === 'ready') reverse.setState((form) => aimedAt(form, outcome.value));
+    const { scope } = resultsOf(designer.getState());
+    if (scope) reverse.setState(signalOf(scope.circuit.topology, leadTimes(scope), true));
     routes.navigate('reverse');
   }
 
   return (
     <View className="gap-2">
-      {runs && (
-        <>
-          <Heading>{t('designer.filterTitle')}</Heading>
-          <Txt testID="pwm-filter" size="small">
-            <FilterText />
-          </Txt>
-        </>
-      )}
+      <Filter />
       <Button testID="pwm-optimise" icon="reverse" label={t('designer.optimise')} onPress={findParts} />
     </View>
   );

@@ -1,118 +1,145 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { textWidth } from '../../data/drawings/shapes';
-import { FIGURE_QUANTITIES, figureLabel, mainFigure, verdictText } from '../../data/locales/messages';
-import { formatClock, formatResult } from '../../data/values/format';
-import type { Answers, Mode } from '../../types/timer';
-import { Icon } from '../controls/Icon';
+import { ANSWER_INKS } from '../../data/drawings/traceKey';
+import { hasPot } from '../../data/forms/designer';
+import { timesText } from '../../data/locales/names';
+import { cycleTime } from '../../data/timer/times';
+import { DASH, formatClock, formatRough } from '../../data/values/format';
+import type { Topology } from '../../types/circuit';
+import type { Answer, Figures } from '../../types/timer';
+import { ANSWERS, LeadKey, useLeads } from '../circuit/LeadKey';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Txt } from '../controls/Txt';
-import { useResults } from '../state/results';
 import { useWords } from '../controls/words';
-import { Figure } from './Figure';
-import { DISPLAY_TEXT_SCALE, TraceKey } from '../circuit/TraceKey';
+import { useDesigner, useResults } from '../state/hooks';
+import { Figure, useFigureText } from './Figure';
+import { type Density, figuresOnDisplay } from './room';
 
-const SMALL = { size: 'small', maxFontSizeMultiplier: DISPLAY_TEXT_SCALE } as const;
+export const SMALL = { size: 'caption', maxFontSizeMultiplier: DISPLAY_TEXT_SCALE } as const;
+const CELL = { ...SMALL, figures: true, numberOfLines: 1, className: 'flex-1' } as const;
+const LABEL_WIDTH = 52;
 
 interface ReadoutProps {
-  readonly mode: Mode;
+  readonly topology: Topology;
   readonly width: number;
-  /** Little height is left, as with the keyboard open on a small phone. */
-  readonly tight: boolean;
+  readonly density: Density;
 }
 
-interface AnswerProps extends ReadoutProps {
-  readonly answer: keyof Answers;
-  readonly standsOut: boolean;
-  readonly drawn: boolean;
-}
-
-function PulseText({ answer }: Pick<AnswerProps, 'answer'>): string {
-  const words = useWords();
-  const clock = useResults(({ answers }) => formatClock(answers?.[answer]?.high ?? 0));
-  return clock ?? figureLabel('high', 'mono', words);
-}
-
-function Answer({ answer, mode, standsOut, drawn, width, tight }: AnswerProps): ReactNode {
-  const { t, style } = useWords();
-  const name = mainFigure(mode);
-  const ink = answer === 'formula' ? 'accent' : standsOut ? 'caution' : 'text';
-  const [largest, lineHeight] = tight ? [20, 26] : [28, 34];
-  const fontSize = useResults(({ answers }) => {
-    const text = formatResult(answers?.[answer]?.[name], FIGURE_QUANTITIES[name], style);
-    return Math.min(largest, (width / 2 - 20) / textWidth(text, 1.05));
-  });
+function Line({ label = '', children }: PropsWithChildren<{ readonly label?: string }>): ReactNode {
   return (
-    <View accessible className="flex-1">
-      <TraceKey trace={answer} drawn={drawn} />
-      <Figure
-        answer={answer}
-        name={name}
+    <View className="flex-row items-end">
+      <Txt
         size="custom"
-        ink={ink}
-        bold={standsOut}
+        ink="muted"
         allowFontScaling={false}
-        style={{ fontSize, lineHeight }}
-      />
-      {mode === 'mono' ? (
-        <Txt {...SMALL} ink="muted" figures>
-          <PulseText answer={answer} />
-        </Txt>
-      ) : (
-        <View className="flex-row gap-1.5">
-          <Figure {...SMALL} answer={answer} name="duty" ink={ink} />
-          <Txt {...SMALL} ink="muted">
-            {t('designer.duty')}
-          </Txt>
-        </View>
-      )}
+        className="text-[12px] leading-4"
+        style={{ width: LABEL_WIDTH }}
+      >
+        {label}
+      </Txt>
+      {children}
     </View>
   );
 }
 
-function VerdictText(): ReactNode {
-  const words = useWords();
-  const analysis = useResults((results) => results.analysis);
-  return analysis && verdictText(analysis, words);
+function MainFigure({
+  answer,
+  name,
+  room,
+}: {
+  readonly answer: Answer;
+  readonly name: keyof Figures;
+  readonly room: number;
+}): ReactNode {
+  const text = useFigureText(answer, name);
+  return (
+    <Txt
+      testID={`${answer}-${name}`}
+      size="custom"
+      ink={ANSWER_INKS[answer]}
+      bold={useLeads(answer)}
+      figures
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={{ fontSize: Math.min(26, room / textWidth(text, 1.05)), lineHeight: 30 }}
+    >
+      {text}
+    </Txt>
+  );
 }
 
-/** The main figure of both answers, and one line on how they compare. */
-export function Readout(props: ReadoutProps): ReactNode {
-  const { t } = useWords();
-  const departs = useResults(({ analysis }) => analysis?.departure !== undefined);
-  const stalls = useResults(({ analysis }) => analysis?.real.kind === 'stalled');
-  const warnings = useResults(({ analysis }) => analysis?.warnings.length ?? 0);
+/** A long pulse in minutes or hours. */
+function Clock({ answer }: { readonly answer: Answer }): ReactNode {
+  return <Txt {...CELL}>{useResults(({ answers }) => formatClock(answers?.[answer]?.high ?? 0))}</Txt>;
+}
+
+function PotEnd({ answer, end }: { readonly answer: Answer; readonly end: number }): ReactNode {
+  const words = useWords();
+  const text = useResults(({ analysis }) => {
+    const times = analysis?.ends?.[end]?.[answer];
+    if (!times) return DASH;
+    const { topology } = analysis.circuit;
+    if (cycleTime(topology, times) === Infinity) return words.t('tolerance.stalls');
+    return timesText(
+      topology,
+      times,
+      { ...words, style: { ...words.style, units: 'prefixed' } },
+      formatRough,
+    );
+  });
   return (
-    <View className="px-3 pt-2">
-      <View className="flex-row gap-3">
-        <Answer {...props} answer="formula" standsOut drawn />
-        <Answer {...props} answer="real" standsOut={departs || stalls} drawn={departs} />
-      </View>
-      {!props.tight && (
-        <View className="mt-1.5 min-h-6 flex-row items-center gap-2 border-y border-line">
-          <Txt
-            {...SMALL}
-            testID="verdict"
-            size="caption"
-            ink={departs || stalls ? 'caution' : 'muted'}
-            className="flex-1"
-          >
-            <VerdictText />
-          </Txt>
-          {warnings > 0 && (
-            <View
-              accessible
-              role="img"
-              aria-label={t('designer.warnings', { total: warnings })}
-              className="flex-row items-center gap-1"
-            >
-              <Icon name="warning" ink="caution" size={14} />
-              <Txt {...SMALL} size="caption" ink="caution" bold>
-                {warnings}
-              </Txt>
-            </View>
-          )}
+    <Txt {...CELL} testID={`${answer}-end-${100 * end}`} ink={ANSWER_INKS[answer]}>
+      {text}
+    </Txt>
+  );
+}
+
+/** Both answers side by side. */
+export function Readout({ topology, width, density }: ReadoutProps): ReactNode {
+  const { t } = useWords();
+  const isLong = useResults(
+    ({ answers }) => topology.oneShot && formatClock(answers?.formula.high ?? 0) !== undefined,
+  );
+  const withPot = useDesigner(hasPot);
+  const [main, ...others] = figuresOnDisplay(topology, density) as [
+    keyof Figures,
+    ...('duty' | 'high' | 'low')[],
+  ];
+  return (
+    <View className="px-3 pt-1">
+      <Line label={t(topology.oneShot ? 'designer.short.pulse' : 'designer.short.frequency')}>
+        <View role="radiogroup" className="flex-1 flex-row">
+          {ANSWERS.map((answer) => (
+            <LeadKey key={answer} answer={answer}>
+              <MainFigure answer={answer} name={main} room={(width - LABEL_WIDTH) / 2 - 16} />
+            </LeadKey>
+          ))}
         </View>
+      </Line>
+      {isLong && (
+        <Line>
+          {ANSWERS.map((answer) => (
+            <Clock key={answer} answer={answer} />
+          ))}
+        </Line>
       )}
+      {others.map((name) => (
+        <Line key={name} label={t(`designer.short.${name}`)}>
+          {ANSWERS.map((answer) => (
+            <Figure key={answer} {...CELL} answer={answer} name={name} ink={ANSWER_INKS[answer]} />
+          ))}
+        </Line>
+      ))}
+      {withPot &&
+        density !== 'tight' &&
+        [0, 1].map((end) => (
+          <Line key={end} label={`P ${100 * end} %`}>
+            {ANSWERS.map((answer) => (
+              <PotEnd key={answer} answer={answer} end={end} />
+            ))}
+          </Line>
+        ))}
     </View>
   );
 }

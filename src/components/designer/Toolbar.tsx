@@ -1,80 +1,111 @@
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
-import { readDesigner, withModeForm } from '../../data/forms/designer';
-import { chipText, defaultName } from '../../data/locales/messages';
-import { canSave, designOf, newRecord, withRecord } from '../../data/saved/records';
+import { chipText } from '../../data/locales/names';
+import { roomFor } from '../../data/saved/designs';
 import { CHIPS } from '../../data/timer/chips';
-import type { Circuit } from '../../types/timer';
+import type { Topology } from '../../types/circuit';
+import type { Analysis } from '../../types/timer';
 import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
-import { NameSheet } from '../saved/NameSheet';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Txt } from '../controls/Txt';
-import { useAppState } from '../state/appState';
-import { notify } from '../state/notify';
-import { useRoutes } from '../state/routes';
+import { useIsEditing } from '../controls/UnitKeys';
 import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner, useIsPro, useOpenDesign } from '../state/hooks';
+import { resultsOf } from '../state/results';
+import { useRoutes } from '../state/routes';
 import { ChipSheet } from './ChipSheet';
+import { CircuitSheet } from './CircuitSheet';
 import { MenuSheet } from './MenuSheet';
-import { DISPLAY_TEXT_SCALE } from '../circuit/TraceKey';
+import { TOOLBAR_HEIGHT } from './room';
+import { SaveSheet } from './SaveSheet';
 
-export const TOOLBAR_HEIGHT = 48;
+type OpenSheet =
+  { readonly kind: 'chip' | 'circuit' | 'menu' } | { readonly kind: 'save'; readonly analysis: Analysis };
 
-type OpenSheet = { readonly kind: 'chip' | 'menu' } | { readonly kind: 'save'; readonly circuit: Circuit };
+interface PickerProps {
+  readonly testID: string;
+  readonly label: string;
+  readonly text: string;
+  readonly onPress: () => void;
+}
 
-/** When `collapsed`, the keys give their room to the fields, and an open sheet stays open. */
-export const Toolbar = memo(function Toolbar({ collapsed }: { readonly collapsed: boolean }): ReactNode {
-  const words = useWords();
-  const { t } = words;
+function Picker({ label, text, ...props }: PickerProps): ReactNode {
+  return (
+    <Pressable
+      {...props}
+      role="button"
+      aria-label={label}
+      className="min-h-11 shrink flex-row items-center rounded px-1.5 active:bg-tint"
+    >
+      <Txt size="custom" bold numberOfLines={1} maxFontSizeMultiplier={1.1} className="shrink text-[15px]">
+        {text}
+      </Txt>
+      <Icon name="open" ink="accent" size={16} />
+    </Pressable>
+  );
+}
+
+/** When `cramped`, the keys give their room to the field being edited, and an open sheet stays open. */
+export function Toolbar({
+  topology,
+  cramped,
+}: {
+  readonly topology: Topology;
+  readonly cramped: boolean;
+}): ReactNode {
+  const { t } = useWords();
   const routes = useRoutes();
-  const { designer, designs, settings, services } = useAppState();
-  const chipId = useStore(designer, (form) => form.chipId);
-  const chip = useStore(designer, (form) => chipText({ chip: CHIPS[form.chipId], half: form.half }));
+  const { forms, designs, notices } = useAppState();
+  const [isPro, opened, editing] = [useIsPro(), useOpenDesign(), useIsEditing()];
+  const chipId = useDesigner((form) => form.chipId);
+  const chip = useDesigner((form) => chipText({ chip: CHIPS[form.chipId], half: form.half }));
+  const circuit = t(`circuit.${topology.id}.name`);
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = (): void => setSheet(undefined);
-  const open = (kind: 'chip' | 'menu'): void => {
+  const open = (kind: 'chip' | 'circuit' | 'menu'): void => {
     Keyboard.dismiss();
     setSheet({ kind });
   };
 
   function askToSave(): void {
-    const outcome = readDesigner(designer.getState());
-    if (outcome.kind !== 'ready') notify('cannotSave');
-    else if (!canSave(designs.store.getState(), settings.store.getState().isPro))
+    const { analysis } = resultsOf(forms.designer.getState());
+    if (!analysis) notices.show('cannotSave');
+    else if (!opened && roomFor(designs.store.getState().records, isPro) === 0)
       routes.navigate('historyFull');
-    else setSheet({ kind: 'save', circuit: outcome.value });
-  }
-
-  function save(circuit: Circuit, name: string): void {
-    const design = designOf(circuit, designer.getState().series, name, newRecord(services));
-    if (!designs.update(withRecord(design))) return;
-    designer.setState((form) => withModeForm(form, circuit.mode, { designId: design.id }));
-    notify('saved');
+    else setSheet({ kind: 'save', analysis });
   }
 
   return (
     <>
-      {!collapsed && (
-        <View className="flex-row items-center px-1" style={{ height: TOOLBAR_HEIGHT }}>
-          <Pressable
+      {!(cramped && editing) && (
+        <View className="flex-row items-center pl-1.5" style={{ height: TOOLBAR_HEIGHT }}>
+          <Picker
             testID="chip-picker"
-            role="button"
-            aria-label={t('chip.choose', { chip })}
+            label={t('chip.choose', { chip })}
+            text={chip}
             onPress={() => open('chip')}
-            className="min-h-11 flex-row items-center gap-1 rounded px-2 active:bg-tint"
-          >
-            <Txt size="title" bold maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
-              {chip}
-            </Txt>
-            <Icon name="open" ink="accent" />
-          </Pressable>
+          />
+          <Picker
+            testID="circuit-picker"
+            label={t('designer.chooseCircuit', { circuit })}
+            text={circuit}
+            onPress={() => open('circuit')}
+          />
           <Pressable
             testID="save"
             role="button"
             onPress={askToSave}
-            className="ml-auto min-h-11 justify-center rounded px-3 active:bg-tint"
+            className="ml-auto min-h-11 min-w-11 justify-center rounded px-1 active:bg-tint"
           >
-            <Txt bold ink="accent" maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
+            <Txt
+              size="custom"
+              bold
+              ink="accent"
+              maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
+              className="text-[15px]"
+            >
               {t('action.save')}
             </Txt>
           </Pressable>
@@ -82,15 +113,9 @@ export const Toolbar = memo(function Toolbar({ collapsed }: { readonly collapsed
         </View>
       )}
       {sheet?.kind === 'chip' && <ChipSheet chosen={chipId} onClose={close} />}
+      {sheet?.kind === 'circuit' && <CircuitSheet chosen={topology} onClose={close} />}
       {sheet?.kind === 'menu' && <MenuSheet onClose={close} />}
-      {sheet?.kind === 'save' && (
-        <NameSheet
-          title={t('history.saveTitle')}
-          name={defaultName(sheet.circuit, words)}
-          onSave={(name) => save(sheet.circuit, name)}
-          onClose={close}
-        />
-      )}
+      {sheet?.kind === 'save' && <SaveSheet analysis={sheet.analysis} onClose={close} />}
     </>
   );
-});
+}

@@ -1,17 +1,40 @@
 import type { ReactNode } from 'react';
-import { warningText } from '../../data/locales/messages';
+import { View } from 'react-native';
+import { withTopology } from '../../data/forms/edits';
+import { warningText } from '../../data/locales/warningText';
+import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
-import { useResults } from '../state/results';
 import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useResults } from '../state/hooks';
 
 export function Warnings(): ReactNode {
   const words = useWords();
-  const analysis = useResults((results) => results.analysis);
-  return analysis?.warnings.map((warning) => (
-    <Caution
-      key={warning.code}
-      testID={`warning-${warning.code}`}
-      text={warningText(warning, analysis.circuit, words)}
-    />
-  ));
+  const { t } = words;
+  const { designer } = useAppState().forms;
+  const analysis = useResults((results) =>
+    results.analysis?.warnings.length ? results.analysis : undefined,
+  );
+  const cure = analysis?.circuit.topology.heldTriggerCure;
+  return (
+    analysis && (
+      <View className="gap-1 pt-1.5">
+        {analysis.warnings.map((warning) => (
+          <Caution
+            key={warning.code}
+            testID={`warning-${warning.code}`}
+            text={warningText(warning, analysis.circuit, words)}
+          >
+            {warning.code === 'trigger-held' && cure && (
+              <Button
+                testID="use-cure"
+                label={t('designer.useCure', { circuit: t(`circuit.${cure}.name`) })}
+                onPress={() => designer.setState((form) => withTopology(form, cure))}
+              />
+            )}
+          </Caution>
+        ))}
+      </View>
+    )
+  );
 }

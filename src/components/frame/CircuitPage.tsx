@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
+import { setupText } from '../../data/locales/names';
 import type { Analysis } from '../../types/timer';
 import { EmptyState } from '../controls/EmptyState';
-import { Page } from './Page';
-import { type PageName, useRoutes } from '../state/routes';
-import { useResults } from '../state/results';
 import { useWords } from '../controls/words';
+import { useResults } from '../state/hooks';
+import { goHome, type PageName, useRoutes } from '../state/routes';
+import { Page } from './Page';
 
-export function ToDesigner({ id, message }: { readonly id: string; readonly message: string }): ReactNode {
+interface ToDesignerProps {
+  readonly id?: string;
+  readonly message?: string;
+}
+
+export function ToDesigner({ id = 'needs-circuit', message }: ToDesignerProps): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
   return (
     <EmptyState
       id={id}
-      message={message}
+      message={message ?? t('designer.needed')}
       action={t('action.toDesigner')}
-      onPress={() => routes.navigate('designer')}
+      onPress={() => goHome(routes)}
     />
   );
 }
@@ -26,11 +32,11 @@ interface CircuitPageProps {
 
 /** A page about the Designer's circuit, which has nothing to show until that is valid. */
 export function CircuitPage({ name, children }: CircuitPageProps): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
   const analysis = useResults((results) => results.analysis);
   return (
-    <Page name={name}>
-      {analysis ? children(analysis) : <ToDesigner id="needs-circuit" message={t('designer.needed')} />}
+    <Page name={name} subtitle={analysis && setupText(analysis.circuit, words)}>
+      {analysis ? children(analysis) : <ToDesigner />}
     </Page>
   );
 }

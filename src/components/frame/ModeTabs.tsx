@@ -2,13 +2,15 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { MODES } from '../../data/timer/levels';
-import type { Mode } from '../../types/timer';
+import { MODES } from '../../data/circuits/table';
+import type { Mode } from '../../types/circuit';
 import { Picture } from '../controls/Picture';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Txt } from '../controls/Txt';
-import { useAppState } from '../state/appState';
 import { useWords } from '../controls/words';
-import { DISPLAY_TEXT_SCALE } from '../circuit/TraceKey';
+import { useAppState } from '../state/appState';
+
+export const TAB_BAR_HEIGHT = 53;
 
 const GLYPHS: Readonly<Record<Mode, string>> = {
   astable: 'M1 14h3V2h8v12h8V2h8v12h3',
@@ -19,7 +21,7 @@ const GLYPHS: Readonly<Record<Mode, string>> = {
 /** The tab bar. The other screens are routes of the same navigator, and show none. */
 export function ModeTabs({ state, insets }: BottomTabBarProps): ReactNode {
   const { t } = useWords();
-  const { designer } = useAppState();
+  const { designer } = useAppState().forms;
   const current = useStore(designer, (form) => form.mode);
   if (state.routes[state.index]!.name !== 'designer') return null;
   return (

@@ -2,19 +2,22 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { usePalette } from '../controls/theme';
-import { ModeTabs } from './ModeTabs';
 import { Designer } from '../screens/Designer';
 import { Export } from '../screens/Export';
 import { Guide } from '../screens/Guide';
 import { History } from '../screens/History';
 import { Junkbox } from '../screens/Junkbox';
+import { Measured } from '../screens/Measured';
+import { Privacy } from '../screens/Privacy';
 import { Reverse } from '../screens/Reverse';
 import { Schematic } from '../screens/Schematic';
 import { Settings } from '../screens/Settings';
+import { Solve } from '../screens/Solve';
 import { Tolerance } from '../screens/Tolerance';
 import { Upgrade } from '../screens/Upgrade';
 import { Waveform } from '../screens/Waveform';
 import type { Routes } from '../state/routes';
+import { ModeTabs } from './ModeTabs';
 
 const Tabs = createBottomTabNavigator<Routes>();
 
@@ -22,6 +25,9 @@ const SCREENS: Readonly<Record<keyof Routes, ReactNode>> = {
   designer: <Designer />,
   waveform: <Waveform />,
   schematic: <Schematic />,
+  solve: <Solve />,
+  measured: <Measured />,
+  privacy: <Privacy />,
   reverse: <Reverse />,
   tolerance: <Tolerance />,
   export: <Export />,

@@ -1,57 +1,114 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
-import type { NoticeProps } from '../state/notify';
-import { useWords } from '../controls/words';
+import { useStore } from 'zustand';
 import { IconButton } from '../controls/Button';
 import { Display } from '../controls/Display';
+import { KeyboardStickyView } from '../controls/keyboard';
 import { Txt } from '../controls/Txt';
+import { UNIT_KEYS_HEIGHT, useIsEditing } from '../controls/UnitKeys';
+import { useAnnouncement } from '../controls/useAnnouncement';
+import { useStable } from '../controls/useStable';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import type { Notice } from '../state/notices';
+import { TAB_BAR_HEIGHT } from './ModeTabs';
 
-const ABOVE_TABS = 64;
+const [BRIEF_MS, LONG_MS] = [2500, 10_000];
+/** How many of the things that can be undone are named at once. */
+const MOST_NAMED = 3;
 
-function Notice({ notice, undo }: NoticeProps): ReactNode {
+interface ToastProps {
+  /** The first is the one that the action is for. */
+  readonly notices: readonly Notice[];
+  readonly action?: { readonly testID: string; readonly label: string; readonly onPress: () => void };
+  readonly onClose: () => void;
+}
+
+function Toast({ notices, action, onClose }: ToastProps): ReactNode {
   const { t } = useWords();
-  const undoAndHide = (): void => {
-    Toast.hide();
-    undo?.();
-  };
+  const [first] = notices as [Notice];
+  const texts = notices.map(({ name, values }) => t(`notice.${name}`, values as never) as unknown as string);
+  const close = useStable(onClose);
+  useAnnouncement(texts[0]);
+  useEffect(() => {
+    const timer = setTimeout(close, first.name === 'saved' ? BRIEF_MS : LONG_MS);
+    return () => clearTimeout(timer);
+  }, [first, close]);
+
   return (
-    <View className="w-full max-w-xl px-3">
-      <Display testID={`toast-${notice}`} className="flex-row items-center rounded border border-edge pl-4">
-        <Txt role="alert" aria-live="polite" size="small" className="flex-1 py-3">
-          {t(`notice.${notice}`)}
-        </Txt>
-        {undo && (
-          <Pressable
-            testID="undo"
-            role="button"
-            onPress={undoAndHide}
-            className="min-h-11 justify-center px-3 active:opacity-60"
-          >
-            <Txt bold ink="accent">
-              {t('action.undo')}
-            </Txt>
-          </Pressable>
-        )}
-        <IconButton testID="dismiss" icon="close" label={t('action.close')} onPress={() => Toast.hide()} />
-      </Display>
-    </View>
+    <Display
+      testID={`toast-${first.name}`}
+      className="w-full max-w-xl flex-row items-center rounded border border-edge pl-4"
+    >
+      <View role="alert" className="flex-1 py-2">
+        {texts.map((text, index) => (
+          <Txt key={index} size="small" ink={index === 0 ? 'text' : 'muted'}>
+            {text}
+          </Txt>
+        ))}
+      </View>
+      {action && (
+        <Pressable
+          testID={action.testID}
+          role="button"
+          onPress={action.onPress}
+          className="min-h-11 justify-center px-3 active:opacity-60"
+        >
+          <Txt bold ink="accent">
+            {action.label}
+          </Txt>
+        </Pressable>
+      )}
+      <IconButton testID="dismiss" icon="close" label={t('action.close')} onPress={onClose} />
+    </Display>
   );
 }
 
-// A hidden toast stays mounted off screen, where a screen reader would still find it.
-const CONFIG: ToastConfig = {
-  notice: ({ isVisible, props }) => (isVisible ? <Notice {...(props as NoticeProps)} /> : null),
-};
-
+/** They stand above the tabs and the unit keys, and ride up with the keyboard. */
 export function Toasts(): ReactNode {
+  const { t } = useWords();
+  const { store } = useAppState().notices;
+  const { notice, undoable } = useStore(store);
+  const below = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  const overKeys = useIsEditing() ? UNIT_KEYS_HEIGHT : 0;
+  const closeNotice = (): void => store.setState({ notice: undefined });
+  const retry = (): void => {
+    closeNotice();
+    notice?.retry?.();
+  };
+  const undo = (): void => {
+    store.setState({ undoable: undoable.slice(0, -1) });
+    undoable.at(-1)!.undo();
+  };
+
   return (
-    <Toast
-      config={CONFIG}
-      position="bottom"
-      swipeable={false}
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_TABS}
-    />
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      offset={{ opened: below }}
+      style={{
+        position: 'absolute',
+        left: 12,
+        right: 12,
+        bottom: below + overKeys + 4,
+        alignItems: 'center',
+        gap: 4,
+      }}
+    >
+      {notice && (
+        <Toast
+          notices={[notice]}
+          action={notice.retry && { testID: 'retry', label: t('action.retry'), onPress: retry }}
+          onClose={closeNotice}
+        />
+      )}
+      {undoable.length > 0 && (
+        <Toast
+          notices={undoable.slice(-MOST_NAMED).reverse()}
+          action={{ testID: 'undo', label: t('action.undo'), onPress: undo }}
+          onClose={() => store.setState({ undoable: [] })}
+        />
+      )}
+    </KeyboardStickyView>
   );
 }

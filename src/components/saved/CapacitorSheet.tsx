@@ -1,12 +1,14 @@
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 import {
   CAPACITOR_RULES,
   capacitorForm,
+  dielectricFor,
   MAX_NOTE_LENGTH,
   noteTooLong,
   readCapacitor,
 } from '../../data/forms/capacitor';
+import { partText } from '../../data/locales/names';
 import { newRecord, withRecord } from '../../data/saved/records';
 import type { CapacitorForm } from '../../types/forms';
 import type { JunkCap } from '../../types/saved';
@@ -16,9 +18,9 @@ import { Field } from '../controls/Field';
 import { NumberField } from '../controls/NumberField';
 import { Pair } from '../controls/Pair';
 import { Sheet } from '../controls/Sheet';
-import { useAppState } from '../state/appState';
-import { deleteWithUndo } from '../state/notify';
 import { useWords } from '../controls/words';
+import { deleteRecord, updateRecord } from '../state/actions';
+import { useAppState } from '../state/appState';
 
 /** Edits `cap`, or adds a capacitor if there is none. */
 export function CapacitorSheet({
@@ -28,8 +30,11 @@ export function CapacitorSheet({
   readonly cap?: JunkCap;
   readonly onClose: () => void;
 }): ReactNode {
-  const { t } = useWords();
-  const { junkbox, services } = useAppState();
+  const words = useWords();
+  const { t } = words;
+  const app = useAppState();
+  const { junkbox, services } = app;
+  const first = useRef<TextInput>(null);
   const [form, setForm] = useState(() => capacitorForm(cap));
   const [tried, setTried] = useState(false);
   const change = (changes: Partial<CapacitorForm>): void => setForm((old) => ({ ...old, ...changes }));
@@ -37,16 +42,23 @@ export function CapacitorSheet({
   function save(): void {
     const outcome = readCapacitor(form);
     if (outcome.kind !== 'ready') {
-      // An unfinished field shows its error once it is left.
+      // A half-typed value shows its error once it is left.
       Keyboard.dismiss();
       return setTried(true);
     }
-    junkbox.update(withRecord<JunkCap>({ ...(cap ?? newRecord(services)), ...outcome.value }));
+    const saved = { ...(cap ?? newRecord(services)), ...outcome.value };
+    if (cap) updateRecord(app, junkbox, [cap, saved], partText('c', cap.value, words));
+    else junkbox.update(withRecord<JunkCap>(saved));
     onClose();
   }
 
   return (
-    <Sheet title={t(cap ? 'junkbox.edit' : 'junkbox.add')} onClose={onClose} holdsText>
+    <Sheet
+      title={t(cap ? 'junkbox.edit' : 'junkbox.add')}
+      onClose={onClose}
+      holds="numbers"
+      firstField={cap ? undefined : first}
+    >
       <Pair>
         {(['value', 'quantity'] as const).map((name) => (
           <NumberField
@@ -57,11 +69,15 @@ export function CapacitorSheet({
             rule={CAPACITOR_RULES[name]}
             onChange={(entry) => change({ [name]: entry })}
             required={tried}
-            autoFocus={!cap && name === 'value'}
+            ref={name === 'value' ? first : undefined}
           />
         ))}
       </Pair>
-      <DielectricChoice value={form.dielectric} onChange={(dielectric) => change({ dielectric })} />
+      <DielectricChoice
+        id="dielectric"
+        value={dielectricFor(form.value, form.dielectric)}
+        onChange={(dielectric) => change({ dielectric })}
+      />
       <Field
         id="cap-note"
         label={t('junkbox.note')}
@@ -77,7 +93,7 @@ export function CapacitorSheet({
           label={t('action.delete')}
           onPress={() => {
             onClose();
-            deleteWithUndo(junkbox, cap);
+            deleteRecord(app, junkbox, cap, partText('c', cap.value, words));
           }}
         />
       )}

@@ -2,21 +2,20 @@ import { memo, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { withCircuit } from '../../data/forms/designer';
-import { setupText } from '../../data/locales/messages';
-import { circuitOf } from '../../data/saved/records';
+import { setupText } from '../../data/locales/names';
+import { circuitOf, withDesign } from '../../data/saved/designs';
 import { formulaTimes } from '../../data/timer/formula';
-import { measure, measureQuantity } from '../../data/timer/times';
+import { mainFigure, mainQuantity } from '../../data/timer/times';
 import { formatResult } from '../../data/values/format';
 import type { Design } from '../../types/saved';
 import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
 import { Row } from '../controls/Row';
 import { Hint, Txt } from '../controls/Txt';
-import { useAppState } from '../state/appState';
-import { deleteWithUndo } from '../state/notify';
-import { useRoutes } from '../state/routes';
 import { useWords } from '../controls/words';
+import { deleteRecord, replaceCircuit } from '../state/actions';
+import { useAppState } from '../state/appState';
+import { goHome, useRoutes } from '../state/routes';
 
 interface DesignRowProps {
   readonly design: Design;
@@ -34,17 +33,17 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
   const words = useWords();
   const { t, style } = words;
   const routes = useRoutes();
-  const { designer, designs } = useAppState();
+  const app = useAppState();
   const circuit = circuitOf(design);
-  const { mode } = circuit;
-  const main = formatResult(measure(mode, formulaTimes(circuit)), measureQuantity(mode), style);
+  const { topology } = circuit;
+  const main = formatResult(mainFigure(topology, formulaTimes(circuit)), mainQuantity(topology), style);
 
   const load = (): void => {
-    designer.setState((form) => withCircuit(form, circuit, design.series, design.id));
-    routes.navigate('designer');
+    replaceCircuit(app, 'loaded', design.name, (form) => withDesign(form, design));
+    goHome(routes);
   };
   const rename = (): void => onRename(design);
-  const remove = (): void => deleteWithUndo(designs, design);
+  const remove = (): void => deleteRecord(app, app.designs, design, design.name);
   const actions: Readonly<Record<string, () => void>> = { activate: load, rename, delete: remove };
 
   const longPress = Gesture.LongPress().runOnJS(true).onStart(rename);
@@ -75,7 +74,7 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
             <View className="flex-1">
               <Txt bold>{design.name}</Txt>
               <Hint>{setupText(circuit, words)}</Hint>
-              <Hint>{`${main} · ${dates.format(design.createdAt)}`}</Hint>
+              <Hint>{`${main} · ${dates.format(design.updatedAt)}`}</Hint>
             </View>
           </Row>
           <IconButton

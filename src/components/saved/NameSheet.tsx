@@ -1,54 +1,67 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { MAX_NAME_LENGTH, nameProblem, oneLine } from '../../data/values/name';
-import { useWords } from '../controls/words';
 import { Button } from '../controls/Button';
-import { Field, SELECT_ON_FOCUS } from '../controls/Field';
+import { Field } from '../controls/Field';
 import { Sheet } from '../controls/Sheet';
+import { useWords } from '../controls/words';
+
+interface NameAction {
+  readonly testID: string;
+  readonly label: string;
+  readonly onSave: (name: string) => unknown;
+}
 
 interface NameSheetProps {
   readonly title: string;
   readonly name: string;
-  readonly onSave: (name: string) => void;
+  /** The first is the one that the return key takes. */
+  readonly actions: readonly NameAction[];
   readonly onClose: () => void;
 }
 
 export function NameSheet({
   title,
   name,
-  onSave,
+  actions,
   onClose,
   children,
 }: PropsWithChildren<NameSheetProps>): ReactNode {
   const { t } = useWords();
   const [text, setText] = useState(name);
+  const input = useRef<TextInput>(null);
   const problem = nameProblem(text);
-  const save = (): void => {
+  const save = ({ onSave }: NameAction): void => {
     if (problem) return;
-    onSave(oneLine(text));
     onClose();
+    onSave(oneLine(text));
   };
   return (
-    <Sheet title={title} onClose={onClose} holdsText>
+    <Sheet title={title} onClose={onClose} holds="text" firstField={input}>
       <Field
+        ref={input}
         id="name"
         label={t('history.name')}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={save}
-        autoFocus
-        selectTextOnFocus={SELECT_ON_FOCUS}
+        returnKeyType="done"
+        onSubmitEditing={() => save(actions[0]!)}
+        selectTextOnFocus
         error={
           problem &&
           (problem === 'empty' ? t('problem.noName') : t('problem.tooLong', { limit: MAX_NAME_LENGTH }))
         }
       />
-      <Button
-        testID="save-confirm"
-        look="primary"
-        label={t('action.save')}
-        disabled={problem !== undefined}
-        onPress={save}
-      />
+      {actions.map((action, index) => (
+        <Button
+          key={action.testID}
+          testID={action.testID}
+          look={index === 0 ? 'primary' : 'plain'}
+          label={action.label}
+          disabled={problem !== undefined}
+          onPress={() => save(action)}
+        />
+      ))}
       {children}
     </Sheet>
   );

@@ -1,24 +1,25 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { bomOf } from '../../data/exports/bom';
+import { bomOf, type Exported } from '../../data/exports/bom';
 import { fileName, type TextExport, textFile } from '../../data/exports/files';
 import { reportOf } from '../../data/exports/report';
-import { defaultName, setupText } from '../../data/locales/messages';
-import { savedName } from '../../data/saved/records';
-import { runTolerance } from '../../data/timer/monteCarlo';
+import { usualTolerances } from '../../data/forms/tolerance';
+import { suggestedName } from '../../data/locales/names';
+import { warningText } from '../../data/locales/warningText';
+import { isSameCircuit } from '../../data/saved/designs';
+import { runTolerance } from '../../data/tolerance/monteCarlo';
 import type { ShareOutcome } from '../../types/services';
 import type { Analysis } from '../../types/timer';
-import type { Tolerances } from '../../types/tolerance';
 import { Button } from '../controls/Button';
+import { Caution } from '../controls/Caution';
 import { FormScroll } from '../controls/FormScroll';
 import { Heading, Hint, Txt } from '../controls/Txt';
-import { CircuitPage } from '../frame/CircuitPage';
-import { useAppState } from '../state/appState';
-import { notify } from '../state/notify';
-import { useRoutes } from '../state/routes';
-import { useIsPro, useTolerances } from '../state/selectors';
 import { useWords } from '../controls/words';
+import { CircuitPage } from '../frame/CircuitPage';
+import { share } from '../state/actions';
+import { useAppState } from '../state/appState';
+import { useDesigner, useIsPro, useOpenDesign, useTolerances } from '../state/hooks';
+import { useRoutes } from '../state/routes';
 
 const TEXT_EXPORTS: readonly (readonly [TextExport, testID: string])[] = [
   ['bomText', 'share-bom-text'],
@@ -30,42 +31,35 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const words = useWords();
   const { t } = words;
   const routes = useRoutes();
-  const isPro = useIsPro();
-  const tolerances = useTolerances();
-  const { designer, designs, services } = useAppState();
-  const { circuit } = analysis;
-  const designId = useStore(designer, (form) => form.modes[circuit.mode].designId);
-  const name = savedName(useStore(designs.store), designId, circuit) ?? defaultName(circuit, words);
+  const app = useAppState();
+  const { sharer, now } = app.services;
+  const { circuit, warnings } = analysis;
+  const [isPro, opened, tolerances] = [useIsPro(), useOpenDesign(), useTolerances(circuit)];
+  const lead = useDesigner((form) => form.lead);
+  // A design's name holds only while the circuit is still the one that was saved.
+  const name = opened && isSameCircuit(opened, circuit) ? opened.name : suggestedName(analysis, lead, words);
+  const design: Exported = { name, analysis, tolerances: tolerances ?? usualTolerances(circuit) };
   // Android refuses a second share sheet while one is open.
   const [busy, setBusy] = useState(false);
 
-  async function share(job: () => Promise<ShareOutcome>): Promise<void> {
+  function start(job: () => Promise<ShareOutcome>): void {
     setBusy(true);
-    try {
-      if ((await job()) === 'unavailable') notify('sharingUnavailable');
-    } catch {
-      notify('shareFailed');
-    }
-    setBusy(false);
-  }
-
-  async function shareReport(limits: Tolerances): Promise<ShareOutcome> {
-    const run = await runTolerance(circuit, limits, services);
-    return services.sharer.sharePdf(fileName(name, '.pdf'), reportOf(analysis, run!, name, words));
+    void share(app, job).then(() => setBusy(false));
   }
 
   function askForReport(): void {
-    if (!isPro) routes.navigate('upgrade');
-    else if (!tolerances) notify('badTolerances');
-    else void share(() => shareReport(tolerances));
+    if (!isPro) return routes.navigate('upgrade');
+    if (!tolerances) return app.notices.show('badTolerances');
+    start(async () => {
+      const run = await runTolerance(circuit, tolerances, { now });
+      return sharer.sharePdf(fileName(name, '.pdf'), reportOf(analysis, lead, run!, name, words));
+    });
   }
 
   return (
-    <FormScroll>
-      <View>
-        <Heading>{name}</Heading>
-        <Hint>{setupText(circuit, words)}</Hint>
-      </View>
+    <FormScroll typed={false}>
+      <Heading>{name}</Heading>
+      {warnings[0] && <Caution testID="export-warning" text={warningText(warnings[0], circuit, words)} />}
       <View className="gap-2">
         {TEXT_EXPORTS.map(([kind, testID]) => (
           <Button
@@ -74,7 +68,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
             icon="export"
             label={t(`export.${kind}`)}
             disabled={busy}
-            onPress={() => void share(() => services.sharer.shareFile(textFile(kind, analysis, name, words)))}
+            onPress={() => start(() => sharer.shareFile(textFile(kind, design, words)))}
           />
         ))}
         <Button
@@ -88,7 +82,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
       </View>
       <View>
         <Heading>{t('export.bom')}</Heading>
-        {bomOf(circuit, words).map(({ ref, value, description }) => (
+        {bomOf(design, words).map(({ ref, value, description }) => (
           <View key={ref} accessible className="flex-row gap-3 border-b border-line py-2">
             <Txt bold ink="muted" className="min-w-7">
               {ref}

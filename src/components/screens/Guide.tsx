@@ -1,15 +1,27 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { drawPinout } from '../../data/drawings/pinout';
-import { MODES } from '../../data/timer/levels';
-import { DUAL_PINS, PIN_NAMES } from '../../data/timer/wiring';
+import { CIRCUIT_IDS } from '../../data/circuits/table';
+import { PIN_NAMES } from '../../data/circuits/wiring';
+import { drawPinout, DUAL_PIN_NAMES } from '../../data/drawings/pinout';
+import { withMarks } from '../../data/values/format';
 import { FormScroll } from '../controls/FormScroll';
-import { Page } from '../frame/Page';
 import { Plate } from '../controls/Plate';
-import { Hint, Txt } from '../controls/Txt';
+import { Txt, type TxtProps } from '../controls/Txt';
 import { useWords } from '../controls/words';
+import { Page } from '../frame/Page';
 
-type Topic = 'formulas' | 'theory' | 'real' | 'pinout' | 'esr' | 'decoupling' | 'filtering';
+type Topic = 'formulas' | 'theory' | 'real' | 'misses' | 'pinout' | 'esr' | 'decoupling' | 'filtering';
+
+/** Its numbers take the region's decimal mark. */
+function Prose({ text, ...look }: TxtProps & { readonly text: string }): ReactNode {
+  return withMarks(text, useWords().style.mark)
+    .split('\n\n')
+    .map((paragraph) => (
+      <Txt key={paragraph} {...look}>
+        {paragraph}
+      </Txt>
+    ));
+}
 
 function Section({ topic, children }: PropsWithChildren<{ readonly topic: Topic }>): ReactNode {
   const { t } = useWords();
@@ -19,10 +31,7 @@ function Section({ topic, children }: PropsWithChildren<{ readonly topic: Topic 
         {t(`guide.${topic}.title`)}
       </Txt>
       {children}
-      {topic !== 'pinout' &&
-        t(`guide.${topic}.body`)
-          .split('\n\n')
-          .map((paragraph) => <Txt key={paragraph}>{paragraph}</Txt>)}
+      {topic !== 'pinout' && <Prose text={t(`guide.${topic}.body`)} />}
     </View>
   );
 }
@@ -31,30 +40,39 @@ export function Guide(): ReactNode {
   const { t } = useWords();
   return (
     <Page name="guide">
-      <FormScroll className="gap-7 p-4">
+      <FormScroll typed={false} className="gap-7 p-4">
         <Section topic="formulas">
-          {MODES.map((mode) => (
-            <View key={mode} className="rounded border border-line bg-panel p-3">
-              <Txt size="small" bold>
-                {t(`mode.${mode}`)}
-              </Txt>
-              <Txt size="small">{t(`guide.formulas.${mode}`)}</Txt>
+          {CIRCUIT_IDS.map((id) => (
+            <View key={id} testID={`guide-${id}`} className="gap-1 rounded border border-line bg-panel p-3">
+              <Txt bold>{t(`circuit.${id}.title`)}</Txt>
+              <Prose size="small" ink="accent" text={t(`circuit.${id}.formula`)} />
+              <Prose size="small" text={t(`circuit.${id}.guide`)} />
             </View>
           ))}
         </Section>
         <Section topic="theory" />
         <Section topic="real" />
+        <Section topic="misses" />
         <Section topic="pinout">
-          <Plate testID="pinout" label={t('guide.pinout.label')} draw={drawPinout} maxWidth={340} />
+          <Plate
+            testID="pinout"
+            label={t('guide.pinout.label')}
+            draw={() => drawPinout(PIN_NAMES)}
+            maxWidth={340}
+          />
           {PIN_NAMES.map((pin, index) => (
             <View key={pin} accessible>
-              <Txt>
-                <Txt bold>{`${index + 1} ${pin}. `}</Txt>
-                {t(`guide.pinout.${pin}`)}
-              </Txt>
-              <Hint>{t('guide.pinout.dual', { a: DUAL_PINS.A[index]!, b: DUAL_PINS.B[index]! })}</Hint>
+              <Txt bold>{`${index + 1} ${pin}`}</Txt>
+              <Prose text={t(`guide.pinout.${pin}`)} />
             </View>
           ))}
+          <Txt className="pt-2">{t('guide.pinout.dual')}</Txt>
+          <Plate
+            testID="pinout-dual"
+            label={DUAL_PIN_NAMES.map((name, index) => `${index + 1} ${name}`).join(', ')}
+            draw={() => drawPinout(DUAL_PIN_NAMES)}
+            maxWidth={340}
+          />
         </Section>
         <Section topic="esr" />
         <Section topic="decoupling" />

@@ -1,29 +1,31 @@
 import { sort } from 'd3-array';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { FREE_DESIGNS, withRecord } from '../../data/saved/records';
+import { FREE_DESIGNS } from '../../data/saved/designs';
 import type { Design } from '../../types/saved';
 import { Button } from '../controls/Button';
-import { NameSheet } from '../saved/NameSheet';
-import { Page } from '../frame/Page';
 import { Hint } from '../controls/Txt';
-import { ToDesigner } from '../frame/CircuitPage';
-import { DesignRow } from '../saved/DesignRow';
-import { RecordList } from '../saved/RecordList';
-import { useAppState } from '../state/appState';
-import { deleteWithUndo } from '../state/notify';
-import { useIsPro } from '../state/selectors';
 import { useWords } from '../controls/words';
+import { ToDesigner } from '../frame/CircuitPage';
+import { Page } from '../frame/Page';
+import { DesignRow } from '../saved/DesignRow';
+import { ForeignNote } from '../saved/ForeignNote';
+import { NameSheet } from '../saved/NameSheet';
+import { RecordList } from '../saved/RecordList';
+import { deleteRecord, updateRecord } from '../state/actions';
+import { useAppState } from '../state/appState';
+import { useIsPro } from '../state/hooks';
 
 export function History(): ReactNode {
-  const { t, language } = useWords();
+  const { t, region } = useWords();
   const isPro = useIsPro();
-  const { designs, services } = useAppState();
-  const saved = useStore(designs.store);
+  const app = useAppState();
+  const { designs, services } = app;
+  const { records: saved, foreign } = useStore(designs.store);
   const newestFirst = useMemo(() => sort(saved, ({ createdAt }) => createdAt).reverse(), [saved]);
   const dates = useMemo(
-    () => new Intl.DateTimeFormat(language, { year: 'numeric', month: 'short', day: 'numeric' }),
-    [language],
+    () => new Intl.DateTimeFormat(region.tag, { year: 'numeric', month: 'short', day: 'numeric' }),
+    [region],
   );
   const [renaming, setRenaming] = useState<Design>();
   const close = (): void => setRenaming(undefined);
@@ -34,6 +36,7 @@ export function History(): ReactNode {
 
   return (
     <Page name="history">
+      <ForeignNote total={foreign.length} />
       {saved.length === 0 ? (
         <ToDesigner id="history-empty" message={t('history.empty')} />
       ) : (
@@ -47,7 +50,19 @@ export function History(): ReactNode {
         <NameSheet
           title={t('history.rename')}
           name={renaming.name}
-          onSave={(name) => designs.update(withRecord({ ...renaming, name, updatedAt: services.now() }))}
+          actions={[
+            {
+              testID: 'save-confirm',
+              label: t('action.save'),
+              onSave: (name) =>
+                updateRecord(
+                  app,
+                  designs,
+                  [renaming, { ...renaming, name, updatedAt: services.now() }],
+                  name,
+                ),
+            },
+          ]}
           onClose={close}
         >
           <Button
@@ -56,7 +71,7 @@ export function History(): ReactNode {
             label={t('action.delete')}
             onPress={() => {
               close();
-              deleteWithUndo(designs, renaming);
+              deleteRecord(app, designs, renaming, renaming.name);
             }}
           />
         </NameSheet>

@@ -2,17 +2,18 @@ import { sort } from 'd3-array';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { formatPart } from '../../data/values/format';
+import { partText } from '../../data/locales/names';
 import type { JunkCap } from '../../types/saved';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../controls/EmptyState';
-import { Page } from '../frame/Page';
 import { Row } from '../controls/Row';
 import { Hint, Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { Page } from '../frame/Page';
 import { CapacitorSheet } from '../saved/CapacitorSheet';
+import { ForeignNote } from '../saved/ForeignNote';
 import { RecordList } from '../saved/RecordList';
 import { useAppState } from '../state/appState';
-import { useWords } from '../controls/words';
 
 interface CapacitorRowProps {
   readonly cap: JunkCap;
@@ -20,12 +21,13 @@ interface CapacitorRowProps {
 }
 
 const CapacitorRow = memo(function CapacitorRow({ cap, onEdit }: CapacitorRowProps): ReactNode {
-  const { t, style } = useWords();
+  const words = useWords();
+  const { t } = words;
   return (
     <Row testID="junkbox-row" onPress={() => onEdit(cap)} className="border-b border-line bg-panel">
       <View className="flex-1">
         <Txt bold figures>
-          {formatPart(cap.value, 'capacitance', style)}
+          {partText('c', cap.value, words)}
         </Txt>
         <Hint>{[t(`dielectric.${cap.dielectric}`), cap.note].filter(Boolean).join(' · ')}</Hint>
       </View>
@@ -36,13 +38,14 @@ const CapacitorRow = memo(function CapacitorRow({ cap, onEdit }: CapacitorRowPro
 
 export function Junkbox(): ReactNode {
   const { t } = useWords();
-  const stock = useStore(useAppState().junkbox.store);
-  const caps = useMemo(() => sort(stock, ({ value }) => value), [stock]);
+  const { records, foreign } = useStore(useAppState().junkbox.store);
+  const caps = useMemo(() => sort(records, ({ value }) => value), [records]);
   const [editing, setEditing] = useState<JunkCap | 'new'>();
   const add = (): void => setEditing('new');
 
   return (
     <Page name="junkbox">
+      <ForeignNote total={foreign.length} />
       {caps.length === 0 ? (
         <EmptyState
           id="junkbox-empty"

@@ -1,99 +1,111 @@
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { supplyOf } from '../../data/forms/designer';
-import { DUTY_RULE, targetField, targetRule, WINDOW_RULE } from '../../data/forms/reverse';
-import { setupText } from '../../data/locales/messages';
-import { CHIPS } from '../../data/timer/chips';
-import { MODES } from '../../data/timer/levels';
+import { FIRST_CIRCUITS, MODES, TOPOLOGIES } from '../../data/circuits/table';
+import { circuitFormOf, setupOf } from '../../data/forms/designer';
+import { readReverse } from '../../data/forms/reverse';
+import { WINDOW } from '../../data/forms/rules';
+import { setupText } from '../../data/locales/names';
+import { capacitorsInStock } from '../../data/saved/records';
+import { STANDARD_CAPACITORS } from '../../data/search/reverse';
 import { orE24 } from '../../data/values/series';
-import type { Setup } from '../../types/timer';
+import type { Setup } from '../../types/circuit';
+import type { ReverseForm } from '../../types/forms';
+import type { ResistorSeries } from '../../types/values';
+import { AimChoice, DutyField, MainField } from '../circuit/SignalFields';
 import { Choice } from '../controls/Choice';
+import { EmptyState } from '../controls/EmptyState';
 import { FormScroll } from '../controls/FormScroll';
 import { NumberField } from '../controls/NumberField';
-import { Page } from '../frame/Page';
 import { Pair } from '../controls/Pair';
 import { Toggle } from '../controls/Toggle';
-import { ToDesigner } from '../frame/CircuitPage';
-import { Results } from '../reverse/Results';
-import { useAppState } from '../state/appState';
+import { Hint } from '../controls/Txt';
 import { useWords } from '../controls/words';
+import { ToDesigner } from '../frame/CircuitPage';
+import { Page } from '../frame/Page';
+import { ReverseList } from '../reverse/ReverseList';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+import { useRoutes } from '../state/routes';
 
 const SERIES = ['E12', 'E24'] as const;
-const AIMS = ['real', 'formula'] as const;
+
+interface FoundProps {
+  readonly form: ReverseForm;
+  readonly setup: Setup;
+  readonly series: ResistorSeries;
+}
+
+function Found({ form, setup, series }: FoundProps): ReactNode {
+  const { t } = useWords();
+  const routes = useRoutes();
+  const { records } = useStore(useAppState().junkbox.store);
+  const capacitors = form.junkboxOnly ? capacitorsInStock(records) : STANDARD_CAPACITORS;
+  if (capacitors.length === 0) {
+    return (
+      <EmptyState
+        id="empty-junkbox"
+        message={t('reverse.emptyJunkbox')}
+        action={t('reverse.toJunkbox')}
+        onPress={() => routes.navigate('junkbox')}
+      />
+    );
+  }
+  const outcome = readReverse(form, setup.topology);
+  if (outcome.kind !== 'ready') return <Hint>{t('reverse.fix')}</Hint>;
+  return <ReverseList query={{ ...outcome.value, setup, series, capacitors, aim: form.aim }} />;
+}
 
 function Search({ setup }: { readonly setup: Setup }): ReactNode {
-  const words = useWords();
-  const { t } = words;
-  const { designer, reverse } = useAppState();
+  const { t } = useWords();
+  const { designer, reverse } = useAppState().forms;
   const form = useStore(reverse);
-  const designerSeries = useStore(designer, (state) => state.series);
-  // A keystroke is drawn first, and the search follows it.
-  const searched = useDeferredValue(form);
-  const { mode } = setup;
-  const target = targetField(mode);
+  const designerSeries = useDesigner((state) => circuitFormOf(state).series);
+  const series = form.series ?? orE24(designerSeries);
+  const { topology } = setup;
 
   return (
-    <FormScroll className="gap-2 p-4 pt-2">
+    <FormScroll className="gap-1 px-3 pt-2">
       <Choice
         id="reverse-mode"
-        label={setupText(setup, words)}
+        label={t('designer.circuit')}
+        hideLabel
         options={MODES}
-        value={mode}
-        name={(option) => t(`mode.${option}`)}
-        onChange={(chosen) => designer.setState({ mode: chosen })}
-      />
-      <NumberField
-        id="reverse-target"
-        testID="reverse-target"
-        label={t(mode === 'mono' ? 'monoFigure.high' : 'reverse.rate')}
-        entry={form[target]}
-        rule={targetRule(mode, form[target])}
-        onChange={(entry) => reverse.setState({ [target]: entry })}
-        required
+        value={topology.mode}
+        name={(mode) => t(`mode.${mode}`)}
+        onChange={(mode) => designer.setState({ mode })}
       />
       <Pair>
-        {mode !== 'mono' && (
-          <NumberField
+        <MainField id="reverse-target" form={form} topology={topology} onChange={reverse.setState} required />
+        {!topology.oneShot && (
+          <DutyField
             id="reverse-duty"
-            testID="reverse-duty"
-            label={t('figure.duty')}
-            entry={form.duty}
-            rule={DUTY_RULE}
-            onChange={(duty) => reverse.setState({ duty })}
-            required
+            form={form}
+            placeholder={t('reverse.anyDuty')}
+            onChange={reverse.setState}
           />
         )}
-        <NumberField
-          id="reverse-window"
-          testID="reverse-window"
-          label={t('reverse.window')}
-          entry={form.window}
-          rule={WINDOW_RULE}
-          onChange={(window) => reverse.setState({ window })}
-          required
-        />
       </Pair>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        <View className="grow">
-          <Choice
-            id="reverse-series"
-            label={t('reverse.series')}
-            options={SERIES}
-            value={form.series ?? orE24(designerSeries)}
-            onChange={(series) => reverse.setState({ series })}
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
+        <View className="min-w-16 grow">
+          <NumberField
+            id="reverse-window"
+            testID="reverse-window"
+            label={t('reverse.window')}
+            entry={form.window}
+            rule={WINDOW}
+            onChange={(window) => reverse.setState({ window })}
+            required
           />
         </View>
-        <View className="grow">
-          <Choice
-            id="reverse-aim"
-            label={t('reverse.aim')}
-            options={AIMS}
-            value={form.aim}
-            name={(aim) => t(`answer.${aim}`)}
-            onChange={(aim) => reverse.setState({ aim })}
-          />
-        </View>
+        <Choice
+          id="reverse-series"
+          label={t('reverse.series')}
+          options={SERIES}
+          value={series}
+          onChange={(chosen) => reverse.setState({ series: chosen })}
+        />
+        <AimChoice id="reverse-aim" value={form.aim} onChange={(aim) => reverse.setState({ aim })} />
       </View>
       <Toggle
         testID="reverse-junkbox"
@@ -101,25 +113,20 @@ function Search({ setup }: { readonly setup: Setup }): ReactNode {
         value={form.junkboxOnly}
         onChange={(junkboxOnly) => reverse.setState({ junkboxOnly })}
       />
-      <View testID="reverse-results" aria-busy={searched !== form}>
-        <Results form={searched} setup={setup} />
+      <View testID="reverse-results">
+        <Found form={form} setup={setup} series={series} />
       </View>
     </FormScroll>
   );
 }
 
 export function Reverse(): ReactNode {
-  const { t } = useWords();
-  const form = useStore(useAppState().designer);
-  const { mode, chipId, half } = form;
-  const vcc = supplyOf(form);
-  const setup = useMemo(
-    () => (vcc === undefined ? undefined : { mode, chip: CHIPS[chipId], half, vcc }),
-    [mode, chipId, half, vcc],
-  );
+  const words = useWords();
+  const form = useDesigner((state) => state);
+  const setup = setupOf(form, TOPOLOGIES[FIRST_CIRCUITS[form.mode]]);
   return (
-    <Page name="reverse">
-      {setup ? <Search setup={setup} /> : <ToDesigner id="needs-circuit" message={t('designer.needed')} />}
+    <Page name="reverse" subtitle={setup && setupText(setup, words)}>
+      {setup ? <Search setup={setup} /> : <ToDesigner />}
     </Page>
   );
 }

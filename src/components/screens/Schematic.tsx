@@ -1,32 +1,31 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { wiringOf } from '../../data/circuits/wiring';
 import { drawSchematic } from '../../data/drawings/schematic';
-import { buildNotes, partValue, setupText } from '../../data/locales/messages';
-import { wiringOf } from '../../data/timer/wiring';
-import type { Circuit } from '../../types/timer';
+import { partValue, setupText } from '../../data/locales/names';
+import { buildNotes } from '../../data/locales/resultText';
+import type { Circuit } from '../../types/circuit';
+import { HalfChoice } from '../circuit/HalfChoice';
 import { FormScroll } from '../controls/FormScroll';
 import { Plate } from '../controls/Plate';
-import { Heading, Hint } from '../controls/Txt';
-import { CircuitPage } from '../frame/CircuitPage';
-import { HalfChoice } from '../circuit/HalfChoice';
+import { Hint } from '../controls/Txt';
 import { useWords } from '../controls/words';
+import { CircuitPage } from '../frame/CircuitPage';
 
-function Sheet({ circuit }: { readonly circuit: Circuit }): ReactNode {
+const HEIGHT = 340;
+
+function Diagram({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const words = useWords();
-  const setup = setupText(circuit, words);
   const parts = wiringOf(circuit)
     .parts.map((part) => `${part.ref} ${partValue(part, words.style)}`)
     .join(', ');
   return (
-    <FormScroll className="gap-3 py-4">
-      <View className="px-4">
-        <Heading>{setup}</Heading>
-      </View>
-      <View className="border-y border-line bg-panel py-3">
+    <FormScroll typed={false} className="gap-3 pb-4">
+      <View className="border-b border-line bg-panel py-3">
         <Plate
           testID="schematic"
-          label={words.t('schematic.label', { setup, parts })}
-          draw={() => drawSchematic(circuit, words)}
+          label={words.t('schematic.label', { setup: setupText(circuit, words), parts })}
+          draw={(width) => drawSchematic(circuit, { width: Math.min(width, 440), height: HEIGHT }, words)}
           maxWidth={620}
         />
       </View>
@@ -41,5 +40,5 @@ function Sheet({ circuit }: { readonly circuit: Circuit }): ReactNode {
 }
 
 export function Schematic(): ReactNode {
-  return <CircuitPage name="schematic">{({ circuit }) => <Sheet circuit={circuit} />}</CircuitPage>;
+  return <CircuitPage name="schematic">{({ circuit }) => <Diagram circuit={circuit} />}</CircuitPage>;
 }

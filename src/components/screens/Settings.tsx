@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { seriesName } from '../../data/locales/messages';
-import { LANGUAGE_CHOICES, UNIT_STYLES } from '../../data/saved/formats';
+import { withSeriesEverywhere } from '../../data/forms/edits';
+import { seriesName } from '../../data/locales/names';
+import { LANGUAGE_CHOICES, UNIT_STYLES } from '../../data/saved/schemas';
 import { CHIP_IDS } from '../../data/timer/chips';
 import { formatPart } from '../../data/values/format';
 import { SERIES_CHOICES } from '../../data/values/series';
 import type { Settings as Stored } from '../../types/saved';
+import { Button } from '../controls/Button';
 import { Choice } from '../controls/Choice';
 import { FormScroll } from '../controls/FormScroll';
-import { Page } from '../frame/Page';
-import { Hint } from '../controls/Txt';
-import { useAppState } from '../state/appState';
+import { Heading, Hint } from '../controls/Txt';
 import { useWords } from '../controls/words';
+import { Page } from '../frame/Page';
+import { BackupKeys } from '../saved/BackupKeys';
+import { useAppState } from '../state/appState';
+import { useRoutes } from '../state/routes';
 
 /** Each language under its own name, so that it can be found from any other. */
 const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;
@@ -19,18 +24,23 @@ const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;
 export function Settings(): ReactNode {
   const words = useWords();
   const { t, style } = words;
-  const { settings } = useAppState();
+  const routes = useRoutes();
+  const { settings, forms } = useAppState();
   const stored = useStore(settings.store);
   const bind = <Name extends keyof Stored>(
     name: Name,
+    applyNow?: (value: Stored[Name]) => void,
   ): { value: Stored[Name]; onChange: (value: Stored[Name]) => void } => ({
     value: stored[name],
-    onChange: (value) => settings.update((old) => ({ ...old, [name]: value })),
+    onChange(value) {
+      settings.update((old) => ({ ...old, [name]: value }));
+      applyNow?.(value);
+    },
   });
 
   return (
     <Page name="settings">
-      <FormScroll>
+      <FormScroll typed={false}>
         <Choice
           {...bind('language')}
           id="language"
@@ -44,24 +54,35 @@ export function Settings(): ReactNode {
           label={t('settings.units')}
           options={UNIT_STYLES}
           name={(units) =>
-            `${t(`settings.${units}`)} (${formatPart(4700, 'resistance', { ...style, units })})`
+            `${t(`settings.${units}`)} (${formatPart(4700, 'frequency', { ...style, units })})`
           }
         />
         <Choice
-          {...bind('defaultSeries')}
+          {...bind('defaultSeries', (series) =>
+            forms.designer.setState((form) => withSeriesEverywhere(form, series)),
+          )}
           id="default-series"
           label={t('settings.defaultSeries')}
           options={SERIES_CHOICES}
           name={(series) => seriesName(series, words)}
         />
         <Choice
-          {...bind('defaultChipId')}
+          {...bind('defaultChipId', (chipId) => forms.designer.setState({ chipId }))}
           id="default-chip"
           label={t('settings.defaultChip')}
           options={CHIP_IDS}
         />
         <Hint>{t('settings.defaults')}</Hint>
-        <Hint className="border-t border-line pt-4">{t('settings.privacy')}</Hint>
+        <View className="gap-2 border-t border-line pt-4">
+          <Heading>{t('settings.data')}</Heading>
+          <Hint>{t('settings.backupHint')}</Hint>
+          <BackupKeys />
+          <Button
+            testID="open-privacy"
+            label={t('screen.privacy')}
+            onPress={() => routes.navigate('privacy')}
+          />
+        </View>
       </FormScroll>
     </Page>
   );

@@ -1,28 +1,27 @@
-import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
-import { setupText } from '../../data/locales/messages';
-import type { Circuit } from '../../types/timer';
+import { type ReactNode, useRef } from 'react';
+import { Keyboard, type ScrollView, View } from 'react-native';
+import type { Circuit } from '../../types/circuit';
 import { Button } from '../controls/Button';
-import { FormScroll, Revealed } from '../controls/FormScroll';
-import { Hint } from '../controls/Txt';
-import { CircuitPage } from '../frame/CircuitPage';
-import { useIsPro, useTolerances } from '../state/selectors';
-import { useToleranceRun } from '../state/useToleranceRun';
+import { FormScroll } from '../controls/FormScroll';
 import { useWords } from '../controls/words';
+import { CircuitPage, ToDesigner } from '../frame/CircuitPage';
+import { useIsPro, useTolerances } from '../state/hooks';
+import { useToleranceRun } from '../state/useToleranceRun';
 import { RunResults } from '../tolerance/RunResults';
 import { ToleranceFields } from '../tolerance/ToleranceFields';
 import { Upgrade } from './Upgrade';
 
-function Analysis({ circuit }: { readonly circuit: Circuit }): ReactNode {
-  const words = useWords();
-  const { t } = words;
-  const tolerances = useTolerances();
+function WorstCase({ circuit }: { readonly circuit: Circuit }): ReactNode {
+  const { t } = useWords();
+  const tolerances = useTolerances(circuit);
   const { progress, run, start, cancel } = useToleranceRun(circuit, tolerances);
+  const scroll = useRef<Pick<ScrollView, 'scrollTo'>>(null);
+  // Results come into view after a run and on returning, but not when typing happens to bring them back.
+  const reveal = useRef(run !== undefined);
 
   return (
-    <FormScroll className="gap-2 p-4">
-      <Hint>{setupText(circuit, words)}</Hint>
-      <ToleranceFields />
+    <FormScroll ref={scroll} className="gap-2 p-4 pt-2">
+      <ToleranceFields circuit={circuit} />
       {progress === undefined ? (
         <Button
           testID="tolerance-run"
@@ -32,7 +31,8 @@ function Analysis({ circuit }: { readonly circuit: Circuit }): ReactNode {
           className="mt-2"
           onPress={() => {
             Keyboard.dismiss();
-            start();
+            reveal.current = true;
+            void start();
           }}
         />
       ) : (
@@ -52,10 +52,15 @@ function Analysis({ circuit }: { readonly circuit: Circuit }): ReactNode {
           <Button testID="tolerance-cancel" label={t('action.cancel')} onPress={cancel} />
         </View>
       )}
-      {run && (
-        <Revealed>
+      {run && progress === undefined && (
+        <View
+          onLayout={({ nativeEvent }) => {
+            if (reveal.current) scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+            reveal.current = false;
+          }}
+        >
           <RunResults circuit={circuit} run={run} />
-        </Revealed>
+        </View>
       )}
     </FormScroll>
   );
@@ -63,6 +68,17 @@ function Analysis({ circuit }: { readonly circuit: Circuit }): ReactNode {
 
 /** A free user gets the offer instead, and this screen as soon as they buy. */
 export function Tolerance(): ReactNode {
+  const { t } = useWords();
   if (!useIsPro()) return <Upgrade />;
-  return <CircuitPage name="tolerance">{({ circuit }) => <Analysis circuit={circuit} />}</CircuitPage>;
+  return (
+    <CircuitPage name="tolerance">
+      {({ circuit, real }) =>
+        real.kind === 'unknown' ? (
+          <ToDesigner message={`${t('verdict.unknown')}.`} />
+        ) : (
+          <WorstCase circuit={circuit} />
+        )
+      }
+    </CircuitPage>
+  );
 }

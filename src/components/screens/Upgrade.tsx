@@ -1,16 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { FREE_DESIGNS } from '../../data/saved/records';
+import { FREE_DESIGNS } from '../../data/saved/designs';
 import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
 import { FormScroll } from '../controls/FormScroll';
 import { Icon } from '../controls/Icon';
-import { Page } from '../frame/Page';
 import { Hint, Txt } from '../controls/Txt';
-import { useAppState } from '../state/appState';
-import { useIsPro } from '../state/selectors';
+import { useAnnouncement } from '../controls/useAnnouncement';
 import { useWords } from '../controls/words';
+import { Page } from '../frame/Page';
+import { useAppState } from '../state/appState';
+import { useIsPro } from '../state/hooks';
 
 const FEATURES = ['tolerance', 'envelope', 'pdf', 'history', 'noAds'] as const;
 
@@ -20,10 +21,16 @@ export function Upgrade({ historyFull }: { readonly historyFull?: boolean }): Re
   const { purchase, services } = useAppState();
   const state = useStore(purchase.store);
   const pending = state === 'pending';
+  const status = pending || state === 'awaitingApproval' ? t(`pro.${state}`) : undefined;
+  useAnnouncement(isPro ? t('pro.owned') : status);
+
+  // Offline there is no price, and the store's own sheet still shows it before anything is charged.
+  const [price, setPrice] = useState<string>();
+  useEffect(() => void services.billing.getPrice().then(setPrice, () => undefined), [services]);
 
   return (
     <Page name="upgrade">
-      <FormScroll>
+      <FormScroll typed={false}>
         {historyFull && !isPro && (
           <Caution testID="upgrade-prompt" text={t('pro.historyFull', { limit: FREE_DESIGNS })} />
         )}
@@ -50,7 +57,7 @@ export function Upgrade({ historyFull }: { readonly historyFull?: boolean }): Re
             <Button
               testID="purchase"
               look="primary"
-              label={t('pro.buy')}
+              label={price ? t('pro.buyFor', { price }) : t('pro.buy')}
               disabled={pending}
               onPress={() => void purchase.buy()}
             />
@@ -60,9 +67,9 @@ export function Upgrade({ historyFull }: { readonly historyFull?: boolean }): Re
               disabled={pending}
               onPress={() => void purchase.restore()}
             />
-            {(pending || state === 'awaitingApproval') && (
+            {status && (
               <Txt testID={`purchase-${state}`} role="status" size="small">
-                {t(`pro.${state}`)}
+                {status}
               </Txt>
             )}
           </View>

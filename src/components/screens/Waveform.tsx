@@ -1,44 +1,66 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { envelopeText } from '../../data/locales/toleranceSummary';
 import { scopeOf } from '../../data/timer/scope';
-import { cornersOf } from '../../data/timer/tolerance';
+import { timesOf } from '../../data/timer/times';
+import { cornersOf, envelopeOf } from '../../data/tolerance/corners';
 import type { Analysis } from '../../types/timer';
 import { Caution } from '../controls/Caution';
 import { FormScroll } from '../controls/FormScroll';
 import { Toggle } from '../controls/Toggle';
-import { CircuitPage } from '../frame/CircuitPage';
-import { useRoutes } from '../state/routes';
-import { useIsPro, useTolerances } from '../state/selectors';
 import { useWords } from '../controls/words';
+import { CircuitPage, ToDesigner } from '../frame/CircuitPage';
+import { useAppState } from '../state/appState';
+import { useDesigner, useIsPro, useTolerances } from '../state/hooks';
+import { useRoutes } from '../state/routes';
+import { openOn } from '../state/viewport';
 import { ScopeDisplay } from '../waveform/ScopeDisplay';
 import { ViewControls } from '../waveform/ViewControls';
-import { createViewport } from '../waveform/viewport';
 
 function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const routes = useRoutes();
   const isPro = useIsPro();
-  const tolerances = useTolerances();
-  const [viewport] = useState(createViewport);
-  const [fromPowerOn, setFromPowerOn] = useState(false);
-  const [withEnvelope, setWithEnvelope] = useState(false);
-  const envelope = withEnvelope && tolerances ? cornersOf(analysis.circuit, tolerances) : undefined;
-  const scope = scopeOf(analysis, { fromPowerOn, envelope });
+  const { circuit } = analysis;
+  const { viewport } = useAppState();
+  const tolerances = useTolerances(circuit);
+  const lead = useDesigner((form) => form.lead);
+  const fromPowerOn = useStore(viewport, (state) => state.fromPowerOn);
+  const withEnvelope = useStore(viewport, (state) => state.withEnvelope);
   const { width, height } = useWindowDimensions();
   const wide = width > height;
 
+  const modelled = analysis.real.kind !== 'unknown';
+  const { corners, scope } = useMemo(() => {
+    const found = withEnvelope && modelled && tolerances ? cornersOf(circuit, tolerances) : undefined;
+    return {
+      corners: found,
+      scope: scopeOf(analysis, { lead, fromPowerOn, envelope: found && envelopeOf(circuit, found) }),
+    };
+  }, [analysis, circuit, lead, fromPowerOn, withEnvelope, modelled, tolerances]);
+  const setFor = JSON.stringify([
+    circuit.topology.id,
+    timesOf(analysis.formula),
+    circuit.trigger,
+    circuit.measuredC,
+  ]);
+  useLayoutEffect(() => scope && openOn(viewport, scope, setFor), [viewport, scope, setFor]);
+  if (!scope) return <ToDesigner />;
+
   return (
     <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
-      <ScopeDisplay scope={scope} viewport={viewport} />
-      <View className={wide ? 'w-72' : 'max-h-[42%]'}>
-        <FormScroll className="px-3 py-2">
-          <ViewControls scope={scope} viewport={viewport} />
+      <ScopeDisplay scope={scope} band={corners && envelopeText(circuit, corners, words)} />
+      <View className={wide ? 'w-72' : 'max-h-[38%]'}>
+        <FormScroll typed={false} className="px-3 py-2">
+          <ViewControls scope={scope} />
           {!scope.trigger && (
             <Toggle
               testID="power-on"
               label={t('waveform.fromPowerOn')}
               value={fromPowerOn}
-              onChange={setFromPowerOn}
+              onChange={(on) => viewport.setState({ fromPowerOn: on })}
             />
           )}
           <Toggle
@@ -46,10 +68,11 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
             label={t('waveform.envelope')}
             value={withEnvelope}
             locked={!isPro}
-            onChange={isPro ? setWithEnvelope : () => routes.navigate('upgrade')}
+            onChange={(on) => (isPro ? viewport.setState({ withEnvelope: on }) : routes.navigate('upgrade'))}
           />
           {withEnvelope && !tolerances && <Caution text={t('waveform.badTolerances')} />}
-          {envelope && envelope.stalled > 0 && <Caution text={t('waveform.stalledCorners')} />}
+          {withEnvelope && !modelled && <Caution text={t('verdict.unknown')} />}
+          {corners && corners.stalled > 0 && <Caution text={t('waveform.stalledCorners')} />}
         </FormScroll>
       </View>
     </View>

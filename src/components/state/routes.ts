@@ -1,24 +1,34 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 
-/** In the menu's order. */
-export const PAGE_NAMES = [
-  'waveform',
-  'schematic',
-  'reverse',
-  'tolerance',
-  'export',
-  'history',
-  'junkbox',
-  'guide',
-  'settings',
-  'upgrade',
-] as const;
-
-export type PageName = (typeof PAGE_NAMES)[number];
+export type PageName =
+  | 'waveform'
+  | 'schematic'
+  | 'solve'
+  | 'measured'
+  | 'reverse'
+  | 'tolerance'
+  | 'export'
+  | 'history'
+  | 'junkbox'
+  | 'guide'
+  | 'settings'
+  | 'privacy'
+  | 'upgrade';
 
 /** `historyFull` is the Upgrade screen, opened by a save that the free tier has no room for. */
 export type Routes = Record<'designer' | PageName | 'historyFull', undefined>;
 
-export const useRoutes = (): BottomTabNavigationProp<Routes> =>
-  useNavigation<BottomTabNavigationProp<Routes>>();
+type Navigation = BottomTabNavigationProp<Routes>;
+
+export const useRoutes = (): Navigation => useNavigation<Navigation>();
+
+/** Goes to the Designer and forgets the way there, so that Back does not return to a finished job. */
+export function goHome(routes: Navigation): void {
+  const state = routes.getState();
+  routes.reset({
+    ...state,
+    index: 0,
+    history: [{ type: 'route', key: state.routes[0]!.key }],
+  } as typeof state);
+}

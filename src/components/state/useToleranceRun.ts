@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { shallow } from 'zustand/shallow';
-import { runTolerance } from '../../data/timer/monteCarlo';
-import type { Circuit } from '../../types/timer';
+import { useStore } from 'zustand';
+import { runTolerance } from '../../data/tolerance/monteCarlo';
+import type { Circuit } from '../../types/circuit';
 import type { ToleranceRun, Tolerances } from '../../types/tolerance';
 import { useAppState } from './appState';
 
@@ -10,16 +10,20 @@ interface ToleranceRunner {
   readonly progress?: number;
   /** Only while it still answers for this circuit and these tolerances. */
   readonly run?: ToleranceRun;
-  readonly start: () => void;
+  readonly start: () => Promise<void>;
   readonly cancel: () => void;
 }
 
 export function useToleranceRun(circuit: Circuit, tolerances: Tolerances | undefined): ToleranceRunner {
-  const { random, now } = useAppState().services;
+  const { services, lastRun } = useAppState();
+  const last = useStore(lastRun);
   const [progress, setProgress] = useState<number>();
-  const [finished, setFinished] = useState<{ circuit: Circuit; run: ToleranceRun }>();
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
+  const inputs = JSON.stringify([
+    { ...circuit, topology: circuit.topology.id, chip: circuit.chip.id },
+    tolerances,
+  ]);
 
   async function start(): Promise<void> {
     if (!tolerances) return;
@@ -29,13 +33,12 @@ export function useToleranceRun(circuit: Circuit, tolerances: Tolerances | undef
     // Tenths are enough for the bar, and keep redraws from slowing the run.
     const onProgress = (fraction: number): void => setProgress(Math.floor(10 * fraction) / 10);
     const run = await runTolerance(circuit, tolerances, {
-      random,
-      now,
+      now: services.now,
       onProgress,
       signal: running.current.signal,
     });
     if (!run) return;
-    setFinished({ circuit, run });
+    lastRun.setState({ inputs, run });
     setProgress(undefined);
   }
 
@@ -44,7 +47,5 @@ export function useToleranceRun(circuit: Circuit, tolerances: Tolerances | undef
     setProgress(undefined);
   }
 
-  // Leaving a field tidies its text and makes a new, equal object.
-  const current = finished?.circuit === circuit && shallow(finished.run.tolerances, tolerances);
-  return { progress, run: current ? finished.run : undefined, start: () => void start(), cancel };
+  return { progress, run: last.inputs === inputs ? last.run : undefined, start, cancel };
 }

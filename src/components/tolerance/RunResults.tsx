@@ -1,11 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { drawHistogram, drawTornadoBar } from '../../data/drawings/charts';
-import { partLabel } from '../../data/locales/messages';
-import { toleranceSummary } from '../../data/locales/toleranceSummary';
-import { measureQuantity } from '../../data/timer/times';
+import { toleranceSummary, variableLabel } from '../../data/locales/toleranceSummary';
+import { mainQuantity } from '../../data/timer/times';
 import { formatRounded } from '../../data/values/format';
-import type { Circuit } from '../../types/timer';
+import type { Circuit } from '../../types/circuit';
 import type { ToleranceRun } from '../../types/tolerance';
 import { Caution } from '../controls/Caution';
 import { Plate } from '../controls/Plate';
@@ -13,7 +12,7 @@ import { CELL, TableHead, TableRow } from '../controls/TableRow';
 import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 
-export const RunResults = memo(function RunResults({
+export function RunResults({
   circuit,
   run,
 }: {
@@ -22,12 +21,27 @@ export const RunResults = memo(function RunResults({
 }): ReactNode {
   const words = useWords();
   const { t, style } = words;
-  const { mode } = circuit;
-  const { conditions, corners, stalls, drift, chipError } = toleranceSummary(circuit, run, words);
+  const { nominal, spread, conditions, corners, stalls, drift } = toleranceSummary(circuit, run, words);
   const histogram = t('tolerance.histogram', { runs: run.tolerances.runs });
 
   return (
     <View className="gap-6 pt-2">
+      <View accessible>
+        <Hint>{t('tolerance.nominal')}</Hint>
+        <Txt
+          testID="tolerance-nominal"
+          size="custom"
+          ink="real"
+          bold
+          figures
+          className="text-[26px] leading-8"
+        >
+          {nominal}
+        </Txt>
+        <Txt testID="tolerance-spread" figures>
+          {spread}
+        </Txt>
+      </View>
       <View className="gap-2">
         <Heading>{t('tolerance.corners')}</Heading>
         <View>
@@ -43,7 +57,7 @@ export const RunResults = memo(function RunResults({
           ))}
         </View>
         {stalls && <Caution testID="corner-stalls" text={stalls} />}
-        <Hint>{`${conditions} ${chipError}`}</Hint>
+        <Hint>{conditions}</Hint>
       </View>
       {run.samples.length > 0 && (
         <>
@@ -52,16 +66,16 @@ export const RunResults = memo(function RunResults({
             <Plate
               testID="histogram"
               label={histogram}
-              draw={(width) => drawHistogram(run.samples, measureQuantity(mode), width, words)}
+              draw={(width) => drawHistogram(run, mainQuantity(circuit.topology), width, words)}
             />
           </View>
           <View className="gap-2">
             <Heading>{t('tolerance.tornado')}</Heading>
             <View>
               {run.sensitivities.map((row) => (
-                <View key={row.part} testID="tornado-row" className="flex-row items-center">
-                  <Txt size="small" bold maxFontSizeMultiplier={1.3} className="w-8">
-                    {`${partLabel(row.part, mode)} `}
+                <View key={row.variable} testID="tornado-row" className="flex-row items-center">
+                  <Txt size="small" bold maxFontSizeMultiplier={1.3} className="w-11">
+                    {`${variableLabel(row, circuit, words)} `}
                   </Txt>
                   <View className="flex-1">
                     <Plate
@@ -84,4 +98,4 @@ export const RunResults = memo(function RunResults({
       )}
     </View>
   );
-});
+}

@@ -1,26 +1,37 @@
-import { memo, type ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { dielectricFields, toleranceRules } from '../../data/forms/tolerance';
-import type { Tolerances } from '../../types/tolerance';
+import type { ReactNode } from 'react';
+import { circuitFormOf } from '../../data/forms/designer';
+import { withDielectric, withOwn } from '../../data/forms/edits';
+import { toleranceEntries, toleranceRules } from '../../data/forms/tolerance';
+import { dielectricOf } from '../../data/timer/capacitors';
+import type { Circuit } from '../../types/circuit';
+import type { ToleranceField } from '../../types/forms';
 import { DielectricChoice } from '../controls/DielectricChoice';
 import { NumberField } from '../controls/NumberField';
 import { Pair } from '../controls/Pair';
-import { useAppState } from '../state/appState';
 import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
 
-export const ToleranceFields = memo(function ToleranceFields(): ReactNode {
+export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const { t } = useWords();
-  const { tolerance } = useAppState();
-  const form = useStore(tolerance);
-  const rules = toleranceRules(form);
-  const field = (name: keyof Tolerances, id: string): ReactNode => (
+  const { designer } = useAppState().forms;
+  const entries = toleranceEntries(
+    useDesigner((form) => circuitFormOf(form).tolerances),
+    circuit,
+  );
+  const rules = toleranceRules(entries);
+  const field = (name: ToleranceField, id: string): ReactNode => (
     <NumberField
       id={`tolerance-${id}`}
       testID={`tolerance-${id}`}
       label={t(`tolerance.${name}`)}
-      entry={form[name]}
+      entry={entries[name]}
       rule={rules[name]}
-      onChange={(entry) => tolerance.setState({ [name]: entry })}
+      onChange={(entry) =>
+        designer.setState((form) =>
+          withOwn(form, { tolerances: { ...circuitFormOf(form).tolerances, [name]: entry } }),
+        )
+      }
       required
     />
   );
@@ -35,14 +46,18 @@ export const ToleranceFields = memo(function ToleranceFields(): ReactNode {
         {field('tempMax', 'temp-max')}
       </Pair>
       <DielectricChoice
-        value={form.dielectric}
-        onChange={(dielectric) => tolerance.setState(dielectricFields(dielectric))}
+        id="kind"
+        value={dielectricOf(circuit)}
+        onChange={(kind) => designer.setState((form) => withDielectric(form, kind))}
       />
       <Pair>
         {field('tcRppm', 'tempco-r')}
         {field('tcCppm', 'tempco-c')}
       </Pair>
-      {field('runs', 'runs')}
+      <Pair>
+        {field('runs', 'runs')}
+        {circuit.pot > 0 && field('potTolPct', 'pot')}
+      </Pair>
     </>
   );
-});
+}

@@ -3,78 +3,59 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { timeAt } from '../../data/drawings/timeView';
-import { voltsAt } from '../../data/timer/timeline';
-import { formatMoment, formatResult } from '../../data/values/format';
+import { BAND_KEY } from '../../data/drawings/traceKey';
+import type { Size } from '../../types/drawing';
 import type { Scope } from '../../types/scope';
+import { Graph } from '../circuit/Graph';
 import { Display } from '../controls/Display';
+import { Picture } from '../controls/Picture';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Txt } from '../controls/Txt';
-import { type Size, useSize } from '../controls/useSize';
-import { Graph, Plot } from '../circuit/Graph';
-import { DISPLAY_TEXT_SCALE, TraceKey } from '../circuit/TraceKey';
-import { useWords } from '../controls/words';
-import { createGestures, type Viewport } from './viewport';
+import { useSize } from '../controls/useSize';
+import { useAppState } from '../state/appState';
+import { CURSORS } from '../state/viewport';
+import { CursorReadout } from './CursorReadout';
+import { createGestures } from './gestures';
 
-export interface ScopeProps {
-  readonly scope: Scope;
-  readonly viewport: Viewport;
-}
-
-const READINGS = ['time', 'output', 'capacitor'] as const;
-
-/** What the formula's trace reads under the cursor. */
-export function useCursorText({ scope, viewport }: ScopeProps, reading: (typeof READINGS)[number]): string {
-  const { style } = useWords();
-  return useStore(viewport, ({ view, cursor }) => {
-    const time = timeAt(scope.duration, view, cursor);
-    return reading === 'time'
-      ? formatMoment(time, view.zoom, style)
-      : formatResult(voltsAt(scope.traces[0], time)[reading], 'voltage', style);
-  });
-}
-
-function CursorText({
-  reading,
-  ...props
-}: ScopeProps & { readonly reading: (typeof READINGS)[number] }): ReactNode {
+function ViewedGraph({ scope, ...size }: Size & { readonly scope: Scope }): ReactNode {
+  const { view, cursors } = useStore(useAppState().viewport);
   return (
-    <Txt testID={`cursor-${reading}`} bold figures maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
-      {useCursorText(props, reading)}
-    </Txt>
+    <Graph
+      {...size}
+      scope={scope}
+      from={timeAt(scope.duration, view, 0)}
+      to={timeAt(scope.duration, view, 1)}
+      cursors={CURSORS.map((name) => ({ name, time: cursors[name] }))}
+    />
   );
 }
 
-function ViewedPlot({ scope, viewport, ...size }: ScopeProps & Size): ReactNode {
-  return <Plot scope={scope} {...size} {...useStore(viewport)} />;
-}
-
-export function ScopeDisplay(props: ScopeProps): ReactNode {
-  const { t } = useWords();
+/** `band` gives the envelope's two figures, while it is shown. */
+export function ScopeDisplay({ scope, band }: { readonly scope: Scope; readonly band?: string }): ReactNode {
+  const { viewport } = useAppState();
   const [size, onLayout] = useSize(({ width, height }) => ({ width, height: height / 2 }));
-  const gesture = useMemo(() => createGestures(props.viewport, size.width), [props.viewport, size.width]);
+  const gesture = useMemo(() => createGestures(viewport, scope, size.width), [viewport, scope, size.width]);
   return (
     <Display className="flex-1">
-      <View className="flex-row gap-2 border-b border-line px-3 py-2">
-        {READINGS.map((reading) => (
-          <View key={reading} accessible className="grow basis-1/4">
-            <Txt size="caption" ink="muted" maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
-              {t(`graph.${reading}`)}
-            </Txt>
-            <CursorText {...props} reading={reading} />
-          </View>
-        ))}
-      </View>
+      <CursorReadout scope={scope} />
       <GestureDetector gesture={gesture}>
-        <View onLayout={onLayout} collapsable={false} className="mt-1 flex-1 web:select-none">
-          <Graph scope={props.scope}>
-            <ViewedPlot {...props} {...size} />
-          </Graph>
+        <View onLayout={onLayout} collapsable={false} className="flex-1 web:select-none">
+          <ViewedGraph scope={scope} {...size} />
         </View>
       </GestureDetector>
-      <View className="flex-row flex-wrap gap-x-4 px-3 py-2">
-        {props.scope.traces.map(({ role }) => (
-          <TraceKey key={role} trace={role} />
-        ))}
-      </View>
+      {band && (
+        <View className="flex-row items-center gap-2 px-3 py-1">
+          <Picture drawing={BAND_KEY} />
+          <Txt
+            testID="envelope-figures"
+            size="caption"
+            maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
+            className="flex-1"
+          >
+            {band}
+          </Txt>
+        </View>
+      )}
     </Display>
   );
 }

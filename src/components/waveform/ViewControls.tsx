@@ -1,47 +1,75 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { MAX_ZOOM, moveView, WHOLE_VIEW } from '../../data/drawings/timeView';
-import { formatRounded } from '../../data/values/format';
+import { clamp } from '../../data/drawings/shapes';
+import {
+  caughtOnEdge,
+  fractionAt,
+  MAX_ZOOM,
+  moveView,
+  timeAt,
+  WHOLE_VIEW,
+} from '../../data/drawings/timeView';
+import { formatResult, formatRough } from '../../data/values/format';
+import type { Scope } from '../../types/scope';
 import { IconButton } from '../controls/Button';
-import { StopSlider } from '../controls/StopSlider';
+import { Choice } from '../controls/Choice';
+import { Slider } from '../controls/Slider';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { type ScopeProps, useCursorText } from './ScopeDisplay';
+import { useAppState } from '../state/appState';
+import { CURSORS, moveCursor } from '../state/viewport';
 
-const CURSOR_STOPS = 200;
+const CURSOR_STOPS = 100;
 
-function ZoomText({ viewport }: ScopeProps): ReactNode {
-  const zoom = useStore(viewport, ({ view }) => Number(view.zoom.toPrecision(3)));
+function ZoomText(): ReactNode {
+  const { style } = useWords();
   return (
     <Txt testID="zoom" bold figures className="flex-1 px-2">
-      {`${formatRounded(zoom, 'count', useWords().style)}×`}
+      {useStore(useAppState().viewport, ({ view }) => `${formatRough(view.zoom, 'count', style)}×`)}
     </Txt>
   );
 }
 
-function CursorSlider(props: ScopeProps): ReactNode {
-  const { t } = useWords();
+function CursorSlider({ scope }: { readonly scope: Scope }): ReactNode {
+  const { t, style } = useWords();
+  const { viewport } = useAppState();
+  const name = useStore(viewport, ({ moving }) => moving);
+  const time = useStore(viewport, ({ cursors }) => cursors[name]);
+  const stop = useStore(viewport, ({ view }) =>
+    clamp(Math.round(CURSOR_STOPS * fractionAt(scope.duration, view, time)), 0, CURSOR_STOPS),
+  );
+
+  function moveTo(wanted: number): void {
+    const { view } = viewport.getState();
+    const halfStop = scope.duration / view.zoom / CURSOR_STOPS / 2;
+    moveCursor(viewport, caughtOnEdge(scope, timeAt(scope.duration, view, wanted / CURSOR_STOPS), halfStop));
+  }
+
   return (
-    <StopSlider
+    <Slider
       testID="cursor-slider"
-      label={t('waveform.cursor')}
-      valueText={useCursorText(props, 'time')}
-      stop={useStore(props.viewport, ({ cursor }) => Math.round(cursor * CURSOR_STOPS))}
+      label={t('waveform.cursor', { name })}
+      valueText={formatResult(time, 'time', style)}
+      stop={stop}
       last={CURSOR_STOPS}
-      onChange={(stop) => props.viewport.setState({ cursor: stop / CURSOR_STOPS })}
+      onChange={moveTo}
     />
   );
 }
 
 /** All that the gestures do, for one finger, a keyboard or a screen reader. The keys zoom around the cursor. */
-export function ViewControls(props: ScopeProps): ReactNode {
+export function ViewControls({ scope }: { readonly scope: Scope }): ReactNode {
   const { t } = useWords();
-  const { viewport } = props;
+  const { viewport } = useAppState();
   const widest = useStore(viewport, ({ view }) => view.zoom === 1);
   const closest = useStore(viewport, ({ view }) => view.zoom === MAX_ZOOM);
+  const chosen = useStore(viewport, ({ moving }) => moving);
   const zoomBy = (scale: number): void =>
-    viewport.setState(({ view, cursor }) => ({ view: moveView(view, scale, cursor) }));
+    viewport.setState(({ view, cursors, moving }) => {
+      const cursor = fractionAt(scope.duration, view, cursors[moving]);
+      return { view: moveView(view, scale, cursor >= 0 && cursor <= 1 ? cursor : 0.5) };
+    });
   return (
     <>
       <View className="flex-row items-center gap-1">
@@ -61,7 +89,7 @@ export function ViewControls(props: ScopeProps): ReactNode {
           disabled={closest}
           onPress={() => zoomBy(2)}
         />
-        <ZoomText {...props} />
+        <ZoomText />
         <IconButton
           testID="zoom-reset"
           framed
@@ -70,9 +98,16 @@ export function ViewControls(props: ScopeProps): ReactNode {
           onPress={() => viewport.setState({ view: WHOLE_VIEW })}
         />
       </View>
-      <View className="flex-row items-center gap-3">
-        <Txt>{t('waveform.cursor')}</Txt>
-        <CursorSlider {...props} />
+      <View className="flex-row items-center gap-3 pt-1">
+        <Choice
+          id="cursor"
+          label={t('waveform.cursors')}
+          hideLabel
+          options={CURSORS}
+          value={chosen}
+          onChange={(moving) => viewport.setState({ moving })}
+        />
+        <CursorSlider scope={scope} />
       </View>
     </>
   );

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../types/services';
 import { createBilling } from './billing';
+import { pickFile } from './pickFile';
 import { sharer } from './sharer';
 
 export const createServices = (): Services => ({
@@ -9,6 +10,7 @@ export const createServices = (): Services => ({
   // There is no ad vendor. The banner is the app's own and needs no connection.
   ads: { load: () => Promise.resolve('ready') },
   sharer,
+  pickFile,
   now: Date.now,
   random: Math.random,
 });

@@ -18,7 +18,8 @@ export const sharer: Sharer = {
 
   async sharePdf(name, html) {
     if (!(await isAvailableAsync())) return 'unavailable';
-    const printed = await printToFileAsync({ html, ...A4 });
+    // Without a text zoom, Android prints in the system's font size.
+    const printed = await printToFileAsync({ html, textZoom: 100, ...A4 });
     const file = new File(Paths.cache, name);
     await new File(printed.uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });

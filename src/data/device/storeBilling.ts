@@ -48,6 +48,15 @@ async function fromError(error: unknown): Promise<BillingResult> {
   }
 }
 
+/** On iOS a cancelled sign-in is thrown as it comes from StoreKit, so only its message says what it was. */
+const restore = (): Promise<BillingResult> =>
+  restorePurchases().then(findPurchase, (error: Error) =>
+    /cancel/i.test(error.message) ? failed('cancelled') : fromError(error),
+  );
+
+const findProduct = async (): Promise<{ readonly displayPrice: string } | undefined> =>
+  (await fetchProducts({ skus: [PRO_PRODUCT_ID], type: 'in-app' }))?.[0];
+
 /** Connecting is repeated for each call, since the store drops idle connections and a repeat costs nothing. */
 const connected = (call: () => Promise<BillingResult>): Promise<BillingResult> =>
   initConnection()
@@ -71,8 +80,7 @@ export function createStoreBilling(): Billing {
     // iOS does not announce a purchase twice, so asking for one that is owned might never be answered.
     const earlier = await findPurchase();
     if (earlier.status === 'owned') return earlier;
-    const products = await fetchProducts({ skus: [PRO_PRODUCT_ID], type: 'in-app' });
-    if (!products?.length) return failed('error');
+    if (!(await findProduct())) return failed('error');
     // The outcome arrives through a listener, but the request can also reject.
     return new Promise((resolve, reject) => {
       answer = resolve;
@@ -84,8 +92,9 @@ export function createStoreBilling(): Billing {
   return {
     isTest: false,
     purchase: () => connected(buy),
-    restore: () => connected(() => restorePurchases().then(findPurchase)),
+    restore: () => connected(restore),
     getStatus: () => connected(findPurchase),
+    getPrice: () => initConnection().then(async () => (await findProduct())?.displayPrice),
     watch(onOwned) {
       watchers.add(onOwned);
       return () => void watchers.delete(onOwned);

@@ -12,6 +12,7 @@ export const LIGHT: Palette = {
   accent: '#00677A',
   onAccent: '#FFFFFF',
   tint: '#D9EFF3',
+  real: '#6234B5',
   caution: '#874900',
   danger: '#B3261E',
 };
@@ -28,6 +29,7 @@ export const DARK: Palette = {
   accent: '#3FD8EE',
   onAccent: '#04222A',
   tint: '#12343C',
+  real: '#CDAEFF',
   caution: '#FFBE5C',
   danger: '#FF958C',
 };

@@ -52,7 +52,7 @@ export function phaseMarks(
     const next = marks[index + 1];
     const centre = clamp(middle, free + width / 2, x(to) - (next ? next.width + GAP : 0) - width / 2);
     free = centre + width / 2 + GAP;
-    return free - GAP <= x(to) + GAP ? [markLabel(text, centre, y - 6, 'middle')] : [];
+    return free - GAP <= x(to) + GAP ? [markLabel(text, centre, y - 5, 'middle')] : [];
   });
   return { d, labels };
 }

@@ -1,49 +1,58 @@
 import { pairs } from 'd3-array';
-import type { Drawing, Label, Point } from '../../types/drawing';
-import type { Circuit } from '../../types/timer';
-import type { ChipPin, Net, WiredPart } from '../../types/wiring';
-import type { NumberStyle } from '../../types/values';
-import { partValue } from '../locales/messages';
+import type { Circuit } from '../../types/circuit';
+import type { Drawing, Label, Point, Size } from '../../types/drawing';
+import type { ChipPin, Net, Ref, WiredPart } from '../../types/wiring';
+import { wiringOf } from '../circuits/wiring';
+import { partValue } from '../locales/names';
 import type { Words } from '../locales/words';
-import { wiringOf } from '../timer/wiring';
 import { formatRounded } from '../values/format';
-import { CHIP_BODY, layoutOf, type PartPlace, SHEET } from './schematicLayout';
-import { circle, clamp, labelStyle, line, polyline, rectangle } from './shapes';
-import { groundSymbol, partSymbol, supplySymbol } from './symbols';
+import { CHIP_BODY, GRID, type Place, SUPPLY } from './layouts/layout';
+import { LAYOUTS } from './layouts/table';
+import { circle, clamp, labelStyle, polyline, rectangle } from './shapes';
+import { groundSymbol, middleOf, partSymbol, supplySymbol } from './symbols';
 
-const reference = labelStyle(13, 'text', true);
-const value = labelStyle(13, 'accent', true);
+const reference = labelStyle(12, 'text', true);
+const value = labelStyle(12, 'accent', true);
+const chipName = labelStyle(11, 'text', true);
 const pinName = labelStyle(11, 'muted');
-const pinNumber = labelStyle(12, 'text');
+const pinNumber = labelStyle(11, 'text');
+
+export interface Schematic extends Drawing {
+  /** The middle of each part. */
+  readonly parts: Readonly<Partial<Record<Ref, Point>>>;
+}
 
 const onBody = ([x, y]: Point): Point => [
   clamp(x, CHIP_BODY.left, CHIP_BODY.right),
   clamp(y, CHIP_BODY.top, CHIP_BODY.bottom),
 ];
 
-function pinLabels({ name, number }: ChipPin, end: Point): Label[] {
-  const [x, y] = onBody(end);
+function pinLabels({ name, number }: ChipPin, end: Point, [x, y]: Point): Label[] {
   if (end[1] !== y) {
     const above = end[1] < y;
+    // The two upper numbers face each other, which leaves the outer sides to the parts' labels.
+    const side = name === 'RESET' ? 1 : -1;
     return [
-      pinName(name, x, y + (above ? 15 : -7), 'middle'),
-      pinNumber(`${number}`, x + 5, y + (above ? -6 : 15)),
+      pinName(name, x + (name === 'VCC' ? 4 : 0), y + (above ? 13 : -5), 'middle'),
+      pinNumber(`${number}`, x + 3 * side, y + (above ? -4 : 12), side > 0 ? 'start' : 'end'),
     ];
   }
   const inward = Math.sign(x - end[0]);
   return [
-    pinName(name, x + 6 * inward, y + 4, inward > 0 ? 'start' : 'end'),
-    pinNumber(`${number}`, x - 5 * inward, y - 5, inward > 0 ? 'end' : 'start'),
+    pinName(name, x + 3 * inward, y + 4, inward > 0 ? 'start' : 'end'),
+    pinNumber(`${number}`, x - 2 * inward, y - 4, inward > 0 ? 'end' : 'start'),
   ];
 }
 
-function partLabels(part: WiredPart, { x, top, bottom, labelSide }: PartPlace, style: NumberStyle): Label[] {
-  const y = (top + bottom) / 2;
-  const reach = part.kind === 'capacitor' ? 17 : 12;
-  const [at, anchor] = labelSide === 'left' ? ([x - reach, 'end'] as const) : ([x + reach, 'start'] as const);
-  // Base units run to fourteen characters, which no schematic has room for.
-  const text = partValue(part, { ...style, units: 'prefixed' }, formatRounded);
-  return [reference(part.ref, at, y - 3, anchor), value(text, at, y + 13, anchor)];
+function partLabels(part: WiredPart, place: Place, { style }: Words): Label[] {
+  const [x, y] = middleOf(place);
+  const text = partValue(part, style, formatRounded);
+  if (place.label === 'above')
+    return [reference(part.ref, x, y - 23, 'middle'), value(text, x, y - 10, 'middle')];
+  const reach = part.kind === 'capacitor' ? 13 : 9;
+  const [at, anchor] =
+    place.label === 'left' ? ([x - reach, 'end'] as const) : ([x + reach, 'start'] as const);
+  return [reference(part.ref, at, y - 2, anchor), value(text, at, y + 11, anchor)];
 }
 
 /** Where three or more lines meet. */
@@ -51,70 +60,86 @@ function junctions(lines: readonly (readonly Point[])[]): Point[] {
   const segments = lines.flatMap((points) => pairs(points));
   const branches = ([x, y]: Point): number =>
     segments.reduce((count, [a, b]) => {
-      const touches = (x - a[0]) * (x - b[0]) <= 0 && (y - a[1]) * (y - b[1]) <= 0;
-      const ends = [a, b].some((end) => end[0] === x && end[1] === y);
-      return count + (touches ? (ends ? 1 : 2) : 0);
+      if ((x - a[0]) * (x - b[0]) > 0 || (y - a[1]) * (y - b[1]) > 0) return count;
+      return count + ((a[0] === x && a[1] === y) || (b[0] === x && b[1] === y) ? 1 : 2);
     }, 0);
   return [...new Map(lines.flat().map((point) => [`${point}`, point])).values()].filter(
     (point) => branches(point) > 2,
   );
 }
 
-export function drawSchematic(circuit: Circuit, { style }: Words): Drawing {
+/** The circuit stretched to fill `room`, with the `active` part ringed. In less room than it needs, scale it. */
+export function drawSchematic(circuit: Circuit, room: Size, words: Words, active?: Ref): Schematic {
   const wiring = wiringOf(circuit);
-  const layout = layoutOf(wiring);
-  const { left, right, top, bottom } = CHIP_BODY;
-  const volts = (figure: number | undefined): string => formatRounded(figure, 'voltage', style);
-  const place = (part: WiredPart): PartPlace => layout.parts[part.ref]!;
-  const [supplyX, supplyY] = layout.supply;
-  const spines = wiring.parts.map(place).map(({ x, ...ends }): Point[] => [
-    [x, ends.top],
-    [x, ends.bottom],
-  ]);
+  const layout = LAYOUTS[circuit.topology.id](circuit);
+  const shrink = Math.min(1, room.width / GRID.width, room.height / GRID.height);
+  const [width, height] = [room.width / shrink, room.height / shrink];
+  const at = ([x, y]: Point): Point => [
+    Math.round((x * width) / GRID.width),
+    Math.round((y * height) / GRID.height),
+  ];
+  const volts = (figure: number | undefined): string => formatRounded(figure, 'voltage', words.style);
+
+  const placed = wiring.parts.map((part) => {
+    const { from, to, wiper, label } = layout.parts[part.ref]!;
+    return { part, place: { from: at(from), to: at(to), wiper: wiper && at(wiper), label } };
+  });
+  const middles = Object.fromEntries(placed.map(({ part, place }) => [part.ref, middleOf(place)]));
+  const wires = layout.wires.map((points) => points.map(at));
+  const pins = wiring.pins.map((pin) => ({
+    pin,
+    end: at(layout.pins[pin.name]),
+    root: at(onBody(layout.pins[pin.name])),
+  }));
+  const [[left, top], [right, bottom]] = [
+    at([CHIP_BODY.left, CHIP_BODY.top]),
+    at([CHIP_BODY.right, CHIP_BODY.bottom]),
+  ];
+  const [supply, ringed] = [at(SUPPLY), active && middles[active]];
 
   const portLabels = (net: Net): Label[] => {
-    const [x, y] = layout.ports[net]!;
+    const [x, y] = at(layout.ports[net]!);
     if (net === 'ctl')
-      return [reference('Vctl', x + 14, y + 20, 'end'), value(volts(circuit.vctl), x + 14, y + 36, 'end')];
-    return [reference(net.toUpperCase(), x, y + (net === 'out' ? -11 : 20), 'middle')];
+      return [reference('Vctl', x + 13, y + 19, 'end'), value(volts(circuit.vctl), x + 13, y + 32, 'end')];
+    const below = net !== 'out' || x > left;
+    return [reference(net.toUpperCase(), x, y + (below ? 17 : -9), 'middle')];
   };
-  const pinLines = wiring.pins.map(({ name }) => line(...layout.pins[name], ...onBody(layout.pins[name])));
-  const symbols = [
-    ...wiring.parts.map((part) => partSymbol(part, place(part))),
-    ...layout.grounds.map(groundSymbol),
-    supplySymbol(layout.supply),
+  const lines = [
+    ...wires.map(polyline),
+    ...pins.map(({ end, root }) => polyline([end, root])),
+    ...placed.map(({ part, place }) => partSymbol(part, place)),
+    ...layout.grounds.map(at).map(groundSymbol),
+    supplySymbol(supply),
   ];
-  const middle = (left + right) / 2;
+  const joints = junctions([...wires, ...placed.map(({ place }) => [place.from, place.to])]);
+  const chipAt = (top + bottom) / 2 - 12;
 
   return {
-    ...SHEET,
+    width,
+    height,
+    parts: middles,
     strokes: [
+      { id: 'active-part', d: ringed ? circle(ringed, 17) : '', fill: 'accent', opacity: 0.3 },
       { d: rectangle(left, top, right - left, bottom - top), stroke: 'text', fill: 'tint', width: 1.5 },
+      { id: 'wires', d: lines.join(''), stroke: 'text', width: 1.5 },
+      { d: joints.map((point) => circle(point, 2.5)).join(''), fill: 'text' },
       {
-        id: 'wires',
-        d: [...layout.wires.map(polyline), ...pinLines, ...symbols].join(''),
+        d: wiring.ports.map((net) => circle(at(layout.ports[net]!), 3.5)).join(''),
         stroke: 'text',
-        width: 1.5,
-      },
-      {
-        d: junctions([...layout.wires, ...spines])
-          .map((point) => circle(point, 3))
-          .join(''),
-        fill: 'text',
-      },
-      {
-        d: wiring.ports.map((net) => circle(layout.ports[net]!, 4)).join(''),
-        stroke: 'text',
-        fill: 'panel',
+        fill: 'glass',
         width: 1.5,
       },
     ],
     labels: [
-      value(`Vcc ${volts(circuit.vcc)}`, supplyX, supplyY - 22, 'middle'),
-      reference(circuit.chip.dual ? `U1${circuit.half}` : 'U1', middle, 200, 'middle'),
-      value(circuit.chip.name, middle, 216, 'middle'),
-      ...wiring.pins.flatMap((pin) => pinLabels(pin, layout.pins[pin.name])),
-      ...wiring.parts.flatMap((part) => partLabels(part, place(part), style)),
+      value(`Vcc ${volts(circuit.vcc)}`, supply[0] - 13, supply[1] - 8, 'end'),
+      chipName(
+        `U1${circuit.chip.dual ? circuit.half : ''} ${circuit.chip.name}`,
+        (left + right) / 2,
+        chipAt,
+        'middle',
+      ),
+      ...pins.flatMap(({ pin, end, root }) => pinLabels(pin, end, root)),
+      ...placed.flatMap(({ part, place }) => partLabels(part, place, words)),
       ...wiring.ports.flatMap(portLabels),
     ],
   };

@@ -1,28 +1,59 @@
 import type { Point } from '../../types/drawing';
 import type { WiredPart } from '../../types/wiring';
-import type { PartPlace } from './schematicLayout';
-import { line } from './shapes';
+import type { Place } from './layouts/layout';
+import { polyline } from './shapes';
 
-/** ANSI symbols, upright, with their leads. */
-export function partSymbol(part: WiredPart, { x, top, bottom }: PartPlace): string {
-  const y = (top + bottom) / 2;
-  const leads = (half: number): string => line(x, top, x, y - half) + line(x, y + half, x, bottom);
+/** Points as `[along, across]` from a part's middle, with `along` running from its first lead to its second. */
+type Shape = readonly (readonly Point[])[];
+
+const ZIGZAG: Point[] = [-12, -10, -6, -2, 2, 6, 10, 12].map((along, index) => [
+  along,
+  index % 7 === 0 ? 0 : index % 2 === 0 ? -5 : 5,
+]);
+
+const bar = (along: number, half: number): Point[] => [
+  [along, -half],
+  [along, half],
+];
+
+const PLUS: Shape = [
+  bar(-9, 2.5).map(([along, across]): Point => [along, across + 9]),
+  bar(9, 2.5).map(([across, along]): Point => [along - 9, across]),
+];
+const CURVED_PLATE: Point[] = [-10, -5, 0, 5, 10].map((across) => [3 + across ** 2 / 30, across]);
+const ARROW: Point[] = [-3, 0, 3].map((along) => [along, along === 0 ? 6 : 10]);
+
+/** Half the length of the body, and its lines. */
+function bodyOf(part: WiredPart): [half: number, Shape] {
   switch (part.kind) {
     case 'resistor':
-      return `${leads(21)}M${x} ${y - 21}l7 3.5l-14 7l14 7l-14 7l14 7l-14 7l7 3.5`;
+      return [12, [ZIGZAG]];
+    case 'pot':
+      return [12, [ZIGZAG, ARROW]];
     case 'diode':
-      return `${leads(7)}M${x - 8} ${y - 7}h16l-8 14zM${x - 8} ${y + 7}h16`;
-    case 'capacitor': {
-      const curvedWithPlus = `M${x - 12} ${y + 8}q12 -8 24 0M${x + 8} ${y - 13}h8m-4 -4v8`;
-      return (
-        leads(4) +
-        line(x - 12, y - 4, x + 12, y - 4) +
-        (part.polarised ? curvedWithPlus : line(x - 12, y + 4, x + 12, y + 4))
-      );
-    }
+      return [6, [[...bar(-6, 7), [6, 0], [-6, -7]], bar(6, 7)]];
+    case 'capacitor':
+      return [3, part.polarised ? [bar(-3, 10), CURVED_PLATE, ...PLUS] : [bar(-3, 10), bar(3, 10)]];
   }
 }
 
-export const groundSymbol = ([x, y]: Point): string => `M${x - 11} ${y}h22m-18 5h14m-10 5h6`;
+export const middleOf = ({ from, to }: Place): Point => [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
 
-export const supplySymbol = ([x, y]: Point): string => `M${x} ${y}v-16m-9 0h18`;
+/** ANSI symbols with their leads. A wiper leaves to the right of an upright pot, and under a level one. */
+export function partSymbol(part: WiredPart, place: Place): string {
+  const { from, to, wiper } = place;
+  const [x, y] = middleOf(place);
+  const [dx, dy] = [Math.sign(to[0] - from[0]), Math.sign(to[1] - from[1])];
+  const at = ([along, across]: Point): Point => [x + along * dx + across * dy, y + along * dy + across * dx];
+  const [half, body] = bodyOf(part);
+  const lines = [[from, at([-half, 0])], [at([half, 0]), to], ...body.map((points) => points.map(at))];
+  if (wiper) {
+    const loop = dy === 0 ? [] : [at([0, 14]), at([15, 14]), at([15, 0])];
+    lines.push([at([0, 6]), ...loop, wiper]);
+  }
+  return lines.map(polyline).join('');
+}
+
+export const groundSymbol = ([x, y]: Point): string => `M${x - 9} ${y}h18m-15 4h12m-8 4h4`;
+
+export const supplySymbol = ([x, y]: Point): string => `M${x} ${y}v-12m-8 0h16`;

@@ -1,8 +1,17 @@
 import type { TimeView } from '../../types/drawing';
+import type { Scope } from '../../types/scope';
+import { spansBetween } from '../timer/timeline';
 import { clamp } from './shapes';
 
 export const MAX_ZOOM = 1000;
 export const WHOLE_VIEW: TimeView = { zoom: 1, start: 0 };
+
+/** A scale holds while this many periods fit. At 1.25, the step from 10 to 22 µF still moves the trace. */
+const [FEWEST_PERIODS, MOST_PERIODS] = [1.25, 8];
+
+/** The first of some earlier time spans that still suits the scope, or else three periods. */
+export const heldSpan = ({ period, duration }: Scope, ...spans: (number | undefined)[]): number =>
+  spans.find((span) => span && span >= FEWEST_PERIODS * period && span <= MOST_PERIODS * period) ?? duration;
 
 /**
  * Zooms by `scale`, and puts the moment that was at `grabbed` under `heldAt`. Both are fractions of the
@@ -15,3 +24,17 @@ export function moveView(view: TimeView, scale: number, grabbed: number, heldAt:
 
 export const timeAt = (duration: number, { zoom, start }: TimeView, fraction: number): number =>
   duration * (start + fraction / zoom);
+
+/** Where a time lies across the plot: 0 at its left, and 1 at its right. */
+export const fractionAt = (duration: number, { zoom, start }: TimeView, time: number): number =>
+  (time / duration - start) * zoom;
+
+/** The nearest edge of a drawn trace within `reach` of a time, or else that time. */
+export function caughtOnEdge({ lead, other, standsOut }: Scope, time: number, reach: number): number {
+  const edges = [lead, ...(other && standsOut ? [other] : [])]
+    .filter(({ cycle }) => cycle[0]!.duration + cycle[1]!.duration > reach)
+    .flatMap((trace) => spansBetween(trace, Math.max(time - reach, 0), time + reach))
+    .map(({ start }) => start)
+    .filter((edge) => Math.abs(edge - time) <= reach);
+  return edges.sort((a, b) => Math.abs(a - time) - Math.abs(b - time))[0] ?? time;
+}

@@ -1,12 +1,21 @@
-import type { Drawing } from '../../types/drawing';
-import type { TraceRole } from '../../types/scope';
-import { line } from './shapes';
-import { TRACE_STYLES } from './waveform';
+import type { Drawing, Stroke } from '../../types/drawing';
+import type { Answer } from '../../types/timer';
+import { line, rectangle } from './shapes';
 
-/** A short sample of a trace, for a legend. */
-export const drawTraceKey = (role: TraceRole): Drawing => ({
-  width: 24,
-  height: 8,
-  strokes: [{ ...TRACE_STYLES[role], d: line(1, 4, 23, 4) }],
-  labels: [],
+export const ANSWER_INKS = { formula: 'accent', real: 'real' } as const;
+
+/** The lead is solid and the other dashed, so that colour alone never tells them apart. */
+export const traceStyle = (answer: Answer, leads: boolean): Omit<Stroke, 'd'> => ({
+  stroke: ANSWER_INKS[answer],
+  ...(leads ? { width: 2 } : { width: 1.5, dash: '5 3' }),
 });
+
+export const BAND_STYLE: Omit<Stroke, 'd'> = { fill: 'muted', opacity: 0.3 };
+
+const key = (stroke: Stroke): Drawing => ({ width: 24, height: 8, strokes: [stroke], labels: [] });
+
+/** Short samples, for a legend. */
+export const drawTraceKey = (answer: Answer, leads: boolean): Drawing =>
+  key({ ...traceStyle(answer, leads), d: line(1, 4, 23, 4) });
+
+export const BAND_KEY = key({ ...BAND_STYLE, d: rectangle(1, 0, 22, 8) });

@@ -1,127 +1,89 @@
-import { max } from 'd3-array';
-import type { Drawing, Label, Stroke, TimeView } from '../../types/drawing';
-import type { Scope, Timeline, Trace, TraceRole } from '../../types/scope';
+import type { Drawing, Label, Point, Size, Stroke } from '../../types/drawing';
+import type { Scope, Timeline, Trace } from '../../types/scope';
 import type { Words } from '../locales/words';
-import { thresholdVolts } from '../timer/levels';
+import { thresholdVolts, triggerVolts } from '../timer/levels';
 import { type PlacedSpan, spansBetween, voltsAt } from '../timer/timeline';
-import { formatRounded } from '../values/format';
+import { formatRough, formatRounded } from '../values/format';
 import { AXIS_TEXT, axisTicks, fitsAcross, horizontalTicks } from './axis';
+import { envelopeBand } from './envelope';
+import { type Lanes, lanesOf } from './lanes';
 import { phaseMarks } from './phaseMarks';
-import { circle, clamp, labelStyle, line, polyline, rectangle, textWidth } from './shapes';
-import { timeAt, WHOLE_VIEW } from './timeView';
+import { circle, clamp, labelStyle, line, polyline, textWidth } from './shapes';
+import { ANSWER_INKS, BAND_STYLE, traceStyle } from './traceKey';
 import { curvePoints, squarePoints, type TimeWindow } from './traces';
 
-export interface WaveformFrame {
-  readonly width: number;
-  readonly height: number;
-  readonly view?: TimeView;
-  /** A fraction of the plot's width. */
-  readonly cursor?: number;
+export interface WaveformFrame extends Size {
+  /** The stretch of time to show. Without it, three periods. */
+  readonly from?: number;
+  readonly to?: number;
+  readonly cursors?: readonly { readonly name: string; readonly time: number }[];
 }
-
-/** Each has its own dash as well as its own ink. */
-export const TRACE_STYLES: Readonly<Record<TraceRole, Omit<Stroke, 'd'>>> = {
-  formula: { stroke: 'accent', width: 2 },
-  real: { stroke: 'caution', width: 1.5, dash: '5 3' },
-  fastest: { stroke: 'text', width: 1.25, dash: '0.5 3' },
-  slowest: { stroke: 'muted', width: 1.25, dash: '9 3 0.5 3' },
-};
 
 const LEFT = 44;
 const RIGHT = 12;
-const TIME_AXIS = 22;
-const MARK_ROW = 26;
-const TITLE_ROW = 16;
+/** A trace with more cycles than this in view would be a solid block, and is left out. */
+const MOST_CYCLES = 60;
 
 const note = labelStyle(AXIS_TEXT, 'muted');
 const title = labelStyle(AXIS_TEXT, 'muted', true);
-
-/** Clears the grid from behind a right-aligned label. */
-const backing = ({ text, x, y, size }: Label): string =>
-  rectangle(x + 1, y + 2, -textWidth(text, size), -size - 1);
+const cursorName = labelStyle(AXIS_TEXT, 'text', true);
 
 export const plotFraction = (x: number, width: number): number => (x - LEFT) / (width - LEFT - RIGHT);
 
-interface Lane {
-  readonly top: number;
-  readonly bottom: number;
-  readonly topVolts: number;
-  readonly y: (volts: number) => number;
+/** The lead, and the other answer where it stands out. */
+export function drawnTraces({ lead, other, standsOut }: Scope, span: number): Trace[] {
+  const period = other ? other.cycle[0]!.duration + other.cycle[1]!.duration : 0;
+  return other && standsOut && span < MOST_CYCLES * period ? [lead, other] : [lead];
 }
 
-const lane = (top: number, height: number, topVolts: number): Lane => ({
-  top,
-  bottom: top + height,
-  topVolts,
-  y: (volts) => top + height * (1 - Math.max(volts, 0) / topVolts),
-});
-
-function lanesOf(
-  { circuit, traces, trigger }: Scope,
-  height: number,
-): { trigger?: Lane; output: Lane; capacitor: Lane } {
-  const room = height - TIME_AXIS;
-  const triggerLane = trigger && lane(TITLE_ROW, clamp(room * 0.07, 6, 40), circuit.vcc);
-  const top = (triggerLane?.bottom ?? 0) + MARK_ROW;
-  const output = lane(top, (room - top) * 0.24, circuit.vcc);
-  // A low control voltage would leave the curve flat on a scale of 0 to Vcc.
-  const peak = max(traces, ({ cycle }) => cycle[1]!.arcs[0]!.from)!;
-  const topVolts = Math.max(1.5 * thresholdVolts(circuit), peak);
-  const gap = clamp(room * 0.07, 13, 30);
-  return {
-    trigger: triggerLane,
-    output,
-    capacitor: lane(output.bottom + gap, room - output.bottom - gap, topVolts),
-  };
+/** The levels at which the output switches, and their text. */
+function levelsOf({ circuit }: Scope, { t, style }: Words): { volts: number[]; text: string } {
+  const [upper, lower] = [thresholdVolts(circuit), triggerVolts(circuit)];
+  const [to = '', from = ''] = [upper, lower].map((volts) => formatRough(volts, 'voltage', style));
+  const driven = circuit.vctl !== undefined;
+  return circuit.topology.oneShot
+    ? { volts: [upper], text: `${driven ? 'Vctl' : '⅔ Vcc'} = ${to}` }
+    : { volts: [upper, lower], text: t(driven ? 'graph.controlLevels' : 'graph.levels', { from, to }) };
 }
 
-function thresholdsOf(
-  { circuit }: Scope,
-  { y, bottom }: Lane,
-  right: number,
-  { style }: Words,
-): { d: string; labels: Label[] } {
-  const upper = thresholdVolts(circuit);
-  const [upperName, lowerName] = circuit.vctl === undefined ? ['⅔ Vcc', '⅓ Vcc'] : ['Vctl', 'Vctl/2'];
-  const named = (name: string, volts: number, baseline: number): Label =>
-    note(`${name} = ${formatRounded(volts, 'voltage', style)}`, right - 2, baseline, 'end');
-  const level = (volts: number): string => line(LEFT, y(volts), right, y(volts));
-  if (circuit.mode === 'mono') return { d: level(upper), labels: [named(upperName, upper, y(upper) - 4)] };
-
-  const lowerBaseline = Math.min(y(upper / 2) + AXIS_TEXT + 2, bottom - 2);
-  return {
-    d: level(upper) + level(upper / 2),
-    labels: [
-      named(upperName, upper, Math.min(y(upper) - 4, lowerBaseline - AXIS_TEXT - 1)),
-      named(lowerName, upper / 2, lowerBaseline),
-    ],
-  };
+function cursorMarks(
+  scope: Scope,
+  frame: WaveformFrame,
+  { from, to, x }: TimeWindow,
+  lanes: Lanes,
+): [Stroke, Label[]] {
+  const { trigger, output, capacitor } = lanes;
+  const shown = (frame.cursors ?? []).filter(({ time }) => time >= from && time <= to);
+  const marks = shown.map(({ time }) => {
+    const at = voltsAt(scope.lead, time);
+    const dots = circle([x(time), output.y(at.output)], 4) + circle([x(time), capacitor.y(at.capacitor)], 4);
+    return line(x(time), (trigger ?? output).top, x(time), capacitor.bottom) + dots;
+  });
+  const names = shown.map(({ name, time }, index) =>
+    cursorName(name, x(time) + 4, output.top + 22 + 14 * index),
+  );
+  return [{ id: 'cursor', d: marks.join(''), stroke: 'text', fill: 'text' }, names];
 }
 
 /** Output, capacitor and a monostable's trigger, as lanes on one time axis. */
-export function drawWaveform(
-  scope: Scope,
-  { width, height, view = WHOLE_VIEW, cursor }: WaveformFrame,
-  words: Words,
-): Drawing {
+export function drawWaveform(scope: Scope, frame: WaveformFrame, words: Words): Drawing {
   const { t, style } = words;
+  const { width, height, from = 0, to = scope.duration } = frame;
   const right = width - RIGHT;
-  const [from, to] = [timeAt(scope.duration, view, 0), timeAt(scope.duration, view, 1)];
   const x = (time: number): number => LEFT + ((right - LEFT) * (time - from)) / (to - from);
   const window: TimeWindow = { from, to, x };
   // Stopping just short leaves out the edge that would begin a fourth period.
   const visible = (timeline: Timeline): PlacedSpan[] => spansBetween(timeline, from, to - (to - from) * 1e-9);
-  const { trigger, output, capacitor } = lanesOf(scope, height);
+  const traces = drawnTraces(scope, to - from);
+  const lanes = lanesOf(scope, [...traces, ...(scope.envelope ?? [])], height);
+  const { trigger, output, capacitor } = lanes;
   const digital = trigger ? [trigger, output] : [output];
 
   const times = horizontalTicks(from, to, right - LEFT, 'time', style);
-  const volts = axisTicks(
-    0,
-    capacitor.topVolts,
-    clamp((capacitor.bottom - capacitor.top) / 36, 1.5, 6),
-    'voltage',
-    style,
-  );
+  const voltCount = clamp((capacitor.bottom - capacitor.top) / 30, 1.5, 6);
+  const voltTicks = axisTicks(capacitor.bottomVolts, capacitor.topVolts, voltCount, 'voltage', style);
+  // A very low lane has room for one label.
+  const volts = capacitor.bottom - capacitor.top < 16 * voltTicks.length ? voltTicks.slice(-1) : voltTicks;
   const across = (y: number): string => line(LEFT, y, right, y);
   const grid = [
     ...[...digital, capacitor].flatMap(({ top, bottom }) =>
@@ -129,67 +91,71 @@ export function drawWaveform(
     ),
     ...digital.flatMap(({ top, bottom }) => [across(top), across(bottom)]),
     ...volts.map(({ value }) => across(capacitor.y(value))),
-  ].join('');
+  ];
 
-  const strokesOf = (trace: Trace): Stroke[] => {
+  /** A monostable's time starts at its trigger, so its lanes start with an edge. */
+  const edgeFrom = (y: number): Point[] => (trigger && from === 0 ? [[LEFT, y]] : []);
+  const strokesOf = (trace: Trace, index: number): Stroke[] => {
     const spans = visible(trace);
-    const suffix = trace.role === 'formula' ? '' : `-${trace.role}`;
-    const square = squarePoints(spans, window, output.y(trace.highVolts), output.bottom);
+    const [look, suffix] = [traceStyle(trace.answer, index === 0), index === 0 ? '' : `-${trace.answer}`];
+    const square = [
+      ...edgeFrom(output.bottom),
+      ...squarePoints(spans, window, output.y(trace.highVolts), output.bottom),
+    ];
     return [
-      { ...TRACE_STYLES[trace.role], id: `trace-output${suffix}`, d: polyline(square) },
-      {
-        ...TRACE_STYLES[trace.role],
-        id: `trace-capacitor${suffix}`,
-        d: polyline(curvePoints(spans, window, capacitor.y)),
-      },
+      { ...look, id: `trace-output${suffix}`, d: polyline(square) },
+      { ...look, id: `trace-capacitor${suffix}`, d: polyline(curvePoints(spans, window, capacitor.y)) },
     ];
   };
-  const [formula] = scope.traces;
-  const traces = scope.traces.flatMap(strokesOf);
-  const underOutput = `${traces[0]!.d}V${output.bottom}H${LEFT}z`;
-  const thresholds = thresholdsOf(scope, capacitor, right, words);
+  const drawn = traces.flatMap(strokesOf);
+  const levels = levelsOf(scope, words);
   const markRow = {
-    y: output.top - 7,
+    y: output.top - 6,
     left: LEFT + textWidth(t('graph.output'), AXIS_TEXT) + 6,
     withLow: !trigger,
   };
-  const marks = phaseMarks(visible(formula), window, markRow, words);
+  const marks = phaseMarks(visible(scope.lead), window, markRow, words);
 
   const strokes: Stroke[] = [
-    { d: grid, stroke: 'line' },
-    { d: thresholds.labels.map(backing).join(''), fill: 'glass' },
-    { d: thresholds.d, stroke: 'edge', dash: '2 3' },
+    { d: grid.join(''), stroke: 'line' },
+    { d: levels.volts.map((level) => across(capacitor.y(level))).join(''), stroke: 'edge', dash: '2 3' },
     { d: marks.d, stroke: 'muted' },
-    { d: underOutput, fill: 'accent', opacity: 0.13 },
-    ...traces,
+    scope.envelope
+      ? { ...BAND_STYLE, id: 'envelope-band', d: envelopeBand(scope.envelope, window, lanes) }
+      : {
+          d: `${drawn[0]!.d}V${output.bottom}H${LEFT}z`,
+          fill: ANSWER_INKS[scope.lead.answer],
+          opacity: 0.13,
+        },
+    ...drawn,
   ];
+  // What changes least comes first, so that an edit leaves most labels where they were.
   const labels: Label[] = [
-    title(t('graph.output'), LEFT, markRow.y - 6),
-    title(t('graph.capacitor'), LEFT, capacitor.top + (capacitor.bottom - capacitor.top > 150 ? -6 : 6)),
+    title(t('graph.output'), LEFT, markRow.y - 5),
+    title(t('graph.capacitor'), LEFT, capacitor.top - 4),
+    note(levels.text, right, capacitor.top - 4, 'end'),
     note(formatRounded(scope.circuit.vcc, 'voltage', style), LEFT - 5, output.top + 4, 'end'),
-    ...thresholds.labels,
+    ...(trigger ? [title(t('graph.trigger'), LEFT, trigger.top - 4)] : []),
+    ...volts.map(({ value, text }) =>
+      note(text, LEFT - 5, Math.min(capacitor.y(value) + 4, capacitor.bottom + 2), 'end'),
+    ),
     ...marks.labels,
-    ...volts.map(({ value, text }) => note(text, LEFT - 5, capacitor.y(value) + 4, 'end')),
     ...times
       .filter(({ value, text }) => fitsAcross(text, x(value), width))
-      .map(({ value, text }) => note(text, x(value), height - 6, 'middle')),
+      .map(({ value, text }) => note(text, x(value), height - 4, 'middle')),
   ];
 
   if (trigger && scope.trigger) {
-    const d = polyline(squarePoints(visible(scope.trigger), window, trigger.top, trigger.bottom));
-    strokes.push({ d, id: 'trace-trigger', stroke: 'text', width: 1.25 });
-    labels.push(title(t('graph.trigger'), LEFT, trigger.top - 5));
+    const spans = visible(scope.trigger);
+    const input = [...edgeFrom(trigger.top), ...squarePoints(spans, window, trigger.top, trigger.bottom)];
+    const pin = polyline(curvePoints(spans, window, trigger.y));
+    strokes.push({ id: 'trace-trigger', d: polyline(input), stroke: 'text', width: 1.25 });
+    if (pin) strokes.push({ id: 'trace-trigger-pin', d: pin, stroke: 'muted', dash: '2 2' });
   }
-  if (cursor !== undefined) {
-    const time = timeAt(scope.duration, view, cursor);
-    const at = voltsAt(formula, time);
-    const dots = circle([x(time), output.y(at.output)], 4) + circle([x(time), capacitor.y(at.capacitor)], 4);
-    strokes.push({
-      d: line(x(time), digital[0]!.top, x(time), capacitor.bottom) + dots,
-      id: 'cursor',
-      stroke: 'text',
-      fill: 'text',
-    });
+  if (frame.cursors) {
+    const [stroke, names] = cursorMarks(scope, frame, window, lanes);
+    strokes.push(stroke);
+    labels.push(...names);
   }
   return { width, height, strokes, labels };
 }

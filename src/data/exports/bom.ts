@@ -1,12 +1,26 @@
+import { max } from 'd3-array';
 import { unparse } from 'papaparse';
-import type { Circuit } from '../../types/timer';
+import type { Circuit, PartName } from '../../types/circuit';
+import type { Analysis } from '../../types/timer';
+import type { Tolerances } from '../../types/tolerance';
 import type { WiredPart } from '../../types/wiring';
-import { partValue, setupText } from '../locales/messages';
+import { wiringOf } from '../circuits/wiring';
+import { partValue, setupText } from '../locales/names';
+import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
-import { wiringOf } from '../timer/wiring';
+import { dielectricOf } from '../timer/capacitors';
+import { USUAL_WATTS, wattsIn } from '../timer/dissipation';
+import { fittedParts, potEnds, refOf } from '../timer/parts';
 import { formatPart } from '../values/format';
 import { oneLine } from '../values/name';
 import { snap } from '../values/series';
+
+/** A design to export, with the tolerances that its parts are to be ordered in. */
+export interface Exported {
+  readonly name: string;
+  readonly analysis: Analysis;
+  readonly tolerances: Pick<Tolerances, 'rTolPct' | 'potTolPct' | 'cTolPct'>;
+}
 
 interface BomLine {
   readonly ref: string;
@@ -14,23 +28,63 @@ interface BomLine {
   readonly description: string;
 }
 
-/** Usual capacitor ratings. One at least a quarter above the supply is asked for. */
+/** Usual ratings. Each part is given one at least a quarter above what it meets. */
 const VOLTAGE_RATINGS = [6.3, 10, 16, 25];
+const POWER_RATINGS = [0.5, 1, 2, 3, 5, 10, 25, 50, 100, 250, 500];
+const MARGIN = 1.25;
 
-function details(part: WiredPart, { vcc }: Circuit, { t, style }: Words): string[] {
-  if (part.kind === 'diode') return [];
-  if (part.kind === 'resistor') return snap(part.value, 'E24') === part.value ? [] : [t('field.nonStandard')];
-  const rating = formatPart(
-    VOLTAGE_RATINGS.find((volts) => volts >= 1.25 * vcc),
-    'voltage',
-    style,
+function wattage(circuit: Circuit, part: PartName, { warnings }: Analysis): number | undefined {
+  const staysLow = warnings.some(
+    (warning) => warning.code === 'stalls' && warning.reason === 'cannotDischarge',
   );
-  return [...(part.polarised ? [t('part.polarised')] : []), t('part.rated', { rating })];
+  const watts = max([circuit, ...potEnds(circuit)], (at) => wattsIn(at, part, staysLow || undefined))!;
+  return watts > USUAL_WATTS ? POWER_RATINGS.find((rating) => rating >= MARGIN * watts) : undefined;
 }
 
-/** One line a part. Values always take prefixes, as shops list them. */
-export function bomOf(circuit: Circuit, words: Words): BomLine[] {
+function details(
+  part: WiredPart,
+  { analysis, tolerances }: Exported,
+  { t, style }: Words,
+): (string | false)[] {
+  const { circuit, warnings } = analysis;
+  const timing = fittedParts(circuit).find((name) => refOf(name, circuit.topology) === part.ref);
+  const within = (pct: number): string | false =>
+    timing !== undefined && pct > 0 && `±${formatPart(pct, 'percent', style)}`;
+  const rated = (value: number | undefined, quantity: 'voltage' | 'power'): string | false =>
+    value !== undefined && t('part.rated', { rating: formatPart(value, quantity, style) });
+  const power = timing && timing !== 'c' ? rated(wattage(circuit, timing, analysis), 'power') : false;
+
+  switch (part.kind) {
+    case 'diode':
+      return [];
+    case 'pot':
+      return [t('part.linear'), within(tolerances.potTolPct), power];
+    case 'resistor':
+      return [
+        within(tolerances.rTolPct),
+        power,
+        snap(part.value, 'E24') !== part.value && t('field.nonStandard'),
+      ];
+    case 'capacitor':
+      return [
+        t(`part.kind.${timing ? dielectricOf(circuit) : 'ceramic'}`),
+        part.polarised && t('part.polarised'),
+        within(tolerances.cTolPct),
+        rated(
+          VOLTAGE_RATINGS.find((volts) => volts >= MARGIN * circuit.vcc),
+          'voltage',
+        ),
+        timing !== undefined &&
+          warnings.some(({ code }) => code === 'capacitor-leakage') &&
+          t('part.lowLeakage'),
+      ];
+  }
+}
+
+/** One line a part, with all that is known of what to order. */
+export function bomOf(design: Exported, words: Words): BomLine[] {
   const { t, style } = words;
+  const { circuit } = design.analysis;
   return [
     {
       ref: 'U1',
@@ -39,37 +93,43 @@ export function bomOf(circuit: Circuit, words: Words): BomLine[] {
     },
     ...wiringOf(circuit).parts.map((part) => ({
       ref: part.ref,
-      value: partValue(part, { ...style, units: 'prefixed' }),
-      description: [t(`part.${part.role}`), ...details(part, circuit, words)].join(', '),
+      value: partValue(part, style),
+      description: [t(`part.${part.role}`), ...details(part, design, words)].filter(Boolean).join(', '),
     })),
   ];
 }
 
-export function bomText(circuit: Circuit, name: string, words: Words): string {
-  const lines = bomOf(circuit, words).map(
-    ({ ref, value, description }) => `${ref}  1 × ${value}  ${description}`,
-  );
-  return [`${words.t('export.bom')}: ${oneLine(name)}`, setupText(circuit, words), '', ...lines, ''].join(
-    '\n',
-  );
+const warningsIn = ({ analysis }: Exported, words: Words): string[] =>
+  analysis.warnings.map((warning) => warningText(warning, analysis.circuit, words));
+
+export function bomText(design: Exported, words: Words): string {
+  const { t } = words;
+  return [
+    `${t('export.bom')}: ${oneLine(design.name)}`,
+    setupText(design.analysis.circuit, words),
+    '',
+    ...bomOf(design, words).map(({ ref, value, description }) => `${ref}  1 × ${value}  ${description}`),
+    ...warningsIn(design, words).map((text) => `\n${t('export.warning')}: ${text}`),
+    '',
+  ].join('\n');
 }
 
-/** The byte-order mark makes Excel read Ω and µ as UTF-8. */
-export function bomCsv(circuit: Circuit, name: string, words: Words): string {
-  const { t } = words;
-  const fields = [
-    t('export.reference'),
-    t('junkbox.quantity'),
-    t('export.value'),
-    t('export.description'),
-    t('export.design'),
-  ];
-  const data = bomOf(circuit, words).map(({ ref, value, description }) => [
+/**
+ * The byte-order mark makes Excel read Ω and µ as UTF-8. Where the comma is the decimal mark, spreadsheets part
+ * columns at semicolons. Warnings stand on the chip's line, so that every line is a part.
+ */
+export function bomCsv(design: Exported, words: Words): string {
+  const { t, region } = words;
+  const fields = (['reference', 'quantity', 'value', 'description', 'design', 'warnings'] as const).map(
+    (column) => t(`export.${column}`),
+  );
+  const data = bomOf(design, words).map(({ ref, value, description }, line) => [
     ref,
     1,
     value,
     description,
-    oneLine(name),
+    oneLine(design.name),
+    line === 0 ? warningsIn(design, words).join(' ') : '',
   ]);
-  return `\ufeff${unparse({ fields, data }, { escapeFormulae: true })}`;
+  return `\ufeff${unparse({ fields, data }, { escapeFormulae: true, delimiter: region.mark === ',' ? ';' : ',' })}`;
 }

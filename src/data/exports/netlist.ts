@@ -1,30 +1,72 @@
-import type { Analysis, Circuit, Timing } from '../../types/timer';
+import { range } from 'd3-array';
+import type { Circuit } from '../../types/circuit';
+import type { Analysis, Timing } from '../../types/timer';
 import type { Net, WiredPart } from '../../types/wiring';
-import { DIODE_1N4148 } from '../timer/diode';
+import { wiringOf } from '../circuits/wiring';
+import { DIODE } from '../timer/diode';
 import { flawsOf } from '../timer/flaws';
+import { formulaModel } from '../timer/formula';
 import { thresholdVolts } from '../timer/levels';
-import { wiringOf } from '../timer/wiring';
+import { asBuilt, MIN_OHMS } from '../timer/parts';
+import { timingOf } from '../timer/times';
 import { oneLine } from '../values/name';
-import { spiceChip, spiceNumber as n } from './spiceChip';
+import { MIN_DELAY_STEPS, spiceChip, spiceNumber as n } from './spiceChip';
 
 const PERIODS = 5;
 /** A step of 1/200 of the shorter phase; the cap keeps an extreme duty from running for hours. */
 const STEPS_PER_PHASE = 200;
 const MAX_STEPS = 100_000;
+/** SPICE has no resistor of zero ohms. */
+const WIRE_OHMS = 1e-3;
+
+/** A trigger's edge must be this much faster than a coupling capacitor recovers, to get through it. */
+const EDGES_PER_RECOVERY = 20;
 
 const node = (net: Net): string => (net === 'gnd' ? '0' : net);
 
-function partLine(part: WiredPart, circuit: Circuit): string {
+/** A pot is a resistor on each side of its wiper. One with the wiper tied to its end needs only the first. */
+function potLines(part: WiredPart & { kind: 'pot' }, { wiper }: Circuit): string[] {
+  const side = (name: string, from: Net, to: Net, share: number): string =>
+    `R${part.ref}${name} ${node(from)} ${node(to)} ${n(Math.max(share * part.value, WIRE_OHMS))}`;
+  const [first, last] = part.nets;
+  return [
+    `* ${part.ref}: ${n(part.value)} ohms, with its wiper at ${Number((100 * wiper).toPrecision(6))} %`,
+    side('a', first, part.wiperNet, wiper),
+    ...(last === part.wiperNet ? [] : [side('b', part.wiperNet, last, 1 - wiper)]),
+  ];
+}
+
+/** The value to simulate, with the reason where that is not the marked one. */
+function faradsOf(
+  { role, value }: WiredPart & { kind: 'capacitor' },
+  circuit: Circuit,
+  edge: number,
+): [number, string?] {
+  if (role === 'timingCapacitor' && circuit.measuredC) return [circuit.measuredC, 'as measured'];
+  const stretch =
+    role === 'coupling' ? (EDGES_PER_RECOVERY * edge) / circuit.topology.triggerRecovery!(circuit) : 0;
+  return stretch > 1.001
+    ? [value * stretch, "stretched, since this run's time step cannot resolve less"]
+    : [value];
+}
+
+function partLines(part: WiredPart, circuit: Circuit, edge: number): string[] {
   const start = `${part.ref} ${part.nets.map(node).join(' ')}`;
   switch (part.kind) {
     case 'resistor':
-      return `${start} ${n(part.value)}`;
+      return [`${start} ${n(part.value)}`];
+    case 'pot':
+      return potLines(part, circuit);
     case 'diode':
-      return `${start} D${part.model}`;
+      return [`${start} D${part.model}`];
     case 'capacitor': {
       // An uncharged control-pin capacitor would hold the thresholds low for many periods.
       const volts: Partial<Record<Net, number>> = { vcc: circuit.vcc, ctl: thresholdVolts(circuit) };
-      return `${start} ${n(part.value)} ic=${n(volts[part.nets[0]] ?? 0)}`;
+      const [farads, reason] = faradsOf(part, circuit, edge);
+      return [
+        ...(reason ? [`* ${part.ref} is marked ${n(part.value)}, and is ${reason}`] : []),
+        `${start} ${n(farads)} ic=${n(volts[part.nets[0]] ?? 0)}`,
+      ];
     }
   }
 }
@@ -33,40 +75,76 @@ function partLine(part: WiredPart, circuit: Circuit): string {
 const idleTime = (circuit: Circuit, { high, low }: Timing): number =>
   Math.max(high.duration / 2, 8 * low.arcs[0]!.tau) + flawsOf(circuit).triggerDelay;
 
-function triggerSource(vcc: number, high: number, idle: number): string {
-  const edge = n(high / 1000);
-  return `Vtrig trig 0 PULSE(${n(vcc)} 0 ${n(idle)} ${edge} ${edge} ${n(high / 20)} ${n(high + idle)})`;
+interface Pacing {
+  /** From one cycle or trigger to the next, and the simulator's largest step. */
+  readonly period: number;
+  readonly step: number;
+  /** A monostable's trigger: the wait before it, its length, and the length of each of its edges. */
+  readonly idle: number;
+  readonly width: number;
+  readonly edge: number;
+}
+
+function pacingOf(circuit: Circuit, timing: Timing): Pacing {
+  const { topology, trigger } = circuit;
+  const high = timing.high.duration;
+  const idle = idleTime(circuit, timing);
+  const asked = trigger ?? high / 20;
+  const period = topology.oneShot ? Math.max(high, asked) + idle : high + timing.low.duration;
+  const step = Math.max(Math.min(high, period - high) / STEPS_PER_PHASE, (PERIODS * period) / MAX_STEPS);
+  const recovery = topology.triggerRecovery?.(circuit) ?? Infinity;
+  const edge = Math.max(
+    Math.min(high / 1000, asked / 50, recovery / EDGES_PER_RECOVERY),
+    MIN_DELAY_STEPS * step,
+  );
+  return { period, step, idle, width: Math.max(asked, edge), edge };
+}
+
+/** Every corner is listed, since ngspice can step over the edges of a PULSE source late in a long run. */
+function triggerLines(input: Net, vcc: number, { period, idle, width, edge }: Pacing): string[] {
+  const corners = range(PERIODS).map((count) =>
+    [0, edge, edge + width, 2 * edge + width]
+      .map((after, corner) => `${n(count * period + idle + after, 14)} ${n(corner % 3 === 0 ? vcc : 0)}`)
+      .join(' '),
+  );
+  return [`Vtrig ${input} 0 PWL(0 ${n(vcc)}`, ...corners.map((line) => `+ ${line}`), '+ )'];
 }
 
 /** A netlist that stands alone. It measures the third cycle, well after the long first one. */
-export function netlistOf({ circuit, formula, real }: Analysis, name: string): string {
-  const { mode, chip, vcc, vctl } = circuit;
-  const { pins, parts } = wiringOf(circuit);
-  const timing = real.kind === 'running' ? real : formula;
-  const high = timing.high.duration;
-  const low = mode === 'mono' ? idleTime(circuit, timing) : timing.low.duration;
-  const stop = PERIODS * (high + low);
-  const step = Math.max(Math.min(high, low) / STEPS_PER_PHASE, stop / MAX_STEPS);
-  const edge = `v(out) val=${n(timing.outputVolts / 2)}`;
-  const { name: diode, saturationAmps, ideality, seriesOhms } = DIODE_1N4148;
+export function netlistOf(analysis: Analysis, name: string): string {
+  const { circuit, real, warnings } = analysis;
+  const { topology, chip, vcc, vctl } = circuit;
+  const { pins, parts, input } = wiringOf(circuit);
+  const timing =
+    timingOf(analysis, 'real') ??
+    formulaModel(circuit).timing({ ...asBuilt(circuit), r1: circuit.r1 || MIN_OHMS });
+  const pacing = pacingOf(circuit, timing);
+  const { period, step, edge } = pacing;
+  const level = `v(out) val=${n(timing.outputVolts / 2)}`;
+  const { saturationAmps, ideality, seriesOhms } = DIODE;
+  const hasDiode = parts.some(({ kind }) => kind === 'diode');
 
   return [
-    // The fixed ending keeps a name's last characters from being read as a line continuation.
-    `.title ${oneLine(name)} - ${chip.name} ${mode}`,
+    // Fixed words on both sides keep a name from being read as a command or a line continuation.
+    `.title ${chip.name} ${topology.id}: ${oneLine(name)} (555 Calculator)`,
+    ...(real.kind === 'stalled'
+      ? ['* On real parts this circuit stalls, so the measurements below will fail']
+      : []),
+    ...(warnings.length > 0 ? [`* Warnings: ${warnings.map(({ code }) => code).join(', ')}`] : []),
     '',
     ...spiceChip(circuit, step),
     '',
     `Vcc vcc 0 ${n(vcc)}`,
     ...(vctl === undefined ? [] : [`Vctl ctl 0 ${n(vctl)}`]),
-    ...(mode === 'mono' ? [triggerSource(vcc, high, low)] : []),
+    ...(input ? triggerLines(input, vcc, pacing) : []),
     `XU1 ${pins.map((pin) => node(pin.net)).join(' ')} ${chip.id}`,
-    ...parts.map((part) => partLine(part, circuit)),
-    ...(mode === 'pwm' ? [`.model D${diode} D(is=${n(saturationAmps)} n=${ideality} rs=${seriesOhms})`] : []),
+    ...parts.flatMap((part) => partLines(part, circuit, edge)),
+    ...(hasDiode ? [`.model D${DIODE.name} D(is=${n(saturationAmps)} n=${ideality} rs=${seriesOhms})`] : []),
     '',
     '.options method=gear',
-    `.tran ${n(step)} ${n(stop)} 0 ${n(step)} uic`,
-    `.meas tran period trig ${edge} rise=2 targ ${edge} rise=3`,
-    `.meas tran high trig ${edge} rise=${mode === 'mono' ? 3 : 2} targ ${edge} fall=3`,
+    `.tran ${n(step)} ${n(PERIODS * period)} 0 ${n(step)} uic`,
+    ...(input ? [] : [`.meas tran period trig ${level} rise=2 targ ${level} rise=3`]),
+    `.meas tran high trig ${level} rise=${input ? 3 : 2} targ ${level} fall=3`,
     '.end',
     '',
   ].join('\n');

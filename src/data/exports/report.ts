@@ -1,29 +1,24 @@
-import type { Analysis, Circuit } from '../../types/timer';
-import type { Corners, ToleranceRun } from '../../types/tolerance';
+import type { Circuit } from '../../types/circuit';
+import type { DesignerField } from '../../types/forms';
+import type { Analysis, Answer } from '../../types/timer';
+import type { ToleranceRun } from '../../types/tolerance';
+import type { Quantity } from '../../types/values';
 import { drawHistogram, drawTornadoBar } from '../drawings/charts';
 import { LIGHT } from '../drawings/palette';
 import { drawSchematic } from '../drawings/schematic';
-import { drawTraceKey } from '../drawings/traceKey';
-import { drawWaveform } from '../drawings/waveform';
-import { PART_RULES } from '../forms/designer';
-import {
-  buildNotes,
-  chipText,
-  FIGURE_QUANTITIES,
-  figureLabel,
-  figureNames,
-  partLabel,
-  setupText,
-  verdictText,
-  warningText,
-} from '../locales/messages';
-import { toleranceSummary } from '../locales/toleranceSummary';
+import { BAND_KEY, drawTraceKey } from '../drawings/traceKey';
+import { drawnTraces, drawWaveform } from '../drawings/waveform';
+import { chipText, fieldLabel, figureLabel, partStyle, setupText, timesText } from '../locales/names';
+import { buildNotes, filterText, spreadText, verdictText } from '../locales/resultText';
+import { envelopeText, toleranceSummary, variableLabel } from '../locales/toleranceSummary';
+import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
-import { answersOf } from '../timer/figures';
-import { partsOf } from '../timer/levels';
+import { answersOf, FIGURE_QUANTITIES, figureNames } from '../timer/figures';
+import { fittedParts, quantityOf } from '../timer/parts';
 import { scopeOf } from '../timer/scope';
-import { measureQuantity } from '../timer/times';
-import { formatPart, formatResult } from '../values/format';
+import { mainQuantity } from '../timer/times';
+import { envelopeOf } from '../tolerance/corners';
+import { DASH, formatPart, formatResult } from '../values/format';
 import { oneLine } from '../values/name';
 import { bomOf } from './bom';
 import { type Markup, markup, svgOf } from './markup';
@@ -53,74 +48,95 @@ const table = (head: string[], rows: (string | Markup)[][]): Markup =>
     (row) => markup`<tr>${row.map((cell) => markup`<td>${cell}</td>`)}</tr>`,
   )}</table>`;
 
-function inputs(circuit: Circuit, { t, style }: Words): Markup {
-  const { mode, vcc, vctl } = circuit;
-  const columns = [
-    [t('chip.label'), chipText(circuit)],
-    [t('field.vcc'), formatPart(vcc, 'voltage', style)],
-    ...partsOf(mode).map((part) => [
-      partLabel(part, mode),
-      formatPart(circuit[part], PART_RULES[part].quantity, style),
-    ]),
-    ...(vctl === undefined ? [] : [[t('field.vctl'), formatPart(vctl, 'voltage', style)]]),
-  ] as [string, string][];
+function inputs(circuit: Circuit, words: Words): Markup {
+  const { t, style } = words;
+  const values: [DesignerField, number | undefined, Quantity][] = [
+    ['vcc', circuit.vcc, 'voltage'],
+    ...fittedParts(circuit).map((part): (typeof values)[number] => [part, circuit[part], quantityOf(part)]),
+    ['wiper', circuit.pot > 0 ? 100 * circuit.wiper : undefined, 'percent'],
+    ['vctl', circuit.vctl, 'voltage'],
+    ['trigger', circuit.trigger, 'time'],
+  ];
+  const given = values.filter(([, value]) => value !== undefined);
   return section(
     t('export.inputs'),
     table(
-      columns.map(([label]) => label),
-      [columns.map(([, value]) => value)],
+      [t('chip.label'), ...given.map(([field]) => fieldLabel(field, circuit.topology, words))],
+      [
+        [
+          chipText(circuit),
+          ...given.map(([, value, quantity]) => formatPart(value, quantity, partStyle(style))),
+        ],
+      ],
     ),
   );
 }
 
 function results(analysis: Analysis, words: Words): Markup {
   const { t, style } = words;
-  const { mode } = analysis.circuit;
+  const { topology } = analysis.circuit;
   const { formula, real } = answersOf(analysis);
-  const rows = figureNames(mode).map((name) => [
-    figureLabel(name, mode, words),
+  const rows = figureNames(topology).map((name) => [
+    figureLabel(name, topology, words),
     ...[formula, real].map((figures) => formatResult(figures?.[name], FIGURE_QUANTITIES[name], style)),
   ]);
-  const notes = paragraphs(`${verdictText(analysis, words)}. ${t('export.estimate')}`);
-  return section(t('export.results'), table(['', t('answer.formula'), t('answer.real')], rows), notes);
+  const ends = (analysis.ends ?? []).map((end, index) => [
+    t('designer.potAt', { pct: 100 * index }),
+    ...[end.formula, end.real].map((times) => (times ? timesText(topology, times, words) : DASH)),
+  ]);
+  const notes = paragraphs(verdictText(analysis, words), spreadText(analysis, words), t('export.estimate'));
+  return section(
+    t('export.results'),
+    table(['', t('answer.formula'), t('answer.real')], [...rows, ...ends]),
+    notes,
+  );
 }
 
-function waveform(analysis: Analysis, envelope: Corners, words: Words): Markup {
-  const scope = scopeOf(analysis, { envelope });
-  const keys = scope.traces.map(
-    ({ role }) => markup`${svgOf(drawTraceKey(role))} ${words.t(`answer.${role}`)} &emsp;`,
+function waveform(
+  analysis: Analysis,
+  lead: Answer,
+  { corners }: ToleranceRun,
+  words: Words,
+): Markup | undefined {
+  const envelope = analysis.real.kind === 'unknown' ? undefined : envelopeOf(analysis.circuit, corners);
+  const scope = scopeOf(analysis, { lead, envelope });
+  if (!scope) return undefined;
+  const keys = drawnTraces(scope, scope.duration).map(
+    ({ answer }, index) =>
+      markup`${svgOf(drawTraceKey(answer, index === 0))} ${words.t(`answer.${answer}`)} &emsp;`,
   );
   return section(
     words.t('screen.waveform'),
     svgOf(drawWaveform(scope, { width: WIDTH, height: 260 }, words)),
-    markup`<p>${keys}</p>`,
+    markup`<p>${keys}${envelope && [svgOf(BAND_KEY), ` ${envelopeText(analysis.circuit, corners, words)}`]}</p>`,
   );
 }
 
 function tolerance(circuit: Circuit, run: ToleranceRun, words: Words): Markup[] {
   const { t } = words;
-  const { conditions, corners, stalls, drift, chipError } = toleranceSummary(circuit, run, words);
+  const { nominal, spread, conditions, corners, stalls, drift } = toleranceSummary(circuit, run, words);
   const bars = run.sensitivities.map(
     (row) =>
-      markup`<div><b style="display:inline-block;width:30px">${partLabel(row.part, circuit.mode)}</b>${svgOf(
-        drawTornadoBar(row, run.sensitivities, WIDTH - 40, words),
+      markup`<div><b style="display:inline-block;width:40px">${variableLabel(row, circuit, words)}</b>${svgOf(
+        drawTornadoBar(row, run.sensitivities, WIDTH - 50, words),
       )}</div>`,
   );
   return [
     section(
       t('tolerance.corners'),
+      paragraphs([`${t('tolerance.nominal')} ${nominal}`, spread].filter(Boolean).join(' · ')),
       table(
         ['', t('tolerance.min'), t('tolerance.max')],
         corners.map(({ label, min, max }) => [label, min, max]),
       ),
-      paragraphs(stalls, conditions, chipError, drift),
+      paragraphs(stalls, conditions, drift),
     ),
     ...(run.samples.length === 0
       ? []
       : [
           section(
             t('tolerance.histogram', { runs: run.tolerances.runs }),
-            svgOf(drawHistogram(run.samples, measureQuantity(circuit.mode), WIDTH, words)),
+            svgOf(drawHistogram(run, mainQuantity(circuit.topology), WIDTH, words)),
           ),
           section(t('tolerance.tornado'), bars, paragraphs(t('tolerance.tornadoKey'))),
         ]),
@@ -128,10 +144,16 @@ function tolerance(circuit: Circuit, run: ToleranceRun, words: Words): Markup[] 
 }
 
 /** The whole design as one page of HTML that needs nothing from outside. */
-export function reportOf(analysis: Analysis, run: ToleranceRun, name: string, words: Words): string {
+export function reportOf(
+  analysis: Analysis,
+  lead: Answer,
+  run: ToleranceRun,
+  name: string,
+  words: Words,
+): string {
   const { t, language } = words;
-  const { circuit, warnings } = analysis;
-  const bom = bomOf(circuit, words).map(({ ref, value, description }) => [ref, value, description]);
+  const { circuit, real, warnings } = analysis;
+  const bom = bomOf({ name, analysis, tolerances: run.tolerances }, words);
   const sections = [
     inputs(circuit, words),
     results(analysis, words),
@@ -140,14 +162,23 @@ export function reportOf(analysis: Analysis, run: ToleranceRun, name: string, wo
         t('export.warnings'),
         paragraphs(...warnings.map((warning) => warningText(warning, circuit, words))),
       ),
-    waveform(analysis, run.corners, words),
+    waveform(analysis, lead, run, words),
+    circuit.topology.filtered &&
+      real.kind === 'running' &&
+      section(t('designer.filterTitle'), paragraphs(filterText(real, words))),
     section(
       t('screen.schematic'),
-      svgOf(drawSchematic(circuit, words)),
+      svgOf(drawSchematic(circuit, { width: 440, height: 310 }, words)),
       paragraphs(...buildNotes(circuit, words)),
     ),
-    section(t('export.bom'), table([t('export.reference'), t('export.value'), t('export.description')], bom)),
-    tolerance(circuit, run, words),
+    section(
+      t('export.bom'),
+      table(
+        [t('export.reference'), t('export.value'), t('export.description')],
+        bom.map(({ ref, value, description }) => [ref, value, description]),
+      ),
+    ),
+    real.kind !== 'unknown' && tolerance(circuit, run, words),
   ];
   return markup`<!doctype html><html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=${WIDTH + 20}"><title>${oneLine(name)}</title><style>${STYLE}</style></head>

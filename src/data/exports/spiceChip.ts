@@ -1,11 +1,11 @@
-import type { Setup } from '../../types/timer';
+import type { Setup } from '../../types/circuit';
+import { PIN_NAMES } from '../circuits/wiring';
 import { quiescentAmps } from '../timer/chipCurves';
 import { flawsOf } from '../timer/flaws';
-import { PIN_NAMES } from '../timer/wiring';
 
 /** Plain ASCII with an exponent, because SPICE reads 1M as a thousandth and 10µF as ten farads. */
-export const spiceNumber = (value: number): string =>
-  Number(value.toPrecision(9)).toExponential().replace('e+', 'e');
+export const spiceNumber = (value: number, digits = 9): string =>
+  Number(value.toPrecision(digits)).toExponential().replace('e+', 'e');
 
 /**
  * A simulator shortens its step as a switch's control nears its level, to within about 50 mV.
@@ -17,7 +17,13 @@ const GAIN = 1000;
  * ngspice gives up on an event far shorter than its largest step, as a 100 ns delay is in a 10-minute timer.
  * So a delay is at least this part of a step, which is under a millionth of a phase.
  */
-const MIN_DELAY_STEPS = 1e-4;
+export const MIN_DELAY_STEPS = 1e-4;
+
+/** A switch needs some resistance, even where the output is a plain level. */
+const LEVEL_OHMS = 0.01;
+
+const switchModel = (name: string, ohms: number): string =>
+  `.model ${name} sw(vt=0 vh=${GAIN} ron=${spiceNumber(ohms)} roff=1e12)`;
 
 /** The chip as a behavioural subcircuit, in B sources and switches, with pins in DIP-8 order. */
 export function spiceChip(setup: Setup, timeStep: number): string[] {
@@ -29,7 +35,8 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
   const ofControl = (pin: string): string => `V(${pin},vss)/max(V(cont,vss),0.01)`;
   // Each is 1 as its comparator trips, and 0 when C is halfway between the two levels.
   const set = `max(3-4*${ofControl('trig')},0)`;
-  const clear = `u(${ofControl('trig')}-0.5)*max(4*${ofControl('thres')}-3,0)`;
+  // The trigger's hold on it lets go along a ramp, since a jump in a switch's control can stop ngspice.
+  const clear = `min(max(4*${ofControl('trig')}-2,0),1)*max(4*${ofControl('thres')}-3,0)`;
   const rampFarads = 1e-9;
   const shortest = MIN_DELAY_STEPS * timeStep;
   const rampAmps = (delay: number): string => n(rampFarads / Math.max(delay, shortest));
@@ -49,7 +56,7 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     `Cthres thres vss ${n(flaws.inputFarads)}`,
     `Ithres thres vss ${n(flaws.thresholdAmps)}`,
     '* Comparators and latch: reset overrides trigger, and trigger overrides threshold',
-    `Bcmp cmp 0 V=${GAIN}*(${set}-${clear}-10*u(0.7-V(reset,vss)))`,
+    `Bcmp cmp 0 V=${GAIN}*(${set}-${clear}-10*u(${chip.resetV}-V(reset,vss)))`,
     'Vone one 0 1',
     'Slatch one q cmp 0 latch',
     'Rq q 0 1e3',
@@ -60,16 +67,17 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
       : []),
     `Bramp 0 ramp I=${rampUp}-${rampDown}`,
     // An oscillator's trigger is low at power-on, so its output starts high.
-    `Cramp ramp 0 ${n(rampFarads)} ic=${setup.mode === 'mono' ? -0.001 : 1.001}`,
+    `Cramp ramp 0 ${n(rampFarads)} ic=${setup.topology.oneShot ? -0.001 : 1.001}`,
     `Blate late 0 V=${GAIN}*(2*V(ramp)-1)`,
     '* Output and discharge transistor',
     `Vdrop vcc high ${n(flaws.outputDrop)}`,
-    'Shigh high out late 0 drive',
-    'Slow out vss 0 late drive',
+    'Shigh high out late 0 source',
+    'Slow out vss 0 late drain',
     'Sdisch disch vss 0 late sink',
     `Idisch disch vss ${n(flaws.dischargeLeakAmps)}`,
-    `.model drive sw(vt=0 vh=${GAIN} ron=10 roff=1e12)`,
-    `.model sink sw(vt=0 vh=${GAIN} ron=${n(flaws.dischargeOhms)} roff=1e12)`,
+    switchModel('source', flaws.outputHighOhms || LEVEL_OHMS),
+    switchModel('drain', flaws.outputLowOhms),
+    switchModel('sink', flaws.dischargeOhms),
     `.ends ${chip.id}`,
   ];
 }

@@ -1,11 +1,14 @@
 import type { Translated } from '../../types/words';
 import * as build from './strings/build';
+import * as circuits from './strings/circuits';
 import * as common from './strings/common';
 import * as designer from './strings/designer';
 import * as guide from './strings/guide';
+import * as privacy from './strings/privacy';
 import * as pro from './strings/pro';
 import * as reverse from './strings/reverse';
 import * as saved from './strings/saved';
+import * as solving from './strings/solving';
 import * as tolerance from './strings/tolerance';
 import * as typing from './strings/typing';
 
@@ -18,6 +21,9 @@ export const en = {
   ...reverse.en,
   ...saved.en,
   ...tolerance.en,
+  ...circuits.en,
+  ...privacy.en,
+  ...solving.en,
   ...typing.en,
 };
 
@@ -32,5 +38,8 @@ export const es: Strings = {
   ...reverse.es,
   ...saved.es,
   ...tolerance.es,
+  ...circuits.es,
+  ...privacy.es,
+  ...solving.es,
   ...typing.es,
 };

@@ -1,48 +1,88 @@
-import type { Circuit } from '../../types/timer';
-import type { ToleranceRun } from '../../types/tolerance';
+import type { Circuit } from '../../types/circuit';
+import type { Range, Sensitivity, ToleranceRun } from '../../types/tolerance';
 import type { Quantity } from '../../types/values';
-import { measureQuantity } from '../timer/times';
+import { figureNames } from '../timer/figures';
+import { refOf } from '../timer/parts';
+import { mainQuantity } from '../timer/times';
+import { chipErrorPct } from '../tolerance/units';
 import { formatChange, formatPart, formatResult } from '../values/format';
-import { figureLabel, mainFigure } from './messages';
+import { figureLabel } from './names';
 import type { Words } from './words';
 
+interface Limits {
+  readonly min: string;
+  readonly max: string;
+}
+
 interface ToleranceSummary {
+  readonly nominal: string;
+  readonly spread?: string;
   readonly conditions: string;
-  readonly corners: readonly { readonly label: string; readonly min: string; readonly max: string }[];
+  readonly corners: readonly (Limits & { readonly label: string })[];
   readonly stalls?: string;
   readonly drift?: string;
-  readonly chipError: string;
+}
+
+export const variableLabel = ({ variable }: Sensitivity, { topology }: Circuit, { t }: Words): string =>
+  variable === 'chip' ? t('chip.label') : refOf(variable, topology);
+
+/** A range in words. If any corner stalls, that is the slow limit. */
+function limitsText(
+  { topology }: Circuit,
+  { running, stalled }: ToleranceRun['corners'],
+  { t }: Words,
+  format: (figure: number) => string,
+): Limits {
+  const slow = (figure?: number): string => (stalled > 0 ? t('tolerance.stalls') : format(figure!));
+  const fast = (figure?: number): string => (figure === undefined ? t('tolerance.stalls') : format(figure));
+  const { min, max } = running?.main ?? {};
+  return topology.oneShot ? { min: fast(min), max: slow(max) } : { min: slow(min), max: fast(max) };
+}
+
+/** The two figures that bound the envelope. */
+export function envelopeText(circuit: Circuit, corners: ToleranceRun['corners'], words: Words): string {
+  const figure = (value: number): string => formatResult(value, mainQuantity(circuit.topology), words.style);
+  return words.t('waveform.band', { ...limitsText(circuit, corners, words, figure) });
+}
+
+function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, style }: Words): string {
+  const part = (value: number, quantity: Quantity): string => formatPart(value, quantity, style);
+  const parts = t('tolerance.conditions', {
+    r: part(tolerances.rTolPct, 'percent'),
+    c: part(tolerances.cTolPct, 'percent'),
+    from: part(tolerances.tempMin, 'temperature'),
+    to: part(tolerances.tempMax, 'temperature'),
+    tcR: part(Math.abs(tolerances.tcRppm), 'tempco'),
+    tcC: (tolerances.tcCBothWays ? '±' : '') + part(tolerances.tcCppm, 'tempco'),
+    chip: circuit.chip.name,
+    error: part(chipErrorPct(circuit), 'percent'),
+  });
+  return circuit.pot > 0
+    ? `${parts} ${t('tolerance.potCondition', { p: part(tolerances.potTolPct, 'percent') })}`
+    : parts;
 }
 
 /** A tolerance run in words, for the screen and the report. */
-export function toleranceSummary({ mode, chip }: Circuit, run: ToleranceRun, words: Words): ToleranceSummary {
+export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Words): ToleranceSummary {
   const { t, style } = words;
-  const { tolerances, corners, driftPctPerC } = run;
-  const { measure, duty } = corners.running ?? {};
-  const part = (value: number, quantity: Quantity): string => formatPart(value, quantity, style);
-  const main = figureLabel(mainFigure(mode), mode, words);
-  const row = (
-    label: string,
-    quantity: Quantity,
-    range?: { min: number; max: number },
-  ): ToleranceSummary['corners'][number] => ({
-    label,
-    min: formatResult(range?.min, quantity, style),
-    max: formatResult(range?.max, quantity, style),
-  });
+  const { topology } = circuit;
+  const { tolerances, corners, nominal, driftPctPerC } = run;
+  const figure = figureLabel(figureNames(topology)[0], topology, words);
+  const result = (value?: number): string => formatResult(value, mainQuantity(topology), style);
+  const duty = (end: keyof Range): string => formatResult(corners.running?.duty?.[end], 'percent', style);
+  const span = ({ min, max }: Limits): string => (min === max ? min : t('tolerance.span', { min, max }));
+  const change = (pct: number): string => formatChange(pct, style);
 
   return {
-    conditions: t('tolerance.conditions', {
-      r: part(tolerances.rTolPct, 'percent'),
-      c: part(tolerances.cTolPct, 'percent'),
-      from: part(tolerances.tempMin, 'temperature'),
-      to: part(tolerances.tempMax, 'temperature'),
-      tcR: part(tolerances.tcRppm, 'tempco'),
-      tcC: part(tolerances.tcCppm, 'tempco'),
-    }),
+    nominal: nominal === undefined ? t('tolerance.stalls') : result(nominal),
+    spread:
+      nominal === undefined
+        ? undefined
+        : span(limitsText(circuit, corners, words, (end) => change(100 * (end / nominal - 1)))),
+    conditions: conditionsText(circuit, run, words),
     corners: [
-      row(main, measureQuantity(mode), measure),
-      ...(mode === 'mono' ? [] : [row(t('figure.duty'), 'percent', duty)]),
+      { label: figure, ...limitsText(circuit, corners, words, result) },
+      ...(topology.oneShot ? [] : [{ label: t('figure.duty'), min: duty('min'), max: duty('max') }]),
     ],
     stalls:
       corners.stalled > 0
@@ -54,12 +94,10 @@ export function toleranceSummary({ mode, chip }: Circuit, run: ToleranceRun, wor
           })
         : undefined,
     drift:
-      driftPctPerC === null
-        ? undefined
-        : t('tolerance.driftValue', { figure: main, change: formatChange(driftPctPerC, style) }),
-    chipError: t('tolerance.chipError', {
-      chip: chip.name,
-      error: part(chip.initialErrorPct[mode === 'mono' ? 'mono' : 'astable'], 'percent'),
-    }),
+      driftPctPerC &&
+      t('tolerance.driftValue', {
+        figure,
+        change: span({ min: change(driftPctPerC.min), max: change(driftPctPerC.max) }),
+      }),
   };
 }

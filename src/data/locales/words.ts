@@ -9,15 +9,25 @@ declare module 'i18next' {
   }
 }
 
+/** What follows the device's region, whatever the app's language. */
+export interface Region {
+  /** The only mark on a phone's keypad, and the one that its spreadsheets expect. */
+  readonly mark: DecimalMark;
+  /** The app's language with the device's region, for dates. */
+  readonly tag: string;
+}
+
 /** All that is needed to put something into the user's words and numbers. */
 export interface Words {
   readonly t: TFunction;
   readonly language: Language;
   readonly style: NumberStyle;
+  readonly region: Region;
 }
 
 interface SystemLocale {
   readonly languageCode: string | null;
+  readonly regionCode?: string | null;
   readonly decimalSeparator: string | null;
 }
 
@@ -43,13 +53,20 @@ export function remembering(t: TFunction): TFunction {
   }) as TFunction;
 }
 
-/** The device's decimal mark wins where it speaks the app's language: Mexico writes 4.7 and Spain 4,7. */
+/**
+ * The device's decimal mark wins where it speaks the app's language: Mexico writes 4.7 and Spain 4,7. A browser
+ * has a whole keyboard, so there the region's mark is the app's.
+ */
 export function resolveLocale(
   choice: Settings['language'],
   system: readonly SystemLocale[],
-): { language: Language; mark: DecimalMark } {
+  hasKeypad: boolean,
+): { language: Language; mark: DecimalMark; region: Region } {
   const preferred = system.find(({ languageCode }) => languageCode === 'en' || languageCode === 'es');
   const language = choice !== 'system' ? choice : preferred?.languageCode === 'es' ? 'es' : 'en';
-  const own = system[0]?.languageCode === language ? system[0].decimalSeparator : null;
-  return { language, mark: own === '.' || own === ',' ? own : language === 'es' ? ',' : '.' };
+  const { languageCode, regionCode, decimalSeparator } = system[0] ?? {};
+  const own = decimalSeparator === '.' || decimalSeparator === ',' ? decimalSeparator : undefined;
+  const mark = (languageCode === language && own) || (language === 'es' ? ',' : '.');
+  const tag = regionCode ? `${language}-${regionCode}` : language;
+  return { language, mark, region: { mark: (hasKeypad && own) || mark, tag } };
 }

@@ -5,15 +5,20 @@ import type { Slot } from './slot';
 
 /** Owned is `isPro` in the settings, so it is not repeated here. */
 export type PurchaseState = 'idle' | 'pending' | 'awaitingApproval' | 'failed';
-type PurchaseNotice = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
+type PurchaseNotice = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore' | 'storeSilent';
 
 export interface Purchase {
   readonly store: StoreApi<PurchaseState>;
   readonly buy: () => Promise<void>;
   readonly restore: () => Promise<void>;
-  /** Picks up purchases made elsewhere or while the app was closed. Returns the way to stop. */
+  /** Looks for a purchase made elsewhere, or while the app was away. */
+  readonly refresh: () => void;
+  /** Listens for purchases that complete later. Returns the way to stop. */
   readonly watch: () => () => void;
 }
+
+/** After this the keys work again. An answer that comes later still counts. */
+const PATIENCE_MS = 30_000;
 
 const UNREACHABLE: BillingResult = { status: 'failed', reason: 'error' };
 
@@ -47,8 +52,16 @@ export function createPurchase(
   ): Promise<void> {
     if (store.getState() === 'pending') return;
     store.setState('pending');
+    let abandoned = false;
+    const timer = setTimeout(() => {
+      abandoned = true;
+      if (store.getState() !== 'pending') return;
+      store.setState('idle');
+      notify('storeSilent');
+    }, PATIENCE_MS);
     const result = await call().catch(() => UNREACHABLE);
-    if (accept(result)) return;
+    clearTimeout(timer);
+    if (accept(result) || abandoned) return;
     if (result.status === 'failed' && result.reason === 'cancelled') return store.setState('idle');
     store.setState('failed');
     notify(result.status === 'failed' ? failed : missing);
@@ -58,14 +71,8 @@ export function createPurchase(
     store,
     buy: () => attempt(() => billing.purchase(), 'purchaseFailed', 'purchaseFailed'),
     restore: () => attempt(() => billing.restore(), 'restoreFailed', 'nothingToRestore'),
-    watch() {
-      const stop = billing.watch(accept);
-      // A launch with no connection is normal, and is no news to the user.
-      void billing
-        .getStatus()
-        .catch(() => UNREACHABLE)
-        .then(accept);
-      return stop;
-    },
+    // Having no connection is normal, and is no news to the user.
+    refresh: () => void billing.getStatus().then(accept, () => undefined),
+    watch: () => billing.watch(accept),
   };
 }

@@ -1,24 +1,15 @@
-import { shallow } from 'zustand/vanilla/shallow';
-import type { Design, JunkCap } from '../../types/saved';
+import type { Capacitor } from '../../types/reverse';
+import type { JunkCap, Shelf } from '../../types/saved';
 import type { Services } from '../../types/services';
-import type { Circuit } from '../../types/timer';
-import type { Series } from '../../types/values';
-import { CHIPS } from '../timer/chips';
-import { oneLine } from '../values/name';
 
-export const FREE_DESIGNS = 5;
-
-interface Identified {
+export interface Identified {
   readonly id: string;
 }
 
-export const canSave = (designs: readonly Design[], isPro: boolean): boolean =>
-  isPro || designs.length < FREE_DESIGNS;
-
-export function newRecord({ now, random }: Pick<Services, 'now' | 'random'>): {
-  id: string;
-  createdAt: number;
-} {
+export function newRecord({
+  now,
+  random,
+}: Pick<Services, 'now' | 'random'>): Identified & { createdAt: number } {
   const createdAt = now();
   return { id: `${createdAt.toString(36)}-${random().toString(36).slice(2, 10)}`, createdAt };
 }
@@ -26,57 +17,26 @@ export function newRecord({ now, random }: Pick<Services, 'now' | 'random'>): {
 /** Replaces the record with this ID, or adds it. */
 export const withRecord =
   <Item extends Identified>(item: Item) =>
-  (items: readonly Item[]): readonly Item[] =>
-    items.some(({ id }) => id === item.id)
-      ? items.map((old) => (old.id === item.id ? item : old))
-      : [...items, item];
+  ({ records, foreign }: Shelf<Item>): Shelf<Item> => ({
+    foreign,
+    records: records.some(({ id }) => id === item.id)
+      ? records.map((old) => (old.id === item.id ? item : old))
+      : [...records, item],
+  });
 
 export const withoutRecord =
   <Item extends Identified>(item: Item) =>
-  (items: readonly Item[]): readonly Item[] =>
-    items.filter(({ id }) => id !== item.id);
+  ({ records, foreign }: Shelf<Item>): Shelf<Item> => ({
+    foreign,
+    records: records.filter(({ id }) => id !== item.id),
+  });
 
-export const designOf = (
-  { mode, chip, half, vcc, vctl, r1, r2, c }: Circuit,
-  series: Series,
-  name: string,
-  { id, createdAt }: Pick<Design, 'id' | 'createdAt'>,
-): Design => ({
-  id,
-  name: oneLine(name),
-  mode,
-  chipId: chip.id,
-  half: chip.dual ? half : undefined,
-  vcc,
-  r1,
-  r2: mode === 'mono' ? undefined : r2,
-  c,
-  series,
-  pwmControl: vctl,
-  createdAt,
-  updatedAt: createdAt,
-});
-
-export const circuitOf = ({ mode, chipId, half = 'A', vcc, pwmControl, r1, r2 = 0, c }: Design): Circuit => ({
-  mode,
-  chip: CHIPS[chipId],
-  half,
-  vcc,
-  vctl: mode === 'pwm' ? pwmControl : undefined,
-  r1,
-  r2: mode === 'mono' ? 0 : r2,
-  c,
-});
-
-/** A design's name holds only while the circuit is still the one that was saved. */
-export function savedName(
-  designs: readonly Design[],
-  id: string | undefined,
-  circuit: Circuit,
-): string | undefined {
-  const design = designs.find((candidate) => candidate.id === id);
-  return design && shallow({ ...circuitOf(design), half: circuit.half }, circuit) ? design.name : undefined;
+/** Each value and kind once. */
+export function capacitorsInStock(junkbox: readonly JunkCap[]): Capacitor[] {
+  const held = junkbox.filter(({ quantity }) => quantity > 0);
+  return [
+    ...new Map(
+      held.map(({ value, dielectric }) => [`${value} ${dielectric}`, { c: value, dielectric }]),
+    ).values(),
+  ];
 }
-
-export const valuesInStock = (junkbox: readonly JunkCap[]): number[] =>
-  junkbox.filter(({ quantity }) => quantity > 0).map(({ value }) => value);

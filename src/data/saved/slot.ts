@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StorageTrouble } from '../../types/saved';
 import type { Services } from '../../types/services';
 import type { Format } from './formats';
+import { parseJson, sideKey, textSetAside } from './setAside';
 
 /** Android cannot read back an entry of over about 2 MB. */
 const MAX_BYTES = 1_800_000;
@@ -14,21 +15,19 @@ export interface Slot<Value> {
   readonly load: () => Promise<void>;
   /** Applies at once. Gives false, and changes nothing, if the result would be too large to read back. */
   readonly update: (change: Change<Value>) => boolean;
+  /** Waits for the writes under way, and tells whether all that is in memory is now stored. */
+  readonly stored: () => Promise<boolean>;
+  /** False while a failed read leaves only the newest changes in memory. */
+  readonly wasRead: () => boolean;
+  /** Tries a failed read or write again. */
+  readonly retry: () => void;
 }
 
-const byteLength = (value: unknown): number => new TextEncoder().encode(JSON.stringify(value)).length;
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
+const byteLength = (text: string): number => new TextEncoder().encode(text).length;
 
 /** Never writes over what it could not read, and keeps writes in order. */
 export function createSlot<Value>(
-  { key, empty, salvage }: Format<Value>,
+  { key, empty, salvage, toJson }: Format<Value>,
   { storage, now }: Pick<Services, 'storage' | 'now'>,
   report: (trouble: StorageTrouble) => void,
 ): Slot<Value> {
@@ -37,52 +36,70 @@ export function createSlot<Value>(
   let unmerged: Change<Value>[] | undefined = [];
   /** Text that was not wholly understood. It goes to a side key before its own key is written. */
   let damagedText: string | undefined;
-  let written: Value | undefined;
+  /** What is in memory and not yet stored. */
+  let unwritten: string | undefined;
   let queue = Promise.resolve();
+  const textOf = (value: Value): string => JSON.stringify(toJson(value));
+
+  async function setAside(): Promise<void> {
+    if (damagedText === undefined) return;
+    await storage.setItem(sideKey(key, now()), damagedText);
+    damagedText = undefined;
+  }
 
   async function read(): Promise<void> {
     const text = await storage.getItem(key);
     const { value, whole } = text === null ? { value: empty, whole: true } : salvage(parseJson(text));
+    const isNews = !whole && !Object.values(await textSetAside(storage)).includes(text!);
+    const changes = unmerged ?? [];
     store.setState(
-      (unmerged ?? []).reduce((merged, change) => change(merged), value),
+      changes.reduce((merged, change) => change(merged), value),
       true,
     );
+    unwritten = changes.length > 0 ? textOf(store.getState()) : undefined;
     unmerged = undefined;
-    if (whole) return;
+    if (!isNews) return;
     damagedText = text!;
     report('damaged');
+    // If this fails, the next write tries again before it goes ahead.
+    await setAside().catch(() => undefined);
   }
 
   async function write(): Promise<void> {
-    if (unmerged) {
-      await read();
-      if (byteLength(store.getState()) > MAX_BYTES) return report('full');
-    }
-    if (damagedText !== undefined) {
-      await storage.setItem(`${key}.damaged.${now()}`, damagedText);
-      damagedText = undefined;
-    }
-    const value = store.getState();
-    if (value === written) return;
-    await storage.setItem(key, JSON.stringify(value));
-    written = value;
+    const replayed = unmerged !== undefined;
+    if (replayed) await read();
+    const text = unwritten;
+    if (text === undefined) return;
+    if (replayed && byteLength(text) > MAX_BYTES) return report('full');
+    await setAside();
+    await storage.setItem(key, text);
+    if (unwritten === text) unwritten = undefined;
   }
 
-  const enqueue = (job: () => Promise<void>, trouble: StorageTrouble): Promise<void> =>
-    (queue = queue.then(job).catch(() => report(trouble)));
+  const enqueue = (job: () => Promise<void>): Promise<void> =>
+    (queue = queue.then(job).catch(() => report(unmerged ? 'unreadable' : 'writeFailed')));
 
   function update(change: Change<Value>): boolean {
     const next = change(store.getState());
-    const size = byteLength(next);
-    if (size > MAX_BYTES && size > byteLength(store.getState())) {
+    const text = textOf(next);
+    const size = byteLength(text);
+    if (size > MAX_BYTES && size > byteLength(textOf(store.getState()))) {
       report('full');
       return false;
     }
     unmerged?.push(change);
+    unwritten = text;
     store.setState(next, true);
-    void enqueue(write, 'writeFailed');
+    void enqueue(write);
     return true;
   }
 
-  return { store, update, load: () => enqueue(read, 'unreadable') };
+  return {
+    store,
+    update,
+    load: () => enqueue(read),
+    stored: () => queue.then(() => !unmerged && unwritten === undefined),
+    wasRead: () => !unmerged,
+    retry: () => void enqueue(write),
+  };
 }

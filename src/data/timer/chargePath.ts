@@ -1,17 +1,7 @@
+import type { ChargePath } from '../../types/physics';
 import type { Arc } from '../../types/timer';
-import type { Segment } from './diode';
 
-/** C fed from `source` through `seriesOhms`, then through R2 in parallel with the diode, less a steady leak. */
-export interface ChargePath {
-  readonly source: number;
-  readonly seriesOhms: number;
-  readonly r2: number;
-  readonly diode: readonly Segment[];
-  readonly farads: number;
-  readonly leakAmps: number;
-}
-
-interface Arrival {
+export interface Arrival {
   readonly time: number;
   readonly volts: number;
   readonly segment: number;
@@ -22,14 +12,15 @@ function kneeVolts(path: ChargePath, index: number): number {
   if (index === 0) return Infinity;
   const segment = path.diode[index];
   if (!segment) return -Infinity;
-  return path.source - path.seriesOhms * (segment.fromAmps + segment.fromVolts / path.r2) - segment.fromVolts;
+  const amps = segment.fromAmps + segment.fromVolts / path.shuntOhms;
+  return path.source - path.seriesOhms * amps - segment.fromVolts;
 }
 
 function segmentAt(path: ChargePath, volts: number): number {
-  // With no diode, or one that blocks, the first segment holds.
-  if (kneeVolts(path, 1) < volts) return 0;
-  let first = 1;
   let last = path.diode.length - 1;
+  // With no diode, or one that blocks, the first segment holds.
+  if (last === 0 || kneeVolts(path, 1) < volts) return 0;
+  let first = 1;
   while (first < last) {
     const middle = (first + last + 1) >> 1;
     if (kneeVolts(path, middle) >= volts) first = middle;
@@ -51,24 +42,28 @@ export function follow(
   arcs?: Arc[],
   segment = segmentAt(path, from),
 ): Arrival {
+  const { source, seriesOhms, shuntOhms, diode, farads, leakAmps, leakSiemens } = path;
   const rising = limit > from;
   let volts = from;
   let time = 0;
   for (let index = segment; ; index += rising ? -1 : 1) {
-    const { siemens, offset } = path.diode[index]!;
-    const linkOhms = 1 / (siemens + 1 / path.r2);
-    const ohms = path.seriesOhms + linkOhms;
-    const tau = ohms * path.farads;
-    const target = path.source + offset * linkOhms - ohms * path.leakAmps;
-    const knee = kneeVolts(path, rising ? index : index + 1);
+    const { siemens, offset } = diode[index]!;
+    const linkOhms = shuntOhms / (1 + siemens * shuntOhms);
+    const ohms = seriesOhms + linkOhms;
+    const loading = 1 + ohms * leakSiemens;
+    const tau = (ohms * farads) / loading;
+    const target = (source + offset * linkOhms - ohms * leakAmps) / loading;
+    const knee = diode.length > 1 ? kneeVolts(path, rising ? index : index + 1) : limit;
     const stop = knee < limit === rising ? knee : limit;
     const reaches = rising ? target > stop : target < stop;
     const needed = reaches ? tau * Math.log((target - volts) / (target - stop)) : Infinity;
     const left = maxTime - time;
 
     arcs?.push({ duration: Math.min(needed, left), from: volts, target, tau });
-    if (needed >= left)
-      return { time: maxTime, volts: target + (volts - target) * Math.exp(-left / tau), segment: index };
+    if (needed >= left) {
+      const reached = tau > 0 ? target + (volts - target) * Math.exp(-left / tau) : target;
+      return { time: maxTime, volts: left > 0 ? reached : volts, segment: index };
+    }
     time += needed;
     volts = stop;
     if (stop === limit) return { time, volts, segment: index };

@@ -1,4 +1,4 @@
-import type { Chip, SupplyCurve } from '../../types/timer';
+import type { Chip, SupplyCurve } from '../../types/chip';
 
 /** Straight lines between the points, with the first and last line carried on past the ends. */
 export function extended(curve: SupplyCurve, vcc: number): number {
@@ -14,10 +14,10 @@ export const held = (curve: SupplyCurve, vcc: number): number =>
   extended(curve, Math.min(Math.max(vcc, curve[0]![0]), curve[curve.length - 1]![0]));
 
 /** A transistor's conductance, not its resistance, grows about linearly with its drive. */
-export const dischargeOhms = (chip: Chip, vcc: number): number =>
+export const transistorOhms = (curve: SupplyCurve, vcc: number): number =>
   1 /
   held(
-    chip.dischargeOhms.map(([volts, ohms]) => [volts, 1 / ohms]),
+    curve.map(([volts, ohms]) => [volts, 1 / ohms]),
     vcc,
   );
 

@@ -1,7 +1,8 @@
-import type { Chip, ChipId, SupplyCurve } from '../../types/timer';
+import type { Chip, ChipId, SupplyCurve } from '../../types/chip';
 
 // Typical values at 25 °C. Sources: TI SLFS022I (NE555), SLFS023 (NE556), SNAS558M (LMC555),
 // SLFS043F and I (TLC555), Intersil FN2867.10 (ICM7555). "Graph" figures are read to about 3 % of scale.
+// Output resistances are derived from printed levels. Initial error is the maximum where a sheet gives one.
 
 export const CHIP_IDS = [
   'NE555',
@@ -35,19 +36,24 @@ const NE555: Chip = {
   maxChargingOhms: curve([5, 15], [3.4e6, 10e6]),
   // Assumed: the output's rating, since the sheet gives none for the discharge pin.
   maxPinA: 0.2,
+  // The threshold input is a Darlington pair. A transistor-level model never trips under 1.48 V.
+  minControlV: 1.5,
   thresholdLeakageA: 30e-9,
   dischargeLeakageA: 20e-9,
   // Derived from the discharge pin's on-state voltage.
   dischargeOhms: curve([5, 15], [19, 12]),
   // Assumed: the graph's delay at 0.25 Vcc, because a timing capacitor crosses the level slowly.
+  // That point was chosen with bench reports in view.
   triggerDelayS: flat(620e-9),
   // From ST's NE555 sheet; TI gives none.
   thresholdDelayS: flat(500e-9),
   inputF: INPUT_F,
   outputDropV: 1.37,
+  outputLowOhms: curve([5, 15], [20, 10]),
+  resetV: 0.7,
   // From circuit models.
   dividerLegOhms: 5e3,
-  initialErrorPct: { mono: 1, astable: 2.25 },
+  initialErrorPct: { oneShot: 3, oscillator: 2.25 },
 };
 
 /** A CMOS output with a light load is assumed to reach the rail, and to draw the same current high or low. */
@@ -82,8 +88,11 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     triggerDelayS: flat(100e-9),
     // Assumed equal to the trigger delay; the sheet gives none.
     thresholdDelayS: flat(100e-9),
+    outputHighOhms: curve([1.5, 5, 12], [1000, 150, 70]),
+    outputLowOhms: curve([1.5, 5, 12], [200, 38, 20]),
+    resetV: 0.7,
     // The sheet gives 1.0 to 1.2 ms for a nominal 1.1 ms.
-    initialErrorPct: { mono: 9, astable: 9 },
+    initialErrorPct: { oneShot: 9, oscillator: 9 },
   },
   TLC555: {
     ...CMOS,
@@ -95,13 +104,17 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     maxFreqHz: 2.1e6,
     minPulseS: 1e-6,
     maxPinA: 0.15,
+    maxControlShare: 0.8,
     thresholdLeakageA: 10e-12,
     dischargeLeakageA: 0.1e-9,
     // These three are from graphs.
     dischargeOhms: curve([2, 5, 15], [34, 15, 7.8]),
     triggerDelayS: curve(TLC555_DELAY_VOLTS, [290, 157, 123, 115, 111, 107, 103, 99], 1e-9),
     thresholdDelayS: curve(TLC555_DELAY_VOLTS, [600, 330, 265, 235, 213, 195, 187, 177], 1e-9),
-    initialErrorPct: { mono: 1, astable: 1 },
+    outputHighOhms: curve([5, 15], [200, 80]),
+    outputLowOhms: curve([5, 15], [26, 13]),
+    resetV: 1.1,
+    initialErrorPct: { oneShot: 3, oscillator: 3 },
   },
   ICM7555: {
     ...CMOS,
@@ -125,6 +138,10 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     triggerDelayS: flat(400e-9),
     // Assumed equal to the trigger delay; the sheet gives none.
     thresholdDelayS: flat(400e-9),
-    initialErrorPct: { mono: 2, astable: 2 },
+    outputHighOhms: curve([5, 15], [875, 500]),
+    outputLowOhms: curve([5, 15], [62, 20]),
+    // The middle of the sheet's 0.4 to 1.0 V.
+    resetV: 0.7,
+    initialErrorPct: { oneShot: 2, oscillator: 2 },
   },
 };

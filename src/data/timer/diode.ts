@@ -1,22 +1,14 @@
 import { pairs } from 'd3-array';
+import type { Diode, Segment } from '../../types/physics';
 
 interface DiodeModel {
-  readonly name: string;
   readonly saturationAmps: number;
   readonly ideality: number;
   readonly seriesOhms: number;
 }
 
-/** A straight piece of an I–V curve, `amps = offset + siemens × volts`, that starts at `fromVolts`. */
-export interface Segment {
-  readonly fromVolts: number;
-  readonly fromAmps: number;
-  readonly offset: number;
-  readonly siemens: number;
-}
-
 /** The usual SPICE figures. Its 4 pF of junction capacitance is left out of the model and of the netlist. */
-export const DIODE_1N4148: DiodeModel = {
+export const DIODE: DiodeModel & { readonly name: string } = {
   name: '1N4148',
   saturationAmps: 2.52e-9,
   ideality: 1.752,
@@ -38,7 +30,7 @@ const level = (amps: number): Segment => ({ fromVolts: -Infinity, fromAmps: amps
 export const NO_DIODE: readonly Segment[] = [level(0)];
 
 /** The Shockley equation as chords. On each chord the circuit is linear, so C follows an exact exponential. */
-export function diodeCurve({ saturationAmps, ideality, seriesOhms }: DiodeModel): readonly Segment[] {
+function diodeCurve({ saturationAmps, ideality, seriesOhms }: DiodeModel): readonly Segment[] {
   const points: { volts: number; amps: number }[] = [];
   for (let exponent = REVERSE_LIMIT, amps = 0; amps < MAX_AMPS; exponent += STEP) {
     amps = saturationAmps * Math.expm1(exponent);
@@ -54,4 +46,20 @@ export function diodeCurve({ saturationAmps, ideality, seriesOhms }: DiodeModel)
     };
   });
   return [level(points[0]!.amps), ...chords];
+}
+
+/** The same curve, seen from the diode's other end. */
+const turnedRound = (curve: readonly Segment[]): Segment[] =>
+  curve
+    .map(({ offset, siemens }, index) => ({
+      fromVolts: -(curve[index + 1]?.fromVolts ?? Infinity),
+      fromAmps: -(curve[index + 1]?.fromAmps ?? Infinity),
+      offset: -offset,
+      siemens,
+    }))
+    .reverse();
+
+export function diodeOf(model: DiodeModel): Diode {
+  const forward = diodeCurve(model);
+  return { forward, backward: turnedRound(forward), leakAmps: model.saturationAmps };
 }

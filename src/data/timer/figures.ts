@@ -1,13 +1,48 @@
 import { greatest } from 'd3-array';
-import type { Analysis, Answers, Circuit, Figures, Phase, Timing } from '../../types/timer';
+import type { Circuit, Topology } from '../../types/circuit';
+import type { Analysis, Both, Figures, Phase, Timing } from '../../types/timer';
+import type { Quantity } from '../../types/values';
 import { quiescentAmps } from './chipCurves';
+import { asBuilt } from './parts';
 import { dutyPct, timesOf } from './times';
+
+export const FIGURE_QUANTITIES: Readonly<Record<keyof Figures, Quantity>> = {
+  frequency: 'frequency',
+  duty: 'percent',
+  high: 'time',
+  low: 'time',
+  period: 'time',
+  firstHigh: 'time',
+  tauCharge: 'time',
+  tauDischarge: 'time',
+  supplyDischarging: 'current',
+  supplyAverage: 'current',
+  outputAverage: 'voltage',
+};
+
+type FigureNames = readonly [main: keyof Figures, ...(keyof Figures)[]];
+
+const ONE_SHOT: FigureNames = ['high', 'tauCharge', 'tauDischarge', 'supplyDischarging', 'supplyAverage'];
+const OSCILLATOR: FigureNames = [
+  'frequency',
+  'duty',
+  'high',
+  'low',
+  'period',
+  'firstHigh',
+  ...ONE_SHOT.slice(1),
+];
+const FILTERED: FigureNames = [...OSCILLATOR, 'outputAverage'];
+
+/** The figures that a circuit has, with the most wanted first. */
+export const figureNames = ({ oneShot, filtered }: Topology): FigureNames =>
+  oneShot ? ONE_SHOT : filtered ? FILTERED : OSCILLATOR;
 
 /** With a diode the time constant changes along the curve; this is the one that C spends longest on. */
 const timeConstant = ({ arcs }: Phase): number => greatest(arcs, (arc) => arc.duration)!.tau;
 
 /** The numbers that the readout shows for one answer. A monostable's average current is over its pulse. */
-function figuresOf({ mode, chip, vcc, c }: Circuit, timing: Timing): Figures {
+export function figuresOf({ topology, chip, vcc, c }: Circuit, timing: Timing): Figures {
   const times = timesOf(timing);
   const { high, low } = times;
   const quiescent = quiescentAmps(chip, vcc);
@@ -16,7 +51,7 @@ function figuresOf({ mode, chip, vcc, c }: Circuit, timing: Timing): Figures {
   const supplyCharging = quiescent - chip.highOutputSavingA + (c * swing) / high;
   const duty = dutyPct(times);
   const share = duty / 100;
-  const periodic = (figure: number): number | null => (mode === 'mono' ? null : figure);
+  const periodic = (figure: number): number | null => (topology.oneShot ? null : figure);
 
   return {
     frequency: periodic(1 / (high + low)),
@@ -29,11 +64,11 @@ function figuresOf({ mode, chip, vcc, c }: Circuit, timing: Timing): Figures {
     tauDischarge: timeConstant(timing.low) || null,
     supplyDischarging,
     supplyAverage: periodic(share * supplyCharging + (1 - share) * supplyDischarging) ?? supplyCharging,
-    outputAverage: mode === 'pwm' ? share * timing.outputVolts : null,
+    outputAverage: periodic(share * timing.outputVolts),
   };
 }
 
-export const answersOf = ({ circuit, formula, real }: Analysis): Answers => ({
+export const answersOf = ({ circuit, formula, real }: Analysis): Both<Figures> => ({
   formula: figuresOf(circuit, formula),
-  real: real.kind === 'running' ? figuresOf(circuit, real) : undefined,
+  real: real.kind === 'running' ? figuresOf(asBuilt(circuit), real) : undefined,
 });

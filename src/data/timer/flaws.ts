@@ -1,18 +1,10 @@
-import type { Setup } from '../../types/timer';
-import { dischargeOhms, held } from './chipCurves';
-import { DIODE_1N4148, diodeCurve, type Segment } from './diode';
+import type { Setup } from '../../types/circuit';
+import type { Flaws } from '../../types/physics';
+import { held, transistorOhms } from './chipCurves';
+import { DIODE, diodeOf } from './diode';
 
-/** All that sets real parts apart from the formula, at one supply voltage. */
-export interface Flaws {
-  readonly dischargeOhms: number;
-  readonly triggerDelay: number;
-  readonly thresholdDelay: number;
-  readonly inputFarads: number;
-  readonly thresholdAmps: number;
-  readonly dischargeLeakAmps: number;
-  readonly outputDrop: number;
-  readonly diode: readonly Segment[];
-}
+/** Under a microvolt forward. */
+const IDEAL = { ideality: 1e-6, seriesOhms: 0 };
 
 export const FLAWLESS: Flaws = {
   dischargeOhms: 0,
@@ -21,20 +13,36 @@ export const FLAWLESS: Flaws = {
   inputFarads: 0,
   thresholdAmps: 0,
   dischargeLeakAmps: 0,
+  leakSiemens: 0,
   outputDrop: 0,
-  // Under a microvolt forward and a femtoamp in reverse.
-  diode: diodeCurve({ name: 'ideal', saturationAmps: 1e-15, ideality: 1e-6, seriesOhms: 0 }),
+  outputHighOhms: 0,
+  outputLowOhms: 0,
+  diode: diodeOf({ ...IDEAL, saturationAmps: 1e-15 }),
+  heldFor: 0,
 };
 
-const STEERING_DIODE = diodeCurve(DIODE_1N4148);
+const REAL_DIODE = diodeOf(DIODE);
+const LEAKY_DIODE = diodeOf({ ...IDEAL, saturationAmps: DIODE.saturationAmps });
 
-export const flawsOf = ({ chip, vcc }: Setup): Flaws => ({
-  dischargeOhms: dischargeOhms(chip, vcc),
+export const flawsOf = ({ topology, chip, vcc, trigger = 0 }: Setup): Flaws => ({
+  dischargeOhms: transistorOhms(chip.dischargeOhms, vcc),
   triggerDelay: held(chip.triggerDelayS, vcc),
   thresholdDelay: held(chip.thresholdDelayS, vcc),
   inputFarads: chip.inputF,
   thresholdAmps: chip.thresholdLeakageA,
   dischargeLeakAmps: chip.dischargeLeakageA,
+  leakSiemens: 0,
   outputDrop: chip.outputDropV,
-  diode: STEERING_DIODE,
+  outputHighOhms: chip.outputHighOhms ? transistorOhms(chip.outputHighOhms, vcc) : 0,
+  outputLowOhms: transistorOhms(chip.outputLowOhms, vcc),
+  diode: REAL_DIODE,
+  heldFor: topology.heldTriggerCure ? trigger : 0,
+});
+
+/** The leakage of the chip and the diode, with no other flaw. */
+export const leakageAlone = ({ chip }: Setup): Flaws => ({
+  ...FLAWLESS,
+  thresholdAmps: chip.thresholdLeakageA,
+  dischargeLeakAmps: chip.dischargeLeakageA,
+  diode: LEAKY_DIODE,
 });

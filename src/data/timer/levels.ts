@@ -1,12 +1,10 @@
-import type { Mode, PartName, Parts, Setup } from '../../types/timer';
+import type { Setup } from '../../types/circuit';
 
-export const MODES = ['astable', 'mono', 'pwm'] as const satisfies readonly Mode[];
-
-export const partsOf = (mode: Mode): readonly PartName[] =>
-  mode === 'mono' ? ['r1', 'c'] : ['r1', 'r2', 'c'];
-
-/** The voltage at which the output goes low. The trigger level is half of it. */
+/** The voltage at which the output goes low. */
 export const thresholdVolts = ({ vcc, vctl }: Setup): number => vctl ?? (2 * vcc) / 3;
 
-/** The steering diode takes R2 out of the charging path. */
-export const chargingOhms = (mode: Mode, { r1, r2 }: Parts): number => (mode === 'pwm' ? r1 : r1 + r2);
+/** The voltage at which the output goes high. */
+export const triggerVolts = (setup: Setup): number => thresholdVolts(setup) / 2;
+
+export const controlTooLow = ({ chip, vctl }: Setup): boolean =>
+  vctl !== undefined && vctl < (chip.minControlV ?? 0);

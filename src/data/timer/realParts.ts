@@ -1,87 +1,65 @@
-import type { Arc, Parts, Phase, Setup, Stall, Times, Timing, TimingModel } from '../../types/timer';
-import { type ChargePath, follow } from './chargePath';
-import { NO_DIODE } from './diode';
-import { type Flaws, flawsOf } from './flaws';
-import { thresholdVolts } from './levels';
+import type { Parts, Setup } from '../../types/circuit';
+import type { Flaws } from '../../types/physics';
+import type { Arc, Stall, Times, Timing, TimingModel } from '../../types/timer';
+import { follow } from './chargePath';
+import { driveOf } from './drive';
+import { flawsOf } from './flaws';
+import { thresholdVolts, triggerVolts } from './levels';
+
+interface Traced {
+  readonly high: Arc[];
+  readonly low: Arc[];
+}
 
 /** What a built circuit does. Each comparator acts a delay after its level is crossed, while C carries on. */
 export function realModel(setup: Setup, flaws: Flaws = flawsOf(setup)): TimingModel {
-  const { vcc } = setup;
-  const { dischargeOhms, triggerDelay, thresholdDelay, thresholdAmps, dischargeLeakAmps } = flaws;
-  const mono = setup.mode === 'mono';
-  const upper = thresholdVolts(setup);
-  const lower = upper / 2;
-  const diode = setup.mode === 'pwm' ? flaws.diode : NO_DIODE;
-  // The threshold input is always on C; the trigger input too, unless it is a monostable's.
-  const pinFarads = flaws.inputFarads * (mono ? 1 : 2);
+  const { topology, vcc } = setup;
+  const { oneShot, paths } = topology;
+  const { triggerDelay, thresholdDelay } = flaws;
+  const [upper, lower] = [thresholdVolts(setup), triggerVolts(setup)];
+  const drive = driveOf(setup, flaws);
+  // Trigger overrides threshold, and the output rose a delay after the trigger fell.
+  const heldHigh = flaws.heldFor - triggerDelay;
 
-  const path = (source: number, seriesOhms: number, { r2, c }: Parts): ChargePath => ({
-    source,
-    seriesOhms,
-    r2,
-    diode,
-    farads: c + pinFarads,
-    leakAmps: thresholdAmps,
-  });
-  const chargePath = (parts: Parts): ChargePath => path(vcc - parts.r1 * dischargeLeakAmps, parts.r1, parts);
-  // R1 and the discharge transistor form a divider, so C falls towards a voltage above zero.
-  const dischargePath = (parts: Parts): ChargePath => {
-    const share = dischargeOhms / (parts.r1 + dischargeOhms);
-    return path(vcc * share, parts.r1 * share, parts);
-  };
-
-  const peakOf = (charge: ChargePath, arcs?: Arc[], segment?: number): number =>
-    follow(charge, upper, Infinity, thresholdDelay, arcs, segment).volts;
-  const valleyOf = (discharge: ChargePath, arcs?: Arc[]): number =>
-    follow(discharge, lower, -Infinity, mono ? Infinity : triggerDelay, arcs).volts;
-
-  function times(charging: Parts, discharging: Parts): Times {
-    const charge = chargePath(charging);
-    const discharge = dischargePath(discharging);
-    const valley = valleyOf(discharge);
+  /** One cycle from its valley, or from `start`. */
+  function walk(parts: Parts, discharging = parts, traced?: Traced, start?: number): Times {
+    const charge = paths.charge(parts, drive);
+    const discharge = paths.discharge(discharging, drive);
+    const valley = follow(discharge, lower, -Infinity, oneShot ? Infinity : triggerDelay);
     // A monostable that idles above its threshold never starts timing.
-    if (mono && valley >= upper) return { high: Infinity, low: Infinity };
-    const rise = follow(charge, valley < lower || mono ? valley : lower, upper, Infinity);
-    const high = rise.time + thresholdDelay;
-    if (mono) return { high, low: Infinity };
-    const peak = high < Infinity ? peakOf(charge, undefined, rise.segment) : upper;
-    return { high, low: follow(discharge, peak, lower, Infinity).time + triggerDelay };
-  }
+    if (oneShot && valley.volts >= upper) return { high: Infinity, low: Infinity };
 
-  function highPhase(charge: ChargePath, from: number): Phase {
-    const arcs: Arc[] = [];
-    const { time } = follow(charge, from, upper, Infinity, arcs);
-    peakOf(charge, arcs);
-    return { duration: time + thresholdDelay, arcs };
-  }
-
-  function lowPhase(discharge: ChargePath, from: number): Phase {
-    const arcs: Arc[] = [];
-    const { time } = follow(discharge, from, mono ? -Infinity : lower, Infinity, arcs);
-    if (!mono) valleyOf(discharge, arcs);
-    return { duration: time + triggerDelay, arcs };
+    const from = start ?? (oneShot || valley.volts < lower ? valley.volts : lower);
+    const rise = follow(charge, from, upper, Infinity, traced?.high);
+    const lag = thresholdDelay + (heldHigh > rise.time ? heldHigh - rise.time : 0);
+    const high = rise.time + lag;
+    const peak =
+      high < Infinity ? follow(charge, upper, Infinity, lag, traced?.high, rise.segment).volts : upper;
+    const fall = follow(discharge, peak, oneShot ? -Infinity : lower, Infinity, traced?.low);
+    if (traced && fall.time < Infinity)
+      follow(discharge, lower, -Infinity, triggerDelay, traced.low, fall.segment);
+    return { high, low: fall.time + triggerDelay };
   }
 
   function timing(parts: Parts): Timing | Stall {
-    const charge = chargePath(parts);
-    const discharge = dischargePath(parts);
-    const firstHigh = highPhase(charge, 0);
-    if (firstHigh.duration === Infinity) return { kind: 'stalled', reason: 'cannotCharge' };
+    const [steady, first]: [Traced, Traced] = [
+      { high: [], low: [] },
+      { high: [], low: [] },
+    ];
+    const { high, low } = walk(parts, parts, steady);
+    if (high === Infinity && steady.high.length > 0) return { kind: 'stalled', reason: 'cannotCharge' };
+    if ((oneShot ? high : low) === Infinity) return { kind: 'stalled', reason: 'cannotDischarge' };
 
-    const low = lowPhase(discharge, peakOf(charge));
-    const valley = valleyOf(discharge);
-    if (mono ? valley >= upper : low.duration === Infinity)
-      return { kind: 'stalled', reason: 'cannotDischarge' };
-
+    const { pullUp = Infinity } = topology.ohms(parts);
     return {
       kind: 'running',
-      high: highPhase(charge, valley),
-      low,
-      firstHigh,
+      high: { duration: high, arcs: steady.high },
+      low: { duration: low, arcs: steady.low },
+      firstHigh: { duration: walk(parts, parts, first, 0).high, arcs: first.high },
       outputVolts: vcc - flaws.outputDrop,
-      dischargeAmps: vcc / (parts.r1 + dischargeOhms),
+      dischargeAmps: vcc / (pullUp + flaws.dischargeOhms),
     };
   }
 
-  return { timing, times };
+  return { timing, times: walk };
 }

@@ -1,85 +1,84 @@
-import type { Scope, Span, Timeline, Trace, TraceRole } from '../../types/scope';
-import type { Analysis, Timing } from '../../types/timer';
-import type { Corners } from '../../types/tolerance';
-import { realModel } from './realParts';
+import type { Circuit } from '../../types/circuit';
+import type { Scope, Span, Timeline } from '../../types/scope';
+import type { Analysis, Answer, Times, Timing } from '../../types/timer';
+import { STANDS_OUT_PCT } from './departure';
+import { leadOf, otherAnswer, timingOf } from './times';
 
 const PERIODS = 3;
-/** As multiples of a monostable's longest pulse: the wait for the first trigger, and the time between triggers. */
-const FIRST_TRIGGER = 0.2;
+/** The time between triggers, as a multiple of the longest pulse or trigger. */
 const TRIGGER_SPACING = 1.5;
-/** As a multiple of its shortest pulse. */
+/** A trigger of no given length, as a multiple of the shortest pulse. */
 const TRIGGER_WIDTH = 0.1;
 
 interface ScopeOptions {
+  readonly lead?: Answer;
   readonly fromPowerOn?: boolean;
-  readonly envelope?: Corners;
+  readonly envelope?: readonly [fastest: Timing, slowest: Timing];
 }
 
-type Shown = readonly [TraceRole, Timing];
-
-const steady = (isHigh: boolean, duration: number, volts = 0): Span => ({
-  isHigh,
-  duration,
-  arcs: [{ duration, from: volts, target: volts, tau: 0 }],
-});
-
-function others({ circuit, real, departure }: Analysis, envelope?: Corners): Shown[] {
-  const shown: Shown[] = real.kind === 'running' && departure ? [['real', real]] : [];
-  for (const role of ['fastest', 'slowest'] as const) {
-    const timing = envelope?.running && realModel(circuit).timing(envelope.running[role]);
-    if (timing?.kind === 'running') shown.push([role, timing]);
-  }
-  return shown;
-}
-
-function oscillating([role, { high, low, firstHigh, outputVolts }]: Shown, fromPowerOn: boolean): Trace {
+function oscillating({ high, low, firstHigh, outputVolts }: Timing, fromPowerOn: boolean): Timeline {
   const lowSpan = { ...low, isHigh: false };
   return {
-    role,
     highVolts: outputVolts,
-    lead: fromPowerOn ? [{ ...firstHigh, isHigh: true }, lowSpan] : [],
+    opening: fromPowerOn ? [{ ...firstHigh, isHigh: true }, lowSpan] : [],
     cycle: [{ ...high, isHigh: true }, lowSpan],
   };
 }
 
-const triggered = ([role, { high, low, outputVolts }]: Shown, wait: number, spacing: number): Trace => ({
-  role,
+const triggered = ({ high, low, outputVolts }: Timing, spacing: number): Timeline => ({
   highVolts: outputVolts,
-  lead: [steady(false, wait, high.arcs[0]!.from)],
+  opening: [],
   cycle: [
     { ...high, isHigh: true },
     { ...low, isHigh: false, duration: spacing - high.duration },
   ],
 });
 
-/** Three periods of the formula, with real parts when they stand out, and the envelope if one is given. */
-export function scopeOf(analysis: Analysis, { fromPowerOn = false, envelope }: ScopeOptions = {}): Scope {
-  const { circuit, formula } = analysis;
-  const first: Shown = ['formula', formula];
-  const rest = others(analysis, envelope);
-
-  if (circuit.mode !== 'mono') {
-    const extra = fromPowerOn ? formula.firstHigh.duration - formula.high.duration : 0;
-    return {
-      circuit,
-      duration: PERIODS * (formula.high.duration + formula.low.duration) + extra,
-      traces: [oscillating(first, fromPowerOn), ...rest.map((shown) => oscillating(shown, fromPowerOn))],
-    };
-  }
-
-  const pulses = [first, ...rest].map(([, timing]) => timing.high.duration);
-  const wait = FIRST_TRIGGER * Math.max(...pulses);
-  const spacing = TRIGGER_SPACING * Math.max(...pulses);
-  const width = TRIGGER_WIDTH * Math.min(...pulses);
-  const trigger: Timeline = {
-    highVolts: circuit.vcc,
-    lead: [steady(true, wait)],
-    cycle: [steady(false, width), steady(true, spacing - width)],
-  };
+/** Triggers that start at time zero, far enough apart for every pulse shown. */
+function triggerOf(circuit: Circuit, pulses: number[]): { timeline: Timeline; spacing: number } {
+  const { topology, vcc, trigger } = circuit;
+  const tau = topology.triggerRecovery?.(circuit);
+  const width = trigger ?? TRIGGER_WIDTH * Math.min(...pulses);
+  const spacing = TRIGGER_SPACING * Math.max(width, ...pulses);
+  const level = (isHigh: boolean, duration: number): Span => ({
+    isHigh,
+    duration,
+    arcs: tau ? [{ duration, from: isHigh ? vcc : 0, target: vcc, tau }] : [],
+  });
   return {
-    circuit,
-    duration: PERIODS * spacing,
-    traces: [triggered(first, wait, spacing), ...rest.map((shown) => triggered(shown, wait, spacing))],
-    trigger,
+    spacing,
+    timeline: { highVolts: vcc, opening: [], cycle: [level(false, width), level(true, spacing - width)] },
   };
 }
+
+/** Both answers and the envelope on one time axis; nothing if neither answer has a cycle. */
+export function scopeOf(analysis: Analysis, options: ScopeOptions = {}): Scope | undefined {
+  const { circuit, departure } = analysis;
+  const { fromPowerOn = false, envelope } = options;
+  const answer = leadOf(analysis, options.lead ?? 'formula');
+  const [lead, other] = [timingOf(analysis, answer), timingOf(analysis, otherAnswer(answer))];
+  if (!lead) return undefined;
+
+  const pulses = [lead, other, ...(envelope ?? [])].flatMap((timing) => timing?.high.duration ?? []);
+  const trigger = circuit.topology.oneShot ? triggerOf(circuit, pulses) : undefined;
+  const timelineOf = (timing: Timing): Timeline =>
+    trigger ? triggered(timing, trigger.spacing) : oscillating(timing, fromPowerOn);
+  const period = trigger?.spacing ?? lead.high.duration + lead.low.duration;
+  const longerStart = fromPowerOn && !trigger ? lead.firstHigh.duration - lead.high.duration : 0;
+
+  return {
+    circuit,
+    period,
+    duration: PERIODS * period + longerStart,
+    lead: { ...timelineOf(lead), answer },
+    other: other && { ...timelineOf(other), answer: otherAnswer(answer) },
+    standsOut: Math.abs(departure?.pct ?? 0) > STANDS_OUT_PCT,
+    envelope: envelope && [timelineOf(envelope[0]), timelineOf(envelope[1])],
+    trigger: trigger?.timeline,
+  };
+}
+
+export const leadTimes = ({ lead: { cycle } }: Scope): Times => ({
+  high: cycle[0]!.duration,
+  low: cycle[1]!.duration,
+});

@@ -11,14 +11,14 @@ export const arcVolts = ({ from, target, tau }: Arc, elapsed: number): number =>
   tau > 0 ? target + (from - target) * Math.exp(-elapsed / tau) : target;
 
 /** The spans that overlap a stretch of time, in order. */
-export function spansBetween({ lead, cycle }: Timeline, from: number, to: number): PlacedSpan[] {
+export function spansBetween({ opening, cycle }: Timeline, from: number, to: number): PlacedSpan[] {
   const placed: PlacedSpan[] = [];
   let start = 0;
   const place = (span: Span): void => {
-    if (start <= to && start + span.duration > from) placed.push({ start, span });
+    if (start <= to && (start >= from || start + span.duration > from)) placed.push({ start, span });
     start += span.duration;
   };
-  lead.forEach(place);
+  opening.forEach(place);
   const period = sum(cycle, (span) => span.duration);
   // One period short, so that rounding cannot skip the span that holds `from`.
   start += period * Math.max(0, Math.floor((from - start) / period) - 1);
@@ -26,11 +26,15 @@ export function spansBetween({ lead, cycle }: Timeline, from: number, to: number
   return placed;
 }
 
-export function voltsAt(timeline: Timeline, time: number): { output: number; capacitor: number } {
-  const { start, span } = spansBetween(timeline, time, time)[0]!;
-  let elapsed = time - start;
+export function capacitorVolts(span: Span, sinceStart: number): number {
+  let elapsed = sinceStart;
   let index = 0;
   while (index < span.arcs.length - 1 && elapsed > span.arcs[index]!.duration)
     elapsed -= span.arcs[index++]!.duration;
-  return { output: span.isHigh ? timeline.highVolts : 0, capacitor: arcVolts(span.arcs[index]!, elapsed) };
+  return arcVolts(span.arcs[index]!, elapsed);
+}
+
+export function voltsAt(timeline: Timeline, time: number): { output: number; capacitor: number } {
+  const { start, span } = spansBetween(timeline, time, time).at(-1)!;
+  return { output: span.isHigh ? timeline.highVolts : 0, capacitor: capacitorVolts(span, time - start) };
 }

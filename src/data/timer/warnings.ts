@@ -1,67 +1,103 @@
-import type { Circuit, Parts, Setup, Stall, Times, Warning } from '../../types/timer';
-import { extended } from './chipCurves';
-import { chargingOhms, thresholdVolts } from './levels';
+import { greatest, sort } from 'd3-array';
+import type { Circuit, Setup } from '../../types/circuit';
+import type { Stall, Times, TimingModel, Warning } from '../../types/timer';
+import { peakPinAmps, USUAL_WATTS, wattsIn } from './dissipation';
+import { formulaTimes } from './formula';
+import { leakageWarnings } from './leakage';
+import { controlTooLow, thresholdVolts } from './levels';
+import { asBuilt, fittedParts, MIN_USUAL_OHMS, potEnds } from './parts';
+import { realModel } from './realParts';
+import { cycleTime } from './times';
 
-export const MIN_USUAL_OHMS = 1e3;
-/** Capacitors above this are taken to be electrolytic. */
-export const MAX_UNPOLARISED_FARADS = 1e-6;
-const RESISTOR_WATTS = 0.25;
+/** The gravest comes first. */
+const ORDER: readonly Warning['code'][] = [
+  'stalls',
+  'control-range',
+  'power',
+  'trigger-held',
+  'too-fast',
+  'headroom',
+  'capacitor-leakage',
+  'chip-leakage',
+  'low-resistance',
+];
 
-/** An aluminium electrolytic's usual limit: 0.01·C·V, and at least 3 µA. The supply stands in for its rating. */
-const electrolyticLeakage = (farads: number, volts: number): number => Math.max(3e-6, 0.01 * farads * volts);
+const MIN_HEADROOM_VOLTS = 1;
 
-function powerWarnings(circuit: Circuit, { high, low }: Times, stall?: Stall): Warning[] {
-  const { mode, chip, vcc, r1, r2, c } = circuit;
-  const upper = thresholdVolts(circuit);
-  const dischargingWatts = (vcc * vcc) / r1;
-  // The heat of charging C from the trigger level to the threshold, of which R1 takes its share.
-  const chargingJoules = (c * (upper / 2) * (vcc - 0.75 * upper) * r1) / chargingOhms(mode, circuit);
-  const staysLow = mode === 'mono' || stall?.reason === 'cannotDischarge';
-  const watts = staysLow ? dischargingWatts : (dischargingWatts * low + chargingJoules) / (high + low);
-  // Every monostable dumps C straight into the pin for a moment, so only its steady current counts.
-  const amps = vcc / r1 + (mode === 'mono' ? 0 : upper / r2);
-
-  if (watts > RESISTOR_WATTS)
-    return [{ code: 'power', reason: 'resistor', actual: watts, limit: RESISTOR_WATTS }];
-  return amps > chip.maxPinA ? [{ code: 'power', reason: 'pin', actual: amps, limit: chip.maxPinA }] : [];
+function powerWarning(circuit: Circuit, stall?: Stall): Warning | false {
+  const staysLow = circuit.topology.oneShot || stall?.reason === 'cannotDischarge';
+  const resistors = fittedParts(circuit).filter((part) => part !== 'c');
+  const heats = resistors.map((part) => ({ part, actual: wattsIn(circuit, part, staysLow) }));
+  const hottest = greatest(heats, ({ actual }) => actual)!;
+  if (hottest.actual > USUAL_WATTS) return { code: 'power', ...hottest, limit: USUAL_WATTS };
+  const [actual, limit] = [peakPinAmps(circuit), circuit.chip.maxPinA];
+  return actual > limit && { code: 'power', actual, limit };
 }
 
 /** Takes the formula's times. Smaller resistors never clear this warning. */
-export function speedWarnings({ mode, chip }: Setup, { high, low }: Times): Warning[] {
-  if (mode === 'mono') {
-    return chip.minPulseS && high < chip.minPulseS
-      ? [{ code: 'too-fast', reason: 'pulse', limit: chip.minPulseS }]
-      : [];
-  }
-  return 1 / (high + low) > chip.maxFreqHz
-    ? [{ code: 'too-fast', reason: 'frequency', limit: chip.maxFreqHz }]
-    : [];
+export function speedWarning({ topology, chip }: Setup, { high, low }: Times): Warning | false {
+  const { minPulseS = 0, maxFreqHz } = chip;
+  return topology.oneShot
+    ? high < minPulseS && { code: 'too-fast', reason: 'pulse', limit: minPulseS }
+    : 1 / (high + low) > maxFreqHz && { code: 'too-fast', reason: 'frequency', limit: maxFreqHz };
 }
 
-/** Larger resistors never clear these warnings. */
-export function leakageWarnings(setup: Setup, parts: Parts): Warning[] {
-  const { mode, chip, vcc } = setup;
-  const warnings: Warning[] = [];
-  const ohms = chargingOhms(mode, parts);
-  const limit = chip.maxChargingOhms ? extended(chip.maxChargingOhms, vcc) : Infinity;
-  if (ohms > limit) warnings.push({ code: 'chip-leakage', limit });
-
-  const leakage = electrolyticLeakage(parts.c, vcc);
-  const charging = (vcc - thresholdVolts(setup)) / ohms;
-  if (parts.c > MAX_UNPOLARISED_FARADS && leakage > charging / 2) {
-    warnings.push({ code: 'capacitor-leakage', leakage, charging });
-  }
-  return warnings;
+function controlWarning(setup: Setup): Warning | false {
+  const { chip, vcc, vctl = 0 } = setup;
+  if (controlTooLow(setup)) return { code: 'control-range', reason: 'low', limit: chip.minControlV! };
+  const limit = Number(((chip.maxControlShare ?? 1) * vcc).toPrecision(12));
+  return vctl > limit && { code: 'control-range', reason: 'high', limit };
 }
 
-/** The gravest comes first. */
-export function warningsOf(circuit: Circuit, formula: Times, stall?: Stall): Warning[] {
-  const smallest = circuit.mode === 'mono' ? circuit.r1 : Math.min(circuit.r1, circuit.r2);
+function headroomWarning(setup: Setup): Warning | false {
+  const { topology, chip, vcc } = setup;
+  const volts = vcc - chip.outputDropV - thresholdVolts(setup);
+  const narrow = topology.fedFromOutput === true && chip.outputDropV > 0 && volts < MIN_HEADROOM_VOLTS;
+  return narrow && { code: 'headroom', volts };
+}
+
+function triggerWarning(circuit: Circuit): Warning | false {
+  const { topology, trigger } = circuit;
+  if (!topology.heldTriggerCure || trigger === undefined) return false;
+  return (
+    trigger > realModel({ ...circuit, trigger: 0 }).times(asBuilt(circuit)).high && { code: 'trigger-held' }
+  );
+}
+
+function stallOf(circuit: Circuit, model?: TimingModel): Stall | undefined {
+  const parts = asBuilt(circuit);
+  if (!model || cycleTime(circuit.topology, model.times(parts)) < Infinity) return undefined;
+  return model.timing(parts) as Stall;
+}
+
+function warningsAt(
+  circuit: Circuit,
+  model: TimingModel | undefined,
+  atPotEnd: boolean,
+): (Warning | false)[] {
+  const stall = stallOf(circuit, model);
   return [
-    ...(stall ? [{ code: 'stalls', reason: stall.reason } as const] : []),
-    ...powerWarnings(circuit, formula, stall),
-    ...speedWarnings(circuit, formula),
-    ...(smallest < MIN_USUAL_OHMS ? [{ code: 'low-resistance' } as const] : []),
-    ...leakageWarnings(circuit, circuit),
+    stall !== undefined && { code: 'stalls', reason: stall.reason, atPotEnd },
+    powerWarning(circuit, stall),
+    speedWarning(circuit, formulaTimes(circuit)),
+    triggerWarning(circuit),
+    ...leakageWarnings(circuit),
   ];
+}
+
+/** One warning of each kind that holds anywhere on a pot's travel. Without `real`, stalls are not looked for. */
+export function warningsOf(circuit: Circuit, real?: TimingModel): Warning[] {
+  const small = circuit.topology.resistors.find(
+    (part) => circuit[part] > 0 && circuit[part] < MIN_USUAL_OHMS,
+  );
+  const found = [
+    ...[circuit, ...potEnds(circuit)].flatMap((at, index) => warningsAt(at, real, index > 0)),
+    controlWarning(circuit),
+    headroomWarning(circuit),
+    small !== undefined && ({ code: 'low-resistance', part: small } as const),
+  ].filter((warning) => warning !== false);
+  return sort(
+    found.filter(({ code }, index) => found.findIndex((other) => other.code === code) === index),
+    ({ code }) => ORDER.indexOf(code),
+  );
 }

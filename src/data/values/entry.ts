@@ -1,17 +1,38 @@
-import type { DecimalMark, Entry, FieldRule, Reading, Unit } from '../../types/values';
-import { formatInUnit } from './format';
+import type { DecimalMark, Entry, FieldRule, Quantity, Reading, Unit } from '../../types/values';
+import { formatInUnit, unitFor } from './format';
 import { otherMark } from './numeral';
 import { parseEntry } from './parse';
 
+export const EMPTY: Entry = { text: '', mark: '.' };
+
+const ENDS_IN_BARE_PREFIX = /\d\s*(?:[pnuµμm]|pico|nano|micro|mill?i)\s*$/i;
+
+const understood = (reading: Reading): boolean =>
+  reading.kind !== 'problem' || reading.problem.code === 'ambiguous';
+
+/** The rule that the text falls under. A prefix alone never switches the quantity. */
+export function ruleFor(entry: Entry, rule: FieldRule): FieldRule {
+  const { or } = rule;
+  if (!or || understood(parseEntry(entry, rule.quantity)) || ENDS_IN_BARE_PREFIX.test(entry.text))
+    return rule;
+  return understood(parseEntry(entry, or.quantity)) ? or : rule;
+}
+
 /** Reads a field against its range. Where zero is out of range, it counts as not filled in yet. */
 export function readField(entry: Entry, rule: FieldRule): Reading {
-  const reading = parseEntry(entry, rule.quantity);
+  const { quantity, min, max, zeroIsTooLow } = ruleFor(entry, rule);
+  const reading = parseEntry(entry, quantity);
+  if (reading.kind === 'problem' && rule.or && !understood(reading)) {
+    const other = parseEntry(entry, rule.or.quantity);
+    const onItsWay = other.kind !== 'problem' || ['unfinished', 'ambiguous'].includes(other.problem.code);
+    if (onItsWay) return { kind: 'problem', problem: { code: 'unfinished' } };
+  }
   if (reading.kind !== 'value') return reading;
   const { value } = reading;
-  if (value === 0 && rule.min > 0 && !rule.optional) return { kind: 'empty' };
-  if (value < rule.min) return { kind: 'problem', problem: { code: 'tooLow' } };
-  if (value > rule.max) return { kind: 'problem', problem: { code: 'tooHigh' } };
-  if (rule.quantity === 'count' && !Number.isInteger(value))
+  if (value === 0 && min > 0 && !zeroIsTooLow) return { kind: 'empty' };
+  if (value < min) return { kind: 'problem', problem: { code: 'tooLow' } };
+  if (value > max) return { kind: 'problem', problem: { code: 'tooHigh' } };
+  if (quantity === 'count' && !Number.isInteger(value))
     return { kind: 'problem', problem: { code: 'notWhole' } };
   return reading;
 }
@@ -19,14 +40,43 @@ export function readField(entry: Entry, rule: FieldRule): Reading {
 export const valueOf = (reading: Reading): number | undefined =>
   reading.kind === 'value' ? reading.value : undefined;
 
-/** An entry whose selector is on `selected`. Written in any other unit, the text carries that unit's symbol. */
-export function entryOf(value: number | undefined, selected: Unit, writtenIn: Unit = selected): Entry {
-  const symbol = writtenIn.symbol === selected.symbol ? '' : ` ${writtenIn.symbol}`;
-  return {
-    text: value === undefined ? '' : formatInUnit(value, writtenIn) + symbol,
-    unit: selected,
-    mark: '.',
-  };
+/** A value as people write it: 9.1 MΩ, 3.3 nF. */
+export function entryOf(value: number | undefined, quantity: Quantity, unit?: Unit): Entry {
+  if (value === undefined) return EMPTY;
+  return { text: formatInUnit(value, unit ?? unitFor(value, quantity, 'prefixed'), '.'), mark: '.' };
+}
+
+/** Longer text is refused anyway, and is cut so that it cannot fill the storage. */
+const MAX_KEPT_LENGTH = 200;
+
+/**
+ * Text just typed. It waits while more digits or a unit key could still make it valid: `1` on its way to 12 V,
+ * or `22000` on its way to pF.
+ */
+export function typedEntry(text: string, mark: DecimalMark, rule: FieldRule): Entry {
+  const entry = { text: text.slice(0, MAX_KEPT_LENGTH), mark };
+  const reading = readField(entry, rule);
+  const code = reading.kind === 'problem' ? reading.problem.code : reading.kind;
+  const fixedBy = ({ symbol }: Unit): boolean =>
+    readField({ text: `${text} ${symbol}`, mark }, rule).kind === 'value';
+  const awaitsUnit = code === 'tooHigh' && rule.units?.some(fixedBy);
+  const waits =
+    awaitsUnit || code === 'tooLow' || code === 'unfinished' || (code === 'empty' && !rule.optional);
+  return { ...entry, draft: waits ? 'waiting' : 'typed' };
+}
+
+/** Minutes, hours or bpm, if the text is in one of them. No prefix stands in for these. */
+export const everydayUnit = (reading: Reading): Unit | undefined =>
+  reading.kind === 'value' && (reading.unit.factor ?? reading.unit.divisor) ? reading.unit : undefined;
+
+/** The entry once the user has left it. It keeps an everyday unit, and a tempco keeps its ±. */
+export function settledEntry(entry: Entry, rule: FieldRule, adjust: (value: number) => number): Entry {
+  const reading = readField(entry, rule);
+  if (reading.kind !== 'value') return { text: entry.text, mark: entry.mark };
+  const { value, marking, bothWays } = reading;
+  const { quantity } = ruleFor(entry, rule);
+  const { text, mark } = entryOf(adjust(value), quantity, everydayUnit(reading));
+  return { text: bothWays && quantity === 'tempco' ? `±${text}` : text, mark, marking };
 }
 
 /** The reading rules are symmetric in the two marks, so swapping them keeps the value. */
@@ -34,3 +84,7 @@ export const textUnder = (entry: Entry, mark: DecimalMark): string =>
   entry.mark === mark
     ? entry.text
     : entry.text.replace(/[.,](?=\d)|(?<=\d)[.,]/g, (found) => otherMark(found as DecimalMark));
+
+/** The keypad's own mark is always a decimal mark. Text with several marks was pasted, and is left alone. */
+export const fromKeypad = (text: string, keypad: DecimalMark, mark: DecimalMark): string =>
+  text.match(/[.,]/g)?.length === 1 ? text.replace(keypad, mark) : text;

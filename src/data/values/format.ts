@@ -2,7 +2,7 @@ import { format } from 'd3-format';
 import type { DecimalMark, NumberStyle, Quantity, Unit, UnitStyle } from '../../types/values';
 import { BASE_UNITS, PREFIXED_UNITS, unitSize } from './units';
 
-const DASH = '—';
+export const DASH = '—';
 
 const RESULT_DIGITS = 4;
 const PART_DIGITS = 12;
@@ -21,12 +21,12 @@ export function unitFor(value: number, quantity: Quantity, units: UnitStyle): Un
 
 const formatWith =
   (digits: (value: number) => string, precision: number) =>
-  (value: number | null | undefined, quantity: Quantity, style: NumberStyle): string => {
+  (value: number | null | undefined, quantity: Quantity, style: NumberStyle, inUnit?: Unit): string => {
     if (value == null || !Number.isFinite(value)) return DASH;
     // Round first, so that 999.96 Hz becomes 1.000 kHz.
     const rounded = Number(value.toPrecision(precision));
-    const unit = unitFor(rounded, quantity, style.units);
-    return `${withMark(digits(rounded / unitSize(unit)), style.mark)} ${unit.symbol}`.trim();
+    const unit = inUnit ?? unitFor(rounded, quantity, style.units);
+    return `${withMark(digits((inUnit ? value : rounded) / unitSize(unit)), style.mark)} ${unit.symbol}`.trim();
   };
 
 /** Four significant digits: 6.870 Hz. */
@@ -38,8 +38,12 @@ export const formatRounded = formatWith(roundedDigits, RESULT_DIGITS);
 /** Every digit that was given, and no trailing zeros: 4.7 kΩ. */
 export const formatPart = formatWith(partDigits, PART_DIGITS);
 
-/** A part value as a bare number of `unit`, with a decimal point. */
-export const formatInUnit = (value: number, unit: Unit): string => partDigits(value / unitSize(unit));
+/** Three significant digits, for figures that are only estimates: 5.63 Hz. */
+export const formatRough = formatWith(format('.3~r'), 3);
+
+/** Every digit, in a unit of the caller's choice. */
+export const formatInUnit = (value: number, unit: Unit, mark: DecimalMark): string =>
+  `${withMark(partDigits(value / unitSize(unit)), mark)} ${unit.symbol}`.trim();
 
 /** A signed percentage: +12.5 %. */
 export const formatChange = (pct: number, { mark }: NumberStyle): string =>
@@ -60,3 +64,12 @@ export function formatMoment(seconds: number, zoom: number, style: NumberStyle):
   const digits = RESULT_DIGITS + Math.floor(Math.log10(zoom));
   return formatWith(format(`.${digits}r`), digits)(seconds, 'time', style);
 }
+
+const NUMBER_THEN_UNIT = /(\d) (?=(?:[pnµmkMG]?(?:Hz|Ω|[FVAWs])|%|°C|ppm|bpm|min|h|Vcc|MB)(?![a-zá-ú]))/g;
+
+/** Joins each number to its unit with a no-break space, for text that wraps. */
+export const unbroken = (text: string): string => text.replace(NUMBER_THEN_UNIT, '$1\u00a0');
+
+/** Gives the numbers in some running text one decimal mark. */
+export const withMarks = (text: string, mark: DecimalMark): string =>
+  text.replace(/(?<=\d)[.,](?=\d)/g, mark);

@@ -3,7 +3,7 @@ import { durationReadings } from './duration';
 import { bareCapacitor, bareResistor, markedFarads } from './markings';
 import { readNumeral } from './numeral';
 import { beginsUnit, meaningOf } from './spellings';
-import { fromDigits, PICOFARAD, SECOND } from './units';
+import { BARE_UNITS, fromDigits, PICOFARAD, SECOND } from './units';
 
 export const MAX_TEXT_LENGTH = 40;
 
@@ -52,7 +52,7 @@ function parseSpecial(text: string, quantity: Quantity, mark: DecimalMark): Read
     : problem({ code: 'ambiguous', readings: [value, rival] });
 }
 
-function parseFolded(folded: string, quantity: Quantity, { unit: selected, mark }: Entry): Reading {
+function parseFolded(folded: string, quantity: Quantity, mark: DecimalMark): Reading {
   const sign = folded.startsWith('-') ? -1 : 1;
   const bothWays = STATED_BOTH_WAYS.includes(quantity) && PLUS_OR_MINUS.test(folded);
   const unsigned = folded.replace(bothWays ? PLUS_OR_MINUS : /^[+-] ?/, '');
@@ -71,7 +71,7 @@ function parseFolded(folded: string, quantity: Quantity, { unit: selected, mark 
   if (!numeral) return problem({ code: 'separators' });
 
   const spelling = rest.replace(/ /g, '').replace(/([a-z])\.$/i, '$1');
-  const meaning = spelling ? meaningOf(spelling, quantity) : ([selected] as const);
+  const meaning = spelling ? meaningOf(spelling, quantity) : ([BARE_UNITS[quantity]] as const);
   if (!meaning) {
     return problem(
       beginsUnit(spelling, quantity) ? { code: 'unfinished' } : { code: 'unit', text: rest.trim() },
@@ -105,10 +105,16 @@ export function parseEntry(entry: Entry, quantity: Quantity): Reading {
   const folded = fold(entry.text);
   if (folded === '') return { kind: 'empty' };
 
-  const reading = parseFolded(folded, quantity, entry);
+  const reading = parseFolded(folded, quantity, entry.mark);
   if (reading.kind !== 'problem' || reading.problem.code === 'ambiguous') return reading;
   const completes = COMPLETIONS.some(
-    (ending) => parseFolded(folded + ending, quantity, entry).kind === 'value',
+    (ending) => parseFolded(folded + ending, quantity, entry.mark).kind === 'value',
   );
   return completes ? problem({ code: 'unfinished' }) : reading;
+}
+
+/** The number that the text starts with, ready to take a unit: `4k7` gives 4.7. */
+export function numberIn({ text, mark }: Entry): string {
+  const plain = fold(text).replace(/^(\d+)[rkmpnuv](\d+)/i, `$1${mark}$2`);
+  return NUMBER_THEN_UNIT.exec(plain)?.[1] ?? '';
 }

@@ -15,10 +15,19 @@ const table = (stride: number): number[] =>
     E24_DIGITS.filter((_, index) => index % stride === 0).map((digits) => fromDigits(digits, exponent)),
   );
 
+/** The values that pots are sold in, from 100 Ω to 1 MΩ. */
+export const POTS: readonly number[] = [
+  ...range(1, 5).flatMap((exponent) =>
+    [10, 20, 22, 25, 47, 50].map((digits) => fromDigits(digits, exponent)),
+  ),
+  1e6,
+];
+
 const TABLES: Readonly<Record<StandardSeries, readonly number[]>> = {
   E6: table(4),
   E12: table(2),
   E24: table(1),
+  pots: POTS,
 };
 
 /** The series that stands in where one is needed and the user chose none. */
@@ -40,3 +49,17 @@ export const snap = (value: number, series: Series | StandardSeries): number =>
 /** The next standard value strictly above or below. */
 export const stepValue = (value: number, series: StandardSeries, direction: 1 | -1): number | undefined =>
   TABLES[series][direction > 0 ? bisectRight(TABLES[series], value) : bisectLeft(TABLES[series], value) - 1];
+
+/** The `count` standard values on each side of a value, within limits. One that is standard counts as below. */
+export function neighbours(
+  value: number,
+  series: StandardSeries,
+  min: number,
+  max: number,
+  count = 1,
+): number[] {
+  const above = bisectRight(TABLES[series], value);
+  return TABLES[series]
+    .slice(Math.max(above - count, 0), above + count)
+    .filter((near) => near >= min && near <= max);
+}

@@ -46,6 +46,9 @@ export const BASE_UNITS: Readonly<Record<Quantity, Unit>> = {
   count: PIECES,
 };
 
+/** The unit of a number that is typed with none. */
+export const BARE_UNITS: Readonly<Record<Quantity, Unit>> = { ...BASE_UNITS, capacitance: MICROFARAD };
+
 /** Rising order. Capacitors are sold as 4700 µF, never 4.7 mF, and nobody reads kiloseconds. */
 export const PREFIXED_UNITS: Readonly<Partial<Record<Quantity, readonly Unit[]>>> = {
   resistance: [OHM, KILOHM, MEGOHM],

@@ -10,6 +10,9 @@ export const en = {
     save: 'Save',
     undo: 'Undo',
     toDesigner: 'Go to the Designer',
+    retry: 'Try again',
+    done: 'Done',
+    newDesign: 'New design',
   },
   screen: {
     waveform: 'Waveform',
@@ -22,9 +25,12 @@ export const en = {
     guide: 'Guide',
     settings: 'Settings',
     upgrade: 'Upgrade to Pro',
+    solve: 'Solve for a part',
+    measured: 'I measured…',
+    privacy: 'Privacy',
   },
   mode: { astable: 'Astable', mono: 'Monostable', pwm: 'PWM' },
-  answer: { formula: 'Formula', real: 'Real parts', fastest: 'Fastest unit', slowest: 'Slowest unit' },
+  answer: { formula: 'Formula', real: 'Real parts' },
   chip: {
     label: 'Chip',
     choose: 'Chip: {{chip}}. Change',
@@ -36,13 +42,22 @@ export const en = {
   },
   series: { label: 'Resistor series', none: 'None' },
   dielectric: {
-    label: 'Dielectric',
+    label: 'Capacitor kind',
     ceramic: 'Ceramic',
-    c0g: 'C0G',
     film: 'Film',
     electrolytic: 'Electrolytic',
     tantalum: 'Tantalum',
     other: 'Other',
+    c0g: 'C0G',
+  },
+  menu: {
+    design: 'Design',
+    circuit: 'This circuit',
+    library: 'Yours',
+    app: 'App',
+  },
+  crash: {
+    message: 'Something went wrong on this screen. Your designs and your work are safe.',
   },
 } as const;
 
@@ -56,6 +71,9 @@ export const es: Translated<typeof en> = {
     save: 'Guardar',
     undo: 'Deshacer',
     toDesigner: 'Ir al Diseñador',
+    retry: 'Reintentar',
+    done: 'Listo',
+    newDesign: 'Nuevo diseño',
   },
   screen: {
     waveform: 'Forma de onda',
@@ -68,13 +86,14 @@ export const es: Translated<typeof en> = {
     guide: 'Guía',
     settings: 'Ajustes',
     upgrade: 'Pasar a Pro',
+    solve: 'Calcular una pieza',
+    measured: 'He medido…',
+    privacy: 'Privacidad',
   },
   mode: { astable: 'Astable', mono: 'Monoestable', pwm: 'PWM' },
   answer: {
     formula: 'Fórmula',
     real: 'Piezas reales',
-    fastest: 'Unidad más rápida',
-    slowest: 'Unidad más lenta',
   },
   chip: {
     label: 'Chip',
@@ -87,12 +106,21 @@ export const es: Translated<typeof en> = {
   },
   series: { label: 'Serie de resistencias', none: 'Ninguna' },
   dielectric: {
-    label: 'Dieléctrico',
+    label: 'Tipo de condensador',
     ceramic: 'Cerámico',
-    c0g: 'C0G',
     film: 'Película',
     electrolytic: 'Electrolítico',
     tantalum: 'Tantalio',
     other: 'Otro',
+    c0g: 'C0G',
+  },
+  menu: {
+    design: 'Diseñar',
+    circuit: 'Este circuito',
+    library: 'Lo tuyo',
+    app: 'Aplicación',
+  },
+  crash: {
+    message: 'Algo ha fallado en esta pantalla. Tus diseños y tu trabajo están a salvo.',
   },
 };

@@ -3,16 +3,12 @@ import type { Translated } from '../../../types/words';
 export const en = {
   guide: {
     formulas: {
-      title: 'Formulas',
-      astable:
-        'tHigh = ln 2 · (R1 + R2) · C\ntLow = ln 2 · R2 · C\nT = tHigh + tLow,  f = 1 / T\nduty = tHigh / T',
-      mono: 'T = ln 3 · R · C ≈ 1.1 · R · C',
-      pwm: 'tHigh = ln 2 · R1 · C\ntLow = ln 2 · R2 · C\nWith a control voltage:\ntHigh = R1 · C · ln((Vcc − Vctl/2) / (Vcc − Vctl))',
-      body: 'Many calculators round 1 / ln 2 = 1.4427 to 1.44. For 1 kΩ, 10 kΩ and 10 µF they show 6.857 Hz, where the exact formula gives 6.870 Hz.',
+      title: 'Circuits and formulas',
+      body: 'A pot P in series with a resistor adds w · P to it. A control voltage replaces ⅔ Vcc: the ln 2 of a high time becomes ln((Vcc − Vctl/2) / (Vcc − Vctl)), and the ln 3 of a pulse becomes ln(Vcc / (Vcc − Vctl)).\n\nMany calculators round 1 / ln 2 = 1.4427 to 1.44. For 1 kΩ, 10 kΩ and 10 µF they show 6.857 Hz, where the exact formula gives 6.870 Hz.',
     },
     theory: {
       title: 'How a 555 works',
-      body: 'Three equal resistors inside the chip set two levels, ⅓ and ⅔ of the supply. When TRIG falls below the lower level, a latch sets: the output goes high and the discharge transistor turns off. When THRES rises above the upper level, the latch clears: the output goes low and the transistor turns on.\n\nIn an astable, C charges through R1 and R2 and discharges through R2 alone, so the formula’s duty is always over 50 %. The first high time is 1.585 times the others, because C starts from 0 V.\n\nIn a monostable, C is held empty until a trigger arrives, then charges once through R.\n\nIn PWM, a diode carries the charging current past R2, so R1 sets the high time and R2 the low time. A voltage on CONT replaces the upper level, and half of it becomes the lower one.',
+      body: 'Three equal resistors inside the chip set two levels, ⅓ and ⅔ of the supply. When TRIG falls below the lower level, a latch sets: the output goes high and the discharge transistor turns off. When THRES rises above the upper level, the latch clears: the output goes low and the transistor turns on.\n\nAn oscillator’s first high time is 1.585 times the others, because C starts from 0 V.\n\nA voltage on CONT replaces the upper level, and half of it becomes the lower one. Moving it makes a siren, a voltage-controlled oscillator or a pulse modulator.',
     },
     real: {
       title: 'Why real circuits differ',
@@ -24,12 +20,12 @@ export const en = {
       GND: 'Ground.',
       TRIG: 'Below ⅓ Vcc, sets the output high. Overrides THRES.',
       OUT: 'The output.',
-      RESET: 'Below about 0.7 V, forces the output low. Tie it to Vcc if unused.',
+      RESET: 'Forces the output low below about 0.7 V, or 1.1 V on a TLC555. Tie it to Vcc if unused.',
       CONT: 'The upper level. Add 10 nF to ground unless you drive it.',
       THRES: 'Above ⅔ Vcc, sets the output low.',
       DISCH: 'Conducts to ground while the output is low.',
       VCC: 'The positive supply.',
-      dual: 'NE556: pin {{a}} (half A), {{b}} (half B).',
+      dual: 'The NE556 has two timers, A and B, in 14 pins.',
     },
     esr: {
       title: 'Capacitor ESR and leakage',
@@ -43,22 +39,22 @@ export const en = {
       title: 'PWM filtering',
       body: 'An RC low-pass turns PWM into a steady voltage: the duty D times the output’s high level. Peak-to-peak ripple is about D · (1 − D) / (f · R · C) of the swing, and is worst at 50 %. There, 1 % ripple needs R · C of 25 periods.\n\nThe output settles to within 1 % in 4.6 · R · C, so less ripple means a slower response. Raising the frequency improves both. Keep the load at least 100 times R, or buffer the filter.',
     },
+    misses: {
+      title: 'Why a build misses',
+      body: 'The usual cause is the capacitor. It may be 20 % off its marking, and no datasheet can say which way. A wrong C moves the frequency and leaves the duty alone.\n\nIf the duty is off too, look at the resistors and the wiring: a misread multiplier band, R1 and R2 swapped, or a diode the wrong way round.\n\nType your reading into “I measured…”. The app lists the causes that fit, and can work with your capacitor’s true value from then on.',
+    },
   },
 } as const;
 
 export const es: Translated<typeof en> = {
   guide: {
     formulas: {
-      title: 'Fórmulas',
-      astable:
-        'tAlto = ln 2 · (R1 + R2) · C\ntBajo = ln 2 · R2 · C\nT = tAlto + tBajo,  f = 1 / T\nciclo = tAlto / T',
-      mono: 'T = ln 3 · R · C ≈ 1,1 · R · C',
-      pwm: 'tAlto = ln 2 · R1 · C\ntBajo = ln 2 · R2 · C\nCon tensión de control:\ntAlto = R1 · C · ln((Vcc − Vctl/2) / (Vcc − Vctl))',
-      body: 'Muchas calculadoras redondean 1 / ln 2 = 1,4427 a 1,44. Con 1 kΩ, 10 kΩ y 10 µF muestran 6,857 Hz, mientras que la fórmula exacta da 6,870 Hz.',
+      title: 'Circuitos y fórmulas',
+      body: 'Un potenciómetro P en serie con una resistencia le suma w · P. Una tensión de control sustituye a ⅔ Vcc: el ln 2 del tiempo en alto pasa a ser ln((Vcc − Vctl/2) / (Vcc − Vctl)), y el ln 3 del pulso, ln(Vcc / (Vcc − Vctl)).\n\nMuchas calculadoras redondean 1 / ln 2 = 1,4427 a 1,44. Con 1 kΩ, 10 kΩ y 10 µF muestran 6,857 Hz, mientras que la fórmula exacta da 6,870 Hz.',
     },
     theory: {
       title: 'Cómo funciona un 555',
-      body: 'Tres resistencias iguales dentro del chip fijan dos niveles, ⅓ y ⅔ de la alimentación. Cuando TRIG cae por debajo del nivel inferior se activa un biestable: la salida pasa a alto y el transistor de descarga se corta. Cuando THRES supera el nivel superior, el biestable se borra: la salida pasa a bajo y el transistor conduce.\n\nEn un astable, C se carga por R1 y R2 y se descarga solo por R2, así que el ciclo de trabajo de la fórmula siempre supera el 50 %. El primer tiempo en alto es 1,585 veces los demás, porque C parte de 0 V.\n\nEn un monoestable, C se mantiene vacío hasta que llega un disparo y entonces se carga una vez por R.\n\nEn PWM, un diodo desvía de R2 la corriente de carga, de modo que R1 fija el tiempo en alto y R2 el tiempo en bajo. Una tensión en CONT sustituye al nivel superior, y su mitad pasa a ser el inferior.',
+      body: 'Tres resistencias iguales dentro del chip fijan dos niveles, ⅓ y ⅔ de la alimentación. Cuando TRIG cae por debajo del nivel inferior se activa un biestable: la salida pasa a alto y el transistor de descarga se corta. Cuando THRES supera el nivel superior, el biestable se borra: la salida pasa a bajo y el transistor conduce.\n\nEl primer tiempo en alto de un oscilador es 1,585 veces los demás, porque C parte de 0 V.\n\nUna tensión en CONT sustituye al nivel superior, y su mitad pasa a ser el inferior. Al variarla se obtiene una sirena, un oscilador controlado por tensión o un modulador de pulsos.',
     },
     real: {
       title: 'Por qué difiere el circuito real',
@@ -70,12 +66,13 @@ export const es: Translated<typeof en> = {
       GND: 'Masa.',
       TRIG: 'Por debajo de ⅓ Vcc pone la salida en alto. Prevalece sobre THRES.',
       OUT: 'La salida.',
-      RESET: 'Por debajo de unos 0,7 V fuerza la salida a bajo. Conéctalo a Vcc si no lo usas.',
+      RESET:
+        'Fuerza la salida a bajo por debajo de unos 0,7 V, o de 1,1 V en un TLC555. Conéctalo a Vcc si no lo usas.',
       CONT: 'El nivel superior. Añade 10 nF a masa si no le aplicas tensión.',
       THRES: 'Por encima de ⅔ Vcc pone la salida en bajo.',
       DISCH: 'Conduce a masa mientras la salida está en bajo.',
       VCC: 'La alimentación positiva.',
-      dual: 'NE556: pin {{a}} (mitad A), {{b}} (mitad B).',
+      dual: 'El NE556 tiene dos temporizadores, A y B, en 14 pines.',
     },
     esr: {
       title: 'ESR y fugas del condensador',
@@ -88,6 +85,10 @@ export const es: Translated<typeof en> = {
     filtering: {
       title: 'Filtrado de PWM',
       body: 'Un filtro RC de paso bajo convierte el PWM en una tensión continua: el ciclo de trabajo D por el nivel alto de la salida. El rizado de pico a pico es de aproximadamente D · (1 − D) / (f · R · C) de la excursión, y es máximo al 50 %. En ese caso, un rizado del 1 % exige un R · C de 25 periodos.\n\nLa salida se estabiliza al 1 % en 4,6 · R · C, así que menos rizado supone una respuesta más lenta. Subir la frecuencia mejora ambas cosas. Mantén la carga en al menos 100 veces R, o pon un seguidor tras el filtro.',
+    },
+    misses: {
+      title: 'Por qué falla un montaje',
+      body: 'La causa habitual es el condensador. Puede desviarse un 20 % de su marcado, y ninguna hoja de datos dice hacia dónde. Un C equivocado cambia la frecuencia y deja igual el ciclo de trabajo.\n\nSi el ciclo también falla, revisa las resistencias y el cableado: una banda multiplicadora mal leída, R1 y R2 intercambiadas o un diodo al revés.\n\nEscribe tu medida en «He medido…». La app enumera las causas que encajan y puede trabajar desde entonces con el valor real de tu condensador.',
     },
   },
 };

@@ -21,6 +21,7 @@ export const en = {
     test: 'This is a test purchase. Nothing is charged.',
     adLabel: 'Ad',
     ad: 'Pro: worst-case analysis, PDF reports, no ads',
+    buyFor: 'Buy Pro for {{price}}',
   },
 } as const;
 
@@ -45,5 +46,6 @@ export const es: Translated<typeof en> = {
     test: 'Es una compra de prueba. No se cobra nada.',
     adLabel: 'Anuncio',
     ad: 'Pro: análisis del peor caso, informes PDF y sin anuncios',
+    buyFor: 'Comprar Pro por {{price}}',
   },
 };

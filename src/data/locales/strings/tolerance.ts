@@ -14,16 +14,21 @@ export const en = {
     corners: 'Worst-case corners',
     min: 'Minimum',
     max: 'Maximum',
-    conditions: 'R ±{{r}} at {{tcR}}, C ±{{c}} at {{tcC}}, from {{from}} to {{to}}, on real parts.',
-    chipError: 'The {{chip}}’s own initial error, about {{error}}, comes on top.',
+    conditions:
+      'R ±{{r}} at ±{{tcR}}, C ±{{c}} at {{tcC}}, and the {{chip}}’s own ±{{error}}, from {{from}} to {{to}}.',
     stalled:
-      '{{corners}} of {{total}} corners stall, and {{stalled}} of {{runs}} runs. The figures cover the rest.',
+      '{{corners}} of {{total}} corners stall, and {{stalled}} of {{runs}} runs. The duty and the histogram cover the rest.',
     stalls: 'stalls',
     histogram: 'Monte Carlo, {{runs}} runs',
     tornado: 'Sensitivity',
     tornadoKey: 'Solid: the part at its maximum. Hollow: at its minimum.',
     drift: 'Thermal drift',
     driftValue: '{{figure}}: {{change}} per °C',
+    potTolPct: 'P tolerance',
+    potCondition: 'P ±{{p}}, with its wiper where it is now.',
+    nominal: 'Nominal',
+    span: '{{min}} to {{max}}',
+    runsAgain: 'runs',
   },
 } as const;
 
@@ -41,15 +46,20 @@ export const es: Translated<typeof en> = {
     corners: 'Casos extremos',
     min: 'Mínimo',
     max: 'Máximo',
-    conditions: 'R ±{{r}} con {{tcR}}, C ±{{c}} con {{tcC}}, de {{from}} a {{to}}, con piezas reales.',
-    chipError: 'Hay que sumar el error inicial del propio {{chip}}, en torno al {{error}}.',
+    conditions:
+      'R ±{{r}} con ±{{tcR}}, C ±{{c}} con {{tcC}} y el ±{{error}} del propio {{chip}}, de {{from}} a {{to}}.',
     stalled:
-      'Se detienen {{corners}} de {{total}} casos extremos y {{stalled}} de {{runs}} pruebas. Las cifras cubren el resto.',
+      'Se detienen {{corners}} de {{total}} casos extremos y {{stalled}} de {{runs}} pruebas. El ciclo y el histograma cubren el resto.',
     stalls: 'se detiene',
     histogram: 'Montecarlo, {{runs}} pruebas',
     tornado: 'Sensibilidad',
     tornadoKey: 'Barra llena: la pieza en su máximo. Hueca: en su mínimo.',
     drift: 'Deriva térmica',
     driftValue: '{{figure}}: {{change}} por °C',
+    potTolPct: 'Tolerancia de P',
+    potCondition: 'P ±{{p}}, con el cursor donde está ahora.',
+    nominal: 'Nominal',
+    span: 'de {{min}} a {{max}}',
+    runsAgain: 'funciona',
   },
 };

@@ -2,14 +2,19 @@ import type { Translated } from '../../../types/words';
 
 export const en = {
   field: {
-    vcc: 'Supply',
     vctl: 'Control voltage',
-    vctlEmpty: 'Optional: ⅔ Vcc',
-    unit: 'Unit of {{field}}: {{unit}}. Change',
+    vctlEmpty: '⅔ Vcc',
     down: 'Lower {{field}}',
     up: 'Raise {{field}}',
     slider: '{{field}} slider',
     nonStandard: 'non-standard',
+    wiper: 'Wiper',
+    trigger: 'Trigger length',
+    triggerEmpty: 'Brief',
+    none: 'None',
+    pot: 'Potentiometer',
+    marking: 'Marking {{text}}',
+    units: 'Units',
   },
   problem: {
     range: 'Use {{min}} to {{max}}.',
@@ -43,14 +48,19 @@ export const en = {
 
 export const es: Translated<typeof en> = {
   field: {
-    vcc: 'Alimentación',
     vctl: 'Tensión de control',
-    vctlEmpty: 'Opcional: ⅔ Vcc',
-    unit: 'Unidad de {{field}}: {{unit}}. Cambiar',
+    vctlEmpty: '⅔ Vcc',
     down: 'Bajar {{field}}',
     up: 'Subir {{field}}',
     slider: 'Deslizador de {{field}}',
     nonStandard: 'no estándar',
+    wiper: 'Cursor',
+    trigger: 'Duración del disparo',
+    triggerEmpty: 'Breve',
+    none: 'Sin poner',
+    pot: 'Potenciómetro',
+    marking: 'Marcado {{text}}',
+    units: 'Unidades',
   },
   problem: {
     range: 'Usa de {{min}} a {{max}}.',

@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { drawTraceKey } from '../../data/drawings/traceKey';
+import type { Answer } from '../../types/timer';
+import { Picture } from '../controls/Picture';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+import { resultsOf } from '../state/results';
+
+export const ANSWERS = ['formula', 'real'] as const;
+
+export const useLeads = (answer: Answer): boolean =>
+  useDesigner((form) => (resultsOf(form).scope?.lead.answer ?? form.lead) === answer);
+
+/** An answer's name, with a sample of its trace while that is on the graph. A tap makes it lead. */
+export function LeadKey({ answer, children }: PropsWithChildren<{ readonly answer: Answer }>): ReactNode {
+  const { t } = useWords();
+  const { designer } = useAppState().forms;
+  const leads = useLeads(answer);
+  const standsOut = useDesigner((form) => resultsOf(form).scope?.standsOut);
+  return (
+    <Pressable
+      testID={`lead-${answer}`}
+      role="radio"
+      aria-checked={leads}
+      onPress={() => designer.setState({ lead: answer })}
+      className="min-h-11 flex-1 justify-center active:opacity-60"
+    >
+      <View className="flex-row items-center gap-2">
+        <Txt
+          size="caption"
+          ink={leads ? 'text' : 'muted'}
+          bold={leads}
+          maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
+        >
+          {t(`answer.${answer}`)}
+        </Txt>
+        {(leads || standsOut) && <Picture drawing={drawTraceKey(answer, leads)} />}
+      </View>
+      {children}
+    </Pressable>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ANSWER_INKS } from '../../data/drawings/traceKey';
+import { partText } from '../../data/locales/names';
+import { refOf } from '../../data/timer/parts';
+import type { Circuit, PartName } from '../../types/circuit';
+import type { Answer, Warning } from '../../types/timer';
+import { Row } from '../controls/Row';
+import { Hint, Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+
+interface PartsRowProps {
+  readonly testID: string;
+  readonly circuit: Circuit;
+  readonly parts: readonly PartName[];
+  /** What the parts give on the answer aimed at, and how that misses the target. */
+  readonly aim: Answer;
+  readonly gives: string;
+  readonly miss?: string;
+  readonly notes?: readonly string[];
+  readonly caution?: string;
+  readonly warnings: readonly Warning[];
+  readonly onPress: () => void;
+}
+
+/** Some parts to choose, in columns that line up from row to row. */
+export function PartsRow({
+  circuit,
+  parts,
+  aim,
+  gives,
+  miss,
+  notes,
+  caution,
+  warnings,
+  ...row
+}: PartsRowProps): ReactNode {
+  const words = useWords();
+  const cautions = [
+    ...(caution ? [caution] : []),
+    ...warnings.map(({ code }) => words.t(`warningName.${code}`)),
+  ];
+  return (
+    <Row {...row} className="rounded border border-line bg-panel">
+      <View className="flex-1">
+        <View className="flex-row flex-wrap">
+          {parts.map((part) => (
+            <Txt
+              key={part}
+              size="custom"
+              bold
+              figures
+              numberOfLines={1}
+              className="min-w-[33%] pr-1 text-[15px] leading-6"
+            >
+              <Hint>{`${refOf(part, circuit.topology)} `}</Hint>
+              {`${partText(part, circuit[part], words)} `}
+            </Txt>
+          ))}
+        </View>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Txt size="small" ink={ANSWER_INKS[aim]} bold figures>{`${gives} `}</Txt>
+          {miss && <Txt size="small" figures>{`${miss} `}</Txt>}
+        </View>
+        {notes && <Txt size="caption" ink="muted">{`${notes.join(' · ')} `}</Txt>}
+        {cautions.length > 0 && (
+          <Txt size="small" ink="caution" bold>
+            {cautions.join(' · ')}
+          </Txt>
+        )}
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { dutyRule, mainField, mainRule } from '../../data/forms/signal';
+import type { Topology } from '../../types/circuit';
+import type { SignalForm } from '../../types/forms';
+import type { Answer } from '../../types/timer';
+import { Choice } from '../controls/Choice';
+import { NumberField, type NumberFieldProps } from '../controls/NumberField';
+import { useWords } from '../controls/words';
+
+interface SignalFieldProps extends Partial<
+  Pick<NumberFieldProps, 'label' | 'placeholder' | 'required' | 'autoFocus'>
+> {
+  readonly id: string;
+  readonly form: SignalForm;
+  readonly onChange: (changes: Partial<SignalForm>) => void;
+}
+
+/** A frequency or period, or a monostable's pulse. */
+export function MainField({
+  form,
+  topology,
+  onChange,
+  ...field
+}: SignalFieldProps & { readonly topology: Topology }): ReactNode {
+  const { t } = useWords();
+  const name = mainField(topology);
+  return (
+    <NumberField
+      {...field}
+      key={name}
+      testID={field.id}
+      label={field.label ?? t(topology.oneShot ? 'monoFigure.high' : 'signal.rate')}
+      entry={form[name]}
+      rule={mainRule(topology)}
+      onChange={(entry) => onChange({ [name]: entry })}
+    />
+  );
+}
+
+export function DutyField({ form, onChange, ...field }: SignalFieldProps): ReactNode {
+  const { t } = useWords();
+  return (
+    <NumberField
+      placeholder={t('signal.optional')}
+      {...field}
+      testID={field.id}
+      label={t('signal.duty')}
+      entry={form.duty}
+      rule={dutyRule(form)}
+      onChange={(duty) => onChange({ duty })}
+    />
+  );
+}
+
+const AIMS = ['real', 'formula'] as const;
+
+interface AimChoiceProps {
+  readonly id: string;
+  readonly value: Answer;
+  readonly onChange: (aim: Answer) => void;
+}
+
+export function AimChoice(props: AimChoiceProps): ReactNode {
+  const { t } = useWords();
+  return <Choice {...props} label={t('signal.aim')} options={AIMS} name={(aim) => t(`answer.${aim}`)} />;
+}

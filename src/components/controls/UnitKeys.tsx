@@ -1,0 +1,62 @@
+import { createContext, type PropsWithChildren, type ReactNode, use, useState } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
+import type { Unit } from '../../types/values';
+import { IconButton } from './Button';
+import { DISPLAY_TEXT_SCALE } from './theme';
+import { Txt } from './Txt';
+import { useWords } from './words';
+
+export const UNIT_KEYS_HEIGHT = 48;
+
+/** The keys of the field being edited. */
+interface Keys {
+  readonly units: readonly Unit[];
+  readonly onUnit: (unit: Unit) => void;
+}
+
+const KeysContext = createContext<StoreApi<Keys | undefined> | undefined>(undefined);
+
+export const useUnitKeys = (): StoreApi<Keys | undefined> => use(KeysContext)!;
+
+export const useIsEditing = (): boolean => useStore(useUnitKeys(), (keys) => keys !== undefined);
+
+/** In a browser, pressing a key would first take the focus from the field. */
+const KEEPS_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
+
+/** A phone's keypad has no letters. This lays the edited field's units over the foot of its parent. */
+export function UnitKeys(): ReactNode {
+  const { t } = useWords();
+  const keys = useStore(useUnitKeys());
+  if (!keys) return null;
+  return (
+    <View
+      {...KEEPS_FOCUS}
+      role="toolbar"
+      aria-label={t('field.units')}
+      className="absolute inset-x-0 bottom-0 flex-row justify-end border-t border-edge bg-panel"
+      style={{ height: UNIT_KEYS_HEIGHT }}
+    >
+      {keys.units.map((unit) => (
+        <Pressable
+          key={unit.symbol}
+          testID={`unit-${unit.symbol}`}
+          role="button"
+          onPress={() => keys.onUnit(unit)}
+          className="max-w-32 flex-1 items-center justify-center border-r border-line active:bg-tint"
+        >
+          <Txt bold ink="accent" maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
+            {unit.symbol}
+          </Txt>
+        </Pressable>
+      ))}
+      <IconButton testID="done" icon="check" label={t('action.done')} onPress={() => Keyboard.dismiss()} />
+    </View>
+  );
+}
+
+/** Joins some fields to their row of keys. The app has one, and each sheet its own. */
+export function UnitKeysProvider({ children }: PropsWithChildren): ReactNode {
+  const [keys] = useState(() => createStore<Keys | undefined>(() => undefined));
+  return <KeysContext value={keys}>{children}</KeysContext>;
+}

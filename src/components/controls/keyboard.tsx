@@ -1,0 +1,25 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+export { KeyboardAvoidingView, KeyboardProvider, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+export interface KeyboardScrollProps extends ScrollViewProps {
+  readonly ref?: Ref<Pick<ScrollView, 'scrollTo'>>;
+  /** Room to keep between the field being edited and the keyboard. */
+  readonly clearance: number;
+}
+
+/** Keeps the field being edited in view, also when the keyboard makes the views around it shrink. */
+export function KeyboardScroll({ ref, clearance, ...props }: KeyboardScrollProps): ReactNode {
+  const view = useRef<KeyboardAwareScrollViewRef>(null);
+  useImperativeHandle(ref, () => view.current!);
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      ref={view}
+      bottomOffset={clearance}
+      onLayout={() => view.current?.assureFocusedInputVisible()}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { circuitFormOf, entryAt, rulesOf, topologyOf } from '../../data/forms/designer';
+import { withEntry } from '../../data/forms/edits';
+import { WIPER } from '../../data/forms/rules';
+import { snappingFor } from '../../data/forms/stops';
+import { fieldLabel } from '../../data/locales/names';
+import { readField, valueOf } from '../../data/values/entry';
+import { snap } from '../../data/values/series';
+import type { DesignerField } from '../../types/forms';
+import type { Entry, FieldRule, Series } from '../../types/values';
+import { NumberField, type NumberFieldProps } from '../controls/NumberField';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+
+export interface FieldState {
+  readonly label: string;
+  readonly entry: Entry;
+  readonly rule: FieldRule;
+  readonly series: Series;
+  /** What the results use. */
+  readonly value?: number;
+}
+
+/** One of the Designer's fields. Edits to the others do not render its user again. */
+export function useFieldState(field: DesignerField): FieldState {
+  const words = useWords();
+  const topology = useDesigner(topologyOf);
+  const entry = useDesigner((form) => entryAt(form, field));
+  // A field that has just left the circuit is read once more before it is taken off the screen.
+  const rule = useDesigner(useShallow((form) => rulesOf(form)[field] ?? WIPER));
+  const series = useDesigner((form) => circuitFormOf(form).series);
+  const typed = valueOf(readField(entry, rule));
+  const value = typed && snap(typed, snappingFor(field, series));
+  return { label: fieldLabel(field, topology, words), entry, rule, series, value };
+}
+
+interface CircuitFieldProps extends Partial<
+  Pick<NumberFieldProps, 'label' | 'placeholder' | 'aside' | 'after'>
+> {
+  readonly field: DesignerField;
+}
+
+export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode {
+  const { forms, display } = useAppState();
+  const { label, entry, rule, series } = useFieldState(field);
+  const { id, mode } = useDesigner(topologyOf);
+  const input = useRef<TextInput>(null);
+  const wanted = useStore(display.store, (state) => state.wanted === field);
+  useEffect(() => {
+    if (!wanted) return;
+    input.current?.focus();
+    display.store.setState({ wanted: undefined });
+  }, [wanted, display]);
+
+  // A field settles as it leaves the screen, when another circuit may already have been chosen.
+  const onChange = (changed: Entry): void =>
+    forms.designer.setState((form) => {
+      const own = { ...form, mode, tabs: { ...form.tabs, [mode]: id } };
+      const { vcc, circuits } = withEntry(own, field, changed);
+      return { vcc, circuits };
+    });
+
+  return (
+    <NumberField
+      label={label}
+      {...props}
+      ref={input}
+      id={field}
+      entry={entry}
+      rule={rule}
+      series={snappingFor(field, series)}
+      onChange={onChange}
+      onEnter={() => display.store.setState({ active: field })}
+    />
+  );
+}

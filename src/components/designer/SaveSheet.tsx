@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { circuitFormOf } from '../../data/forms/designer';
+import { withOwn } from '../../data/forms/edits';
+import { suggestedName } from '../../data/locales/names';
+import { circuitOf, contentsOf, isSameCircuit, roomFor } from '../../data/saved/designs';
+import { newRecord, withRecord } from '../../data/saved/records';
+import { analyse } from '../../data/timer/analyse';
+import type { Design } from '../../types/saved';
+import type { Analysis } from '../../types/timer';
+import { ANSWERS } from '../circuit/LeadKey';
+import { useWords } from '../controls/words';
+import { NameSheet } from '../saved/NameSheet';
+import { updateRecord } from '../state/actions';
+import { useAppState } from '../state/appState';
+import { useDesigner, useIsPro, useOpenDesign } from '../state/hooks';
+import { useRoutes } from '../state/routes';
+
+export function SaveSheet({
+  analysis,
+  onClose,
+}: {
+  readonly analysis: Analysis;
+  readonly onClose: () => void;
+}): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const routes = useRoutes();
+  const app = useAppState();
+  const { designs, forms, notices, services } = app;
+  const isPro = useIsPro();
+  const opened = useOpenDesign();
+  const own = useDesigner(circuitFormOf);
+  const suggested = suggestedName(
+    analysis,
+    useDesigner((form) => form.lead),
+    words,
+  );
+  const contents = contentsOf(analysis.circuit, own);
+
+  // A name that the app suggested states a figure, and would misstate it once the circuit has changed.
+  const wasSuggested = (design: Design): boolean =>
+    ANSWERS.some((answer) => design.name === suggestedName(analyse(circuitOf(design)), answer, words));
+
+  async function store(design: Design): Promise<void> {
+    if (!designs.update(withRecord(design))) return;
+    forms.designer.setState((form) => withOwn(form, { designId: design.id }));
+    if (await designs.stored()) notices.show('saved', { name: design.name });
+  }
+
+  async function saveAsNew(name: string): Promise<void> {
+    // After a failed write the design is already in the list, and saving again must not make a second.
+    if (opened && isSameCircuit(opened, analysis.circuit) && !(await designs.stored()))
+      return store({ ...opened, ...contents, name });
+    if (roomFor(designs.store.getState().records, isPro) === 0) return routes.navigate('historyFull');
+    const record = newRecord(services);
+    return store({ ...record, name, ...contents, updatedAt: record.createdAt });
+  }
+
+  const update = (design: Design, name: string): boolean =>
+    updateRecord(app, designs, [design, { ...design, ...contents, name, updatedAt: services.now() }], name);
+
+  return (
+    <NameSheet
+      title={t('history.saveTitle')}
+      name={opened && !wasSuggested(opened) ? opened.name : suggested}
+      actions={[
+        ...(opened
+          ? [
+              {
+                testID: 'save-update',
+                label: t('history.update'),
+                onSave: (name: string) => update(opened, name),
+              },
+            ]
+          : []),
+        { testID: 'save-confirm', label: t(opened ? 'history.saveAsNew' : 'action.save'), onSave: saveAsNew },
+      ]}
+      onClose={onClose}
+    />
+  );
+}

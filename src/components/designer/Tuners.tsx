@@ -1,0 +1,91 @@
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { entryAt, supplyOf } from '../../data/forms/designer';
+import { withEntry } from '../../data/forms/edits';
+import { snappingFor, stopFrom, stopsOf } from '../../data/forms/stops';
+import { partStyle } from '../../data/locales/names';
+import { entryOf, valueOf } from '../../data/values/entry';
+import { formatPart } from '../../data/values/format';
+import { parseEntry } from '../../data/values/parse';
+import { nearestIndex, snap } from '../../data/values/series';
+import type { PartName } from '../../types/circuit';
+import type { DesignerField } from '../../types/forms';
+import type { Adjusted } from '../controls/Adjustable';
+import { IconButton } from '../controls/Button';
+import { Slider } from '../controls/Slider';
+import { Wheel } from '../controls/Wheel';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+import { type FieldState, useFieldState } from './CircuitField';
+
+interface Tuning extends FieldState {
+  readonly stops: readonly number[];
+  readonly adjusted: Adjusted;
+  readonly set: (value: number) => void;
+}
+
+/** An empty field's control rests at `unset`. */
+function useTuning(field: DesignerField, unset: number): Tuning {
+  const { t, style } = useWords();
+  const { forms, display } = useAppState();
+  const state = useFieldState(field);
+  const { label, rule, series, value } = state;
+  const stops = useMemo(() => stopsOf(field, rule, series), [field, rule, series]);
+  return {
+    ...state,
+    stops,
+    adjusted: {
+      testID: `slider-${field}`,
+      label: t('field.slider', { field: label }),
+      valueText: formatPart(value, rule.quantity, partStyle(style)),
+      stop: nearestIndex(stops, value ?? unset),
+      last: stops.length - 1,
+    },
+    set(wanted) {
+      display.store.setState({ active: field });
+      forms.designer.setState((form) => withEntry(form, field, entryOf(wanted, rule.quantity)));
+    },
+  };
+}
+
+/** Steps a part through its standard values: by one with the keys, and by many with the wheel between them. */
+export function PartTuner({ part }: { readonly part: PartName }): ReactNode {
+  const { t } = useWords();
+  const { designer } = useAppState().forms;
+  const usual = part === 'c' ? 100e-9 : 10e3;
+  const { label, rule, series, stops, adjusted, set } = useTuning(part, usual);
+
+  function step(steps: number): void {
+    // Read afresh, since a drag may take several steps between two renders. Out of range comes back into it.
+    const typed = valueOf(parseEntry(entryAt(designer.getState(), part), rule.quantity));
+    set(typed && typed > 0 ? stopFrom(stops, snap(typed, snappingFor(part, series)), steps) : usual);
+  }
+
+  return (
+    <View className="flex-[1.8] flex-row rounded border border-line bg-panel">
+      <IconButton
+        testID={`down-${part}`}
+        icon="minus"
+        ink="accent"
+        label={t('field.down', { field: label })}
+        onPress={() => step(-1)}
+      />
+      <Wheel {...adjusted} onStep={step} />
+      <IconButton
+        testID={`up-${part}`}
+        icon="plus"
+        ink="accent"
+        label={t('field.up', { field: label })}
+        onPress={() => step(1)}
+      />
+    </View>
+  );
+}
+
+/** The wiper, or the control voltage, which rests at ⅔ of the supply. */
+export function LevelTuner({ field }: { readonly field: 'wiper' | 'vctl' }): ReactNode {
+  const unset = useDesigner((form) => (field === 'wiper' ? 50 : (2 * (supplyOf(form) ?? 0)) / 3));
+  const { value, stops, adjusted, set } = useTuning(field, unset);
+  return <Slider {...adjusted} onChange={(stop) => stops[stop] !== value && set(stops[stop]!)} />;
+}

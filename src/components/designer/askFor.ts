@@ -1,0 +1,17 @@
+import { topologyOf } from '../../data/forms/designer';
+import type { Topology } from '../../types/circuit';
+import type { DesignerField } from '../../types/forms';
+import type { AppState } from '../state/appState';
+
+/** The fields that wait behind one row. */
+export const optionalFields = ({ ownPot, oneShot }: Topology): DesignerField[] => [
+  ...(ownPot ? [] : (['pot', 'wiper'] as const)),
+  'vctl',
+  ...(oneShot ? (['trigger'] as const) : []),
+];
+
+/** Brings a field into view, and gives it the focus. */
+export function askFor({ display, forms }: AppState, field: DesignerField): void {
+  const folded = optionalFields(topologyOf(forms.designer.getState())).includes(field);
+  display.store.setState({ wanted: field, ...(folded && { moreOpen: true }) });
+}

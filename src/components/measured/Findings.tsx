@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { withOwn } from '../../data/forms/edits';
+import { aimedAt } from '../../data/forms/solve';
+import { namedPartText, partText } from '../../data/locales/names';
+import { suspectText } from '../../data/locales/targetText';
+import { diagnose } from '../../data/measuring/diagnose';
+import { leadTimes } from '../../data/timer/scope';
+import { formatChange, formatRough } from '../../data/values/format';
+import type { Circuit } from '../../types/circuit';
+import type { Target } from '../../types/target';
+import { Button } from '../controls/Button';
+import { Caution } from '../controls/Caution';
+import { Heading, Hint, Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { replaceCircuit } from '../state/actions';
+import { useAppState } from '../state/appState';
+import { resultsOf } from '../state/results';
+import { goHome, useRoutes } from '../state/routes';
+
+function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly farads: number }): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  const routes = useRoutes();
+  const app = useAppState();
+  const { designer, solve } = app.forms;
+  const [factor, marked] = [farads / circuit.c, partText('c', circuit.c, words)];
+
+  // What the lead showed until now is what the user set out to get.
+  function takeIt(): void {
+    const { scope } = resultsOf(designer.getState());
+    if (scope) solve.setState(aimedAt(circuit, leadTimes(scope)), true);
+    replaceCircuit(app, 'applied', namedPartText({ ...circuit, c: farads }, 'c', words), (form) => ({
+      ...withOwn(form, { measuredC: farads }),
+      lead: 'real',
+    }));
+    goHome(routes);
+    routes.navigate('solve');
+  }
+
+  return (
+    <View className="gap-2 rounded border border-line bg-panel p-3">
+      <View accessible>
+        <Hint>{t('measured.implied')}</Hint>
+        <Txt
+          testID="measured-c"
+          size="custom"
+          ink="real"
+          bold
+          figures
+          numberOfLines={1}
+          className="text-[26px] leading-8"
+        >
+          {partText('c', farads, words)}
+        </Txt>
+        <Txt testID="measured-off" size="small">
+          {factor < 2
+            ? t('measured.off', {
+                change: formatChange(Number((100 * (factor - 1)).toFixed(1)), style),
+                marked,
+              })
+            : t('measured.times', { factor: formatRough(factor, 'count', style), marked })}
+        </Txt>
+      </View>
+      <Button testID="measured-use" look="primary" label={t('measured.use')} onPress={takeIt} />
+      <Hint>{t('measured.useHint')}</Hint>
+    </View>
+  );
+}
+
+/** What a reading says. A reason not to blame C comes first, and then nothing is offered for use. */
+export function Findings({
+  circuit,
+  reading,
+}: {
+  readonly circuit: Circuit;
+  readonly reading: Target;
+}): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  const { impliedC, objection, expectedDuty, suspects } = diagnose(circuit, reading);
+  return (
+    <View className="gap-3">
+      {objection ? (
+        <Caution
+          testID={`measured-objection-${objection}`}
+          text={t(`measured.objection.${objection}`, { duty: formatRough(expectedDuty, 'percent', style) })}
+        />
+      ) : (
+        <Implied circuit={circuit} farads={impliedC!} />
+      )}
+      {objection !== 'control' && <Heading>{t('measured.suspects')}</Heading>}
+      {objection !== 'control' && suspects.length === 0 && (
+        <Hint testID="no-suspect">{t('measured.none')}</Hint>
+      )}
+      {suspects.map((suspect, index) => (
+        <View key={suspect.name} testID={`suspect-${suspect.name}`} accessible className="flex-row gap-2">
+          <Txt bold ink="muted" figures>{`${index + 1}. `}</Txt>
+          <Txt className="flex-1">{suspectText(suspect, circuit, words)}</Txt>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { withCircuit } from '../../data/forms/edits';
+import { namedPartText } from '../../data/locales/names';
+import { achievedText, missText } from '../../data/locales/targetText';
+import { reverseSearch } from '../../data/search/reverse';
+import { modelOf } from '../../data/timer/analyse';
+import { figuresOf } from '../../data/timer/figures';
+import { fittedParts } from '../../data/timer/parts';
+import { formatRough } from '../../data/values/format';
+import type { Circuit } from '../../types/circuit';
+import type { ReverseQuery } from '../../types/reverse';
+import type { Timing } from '../../types/timer';
+import { PartsRow } from '../circuit/PartsRow';
+import { Caution } from '../controls/Caution';
+import { Hint } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { replaceCircuit } from '../state/actions';
+import { useAppState } from '../state/appState';
+import { goHome, useRoutes } from '../state/routes';
+
+export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  const routes = useRoutes();
+  const app = useAppState();
+  const { target, aim, series, setup } = query;
+  const { rows, inWindow } = reverseSearch(query);
+  const addsDiode = ({ topology }: Circuit): boolean => topology !== setup.topology;
+  const allAddDiode = rows.every(({ circuit }) => addsDiode(circuit));
+
+  function load(circuit: Circuit): void {
+    const parts = fittedParts(circuit).map((part) => namedPartText(circuit, part, words));
+    replaceCircuit(app, 'applied', parts.join(', '), (form) => ({
+      ...withCircuit(form, circuit, { series, designId: undefined }),
+      lead: aim,
+    }));
+    goHome(routes);
+  }
+
+  function notesOn(circuit: Circuit): string[] {
+    const { supplyAverage } = figuresOf(circuit, modelOf(circuit, 'real').timing(circuit) as Timing);
+    return [
+      t(circuit.topology.oneShot ? 'reverse.drawsInPulse' : 'reverse.draws', {
+        current: formatRough(supplyAverage, 'current', style),
+      }),
+      ...(circuit.dielectric ? [t(`dielectric.${circuit.dielectric}`)] : []),
+      ...(addsDiode(circuit) && !allAddDiode ? [t('reverse.diode')] : []),
+    ];
+  }
+
+  if (rows.length === 0) return <Caution testID="reverse-none" text={t('reverse.noDuty')} />;
+  return (
+    <View className="gap-2">
+      {!inWindow && <Caution testID="reverse-none" text={t('reverse.none')} />}
+      <Hint testID="reverse-heading">{t(allAddDiode ? 'reverse.withDiode' : 'reverse.hint')}</Hint>
+      {rows.map(({ circuit, times, warnings }, rank) => (
+        <PartsRow
+          key={rank}
+          testID="reverse-row"
+          circuit={circuit}
+          parts={fittedParts(circuit)}
+          aim={aim}
+          gives={achievedText(target, circuit.topology, times, words)}
+          miss={missText(target, circuit.topology, times, words)}
+          notes={notesOn(circuit)}
+          caution={inWindow ? undefined : t('reverse.outOfTolerance')}
+          warnings={warnings}
+          onPress={() => load(circuit)}
+        />
+      ))}
+    </View>
+  );
+}

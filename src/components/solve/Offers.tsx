@@ -1,0 +1,144 @@
+import { least } from 'd3-array';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { circuitFormOf } from '../../data/forms/designer';
+import { withCircuit } from '../../data/forms/edits';
+import { namedPartText, partStyle, partText } from '../../data/locales/names';
+import { achievedText, mainText, missText, obstacleText } from '../../data/locales/targetText';
+import { worstMiss } from '../../data/search/ranking';
+import { refOf } from '../../data/timer/parts';
+import { formatRough, formatRounded } from '../../data/values/format';
+import { snap } from '../../data/values/series';
+import type { Circuit } from '../../types/circuit';
+import type { Offer, Solution } from '../../types/solve';
+import type { Target } from '../../types/target';
+import type { Answer } from '../../types/timer';
+import { PartsRow } from '../circuit/PartsRow';
+import { Caution } from '../controls/Caution';
+import { Heading, Hint, Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { replaceCircuit } from '../state/actions';
+import { useAppState } from '../state/appState';
+import { goHome, useRoutes } from '../state/routes';
+
+interface Asked {
+  readonly target: Target;
+  readonly aim: Answer;
+}
+
+function OfferRow({
+  testID,
+  offer,
+  target,
+  aim,
+}: Asked & { readonly testID: string; readonly offer: Offer }): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  const routes = useRoutes();
+  const app = useAppState();
+  const { circuit, changed, times, warnings, wastedPct } = offer;
+  const { topology } = circuit;
+
+  function apply(): void {
+    const parts = changed.map((part) => namedPartText(circuit, part, words));
+    replaceCircuit(app, 'applied', parts.join(', '), (form) => {
+      // A series would snap an exact resistor away again.
+      const { series } = circuitFormOf(form);
+      const onSeries = [circuit.r1, circuit.r2].every((ohms) => ohms === 0 || snap(ohms, series) === ohms);
+      return { ...withCircuit(form, circuit, { series: onSeries ? series : 'none' }), lead: aim };
+    });
+    goHome(routes);
+  }
+
+  const [from = '', to = ''] = times.map((each) => mainText(target, topology, each, words));
+  const told =
+    wastedPct === undefined
+      ? {
+          gives: achievedText(target, topology, times[0]!, words),
+          miss: testID === 'solve-standard' ? missText(target, topology, times[0]!, words) : undefined,
+        }
+      : {
+          gives: t('solve.span', { from, to }),
+          notes: [t('solve.wasted', { pct: formatRough(Math.round(wastedPct), 'percent', style) })],
+        };
+  return (
+    <PartsRow
+      {...told}
+      testID={testID}
+      circuit={circuit}
+      parts={changed}
+      aim={aim}
+      warnings={warnings}
+      onPress={apply}
+    />
+  );
+}
+
+/** The nearest standard value of a single part, in a sentence. */
+function Advice({
+  standard,
+  target,
+}: {
+  readonly standard: readonly Offer[];
+  readonly target: Target;
+}): ReactNode {
+  const words = useWords();
+  const best = least(standard, ({ circuit, times }) =>
+    Math.abs(worstMiss(target, circuit.topology, times[0]!).pct),
+  );
+  if (best?.changed.length !== 1) return null;
+  const [{ circuit }, part] = [best, best.changed[0]!];
+  return (
+    <Txt testID="solve-advice">
+      {words.t('solve.advice', {
+        target: formatRounded(target.value, target.quantity, partStyle(words.style), target.unit),
+        part: refOf(part, circuit.topology),
+        value: partText(part, circuit[part], words),
+      })}
+    </Txt>
+  );
+}
+
+export function Offers({
+  solution,
+  circuit,
+  ...asked
+}: Asked & { readonly solution: Solution; readonly circuit: Circuit }): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  if (solution.kind === 'unreachable') {
+    const { obstacle, remedy } = solution;
+    const next = !remedy && 'nearest' in obstacle ? ` ${t('solve.obstacle.noRemedy')}` : '';
+    return (
+      <View className="gap-2">
+        <Caution
+          testID="solve-unreachable"
+          text={obstacleText(obstacle, asked.target, circuit, words) + next}
+        />
+        {remedy && (
+          <>
+            <Heading>{t('solve.remedy')}</Heading>
+            <OfferRow {...asked} testID="solve-remedy" offer={remedy} />
+          </>
+        )}
+      </View>
+    );
+  }
+  const { exact, standard } = solution;
+  return (
+    <View className="gap-2">
+      <Advice standard={standard} target={asked.target} />
+      {exact && (
+        <>
+          <Heading>{t('solve.exact')}</Heading>
+          <OfferRow {...asked} testID="solve-exact" offer={exact} />
+        </>
+      )}
+      {standard.length > 0 && <Heading>{t('solve.standard')}</Heading>}
+      {standard.map((offer, index) => (
+        <OfferRow key={index} {...asked} testID="solve-standard" offer={offer} />
+      ))}
+      <Hint>{t('solve.hint')}</Hint>
+    </View>
+  );
+}

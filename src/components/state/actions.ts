@@ -1,0 +1,74 @@
+import { circuitIdOf } from '../../data/forms/designer';
+import { withoutOpened } from '../../data/forms/edits';
+import { type Identified, withoutRecord, withRecord } from '../../data/saved/records';
+import type { Slot } from '../../data/saved/slot';
+import { setWork, startingWork, workIn } from '../../data/saved/work';
+import type { DesignerForm } from '../../types/forms';
+import type { Shelf } from '../../types/saved';
+import type { ShareOutcome } from '../../types/services';
+import type { AppState } from './appState';
+import type { Notice } from './notices';
+
+/** Puts other parts into the Designer, in a way that can be undone. */
+export function replaceCircuit(
+  { forms: { designer }, display, notices }: AppState,
+  notice: Notice['name'],
+  subject: string,
+  change: (form: DesignerForm) => DesignerForm,
+): void {
+  const show = (form: DesignerForm): void => {
+    designer.setState(form, true);
+    display.store.setState({ moreOpen: undefined });
+    display.fit();
+  };
+  const before = designer.getState();
+  const after = change(before);
+  show(after);
+  notices.offerUndo(notice, subject, () =>
+    show(withoutOpened(designer.getState(), before, circuitIdOf(after))),
+  );
+}
+
+/** Puts every tab and form back to its start, and stays on the same tab. */
+export function startAfresh({ forms, settings, display, notices }: AppState): void {
+  const show = (work: ReturnType<typeof workIn>): void => {
+    setWork(forms, work);
+    display.store.setState({ moreOpen: undefined });
+    display.fit();
+  };
+  const before = workIn(forms);
+  const fresh = startingWork(settings.store.getState());
+  show({ ...fresh, designer: { ...fresh.designer, mode: before.designer.mode } });
+  notices.offerUndo('newDesign', '', () => show(before));
+}
+
+export function deleteRecord<Item extends Identified>(
+  { notices }: AppState,
+  slot: Slot<Shelf<Item>>,
+  item: Item,
+  name: string,
+): void {
+  slot.update(withoutRecord(item));
+  notices.offerUndo('deleted', name, () => slot.update(withRecord(item)));
+}
+
+/** Replaces a record, in a way that can be undone. Gives false if there is no room for it. */
+export function updateRecord<Item extends Identified>(
+  { notices }: AppState,
+  slot: Slot<Shelf<Item>>,
+  [old, changed]: readonly [Item, Item],
+  name: string,
+): boolean {
+  if (!slot.update(withRecord(changed))) return false;
+  notices.offerUndo('updated', name, () => slot.update(withRecord(old)));
+  return true;
+}
+
+/** Runs a share, and says so if it cannot be done. */
+export async function share({ notices }: AppState, job: () => Promise<ShareOutcome>): Promise<void> {
+  try {
+    if ((await job()) === 'unavailable') notices.show('sharingUnavailable');
+  } catch {
+    notices.show('shareFailed');
+  }
+}

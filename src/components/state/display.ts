@@ -1,0 +1,55 @@
+import { createStore, type StoreApi } from 'zustand';
+import { heldSpan } from '../../data/drawings/timeView';
+import { circuitIdOf, entryAt, rulesOf } from '../../data/forms/designer';
+import type { DesignerField, DesignerForm } from '../../types/forms';
+import type { Scope } from '../../types/scope';
+import { resultsOf } from './results';
+
+/** How the Designer is being looked at. It outlasts a visit to another screen. */
+export interface DisplayState {
+  readonly shows: 'graph' | 'schematic';
+  /** The last graph that there was, and the time that it spans. */
+  readonly graph?: { readonly scope: Scope; readonly span: number };
+  /** The field that was touched last, and one that is asked to take focus. */
+  readonly active?: DesignerField;
+  readonly wanted?: DesignerField;
+  /** Until the user folds or unfolds them, the optional parts show if any is in use. */
+  readonly moreOpen?: boolean;
+}
+
+export interface Display {
+  readonly store: StoreApi<DisplayState>;
+  /** Goes back to three periods. */
+  readonly fit: () => void;
+}
+
+const isBeingTyped = (form: DesignerForm): boolean =>
+  (Object.keys(rulesOf(form)) as DesignerField[]).some((field) => entryAt(form, field).draft);
+
+/** Holds the time scale through edits, so that the trace moves. */
+export function createDisplay(designer: StoreApi<DesignerForm>): Display {
+  const store = createStore<DisplayState>(() => ({ shows: 'graph' }));
+  /** The span from before the typing began. On the way from 10 to 22 lies 2, which must not cost the scale. */
+  let rested: number | undefined;
+
+  function follow(form: DesignerForm, shown?: number): void {
+    const { scope } = resultsOf(form);
+    if (!scope) return;
+    const span = heldSpan(scope, rested, shown);
+    if (rested === undefined || !isBeingTyped(form)) rested = span;
+    store.setState({ graph: { scope, span } });
+  }
+
+  function fit(): void {
+    rested = undefined;
+    store.setState({ graph: undefined });
+    follow(designer.getState());
+  }
+
+  designer.subscribe((form, before) => {
+    if (circuitIdOf(form) === circuitIdOf(before)) return follow(form, store.getState().graph?.span);
+    store.setState({ active: undefined, moreOpen: undefined });
+    fit();
+  });
+  return { store, fit };
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { circuitFormOf } from '../../data/forms/designer';
+import { readyValue } from '../../data/forms/outcome';
+import { readTolerance } from '../../data/forms/tolerance';
+import type { Circuit } from '../../types/circuit';
+import type { DesignerForm } from '../../types/forms';
+import type { Design } from '../../types/saved';
+import type { Tolerances } from '../../types/tolerance';
+import { useAppState } from './appState';
+import { type Results, resultsOf } from './results';
+
+export const useIsPro = (): boolean => useStore(useAppState().settings.store, (settings) => settings.isPro);
+
+/** These two render their user again only when what it picks has changed. */
+export const useDesigner = <Picked>(pick: (form: DesignerForm) => Picked): Picked =>
+  useStore(useAppState().forms.designer, pick);
+
+export const useResults = <Picked>(pick: (results: Results) => Picked): Picked =>
+  useDesigner((form) => pick(resultsOf(form)));
+
+/** The saved design that the Designer's circuit came from. */
+export function useOpenDesign(): Design | undefined {
+  const id = useDesigner((form) => circuitFormOf(form).designId);
+  return useStore(useAppState().designs.store, ({ records }) =>
+    id === undefined ? undefined : records.find((design) => design.id === id),
+  );
+}
+
+export function useTolerances(circuit: Circuit): Tolerances | undefined {
+  const form = useDesigner((state) => circuitFormOf(state).tolerances);
+  return useMemo(() => readyValue(readTolerance(form, circuit)), [form, circuit]);
+}

@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Strings } from '../../data/locales/languages';
+
+export interface Notice {
+  readonly name: keyof Strings['notice'];
+  readonly values?: Readonly<Record<string, string | number>>;
+  readonly retry?: () => void;
+}
+
+interface Undoable extends Notice {
+  readonly undo: () => void;
+}
+
+interface Shown {
+  readonly notice?: Notice;
+  /** The latest comes last. */
+  readonly undoable: readonly Undoable[];
+}
+
+export interface Notices {
+  readonly store: StoreApi<Shown>;
+  readonly show: (name: Notice['name'], values?: Notice['values'], retry?: () => void) => void;
+  /** Says what was replaced or deleted. Each can be undone in turn until the toast goes. */
+  readonly offerUndo: (name: Notice['name'], subject: string, undo: () => void) => void;
+}
+
+export function createNotices(): Notices {
+  const store = createStore<Shown>(() => ({ undoable: [] }));
+  return {
+    store,
+    show: (name, values, retry) => store.setState({ notice: { name, values, retry } }),
+    offerUndo: (name, subject, undo) =>
+      store.setState(({ undoable }) => ({
+        undoable: [...undoable, { name, values: { name: subject }, undo }],
+      })),
+  };
+}

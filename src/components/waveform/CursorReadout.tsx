@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { ANSWER_INKS } from '../../data/drawings/traceKey';
+import { partStyle } from '../../data/locales/names';
+import { voltsAt } from '../../data/timer/timeline';
+import { formatMoment, formatResult } from '../../data/values/format';
+import type { Scope } from '../../types/scope';
+import type { Answer } from '../../types/timer';
+import { ANSWERS, LeadKey } from '../circuit/LeadKey';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+
+const SMALL = { size: 'caption', maxFontSizeMultiplier: DISPLAY_TEXT_SCALE } as const;
+
+function Volts({ scope, answer }: { readonly scope: Scope; readonly answer: Answer }): ReactNode {
+  const { t, style } = useWords();
+  const time = useStore(useAppState().viewport, ({ cursors, moving }) => cursors[moving]);
+  const trace = [scope.lead, scope.other].find((each) => each?.answer === answer);
+  const volts = trace && voltsAt(trace, time);
+  return (['output', 'capacitor'] as const).map((lane) => (
+    <View key={lane} className="flex-row flex-wrap gap-x-1.5">
+      <Txt {...SMALL} ink="muted">
+        {t(`graph.${lane}`)}
+      </Txt>
+      <Txt {...SMALL} testID={`cursor-${answer}-${lane}`} ink={ANSWER_INKS[answer]} figures numberOfLines={1}>
+        {formatResult(volts?.[lane], 'voltage', style)}
+      </Txt>
+    </View>
+  ));
+}
+
+function CursorTimes(): ReactNode {
+  const { style } = useWords();
+  const { viewport } = useAppState();
+  const { A, B } = useStore(viewport, ({ cursors }) => cursors);
+  const zoom = useStore(viewport, ({ view }) => 10 ** Math.floor(Math.log10(view.zoom)));
+  const moment = (time: number): string => formatMoment(time, zoom, partStyle(style));
+  const cells = [
+    ['a', 'A', moment(A)],
+    ['b', 'B', moment(B)],
+    ['delta', 'Δt', moment(Math.abs(B - A))],
+    ['rate', '1/Δt', formatResult(1 / Math.abs(B - A), 'frequency', partStyle(style))],
+  ];
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-2 border-b border-line pb-1">
+      {cells.map(([id, label, text]) => (
+        <View key={id} accessible>
+          <Txt {...SMALL} ink="muted">
+            {label}
+          </Txt>
+          <Txt {...SMALL} testID={`cursor-${id}`} bold figures numberOfLines={1}>
+            {text}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Both cursors' times, and what each answer reads under the one that moves. */
+export function CursorReadout({ scope }: { readonly scope: Scope }): ReactNode {
+  return (
+    <View className="gap-1 border-b border-line px-3 py-1">
+      <CursorTimes />
+      <View role="radiogroup" className="flex-row">
+        {ANSWERS.map((answer) => (
+          <LeadKey key={answer} answer={answer}>
+            <Volts scope={scope} answer={answer} />
+          </LeadKey>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Parts, Paths, Topology } from '../../types/circuit';
+import { OPEN_OHMS } from '../timer/drive';
+import { NO_PARTS } from '../timer/parts';
+import { diode, pot, resistor } from './components';
+
+type Branch = (parts: Parts) => number;
+
+const towardsD1: Branch = (parts) => parts.wiper * parts.pot;
+const towardsD2: Branch = (parts) => parts.r2 + (1 - parts.wiper) * parts.pot;
+const both: Branch = (parts) => 1 / (1 / towardsD1(parts) + 1 / towardsD2(parts));
+
+/** The diode that blocks still leaks, and that current goes the same way as the other's. */
+const steered = (up: Branch, down: Branch): Paths => ({
+  charge: (parts, { pinOpen, flaws }) =>
+    pinOpen(parts.c, parts.r1, up(parts), flaws.diode.forward, OPEN_OHMS, -flaws.diode.leakAmps),
+  discharge: (parts, { pinClosed, flaws }) =>
+    pinClosed(parts.c, parts.r1, down(parts), flaws.diode.backward, OPEN_OHMS, flaws.diode.leakAmps),
+});
+
+const WIRES_FOR_DIODES: Paths = {
+  charge: (parts, drive) => drive.pinOpen(parts.c, parts.r1, both(parts)),
+  discharge: (parts, drive) => drive.pinClosed(parts.c, parts.r1, both(parts)),
+};
+
+/** Two diodes send the charge through one side of a pot and the discharge through the other. */
+export const dimmer: Topology = {
+  id: 'dimmer',
+  mode: 'pwm',
+  oneShot: false,
+  resistors: ['r1', 'r2'],
+  ownPot: { optional: ['r2'] },
+  defaults: { ...NO_PARTS, r1: 1e3, pot: 100e3, c: 10e-9 },
+  filtered: true,
+  dumpsCharge: true,
+  ohms: (parts) => ({ charge: parts.r1 + towardsD1(parts), discharge: towardsD2(parts), pullUp: parts.r1 }),
+  paths: steered(towardsD1, towardsD2),
+  diodeMistakes: [WIRES_FOR_DIODES, steered(towardsD2, towardsD1)],
+  network: (circuit) => ({
+    triggerPin: 'cap',
+    dischargePin: 'disch',
+    parts: [
+      resistor('R1', 'timingResistor', circuit.r1, 'vcc', 'disch'),
+      pot(circuit.pot, 'cap', 'pota', 'potb'),
+      ...(circuit.r2 > 0 ? [resistor('R2', 'timingResistor', circuit.r2, 'back', 'potb')] : []),
+      diode('D1', 'steering', 'disch', 'pota'),
+      diode('D2', 'steering', circuit.r2 > 0 ? 'back' : 'potb', 'disch'),
+    ],
+  }),
+};

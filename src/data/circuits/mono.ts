@@ -1,0 +1,27 @@
+import type { Topology } from '../../types/circuit';
+import { NO_PARTS, withPot } from '../timer/parts';
+import { resistor, timingLeg } from './components';
+
+export const PULL_UP_OHMS = 10e3;
+
+/** A trigger lets C charge once through R. The discharge pin holds it empty in between. */
+export const mono: Topology = {
+  id: 'mono',
+  mode: 'mono',
+  oneShot: true,
+  resistors: ['r1'],
+  defaults: { ...NO_PARTS, r1: 100e3, c: 10e-6 },
+  dumpsCharge: true,
+  heldTriggerCure: 'edge',
+  ohms: (parts) => ({ charge: withPot(parts, 'r1'), discharge: 0, pullUp: withPot(parts, 'r1') }),
+  paths: {
+    charge: (parts, drive) => drive.pinOpen(parts.c, withPot(parts, 'r1'), 0),
+    discharge: (parts, drive) => drive.pinClosed(parts.c, withPot(parts, 'r1'), 0),
+  },
+  network: (circuit) => ({
+    triggerPin: 'trig',
+    dischargePin: 'cap',
+    input: 'trig',
+    parts: [...timingLeg(circuit, 'r1', 'vcc', 'cap'), resistor('R3', 'pullUp', PULL_UP_OHMS, 'vcc', 'trig')],
+  }),
+};

@@ -1,0 +1,28 @@
+import type { CircuitId, Mode, Topology } from '../../types/circuit';
+import { classic } from './classic';
+import { dimmer } from './dimmer';
+import { diode } from './diode';
+import { edge } from './edge';
+import { mono } from './mono';
+import { square } from './square';
+
+export const TOPOLOGIES: Readonly<Record<CircuitId, Topology>> = {
+  classic,
+  square,
+  mono,
+  edge,
+  diode,
+  dimmer,
+};
+export const CIRCUIT_IDS = Object.keys(TOPOLOGIES) as CircuitId[];
+
+/** The circuit that each tab opens on. The Reverse Designer searches these. */
+export const FIRST_CIRCUITS: Readonly<Record<Mode, CircuitId>> = {
+  astable: 'classic',
+  mono: 'mono',
+  pwm: 'diode',
+};
+export const MODES = Object.keys(FIRST_CIRCUITS) as Mode[];
+
+export const circuitsOn = (mode: Mode): Topology[] =>
+  Object.values(TOPOLOGIES).filter((topology) => topology.mode === mode);

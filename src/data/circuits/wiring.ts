@@ -1,0 +1,51 @@
+import type { Half } from '../../types/chip';
+import type { Circuit } from '../../types/circuit';
+import type { ChipPin, Net, PinName, Wiring } from '../../types/wiring';
+import { isPolarised } from '../timer/capacitors';
+import { capacitor } from './components';
+
+/** In DIP-8 order, so that pin 1 is first. */
+export const PIN_NAMES: readonly PinName[] = ['GND', 'TRIG', 'OUT', 'RESET', 'CONT', 'THRES', 'DISCH', 'VCC'];
+
+export const DUAL_PINS: Readonly<Record<Half, readonly number[]>> = {
+  A: [7, 6, 5, 4, 3, 2, 1, 14],
+  B: [7, 8, 9, 10, 11, 12, 13, 14],
+};
+
+/** Holds the unused half of an NE556 in reset, with no input left floating. */
+const SPARE_NETS: Partial<Record<PinName, Net>> = { TRIG: 'vcc', RESET: 'gnd', THRES: 'gnd' };
+
+const pinsOn = (nets: Partial<Record<PinName, Net>>, numbers?: readonly number[]): ChipPin[] =>
+  PIN_NAMES.flatMap((name, index) => {
+    const net = nets[name];
+    return net ? [{ name, number: numbers?.[index] ?? index + 1, net }] : [];
+  });
+
+/** The one list of parts and nets behind the schematic, the bill of materials and the netlist. */
+export function wiringOf(circuit: Circuit): Wiring {
+  const { topology, chip, half, vctl, c } = circuit;
+  const { triggerPin, dischargePin, parts, input } = topology.network(circuit);
+  const driven = vctl !== undefined;
+  const nets: Record<PinName, Net> = {
+    GND: 'gnd',
+    TRIG: triggerPin,
+    OUT: 'out',
+    RESET: 'vcc',
+    CONT: 'ctl',
+    THRES: 'cap',
+    DISCH: dischargePin,
+    VCC: 'vcc',
+  };
+  return {
+    pins: pinsOn(nets, chip.dual ? DUAL_PINS[half] : undefined),
+    sparePins: chip.dual ? pinsOn(SPARE_NETS, DUAL_PINS[half === 'A' ? 'B' : 'A']) : [],
+    parts: [
+      ...parts,
+      capacitor('C', 'timingCapacitor', c, ['cap', 'gnd'], isPolarised(circuit)),
+      capacitor('C2', 'decoupling', 100e-9, ['vcc', 'gnd']),
+      ...(driven ? [] : [capacitor('C3', 'control', 10e-9, ['ctl', 'gnd'])]),
+    ],
+    input,
+    ports: ['out', ...(input ? [input] : []), ...(driven ? (['ctl'] as const) : [])],
+  };
+}

@@ -1,0 +1,43 @@
+import type { Point } from '../../types/drawing';
+import type { Timeline } from '../../types/scope';
+import { capacitorVolts, type PlacedSpan, spansBetween } from '../timer/timeline';
+import type { Lanes } from './lanes';
+import { clamp, polyline, rectangle } from './shapes';
+import { curvePoints, type TimeWindow } from './traces';
+
+/** Each phase of the fastest unit that starts by `to`, with the same phase of the slowest. */
+function matchedPhases(
+  [fastest, slowest]: readonly [Timeline, Timeline],
+  to: number,
+): [PlacedSpan, PlacedSpan][] {
+  const { opening, cycle } = slowest;
+  let start = 0;
+  return spansBetween(fastest, 0, to).map((fast, index) => {
+    const span = opening[index] ?? cycle[(index - opening.length) % cycle.length]!;
+    const slow = { start, span };
+    start += span.duration;
+    return [fast, slow];
+  });
+}
+
+/** The area that the edges and curves of every unit between the fastest and the slowest fall in. */
+export function envelopeBand(units: readonly [Timeline, Timeline], window: TimeWindow, lanes: Lanes): string {
+  const { output, capacitor } = lanes;
+  const x = (time: number): number => window.x(clamp(time, window.from, window.to));
+  // What lies outside the window collapses onto its border.
+  const curve = ({ start, span }: PlacedSpan): Point[] => [
+    [x(start), capacitor.y(capacitorVolts(span, 0))],
+    ...curvePoints([{ start, span }], window, capacitor.y),
+    [x(start + span.duration), capacitor.y(capacitorVolts(span, span.duration))],
+  ];
+  const top = output.y(units[0].highVolts);
+
+  return matchedPhases(units, window.to)
+    .map(([fast, slow]) => {
+      // Every outline runs the same way round, so that overlaps add up and do not cancel.
+      const [upper, lower] = fast.span.isHigh ? [fast, slow] : [slow, fast];
+      const edges = rectangle(x(fast.start), top, x(slow.start) - x(fast.start), output.bottom - top);
+      return `${edges}${polyline([...curve(upper), ...curve(lower).reverse()])}z`;
+    })
+    .join('');
+}

@@ -1,0 +1,56 @@
+import type { Topology } from '../../types/circuit';
+import type { Outcome, SignalForm } from '../../types/forms';
+import type { Target } from '../../types/target';
+import type { Times } from '../../types/timer';
+import type { Entry, FieldRule } from '../../types/values';
+import { cycleOf } from '../timer/target';
+import { dutyPct, mainFigure, mainQuantity } from '../timer/times';
+import { EMPTY, entryOf, everydayUnit, readField, ruleFor, valueOf } from '../values/entry';
+import { mapOutcome, readForm } from './outcome';
+import { DUTY, PULSE, RATE } from './rules';
+
+export const NO_SIGNAL: SignalForm = { rate: EMPTY, pulse: EMPTY, duty: EMPTY };
+
+export const mainField = ({ oneShot }: Topology): 'pulse' | 'rate' => (oneShot ? 'pulse' : 'rate');
+export const mainRule = ({ oneShot }: Topology): FieldRule => (oneShot ? PULSE : RATE);
+
+/** A frequency, period or pulse alone. */
+export const readMain = (entry: Entry, topology: Topology): Outcome<Target> =>
+  mapOutcome(readForm({ main: entry }, { main: mainRule(topology) }), ({ main }) => ({
+    quantity: ruleFor(entry, mainRule(topology)).quantity as Target['quantity'],
+    value: main,
+    unit: everydayUnit(readField(entry, mainRule(topology))),
+  }));
+
+/** A high time must leave some of the period for the low time. */
+export function dutyRule(form: SignalForm): FieldRule {
+  const value = valueOf(readField(form.rate, RATE));
+  if (value === undefined) return DUTY;
+  const period = cycleOf({ quantity: ruleFor(form.rate, RATE).quantity as Target['quantity'], value });
+  return { ...DUTY, or: { ...DUTY.or!, max: Number((period * 0.9999).toPrecision(5)) } };
+}
+
+export function readSignal(
+  form: SignalForm,
+  topology: Topology,
+  withDuty = !topology.oneShot,
+): Outcome<Target> {
+  const main = readMain(form[mainField(topology)], topology);
+  if (main.kind !== 'ready' || !withDuty) return main;
+  const rule = dutyRule(form);
+  const quantity = ruleFor(form.duty, rule).quantity as 'percent' | 'time';
+  return mapOutcome(readForm(form, { duty: rule }), ({ duty }) => ({
+    ...main.value,
+    duty: duty === undefined ? undefined : { quantity, value: duty },
+  }));
+}
+
+/** Some times as a target, rounded as the display shows them. */
+export function signalOf(topology: Topology, times: Times, withDuty: boolean): Partial<SignalForm> {
+  const shown = (value: number): number | undefined =>
+    value < Infinity ? Number(value.toPrecision(4)) : undefined;
+  return {
+    [mainField(topology)]: entryOf(shown(mainFigure(topology, times)), mainQuantity(topology)),
+    duty: withDuty ? entryOf(shown(dutyPct(times)), 'percent') : EMPTY,
+  };
+}

@@ -1,0 +1,91 @@
+import type { Circuit, PartName } from '../../types/circuit';
+import type { DesignerForm, Outcome, SolveForm } from '../../types/forms';
+import type { Solution } from '../../types/solve';
+import type { Target } from '../../types/target';
+import type { Times } from '../../types/timer';
+import type { Series } from '../../types/values';
+import { solvePart } from '../solving/onePart';
+import { solvePair } from '../solving/pair';
+import { problemOf } from '../solving/problem';
+import { solveRange } from '../solving/range';
+import { fittedParts, quantityOf } from '../timer/parts';
+import { cycleOf, phasesOf } from '../timer/target';
+import { EMPTY, entryOf } from '../values/entry';
+import { orE24 } from '../values/series';
+import { readDesigner, topologyOf } from './designer';
+import { withEntry } from './edits';
+import { mapOutcome, readyValue } from './outcome';
+import { NO_SIGNAL, readMain, readSignal, signalOf } from './signal';
+
+export const STARTING_SOLVE: SolveForm = {
+  ...NO_SIGNAL,
+  goal: 'value',
+  end: EMPTY,
+  changesC: false,
+  aim: 'real',
+};
+
+/** The Designer's circuit. One part may be blank: it is then the one to find, and its usual value stands in. */
+export function circuitToSolve(form: DesignerForm): { circuit: Circuit; blank?: PartName } | undefined {
+  const outcome = readDesigner(form);
+  if (outcome.kind === 'ready') return { circuit: outcome.value };
+  const { defaults } = topologyOf(form);
+  const blank = fittedParts(defaults).find((part) => outcome.kind === 'incomplete' && part === outcome.field);
+  const circuit =
+    blank && readyValue(readDesigner(withEntry(form, blank, entryOf(defaults[blank], quantityOf(blank)))));
+  return circuit && { circuit, blank };
+}
+
+/** A pot that is part of the circuit moves the duty and not the frequency, so it has no range to solve. */
+export const goalOf = (form: SolveForm, { topology }: Circuit): SolveForm['goal'] =>
+  topology.ownPot ? 'value' : form.goal;
+
+export const takesDuty = (form: SolveForm, circuit: Circuit): boolean =>
+  circuit.topology.resistors.length > 1 && goalOf(form, circuit) === 'value';
+
+export function partChoices(form: SolveForm, circuit: Circuit): readonly PartName[] {
+  const { resistors } = circuit.topology;
+  return goalOf(form, circuit) === 'range'
+    ? resistors
+    : [...resistors, ...(circuit.pot > 0 ? (['pot'] as const) : []), 'c'];
+}
+
+/** The part that the user chose, if the circuit has it; or else the one that does most for the least side effect. */
+export function chosenPart(form: SolveForm, circuit: Circuit): PartName {
+  const { ownPot, resistors } = circuit.topology;
+  return (
+    partChoices(form, circuit).find((part) => part === form.part) ?? (ownPot ? 'pot' : resistors.at(-1)!)
+  );
+}
+
+/** Asks for some times again. A signal that is to be averaged keeps its duty too, unless a pot sets that. */
+export const aimedAt = ({ topology }: Circuit, times: Times): SolveForm => ({
+  ...STARTING_SOLVE,
+  ...signalOf(topology, times, topology.filtered === true && !topology.ownPot),
+});
+
+interface Solved {
+  readonly target: Target;
+  readonly solution: Solution;
+}
+
+export function solveForm(form: SolveForm, circuit: Circuit, series: Series): Outcome<Solved> {
+  const { topology } = circuit;
+  const first = readSignal(form, topology, takesDuty(form, circuit));
+  if (first.kind !== 'ready') return first;
+  const target = first.value;
+  const problem = problemOf(circuit, form.aim, orE24(series));
+  const part = chosenPart(form, circuit);
+
+  if (goalOf(form, circuit) === 'range') {
+    return mapOutcome(readMain(form.end, topology), (end) => {
+      const cycles = [cycleOf(target), cycleOf(end)];
+      const resistor = part === 'r2' ? part : 'r1';
+      const span = { resistor, shortest: Math.min(...cycles), longest: Math.max(...cycles) } as const;
+      return { target, solution: solveRange(problem, span, form.changesC) };
+    });
+  }
+  const phases = phasesOf(target);
+  const solution = phases ? solvePair(problem, phases) : solvePart(problem, part, cycleOf(target));
+  return { kind: 'ready', value: { target, solution } };
+}

@@ -1,0 +1,68 @@
+import type { Circuit, PartName, Setup, Topology } from '../../types/circuit';
+import type { DesignerField } from '../../types/forms';
+import type { Analysis, Answer, Figures, Times } from '../../types/timer';
+import type { ColourCode, NumberStyle, Series } from '../../types/values';
+import type { WiredPart } from '../../types/wiring';
+import { quantityOf, refOf } from '../timer/parts';
+import { dutyPct, leadOf, mainFigure, mainQuantity, timesOf, timingOf } from '../timer/times';
+import { formatPart, formatResult, formatRounded } from '../values/format';
+import type { Words } from './words';
+
+export function figureLabel(name: keyof Figures, { oneShot }: Topology, { t }: Words): string {
+  const differs = name === 'high' || name === 'supplyDischarging' || name === 'supplyAverage';
+  return oneShot && differs ? t(`monoFigure.${name}`) : t(`figure.${name}`);
+}
+
+export function fieldLabel(field: DesignerField, topology: Topology, { t }: Words): string {
+  if (field === 'vcc') return 'Vcc';
+  return field === 'wiper' || field === 'vctl' || field === 'trigger'
+    ? t(`field.${field}`)
+    : refOf(field, topology);
+}
+
+/** Parts always take prefixes, as shops list them. */
+export const partStyle = ({ mark }: NumberStyle): NumberStyle => ({ mark, units: 'prefixed' });
+
+export const partText = (part: PartName, value: number, { style }: Words): string =>
+  formatPart(value, quantityOf(part), partStyle(style));
+
+/** "R2 5.6 kΩ" */
+export const namedPartText = (circuit: Circuit, part: PartName, words: Words): string =>
+  `${refOf(part, circuit.topology)} ${partText(part, circuit[part], words)}`;
+
+export const partValue = (part: WiredPart, style: NumberStyle, format = formatPart): string =>
+  part.kind === 'diode'
+    ? part.model
+    : format(part.value, part.kind === 'capacitor' ? 'capacitance' : 'resistance', partStyle(style));
+
+export const chipText = ({ chip, half }: Pick<Setup, 'chip' | 'half'>): string =>
+  chip.dual ? `${chip.name} ${half}` : chip.name;
+
+/** "Astable · NE555 · 9 V" */
+export const setupText = (setup: Setup, { t, style }: Words): string =>
+  [t(`circuit.${setup.topology.id}.title`), chipText(setup), formatPart(setup.vcc, 'voltage', style)].join(
+    ' · ',
+  );
+
+/** "6.870 Hz · 52.38 %", or a monostable's pulse. */
+export function timesText(topology: Topology, times: Times, { style }: Words, format = formatResult): string {
+  const main = format(mainFigure(topology, times), mainQuantity(topology), style);
+  return topology.oneShot ? main : `${main} · ${format(dutyPct(times), 'percent', style)}`;
+}
+
+export const bandsText = ({ bands }: ColourCode, { t }: Words): string =>
+  bands.map((band) => t(`colour.${band}`)).join('-');
+
+export const seriesName = (series: Series, { t }: Words): string =>
+  series === 'none' ? t('series.none') : series;
+
+/** What a circuit is called until the user names it: "Astable 6.87 Hz (formula)". */
+export function suggestedName(analysis: Analysis, chosen: Answer, { t, style }: Words): string {
+  const { topology } = analysis.circuit;
+  const lead = leadOf(analysis, chosen);
+  const timing = timingOf(analysis, lead);
+  const title = t(`circuit.${topology.id}.title`);
+  if (!timing) return title;
+  const main = formatRounded(mainFigure(topology, timesOf(timing)), mainQuantity(topology), style);
+  return `${title} ${main} (${t(`answer.${lead}`).toLowerCase()})`;
+}

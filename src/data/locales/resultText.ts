@@ -1,0 +1,80 @@
+import type { Circuit } from '../../types/circuit';
+import type { Scope } from '../../types/scope';
+import type { Analysis, Timing } from '../../types/timer';
+import { wiringOf } from '../circuits/wiring';
+import { timesAcrossTolerance } from '../timer/analyse';
+import { kindOf } from '../timer/capacitors';
+import { pwmFilter } from '../timer/pwmFilter';
+import { mainFigure, mainQuantity, timesOf } from '../timer/times';
+import { formatResult, formatRough, formatRounded } from '../values/format';
+import { partText } from './names';
+import { stallText } from './warningText';
+import type { Words } from './words';
+
+/** From this on, a factor is easier to picture than a percentage. */
+const AS_FACTOR_PCT = 900;
+
+/** One line on the figure in which real parts are furthest from the formula, and why. */
+export function verdictText({ circuit, real, departure }: Analysis, words: Words): string {
+  const { t, style } = words;
+  if (!departure) return real.kind === 'stalled' ? stallText(circuit, words) : t('verdict.unknown');
+  const { cause, figure, pct } = departure;
+  const size = Math.abs(pct);
+  const change =
+    size < AS_FACTOR_PCT
+      ? formatRough(size < 100 ? Number(size.toPrecision(2)) : size, 'percent', style)
+      : `${formatRough(1 + size / 100, 'count', style)}×`;
+  const name = circuit.topology.oneShot ? 'pulse' : figure;
+  const way = pct === Infinity ? 'notZero' : pct > 0 ? 'up' : 'down';
+  return `${t(`verdict.${name}.${way}`, { change })}: ${t(`cause.${cause}`)}`;
+}
+
+/** What the capacitor's usual tolerance does to real parts, or the measurement that has replaced it. */
+export function spreadText({ circuit, real }: Analysis, words: Words): string {
+  const { t, style } = words;
+  const { topology, measuredC } = circuit;
+  if (measuredC) return t('verdict.measured', { c: partText('c', measuredC, words) });
+  if (real.kind !== 'running') return '';
+  const [from = '', to = ''] = timesAcrossTolerance(circuit)
+    .map((times) => mainFigure(topology, times))
+    .sort((a, b) => a - b)
+    .map((figure) => formatRough(figure, mainQuantity(topology), style));
+  return t('verdict.spread', { pct: kindOf(circuit).tolerancePct, from, to });
+}
+
+export function filterText(timing: Timing, words: Words): string {
+  const { t, style } = words;
+  const filter = pwmFilter(timesOf(timing));
+  if (!filter) return t('designer.noFilter');
+  return t('designer.filter', {
+    r: partText('r1', filter.ohms, words),
+    c: partText('c', filter.farads, words),
+    settling: formatResult(filter.settling, 'time', style),
+  });
+}
+
+/** What someone building the circuit needs to know besides the drawing. */
+export function buildNotes(circuit: Circuit, { t }: Words): string[] {
+  const { topology, chip, pot, vctl } = circuit;
+  const { sparePins } = wiringOf(circuit);
+  const tied = (net: string): string =>
+    sparePins
+      .filter((pin) => pin.net === net)
+      .map(({ number }) => number)
+      .join(t('schematic.and'));
+  return [
+    t(`circuit.${topology.id}.note`),
+    chip.dual && t('schematic.spareHalf', { ground: tied('gnd'), supply: tied('vcc') }),
+    pot > 0 && !topology.ownPot && t('schematic.pot'),
+    vctl !== undefined && t('schematic.control'),
+    t('schematic.decoupling'),
+  ].filter((note) => note !== false);
+}
+
+/** The graph, for someone who cannot see it. */
+export function scopeText({ circuit, lead: { answer, cycle } }: Scope, { t, style }: Words): string {
+  const [high = '', low = ''] = cycle.map(({ duration }) => formatResult(duration, 'time', style));
+  const [from = '', to = ''] = cycle.map(({ arcs }) => formatRounded(arcs[0]!.from, 'voltage', style));
+  const text = t(circuit.topology.oneShot ? 'graph.oneShot' : 'graph.oscillator', { high, low, from, to });
+  return `${t(`answer.${answer}`)}. ${text}`;
+}

@@ -1,0 +1,124 @@
+import type { CircuitId } from '../../../types/circuit';
+import type { Translated } from '../../../types/words';
+
+/** `name` fits the toolbar. `note` goes under the schematic, and `formula` and `guide` in the Guide. */
+type CircuitText = Record<'name' | 'title' | 'about' | 'note' | 'formula' | 'guide', string>;
+
+export const en = {
+  circuit: {
+    classic: {
+      name: 'Classic',
+      title: 'Astable',
+      about: 'Two resistors. The duty is over 50 %.',
+      note: 'C charges through R1 and R2, and discharges through R2.',
+      formula:
+        'tHigh = ln 2 · (R1 + R2) · C\ntLow = ln 2 · R2 · C\nT = tHigh + tLow,  f = 1 / T\nduty = tHigh / T',
+      guide:
+        'C charges through R1 and R2 and discharges through R2 alone, so the formula’s duty is always over 50 %.',
+    },
+    square: {
+      name: 'Square',
+      title: 'Square wave',
+      about: 'One resistor, fed from the output. 50 % on a CMOS chip.',
+      note: 'Leave DISCH open. A load on OUT changes the timing, so keep it light.',
+      formula: 'tHigh = tLow = ln 2 · R · C',
+      guide:
+        'The output charges and discharges C through one resistor. An NE555’s output stops about 1.4 V under the supply, so at 5 V it barely reaches the threshold, and builds give 60 to 74 %. For 50 %, use a CMOS chip.',
+    },
+    mono: {
+      name: 'Basic',
+      title: 'Monostable',
+      about: 'One pulse for each short trigger.',
+      note: 'Pull TRIG below ⅓ Vcc to start the pulse, and release it before the pulse ends.',
+      formula: 'T = ln 3 · R · C ≈ 1.1 · R · C',
+      guide:
+        'C is held empty until a trigger arrives, then charges once through R. A trigger that outlasts the pulse holds the output high.',
+    },
+    edge: {
+      name: 'Edge',
+      title: 'Edge monostable',
+      about: 'The same pulse, however long the trigger is held.',
+      note: 'Take IN from Vcc to ground to start the pulse. A push button needs its own 10 kΩ from IN to Vcc.',
+      formula: 'T = ln 3 · R · C',
+      guide:
+        'C4 passes only the trigger’s falling edge, and R3 pulls TRIG up again long before the pulse ends. D1 clamps the spike as the trigger is released.',
+    },
+    diode: {
+      name: 'Diode',
+      title: 'PWM',
+      about: 'R1 sets the high time, and R2 the low time.',
+      note: 'The band on D1 points to C.',
+      formula: 'tHigh = ln 2 · R1 · C\ntLow = ln 2 · R2 · C',
+      guide: 'A diode carries the charging current past R2, so any duty can be set.',
+    },
+    dimmer: {
+      name: 'Dimmer',
+      title: 'Dimmer',
+      about: 'A pot sets the duty, for motors and LEDs.',
+      note: 'At 0 % the wiper is at the D1 end of P, and the duty is lowest.',
+      formula: 'tHigh = ln 2 · (R1 + w · P) · C\ntLow = ln 2 · (R2 + (1 − w) · P) · C',
+      guide:
+        'Two diodes send the charge through one side of the pot and the discharge through the other, so the wiper w moves the duty and hardly the frequency. Both diodes drop voltage, and the formula runs 8 to 34 % fast.',
+    },
+  },
+} as const satisfies { circuit: Record<CircuitId, CircuitText> };
+
+export const es: Translated<typeof en> = {
+  circuit: {
+    classic: {
+      name: 'Clásico',
+      title: 'Astable',
+      about: 'Dos resistencias. El ciclo supera el 50 %.',
+      note: 'C se carga por R1 y R2, y se descarga por R2.',
+      formula:
+        'tAlto = ln 2 · (R1 + R2) · C\ntBajo = ln 2 · R2 · C\nT = tAlto + tBajo,  f = 1 / T\nciclo = tAlto / T',
+      guide:
+        'C se carga por R1 y R2 y se descarga solo por R2, así que el ciclo de la fórmula siempre supera el 50 %.',
+    },
+    square: {
+      name: 'Cuadrada',
+      title: 'Onda cuadrada',
+      about: 'Una resistencia, desde la salida. 50 % con un chip CMOS.',
+      note: 'Deja DISCH sin conectar. Una carga en OUT cambia los tiempos: que sea ligera.',
+      formula: 'tAlto = tBajo = ln 2 · R · C',
+      guide:
+        'La salida carga y descarga C por una sola resistencia. La salida de un NE555 se queda unos 1,4 V por debajo de la alimentación; a 5 V apenas llega al umbral y los montajes dan del 60 al 74 %. Para el 50 %, usa un chip CMOS.',
+    },
+    mono: {
+      name: 'Básico',
+      title: 'Monoestable',
+      about: 'Un pulso por cada disparo corto.',
+      note: 'Lleva TRIG por debajo de ⅓ Vcc para iniciar el pulso y suéltalo antes de que termine.',
+      formula: 'T = ln 3 · R · C ≈ 1,1 · R · C',
+      guide:
+        'C se mantiene vacío hasta que llega un disparo y entonces se carga una vez por R. Un disparo más largo que el pulso mantiene la salida en alto.',
+    },
+    edge: {
+      name: 'Flanco',
+      title: 'Monoestable por flanco',
+      about: 'El mismo pulso, dure lo que dure el disparo.',
+      note: 'Lleva IN de Vcc a masa para iniciar el pulso. Un pulsador necesita su propia resistencia de 10 kΩ entre IN y Vcc.',
+      formula: 'T = ln 3 · R · C',
+      guide:
+        'C4 solo deja pasar el flanco de bajada del disparo, y R3 vuelve a subir TRIG mucho antes de que acabe el pulso. D1 recorta el pico que aparece al soltar el disparo.',
+    },
+    diode: {
+      name: 'Diodo',
+      title: 'PWM',
+      about: 'R1 fija el tiempo en alto y R2 el tiempo en bajo.',
+      note: 'La franja de D1 apunta hacia C.',
+      formula: 'tAlto = ln 2 · R1 · C\ntBajo = ln 2 · R2 · C',
+      guide:
+        'Un diodo desvía de R2 la corriente de carga, así que se puede fijar cualquier ciclo de trabajo.',
+    },
+    dimmer: {
+      name: 'Regulador',
+      title: 'Regulador',
+      about: 'Un potenciómetro fija el ciclo, para motores y LED.',
+      note: 'Al 0 % el cursor está en el extremo de P que da a D1, y el ciclo es mínimo.',
+      formula: 'tAlto = ln 2 · (R1 + w · P) · C\ntBajo = ln 2 · (R2 + (1 − w) · P) · C',
+      guide:
+        'Dos diodos llevan la carga por un lado del potenciómetro y la descarga por el otro, así que el cursor w cambia el ciclo y apenas la frecuencia. En ambos diodos cae tensión, y la fórmula da de un 8 a un 34 % más de frecuencia.',
+    },
+  },
+};

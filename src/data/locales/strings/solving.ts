@@ -1,0 +1,146 @@
+import type { Translated } from '../../../types/words';
+
+export const en = {
+  signal: { rate: 'Frequency or period', duty: 'Duty or high time', optional: 'Optional', aim: 'Aim at' },
+  miss: { frequency: 'Frequency', period: 'Period', pulse: 'Pulse', high: 'High', low: 'Low' },
+  solve: {
+    goal: 'Solve for',
+    value: 'One value',
+    range: 'A range on a pot',
+    from: 'From',
+    to: 'To',
+    change: 'Change',
+    changesC: 'C may change too',
+    empty: 'Type what you want, and choose what may change.',
+    advice: 'For the {{target}} that you want, change {{part}} to {{value}}.',
+    exact: 'Exact',
+    standard: 'Standard values',
+    hint: 'Tap a row to use it.',
+    span: '{{from}} to {{to}}',
+    wasted: '{{pct}} of the travel to spare',
+    remedy: 'This would reach it',
+    obstacle: {
+      tooFast: 'Too fast for these parts. The nearest they give is {{nearest}}.',
+      tooSlow: 'Too slow for these parts. The nearest they give is {{nearest}}.',
+      dutyTooLow: 'With this C the duty cannot be that low. The nearest is {{nearest}}.',
+      dutyTooHigh: 'With this C the duty cannot be that high. The nearest is {{nearest}}.',
+      useDiode: 'The PWM tab’s diode circuit goes under 50 %.',
+      stalls: 'The circuit stalls with any value of this part. Clear the Designer’s warning first.',
+      control: 'Real parts give no figure at this control voltage. Raise it, or aim at the formula.',
+      trigger: 'The trigger lasts longer than that, and holds the output high. Use the Edge circuit.',
+      noPot: 'No standard pot covers this range. Narrow it, or change C.',
+      noRemedy: 'Try a target nearer the present one, or another chip.',
+    },
+  },
+  measured: {
+    empty: 'Type what your meter or scope reads. With the duty too, wiring mistakes show up.',
+    expected: 'Expected with the marked parts: {{times}}',
+    implied: 'C would have to be',
+    off: '{{change}} from its marked {{marked}}',
+    times: '{{factor}} times its marked {{marked}}',
+    use: 'Use it',
+    useHint: 'Real parts will take this capacitance until you change C.',
+    inUse: 'Real parts now use the measured {{value}}.',
+    forget: 'Go back to the marked value',
+    suspects: 'Likeliest causes',
+    none: 'No single mistake fits this reading. Check the reading and its unit, the supply, and each part.',
+    objection: {
+      duty: 'The duty rules out a wrong C: that would leave it near {{duty}}. Look at the resistors and the wiring first.',
+      noCapacitor: 'No capacitor would give this reading. Check the number and its unit.',
+      trigger:
+        'The pulse lasts as long as the trigger, so it says nothing about C. Measure with a shorter trigger.',
+      control: 'Real parts give no figure at this control voltage, so a reading cannot be explained.',
+    },
+    emptyPulse: 'Type how long the pulse lasts on your build.',
+  },
+  suspect: {
+    tolerance:
+      'Ordinary tolerance: C may be {{pct}} % off, and each resistor 5 %. A meter on C would confirm it.',
+    decade:
+      '{{part}} may be {{value}}, not {{marked}}. Check its multiplier band or last digit, or meter it.',
+    'other-value': 'C may be a {{value}} part, not {{marked}}. Read its marking again.',
+    swapped: 'R1 and R2 may be swapped. R1 is the one that goes to Vcc.',
+    diode: 'A diode may be missing or reversed. Check its band against the schematic.',
+    ceramic: 'A ceramic can fall to {{value}} with voltage across it. Try a film capacitor in its place.',
+    leakage: 'C may be leaking. Check its polarity, then try a new or a film capacitor.',
+    stray: 'Wiring and the probe may add {{value}} to C. Shorten the leads, and measure at OUT only.',
+    trigger: 'The trigger may be held past the pulse. Try a brief tap, or the Edge circuit.',
+  },
+} as const;
+
+export const es: Translated<typeof en> = {
+  signal: {
+    rate: 'Frec. o periodo',
+    duty: 'Ciclo o tiempo alto',
+    optional: 'Opcional',
+    aim: 'Ajustar a',
+  },
+  miss: { frequency: 'Frecuencia', period: 'Periodo', pulse: 'Pulso', high: 'Alto', low: 'Bajo' },
+  solve: {
+    goal: 'Calcular',
+    value: 'Un valor',
+    range: 'Un rango ajustable',
+    from: 'Desde',
+    to: 'Hasta',
+    change: 'Cambiar',
+    changesC: 'C también puede cambiar',
+    empty: 'Escribe lo que quieres y elige qué puede cambiar.',
+    advice: 'Para obtener {{target}}, cambia {{part}} a {{value}}.',
+    exact: 'Exacto',
+    standard: 'Valores estándar',
+    hint: 'Toca una fila para usarla.',
+    span: 'De {{from}} a {{to}}',
+    wasted: 'Sobra el {{pct}} del recorrido',
+    remedy: 'Así sí se alcanza',
+    obstacle: {
+      tooFast: 'Demasiado rápido para estas piezas. Lo más cercano es {{nearest}}.',
+      tooSlow: 'Demasiado lento para estas piezas. Lo más cercano es {{nearest}}.',
+      dutyTooLow: 'Con este C el ciclo no puede ser tan bajo. Lo más cercano es {{nearest}}.',
+      dutyTooHigh: 'Con este C el ciclo no puede ser tan alto. Lo más cercano es {{nearest}}.',
+      useDiode: 'El circuito con diodo de la pestaña PWM baja del 50 %.',
+      stalls:
+        'El circuito se detiene con cualquier valor de esta pieza. Resuelve antes el aviso del Diseñador.',
+      control: 'Las piezas reales no dan cifra con esta tensión de control. Súbela o ajusta a la fórmula.',
+      trigger: 'El disparo dura más que eso y mantiene la salida en alto. Usa el circuito por flanco.',
+      noPot: 'Ningún potenciómetro estándar cubre este rango. Redúcelo o cambia C.',
+      noRemedy: 'Prueba un objetivo más cercano al actual, u otro chip.',
+    },
+  },
+  measured: {
+    empty:
+      'Escribe lo que marca tu multímetro u osciloscopio. Si añades el ciclo, salen a la luz los errores de cableado.',
+    expected: 'Previsto con los valores marcados: {{times}}',
+    implied: 'C tendría que valer',
+    off: '{{change}} respecto a los {{marked}} marcados',
+    times: '{{factor}} veces los {{marked}} marcados',
+    use: 'Usarlo',
+    useHint: 'Las piezas reales usarán esta capacidad hasta que cambies C.',
+    inUse: 'Las piezas reales usan ahora el valor medido, {{value}}.',
+    forget: 'Volver al valor marcado',
+    suspects: 'Causas más probables',
+    none: 'Ningún error por sí solo explica esta medida. Revisa la medida y su unidad, la alimentación y cada pieza.',
+    objection: {
+      duty: 'El ciclo descarta un C equivocado: con él seguiría cerca del {{duty}}. Revisa antes las resistencias y el cableado.',
+      noCapacitor: 'Ningún condensador daría esta medida. Revisa el número y su unidad.',
+      trigger:
+        'El pulso dura lo mismo que el disparo, así que no dice nada de C. Mide con un disparo más corto.',
+      control:
+        'Las piezas reales no dan cifra con esta tensión de control, así que no se puede explicar una medida.',
+    },
+    emptyPulse: 'Escribe cuánto dura el pulso en tu montaje.',
+  },
+  suspect: {
+    tolerance:
+      'Tolerancia normal: C puede desviarse un {{pct}} % y cada resistencia un 5 %. Medir C lo confirmaría.',
+    decade:
+      '{{part}} puede ser de {{value}} y no de {{marked}}. Revisa su banda multiplicadora o su última cifra, o mide la pieza.',
+    'other-value': 'C puede ser de {{value}} y no de {{marked}}. Vuelve a leer su marcado.',
+    swapped: 'R1 y R2 pueden estar intercambiadas. R1 es la que va a Vcc.',
+    diode: 'Puede faltar un diodo o estar al revés. Compara su franja con el esquema.',
+    ceramic: 'Un cerámico puede bajar a {{value}} con tensión aplicada. Prueba con uno de película.',
+    leakage: 'C puede tener fugas. Revisa su polaridad y prueba con uno nuevo o de película.',
+    stray: 'El cableado y la sonda pueden sumar {{value}} a C. Acorta los cables y mide solo en OUT.',
+    trigger:
+      'El disparo puede durar más que el pulso. Prueba con un toque breve o con el circuito por flanco.',
+  },
+};

@@ -1,0 +1,53 @@
+import type { Circuit } from '../../types/circuit';
+import type { Warning } from '../../types/timer';
+import type { Quantity } from '../../types/values';
+import { refOf } from '../timer/parts';
+import { mainQuantity } from '../timer/times';
+import { formatRough } from '../values/format';
+import { partStyle } from './names';
+import type { Words } from './words';
+
+export const stallText = ({ topology }: Circuit, { t }: Words): string =>
+  t(topology.oneShot ? 'verdict.neverTimesOut' : 'verdict.neverOscillates');
+
+/** What is wrong, and what to change. */
+export function warningText(warning: Warning, circuit: Circuit, words: Words): string {
+  const { t, style } = words;
+  const { topology } = circuit;
+  const chip = circuit.chip.name;
+  const rough = (value: number, quantity: Quantity): string => formatRough(value, quantity, partStyle(style));
+  switch (warning.code) {
+    case 'low-resistance':
+      return t('warning.lowResistance', { r: refOf(warning.part, topology) });
+    case 'power': {
+      const { part } = warning;
+      const quantity = part ? 'power' : 'current';
+      const [actual, limit] = [rough(warning.actual, quantity), rough(warning.limit, quantity)];
+      return part
+        ? t('warning.resistor', { r: refOf(part, topology), actual, limit })
+        : t('warning.pin', { chip, actual, limit, pin: topology.fedFromOutput ? 'OUT' : 'DISCH' });
+    }
+    case 'too-fast':
+      return t(`warning.${warning.reason}`, { chip, limit: rough(warning.limit, mainQuantity(topology)) });
+    case 'chip-leakage':
+      if (warning.reason === 'resistance')
+        return t('warning.chipResistance', { chip, limit: rough(warning.amount, 'resistance') });
+      return t(circuit.chip.process === 'bipolar' ? 'warning.bipolarLeakage' : 'warning.cmosLeakage');
+    case 'capacitor-leakage':
+      return t('warning.capacitorLeakage', {
+        leakage: rough(warning.leakage, 'current'),
+        least: rough(warning.least, 'current'),
+      });
+    case 'control-range':
+      return t(`warning.control.${warning.reason}`, { chip, limit: rough(warning.limit, 'voltage') });
+    case 'headroom':
+      return t('warning.headroom', { chip, drop: rough(circuit.chip.outputDropV, 'voltage') });
+    case 'trigger-held':
+      return t('warning.triggerHeld');
+    case 'stalls': {
+      const reason = topology.fedFromOutput ? 'outputTooLow' : warning.reason;
+      const where = warning.atPotEnd ? t('warning.stallsAtEnd') : stallText(circuit, words);
+      return `${where}. ${t(`warning.${reason}`, { r: refOf('r1', topology) })}`;
+    }
+  }
+}

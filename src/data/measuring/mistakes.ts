@@ -1,0 +1,95 @@
+import { cross, sort } from 'd3-array';
+import type { Circuit } from '../../types/circuit';
+import type { Suspect } from '../../types/measuring';
+import { kindOf, leakageLimit } from '../timer/capacitors';
+import { thresholdVolts, triggerVolts } from '../timer/levels';
+import { fittedParts } from '../timer/parts';
+import { neighbours } from '../values/series';
+
+/** The circuit as it would be with one mistake. */
+export interface Mistake extends Suspect {
+  readonly circuit: Circuit;
+  readonly leakSiemens?: number;
+  /** Ranks it against others that fit as well: 0 for the commonest, and 1 for each step down. */
+  readonly rarity: number;
+}
+
+const DECADES = [-3, -2, -1, 1, 2, 3];
+/** Assumed: a small high-value ceramic may keep this little of its value under bias. */
+const LEAST_UNDER_BIAS = 0.15;
+/** Assumed: a breadboard and a probe add tens of picofarads, and a long lead up to this. */
+const MAX_STRAY_FARADS = 200e-12;
+/** Assumed: an old or unformed part may leak this many times its limit. */
+const MAX_LEAKAGE_LIMITS = 10;
+/** Shares of the leak that would stall the circuit. The period climbs ever faster towards it. */
+const LEAK_SHARES = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.78, 0.85, 0.9, 0.94, 0.97, 0.99, 0.997];
+
+const decades = (circuit: Circuit): Mistake[] =>
+  cross(fittedParts(circuit), DECADES, (part, power): Mistake => {
+    const value = Number((circuit[part] * 10 ** power).toPrecision(12));
+    return {
+      name: 'decade',
+      part,
+      value,
+      circuit: { ...circuit, [part]: value },
+      rarity: Math.abs(power) / 2,
+    };
+  });
+
+function wiring(circuit: Circuit): Mistake[] {
+  const { topology, r1, r2 } = circuit;
+  const swapped: Mistake = { name: 'swapped', circuit: { ...circuit, r1: r2, r2: r1 }, rarity: 0 };
+  const diodes = (topology.diodeMistakes ?? []).map((paths): Mistake => ({
+    name: 'diode',
+    circuit: { ...circuit, topology: { ...topology, paths } },
+    rarity: 0,
+  }));
+  return r1 > 0 && r2 > 0 && r1 !== r2 ? [swapped, ...diodes] : diodes;
+}
+
+function leaks(circuit: Circuit): Mistake[] {
+  const { topology, vcc } = circuit;
+  const upper = thresholdVolts(circuit);
+  const stalling = (vcc - upper) / upper / topology.ohms(circuit).charge;
+  const most = (MAX_LEAKAGE_LIMITS * leakageLimit(circuit)) / triggerVolts(circuit);
+  return LEAK_SHARES.map((share) => share * stalling)
+    .filter((leakSiemens) => leakSiemens < most)
+    .map((leakSiemens) => ({ name: 'leakage', circuit, leakSiemens, rarity: 1 }));
+}
+
+/** The mistakes that only change C, each at the value nearest to what the reading implies. */
+function capacitances(circuit: Circuit, impliedC: number): Mistake[] {
+  const { c } = circuit;
+  const withC = (name: Mistake['name'], farads: number, rarity: number, value = farads): Mistake => ({
+    name,
+    part: 'c',
+    value,
+    circuit: { ...circuit, c: farads },
+    rarity,
+  });
+  const isDecade = (farads: number): boolean => Math.abs(Math.log10(farads / c) % 1) % 0.999 < 0.001;
+  const others = (['E6', 'E12'] as const).flatMap((series, rarity) =>
+    neighbours(impliedC, series, 0, 1)
+      .filter((farads) => !isDecade(farads))
+      .map((farads) => withC('other-value', farads, 1 + 1.5 * rarity)),
+  );
+  const stray = Math.min(impliedC - c, MAX_STRAY_FARADS);
+  const biased = kindOf(circuit).losesValueUnderBias && impliedC < 0.95 * c;
+  return [
+    ...others,
+    ...(biased ? [withC('ceramic', Math.max(impliedC, LEAST_UNDER_BIAS * c), 0.8)] : []),
+    ...(stray > 0.05 * c ? [withC('stray', c + stray, 0.8, stray)] : []),
+  ];
+}
+
+/** Every mistake worth trying on a circuit, the commonest first. */
+export const mistakesOf = (circuit: Circuit, impliedC?: number): Mistake[] =>
+  sort(
+    [
+      ...wiring(circuit),
+      ...decades(circuit),
+      ...leaks(circuit),
+      ...(impliedC ? capacitances(circuit, impliedC) : []),
+    ],
+    ({ rarity }) => rarity,
+  );

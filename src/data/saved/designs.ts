@@ -1,0 +1,82 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Circuit } from '../../types/circuit';
+import type { CircuitForm, DesignerForm } from '../../types/forms';
+import type { Design } from '../../types/saved';
+import { FIRST_CIRCUITS, TOPOLOGIES } from '../circuits/table';
+import { withCircuit } from '../forms/edits';
+import { setTolerances, toleranceFormOf } from '../forms/tolerance';
+import { CHIPS } from '../timer/chips';
+
+export const FREE_DESIGNS = 5;
+
+/** How many more designs may be saved. */
+export const roomFor = (designs: readonly Design[], isPro: boolean): number =>
+  isPro ? Infinity : Math.max(FREE_DESIGNS - designs.length, 0);
+
+type CircuitFields = Omit<Design, 'id' | 'name' | 'createdAt' | 'updatedAt' | 'series' | 'tolerances'>;
+
+function fieldsOf(circuit: Circuit): CircuitFields {
+  const { topology, chip, pot } = circuit;
+  return {
+    mode: topology.mode,
+    chipId: chip.id,
+    half: chip.dual ? circuit.half : undefined,
+    vcc: circuit.vcc,
+    r1: circuit.r1,
+    r2: circuit.r2 || undefined,
+    c: circuit.c,
+    pwmControl: circuit.vctl,
+    circuit: topology.id === FIRST_CIRCUITS[topology.mode] ? undefined : topology.id,
+    pot: pot || undefined,
+    potOn: pot && !topology.ownPot ? circuit.potOn : undefined,
+    wiper: pot ? Number(circuit.wiper.toPrecision(12)) : undefined,
+    trigger: circuit.trigger,
+    dielectric: circuit.dielectric,
+    measuredC: circuit.measuredC,
+  };
+}
+
+/** All that a design stores, apart from its name, ID and dates. */
+export const contentsOf = (
+  circuit: Circuit,
+  own: CircuitForm,
+): CircuitFields & Pick<Design, 'series' | 'tolerances'> => ({
+  ...fieldsOf(circuit),
+  series: own.series,
+  tolerances: setTolerances(own.tolerances),
+});
+
+export function circuitOf(design: Design): Circuit {
+  const topology = TOPOLOGIES[design.circuit ?? FIRST_CIRCUITS[design.mode]];
+  return {
+    topology,
+    chip: CHIPS[design.chipId],
+    half: design.half ?? 'A',
+    vcc: design.vcc,
+    vctl: design.pwmControl,
+    trigger: design.trigger,
+    r1: design.r1,
+    r2: topology.resistors.includes('r2') ? (design.r2 ?? 0) : 0,
+    c: design.c,
+    pot: design.pot ?? 0,
+    wiper: design.wiper ?? topology.defaults.wiper,
+    potOn: design.potOn ?? topology.defaults.potOn,
+    dielectric: design.dielectric,
+    measuredC: design.measuredC,
+  };
+}
+
+export const withDesign = (form: DesignerForm, design: Design): DesignerForm =>
+  withCircuit(form, circuitOf(design), {
+    series: design.series,
+    tolerances: toleranceFormOf(design.tolerances),
+    designId: design.id,
+  });
+
+export const isSameCircuit = (design: Design, circuit: Circuit): boolean =>
+  shallow(fieldsOf(circuitOf(design)), fieldsOf(circuit));
+
+export const isUnchanged = (design: Design, circuit: Circuit, own: CircuitForm): boolean =>
+  isSameCircuit(design, circuit) &&
+  design.series === own.series &&
+  shallow(setTolerances(toleranceFormOf(design.tolerances)), setTolerances(own.tolerances));

@@ -1,0 +1,58 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Work } from '../../types/forms';
+import type { Settings } from '../../types/saved';
+import { startingForm } from '../forms/edits';
+import { STARTING_REVERSE } from '../forms/reverse';
+import { NO_SIGNAL } from '../forms/signal';
+import { STARTING_SOLVE } from '../forms/solve';
+import { SETTINGS } from './formats';
+import type { Slot } from './slot';
+
+/** An edit only sets a timer. The write comes this long after, or as the app leaves the screen. */
+const WRITE_AFTER_MS = 400;
+
+export type Forms = { readonly [Name in keyof Work]: StoreApi<Work[Name]> };
+
+export const startingWork = (settings: Settings): Work => ({
+  designer: startingForm(settings),
+  reverse: STARTING_REVERSE,
+  solve: STARTING_SOLVE,
+  reading: NO_SIGNAL,
+});
+
+const byName = <Value>(
+  source: Partial<Record<keyof Work, unknown>>,
+  pick: (name: keyof Work) => unknown,
+): Value =>
+  Object.fromEntries((Object.keys(source) as (keyof Work)[]).map((name) => [name, pick(name)])) as Value;
+
+export function createForms(): Forms {
+  const work = startingWork(SETTINGS.empty);
+  return byName(work, (name) => createStore(() => work[name]));
+}
+
+export const workIn = (forms: Forms): Work => byName(forms, (name) => forms[name].getState());
+
+export const setWork = (forms: Forms, work: Work): void =>
+  void byName(forms, (name) => (forms[name] as StoreApi<unknown>).setState(work[name], true));
+
+/** Writes each form that changes from now on. Returns the way to write at once. */
+export function keepWork(forms: Forms, slot: Slot<Partial<Work>>): () => void {
+  let changed: Partial<Work> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function flush(): void {
+    clearTimeout(timer);
+    const changes = changed;
+    changed = undefined;
+    if (changes) slot.update((old) => ({ ...old, ...changes }));
+  }
+
+  byName(forms, (name) =>
+    forms[name].subscribe((form: unknown) => {
+      if (!changed) timer = setTimeout(flush, WRITE_AFTER_MS);
+      changed = { ...changed, [name]: form };
+    }),
+  );
+  return flush;
+}

@@ -1,0 +1,77 @@
+import { cross, sort } from 'd3-array';
+import type { Parts } from '../../types/circuit';
+import type { Obstacle, Solution } from '../../types/solve';
+import type { Times } from '../../types/timer';
+import { MAX_OHMS, MIN_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
+import { dutyPct } from '../timer/times';
+import { neighbours } from '../values/series';
+import { isNear, type Problem, speedObstacle, tidied } from './problem';
+import { capacitorFor, remedyAmong } from './remedy';
+import { crossing } from './roots';
+
+const STANDARD_PAIRS = 3;
+
+type Pair = Pick<Parts, 'r1' | 'r2'>;
+
+/** R2 sets the low time for any R1, and along that line the high time rises with R1. */
+function nearestPair(problem: Problem, wanted: Times, others: Partial<Parts> = {}): Pair {
+  const { c } = others;
+  const r2For = (r1: number): number =>
+    crossing((r2) => problem.times({ r1, r2, c }).low, wanted.low, MIN_OHMS, MAX_OHMS);
+  const highFor = (r1: number): number => {
+    const { high, low } = problem.times({ r1, r2: r2For(r1), c });
+    // An R1 so small that C never discharges counts as too small.
+    return low < Infinity ? high : 0;
+  };
+  const r1 =
+    highFor(MIN_USUAL_OHMS) < wanted.high
+      ? crossing(highFor, wanted.high, MIN_USUAL_OHMS, MAX_OHMS)
+      : crossing(highFor, wanted.high, MIN_OHMS, MIN_USUAL_OHMS);
+  return { r1, r2: r2For(r1) };
+}
+
+const exactly = (
+  problem: Problem,
+  pair: Pair,
+  wanted: Times,
+  others: Partial<Parts> = {},
+): Partial<Parts> | undefined =>
+  tidied(pair, (rounded) => {
+    const { high, low } = problem.times({ ...others, ...rounded });
+    return isNear(high, wanted.high) && isNear(low, wanted.low);
+  });
+
+/** The duty is the obstacle where one phase can be met and only the other cannot. */
+function obstacleOf(problem: Problem, nearest: Times, wanted: Times): Obstacle {
+  if (!isNear(nearest.low, wanted.low) && !isNear(nearest.high, wanted.high))
+    return speedObstacle(problem, nearest, wanted.high + wanted.low);
+  return { reason: dutyPct(nearest) > dutyPct(wanted) ? 'dutyTooLow' : 'dutyTooHigh', nearest };
+}
+
+/** Both resistors for a high and a low time, and the standard pairs that come closest. */
+export function solvePair(problem: Problem, wanted: Times): Solution {
+  const blocked = problem.blocked(wanted.high);
+  if (blocked) return { kind: 'unreachable', obstacle: blocked };
+
+  const pair = nearestPair(problem, wanted);
+  const exact = exactly(problem, pair, wanted);
+  if (!exact) {
+    const remedy = remedyAmong(problem, [{ c: capacitorFor(wanted.high + wanted.low) }], (trial) =>
+      exactly(problem, nearestPair(problem, wanted, trial), wanted, trial),
+    );
+    return { kind: 'unreachable', obstacle: obstacleOf(problem, problem.times(pair), wanted), remedy };
+  }
+
+  const around = (ohms: number): number[] => neighbours(ohms, problem.series, MIN_OHMS, MAX_OHMS, 2);
+  const errorOf = (changes: Pair): number => {
+    const { high, low } = problem.times(changes);
+    return Math.max(Math.abs(high / wanted.high - 1), Math.abs(low / wanted.low - 1));
+  };
+  const pairs = cross(around(pair.r1), around(pair.r2), (r1, r2) => ({ r1, r2 }));
+  const best = sort(pairs, errorOf).slice(0, STANDARD_PAIRS);
+  return {
+    kind: 'solved',
+    exact: problem.offer(exact),
+    standard: best.filter((near) => errorOf(near) < Infinity).map((near) => problem.offer(near)),
+  };
+}

@@ -1,0 +1,50 @@
+import { greatest } from 'd3-array';
+import type { Circuit } from '../../types/circuit';
+import type { Flaws } from '../../types/physics';
+import type { Cause, Departure, Times } from '../../types/timer';
+import { FLAWLESS, leakageAlone } from './flaws';
+import { formulaTimes } from './formula';
+import { asBuilt } from './parts';
+import { realModel } from './realParts';
+
+/** Past this, the answer that does not lead is drawn too. */
+export const STANDS_OUT_PCT = 2;
+
+const FIGURES: Readonly<Record<Departure['figure'], (times: Times) => number>> = {
+  frequency: ({ high, low }) => 1 / (high + low),
+  high: ({ high }) => high,
+  low: ({ low }) => low,
+};
+
+/** The times with each cause as the only one. */
+function timesByCause(circuit: Circuit, flaws: Flaws): [Cause, Times][] {
+  const { triggerDelay, thresholdDelay, outputDrop, outputHighOhms, outputLowOhms } = flaws;
+  const alone: [Cause, Partial<Flaws>][] = [
+    ['leakage', leakageAlone(circuit)],
+    ['diode', { diode: flaws.diode }],
+    ['delay', { triggerDelay, thresholdDelay }],
+    ['discharge', { dischargeOhms: flaws.dischargeOhms }],
+    ['capacitance', { inputFarads: flaws.inputFarads }],
+    ['output', { outputDrop, outputHighOhms, outputLowOhms }],
+    ['trigger', { heldFor: flaws.heldFor }],
+  ];
+  const tried = alone.map(([cause, only]): [Cause, Times] => [
+    cause,
+    realModel(circuit, { ...FLAWLESS, ...only }).times(circuit),
+  ]);
+  return circuit.measuredC ? [...tried, ['measured', formulaTimes(asBuilt(circuit))]] : tried;
+}
+
+/** The largest departure, and the cause that moves that figure furthest when it is the only one. */
+export function departureOf(circuit: Circuit, flaws: Flaws, formula: Times, real: Times): Departure {
+  const pctOf = (name: Departure['figure']): number =>
+    100 * (FIGURES[name](real) / FIGURES[name](formula) - 1);
+  const names = circuit.topology.oneShot ? (['high'] as const) : (['frequency', 'high', 'low'] as const);
+  const figure = greatest(names, (name) => Math.abs(pctOf(name)))!;
+  const pct = pctOf(figure);
+  const [cause] = greatest(
+    timesByCause(circuit, flaws),
+    ([, times]) => Math.sign(pct) * FIGURES[figure](times),
+  )!;
+  return { figure, pct, cause };
+}

@@ -1,0 +1,48 @@
+import type { Setup } from '../../types/circuit';
+import type { ChargePath, Drive, Flaws, Segment } from '../../types/physics';
+import { NO_DIODE } from './diode';
+import { MIN_OHMS } from './parts';
+
+/** Across a diode that has no resistor beside it. SPICE adds a like conductance for the same reason. */
+export const OPEN_OHMS = 1e14;
+
+/** A pot turned to its end keeps about an ohm at the wiper, so no path is a perfect short. */
+const atLeastContact = (ohms: number): number => (ohms > MIN_OHMS ? ohms : MIN_OHMS);
+
+/** The ways in which a chip at one supply can feed C. */
+export function driveOf({ topology, vcc }: Setup, flaws: Flaws): Drive {
+  const { dischargeOhms, dischargeLeakAmps, thresholdAmps, leakSiemens } = flaws;
+  // The threshold input is always on C; the trigger input too, unless it is a monostable's.
+  const pinFarads = flaws.inputFarads * (topology.oneShot ? 1 : 2);
+
+  const path = (
+    c: number,
+    source: number,
+    seriesOhms: number,
+    diode: readonly Segment[] = NO_DIODE,
+    shuntOhms = 0,
+    leakAmps = 0,
+  ): ChargePath => ({
+    source,
+    seriesOhms,
+    shuntOhms,
+    diode,
+    farads: c + pinFarads,
+    leakAmps: thresholdAmps + leakAmps,
+    leakSiemens,
+  });
+
+  return {
+    flaws,
+    pinOpen: (c, pullUp, ohms, diode, shuntOhms, leakAmps) =>
+      path(c, vcc - pullUp * dischargeLeakAmps, atLeastContact(pullUp) + ohms, diode, shuntOhms, leakAmps),
+    pinClosed(c, pullUp, ohms, diode, shuntOhms, leakAmps) {
+      // The pull-up and the discharge transistor form a divider, so C falls towards a voltage above zero.
+      const upper = atLeastContact(pullUp);
+      const share = dischargeOhms / (upper + dischargeOhms);
+      return path(c, vcc * share, upper * share + ohms, diode, shuntOhms, leakAmps);
+    },
+    outputHigh: (c, ohms) => path(c, vcc - flaws.outputDrop, flaws.outputHighOhms + atLeastContact(ohms)),
+    outputLow: (c, ohms) => path(c, 0, flaws.outputLowOhms + atLeastContact(ohms)),
+  };
+}

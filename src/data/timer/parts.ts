@@ -1,0 +1,41 @@
+import type { Circuit, PartName, Parts, ResistorName, Topology } from '../../types/circuit';
+import type { Ref } from '../../types/wiring';
+
+export const MIN_OHMS = 1;
+export const MIN_USUAL_OHMS = 1e3;
+export const MAX_OHMS = 10e6;
+export const MIN_FARADS = 100e-12;
+export const MAX_FARADS = 10e-3;
+
+export const NO_PARTS: Parts = { r1: 0, r2: 0, c: 0, pot: 0, wiper: 0.5, potOn: 'r1' };
+
+/** A resistor with the part of a series pot that is in use. */
+export const withPot = (parts: Parts, resistor: ResistorName): number =>
+  parts.potOn === resistor ? parts[resistor] + parts.wiper * parts.pot : parts[resistor];
+
+export const PART_NAMES: readonly PartName[] = ['r1', 'r2', 'pot', 'c'];
+
+export const fittedParts = (parts: Parts): PartName[] => PART_NAMES.filter((part) => parts[part] > 0);
+
+const REFS: Readonly<Record<PartName, Ref>> = { r1: 'R1', r2: 'R2', pot: 'P', c: 'C' };
+
+export const refOf = (part: PartName, { resistors }: Topology): Ref =>
+  part === 'r1' && resistors.length === 1 ? 'R' : REFS[part];
+
+export const quantityOf = (part: PartName): 'capacitance' | 'resistance' =>
+  part === 'c' ? 'capacitance' : 'resistance';
+
+/** The parts as they are on the bench. */
+export const asBuilt = (circuit: Circuit): Circuit =>
+  circuit.measuredC ? { ...circuit, c: circuit.measuredC, measuredC: undefined } : circuit;
+
+/** The circuit with its wiper at 0 and at 100 %; nothing without a pot. */
+export const potEnds = (circuit: Circuit): Circuit[] =>
+  circuit.pot > 0 ? [0, 1].map((wiper) => ({ ...circuit, wiper })) : [];
+
+/** A measurement belongs to one capacitor, so changing C ends it. */
+export const withParts = (circuit: Circuit, changes: Partial<Parts>): Circuit => ({
+  ...circuit,
+  ...changes,
+  measuredC: (changes.c ?? circuit.c) === circuit.c ? circuit.measuredC : undefined,
+});

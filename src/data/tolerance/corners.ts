@@ -1,0 +1,94 @@
+import { cross, extent, greatest, least, sort } from 'd3-array';
+import type { Circuit, Parts } from '../../types/circuit';
+import type { Times, Timing } from '../../types/timer';
+import type { Corners, Range, Sensitivity, Tolerances } from '../../types/tolerance';
+import { realModel } from '../timer/realParts';
+import { cycleTime, dutyPct, mainFigure } from '../timer/times';
+import { CENTRED, NOMINAL_CELSIUS, type Offsets, unitAt, variablesOf } from './units';
+
+const all = (offset: number): Offsets => ({ r1: offset, r2: offset, pot: offset, c: offset, chip: offset });
+
+function rangeOf(values: number[]): Range {
+  const [min, max] = extent(values) as [number, number];
+  return { min, max };
+}
+
+/** Every combination of each part and the chip at their minimum and maximum, at each extreme of temperature. */
+export function cornersOf(circuit: Circuit, limits: Tolerances, model = realModel(circuit)): Corners {
+  const { topology } = circuit;
+  const offsets = variablesOf(circuit).reduce<Offsets[]>(
+    (sofar, variable) => cross(sofar, [-1, 1], (others, end) => ({ ...others, [variable]: end })),
+    [CENTRED],
+  );
+  const corners = cross(offsets, new Set([limits.tempMin, limits.tempMax]), (offset, celsius) => {
+    // Each part drifts the way that takes it further from nominal.
+    const way = Math.sign(celsius - NOMINAL_CELSIUS);
+    const drifts = {
+      ...offset,
+      r1: way * offset.r1,
+      r2: way * offset.r2,
+      pot: way * offset.pot,
+      c: way * offset.c,
+    };
+    const parts = unitAt(circuit, limits, offset, drifts, celsius);
+    return { parts, times: model.times(parts) };
+  });
+  const duration = ({ times }: { times: Times }): number => cycleTime(topology, times);
+  const running = corners.filter((corner) => duration(corner) < Infinity);
+  const counts = { total: corners.length, stalled: corners.length - running.length };
+  if (running.length === 0) return counts;
+  return {
+    ...counts,
+    running: {
+      main: rangeOf(running.map(({ times }) => mainFigure(topology, times))),
+      duty: topology.oneShot ? undefined : rangeOf(running.map(({ times }) => dutyPct(times))),
+      fastest: least(running, duration)!.parts,
+      slowest: greatest(running, duration)!.parts,
+    },
+  };
+}
+
+/** The fastest and the slowest unit that runs. */
+export function envelopeOf(circuit: Circuit, { running }: Corners): readonly [Timing, Timing] | undefined {
+  const { timing } = realModel(circuit);
+  return running && [timing(running.fastest) as Timing, timing(running.slowest) as Timing];
+}
+
+/** The change in the main figure from one unit to another, in percent; `null` if either stalls. */
+function changePct(circuit: Circuit, from: Parts, to: Parts): number | null {
+  const { topology } = circuit;
+  const { times } = realModel(circuit);
+  const [before, after] = [times(from), times(to)];
+  if (cycleTime(topology, before) + cycleTime(topology, after) === Infinity) return null;
+  return 100 * (mainFigure(topology, after) / mainFigure(topology, before) - 1);
+}
+
+/**
+ * Each part across its own tolerance, with the others nominal. One that decides a stall ranks first. An end
+ * that runs where the nominal circuit stalls has an infinite change.
+ */
+export function sensitivitiesOf(circuit: Circuit, limits: Tolerances): Sensitivity[] {
+  const { topology } = circuit;
+  const { times } = realModel(circuit);
+  const rows = variablesOf(circuit).map((variable): Sensitivity => {
+    const at = (end: number): number | null => {
+      const unit = unitAt(circuit, limits, { ...CENTRED, [variable]: end }, CENTRED, NOMINAL_CELSIUS);
+      if (cycleTime(topology, times(unit)) === Infinity) return null;
+      return changePct(circuit, circuit, unit) ?? Infinity;
+    };
+    const [atMinPct, atMaxPct] = [at(-1), at(1)];
+    return { variable, atMinPct, atMaxPct, pct: Math.abs((atMaxPct ?? 0) - (atMinPct ?? 0)) };
+  });
+  return sort(
+    rows,
+    (row) => (row.atMinPct === null) === (row.atMaxPct === null),
+    (row) => -row.pct,
+  );
+}
+
+export function driftPctPerC(circuit: Circuit, limits: Tolerances): Range | undefined {
+  const changes = [-1, 1].map((way) =>
+    changePct(circuit, circuit, unitAt(circuit, limits, CENTRED, all(way), NOMINAL_CELSIUS + 1)),
+  );
+  return changes.includes(null) ? undefined : rangeOf(changes as number[]);
+}

@@ -1,0 +1,73 @@
+import type { Circuit } from '../../types/circuit';
+import type { MonteCarlo, ToleranceRun, Tolerances } from '../../types/tolerance';
+import { realModel } from '../timer/realParts';
+import { cycleTime, mainFigure } from '../timer/times';
+import { cornersOf, driftPctPerC, sensitivitiesOf } from './corners';
+import { type Offsets, unitAt } from './units';
+
+/** A quarter of a frame, so that touches and drawing get their turn between slices. */
+const SLICE_MS = 4;
+const RUNS_PER_CLOCK_CHECK = 20;
+const MODULUS = 2 ** 31 - 1;
+
+interface RunControls {
+  readonly now: () => number;
+  readonly onProgress?: (fraction: number) => void;
+  readonly signal?: AbortSignal;
+}
+
+const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+
+/** Uniform from −1 to 1 (Park and Miller). The seed is fixed, so that the same inputs give the same histogram. */
+function offsetSource(): () => number {
+  let state = 555_555_555;
+  return () => (2 * (state = (state * 48_271) % MODULUS)) / MODULUS - 1;
+}
+
+async function monteCarlo(
+  circuit: Circuit,
+  limits: Tolerances,
+  controls: RunControls,
+): Promise<MonteCarlo | undefined> {
+  const { now, onProgress, signal } = controls;
+  const { topology } = circuit;
+  const { times } = realModel(circuit);
+  const next = offsetSource();
+  const draw = (): Offsets => ({ r1: next(), r2: next(), pot: next(), c: next(), chip: next() });
+  const samples: number[] = [];
+  let done = 0;
+  while (done < limits.runs) {
+    await nextTurn();
+    if (signal?.aborted) return undefined;
+    const deadline = now() + SLICE_MS;
+    do {
+      const celsius = limits.tempMin + ((next() + 1) / 2) * (limits.tempMax - limits.tempMin);
+      const unit = times(unitAt(circuit, limits, draw(), draw(), celsius));
+      if (cycleTime(topology, unit) < Infinity) samples.push(mainFigure(topology, unit));
+      done += 1;
+    } while (done < limits.runs && (done % RUNS_PER_CLOCK_CHECK !== 0 || now() < deadline));
+    onProgress?.(done / limits.runs);
+  }
+  return { samples, stalled: limits.runs - samples.length };
+}
+
+/** The whole tolerance analysis, on the marked values. Gives nothing if cancelled. */
+export async function runTolerance(
+  circuit: Circuit,
+  tolerances: Tolerances,
+  controls: RunControls,
+): Promise<ToleranceRun | undefined> {
+  const drawn = await monteCarlo(circuit, tolerances, controls);
+  const nominal = realModel(circuit).times(circuit);
+  const runs = cycleTime(circuit.topology, nominal) < Infinity;
+  return (
+    drawn && {
+      ...drawn,
+      tolerances,
+      nominal: runs ? mainFigure(circuit.topology, nominal) : undefined,
+      corners: cornersOf(circuit, tolerances),
+      sensitivities: sensitivitiesOf(circuit, tolerances),
+      driftPctPerC: driftPctPerC(circuit, tolerances),
+    }
+  );
+}

@@ -1,0 +1,39 @@
+import type { Circuit, Parts } from '../../types/circuit';
+import type { Tolerances, Variable } from '../../types/tolerance';
+import { fittedParts } from '../timer/parts';
+
+export const NOMINAL_CELSIUS = 25;
+
+/** Where something sits in its tolerance, from −1 to 1. */
+export type Offsets = Readonly<Record<Variable, number>>;
+export const CENTRED: Offsets = { r1: 0, r2: 0, pot: 0, c: 0, chip: 0 };
+
+export const variablesOf = (circuit: Circuit): Variable[] => [...fittedParts(circuit), 'chip'];
+
+export const chipErrorPct = ({ chip, topology }: Circuit): number =>
+  chip.initialErrorPct[topology.oneShot ? 'oneShot' : 'oscillator'];
+
+/**
+ * The parts of one built unit. `drifts` places each tempco that is stated both ways. The chip's own error
+ * stretches both phases alike, as more capacitance does.
+ */
+export function unitAt(
+  nominal: Circuit,
+  limits: Tolerances,
+  offsets: Offsets,
+  drifts: Offsets,
+  celsius: number,
+): Parts {
+  const warming = (celsius - NOMINAL_CELSIUS) / 1e6;
+  const resistorDrift = Math.abs(limits.tcRppm) * warming;
+  const capacitorDrift = limits.tcCppm * (limits.tcCBothWays ? drifts.c : 1) * warming;
+  const chip = 1 + (offsets.chip * chipErrorPct(nominal)) / 100;
+  return {
+    r1: nominal.r1 * (1 + (offsets.r1 * limits.rTolPct) / 100) * (1 + drifts.r1 * resistorDrift),
+    r2: nominal.r2 * (1 + (offsets.r2 * limits.rTolPct) / 100) * (1 + drifts.r2 * resistorDrift),
+    pot: nominal.pot * (1 + (offsets.pot * limits.potTolPct) / 100) * (1 + drifts.pot * resistorDrift),
+    c: nominal.c * (1 + (offsets.c * limits.cTolPct) / 100) * (1 + capacitorDrift) * chip,
+    wiper: nominal.wiper,
+    potOn: nominal.potOn,
+  };
+}

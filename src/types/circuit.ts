@@ -1,0 +1,78 @@
+import type { Chip, Half } from './chip';
+import type { ChargePath, Drive } from './physics';
+import type { Network } from './wiring';
+
+/** A tab of the Designer. */
+export type Mode = 'astable' | 'mono' | 'pwm';
+export type CircuitId = 'classic' | 'square' | 'mono' | 'edge' | 'diode' | 'dimmer';
+export type Dielectric = 'ceramic' | 'c0g' | 'film' | 'electrolytic' | 'tantalum' | 'other';
+export type ResistorName = 'r1' | 'r2';
+export type PartName = ResistorName | 'pot' | 'c';
+
+/** The timing parts. One that is not fitted is 0. */
+export interface Parts extends Readonly<Record<PartName, number>> {
+  /** A share of the pot's travel, from 0 to 1. */
+  readonly wiper: number;
+  /** The resistor that a series pot adds to. */
+  readonly potOn: ResistorName;
+}
+
+/** The formula's resistances. Each is a sum of parts. */
+export interface Resistances {
+  readonly charge: number;
+  readonly discharge: number;
+  /** From the supply to the discharge pin; 0 ohms is a short, and absent means that the pin is free. */
+  readonly pullUp?: number;
+}
+
+export interface Paths {
+  readonly charge: (parts: Parts, drive: Drive) => ChargePath;
+  readonly discharge: (parts: Parts, drive: Drive) => ChargePath;
+}
+
+/** One way of wiring a 555: all that the rest of the app knows of it. */
+export interface Topology {
+  readonly id: CircuitId;
+  readonly mode: Mode;
+  /** It gives one pulse for each trigger, and does not oscillate. */
+  readonly oneShot: boolean;
+  readonly resistors: readonly ResistorName[];
+  /** Set where the pot is part of the circuit, and names the resistors that may then be left out. */
+  readonly ownPot?: { readonly optional: readonly ResistorName[] };
+  /** Circuits that share this object keep their parts when the user switches between them. */
+  readonly defaults: Parts;
+  readonly ohms: (parts: Parts) => Resistances;
+  readonly paths: Paths;
+  /** C is fed from the output, so the output's level and resistance set the timing. */
+  readonly fedFromOutput?: boolean;
+  /** C may empty straight into the discharge pin, too briefly to harm it. */
+  readonly dumpsCharge?: boolean;
+  /** The output is meant to be averaged. */
+  readonly filtered?: boolean;
+  /** Set where a long trigger holds the output high, and names the circuit that cures it. */
+  readonly heldTriggerCure?: CircuitId;
+  /** The time constant with which TRIG recovers while the trigger is still low. */
+  readonly triggerRecovery?: (circuit: Circuit) => number;
+  /** The paths with a diode left out or turned round. */
+  readonly diodeMistakes?: readonly Paths[];
+  /** The circuit to offer for a duty under 50 %. */
+  readonly lowDutyCure?: CircuitId;
+  readonly network: (circuit: Circuit) => Network;
+}
+
+/** Everything about a circuit but its timing parts. */
+export interface Setup {
+  readonly topology: Topology;
+  readonly chip: Chip;
+  readonly half: Half;
+  readonly vcc: number;
+  readonly vctl?: number;
+  /** How long a monostable's trigger lasts. */
+  readonly trigger?: number;
+}
+
+export interface Circuit extends Setup, Parts {
+  readonly dielectric?: Dielectric;
+  /** What a bench reading showed C to be. Real parts use it in place of `c`. */
+  readonly measuredC?: number;
+}

@@ -1,0 +1,88 @@
+import { backupOf, restoreBackup } from '../../src/data/saved/backup';
+import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
+import { createSlot } from '../../src/data/saved/slot';
+import released from '../fixtures/stored-1.1.json';
+import { memoryStorage } from '../support/memoryStorage';
+import { design, designs, PRO } from '../support/records';
+
+async function phone(stored) {
+  const storage = memoryStorage(stored);
+  const slots = [DESIGNS, JUNKBOX, SETTINGS].map((format) =>
+    createSlot(format, { storage, now: () => 42 }, () => undefined),
+  );
+  await Promise.all(slots.map((slot) => slot.load()));
+  const kept = { designs: slots[0], junkbox: slots[1], settings: slots[2] };
+  return {
+    storage,
+    backUp: async () => (await backupOf(kept, storage, 0)).contents,
+    async restore(text, bytes = text.length) {
+      const result = await restoreBackup({ bytes, text: async () => text }, kept, storage);
+      await Promise.all(slots.map((slot) => slot.stored()));
+      return result;
+    },
+  };
+}
+
+const OLD = {
+  ...released,
+  designs: [design(0, { chipId: 'XR2206' }), ...released.designs],
+  'junkcaps.damaged.7': '[{"id',
+};
+
+test.each([
+  ['as shared', (text) => text],
+  ['with a byte-order mark', (text) => `\ufeff${text}`],
+  [
+    're-indented, with Windows line ends',
+    (text) => `${JSON.stringify(JSON.parse(text), null, '\t').replaceAll('\n', '\r\n')}\r\n`,
+  ],
+])('a backup %s restores whole, and a second time adds nothing', async (_, mangle) => {
+  const text = mangle(await (await phone(OLD)).backUp());
+  const fresh = await phone({ settings: PRO });
+  expect(await fresh.restore(text)).toEqual({
+    kind: 'restored',
+    designs: released.designs.length,
+    capacitors: released.junkcaps.length,
+    left: 0,
+  });
+  expect(await fresh.restore(text)).toEqual({ kind: 'restored', designs: 0, capacitors: 0, left: 0 });
+  expect(['designs', 'junkcaps', 'settings'].map(fresh.storage.json)).toEqual([
+    OLD.designs,
+    OLD.junkcaps,
+    { ...OLD.settings, ...PRO },
+  ]);
+  expect(fresh.storage.map.get('junkcaps.damaged.7')).toBe('[{"id');
+});
+
+test('a restore never grants Pro, overwrites nothing, and says what the free limit left', async () => {
+  const backup = JSON.parse(await (await phone({ designs: designs(8), settings: PRO })).backUp());
+  expect(JSON.stringify(backup)).not.toMatch(/isPro|receipt/i);
+  const mine = design(0, { name: 'Mine' });
+  for (const language of ['system', 'es']) {
+    const free = await phone({ designs: [mine], settings: { language } });
+    const result = await free.restore(JSON.stringify({ ...backup, settings: { ...PRO, language: 'en' } }));
+    expect(result).toMatchObject({ designs: 4, left: 3 });
+    expect(free.storage.json('designs')).toEqual([mine, ...designs(8).slice(4)]);
+    expect(free.storage.json('settings')).toMatchObject({ language: language === 'es' ? 'es' : 'en' });
+    expect(free.storage.json('settings').isPro).toBeFalsy();
+  }
+});
+
+test.each([
+  '',
+  'null',
+  '[]',
+  '{"designs":[]}',
+  '%PDF-1.4',
+  '{"app":"timer-555-calculator","designs":[],"junkcaps":[],"damaged":{"settings":"{}"}}',
+])('the file %j is refused, and changes nothing', async (text) => {
+  const { storage, restore } = await phone({ designs: designs(1) });
+  const before = [...storage.map];
+  expect(await restore(text)).toEqual({ kind: 'notBackup' });
+  expect([...storage.map]).toEqual(before);
+});
+
+test('a file over 5 MB is refused by its size alone', async () => {
+  const { backUp, restore } = await phone();
+  expect(await restore(await backUp(), 5_000_001)).toEqual({ kind: 'tooLarge' });
+});

@@ -1,0 +1,24 @@
+import { circuitFormOf, readDesigner } from '../../src/data/forms/designer';
+import { startingForm } from '../../src/data/forms/edits';
+import { contentsOf, isUnchanged, withDesign } from '../../src/data/saved/designs';
+import { SETTINGS } from '../../src/data/saved/formats';
+import first from '../fixtures/stored-1.0.json';
+import second from '../fixtures/stored-1.1.json';
+
+const opened = (design) => withDesign(startingForm(SETTINGS.empty), design);
+
+test('designs of release 1.0 open as the circuits that they were', () => {
+  expect(first.designs.map((design) => readDesigner(opened(design)).value)).toMatchObject([
+    { topology: { id: 'classic' }, r1: 1000, r2: 10e3, c: 10e-6, pot: 0, vctl: undefined },
+    { topology: { id: 'mono' }, half: 'B', vcc: 12, r1: 100e3, r2: 0, pot: 0, trigger: undefined },
+    { topology: { id: 'diode' }, vctl: 2.5, c: 100e-9, pot: 0 },
+  ]);
+});
+
+test.each([...first.designs, ...second.designs])('“$name” is saved again as it was opened', (design) => {
+  const { id, name, createdAt, updatedAt, ...contents } = design;
+  const form = opened(design);
+  const [circuit, own] = [readDesigner(form).value, circuitFormOf(form)];
+  expect(contentsOf(circuit, own)).toEqual(contents);
+  expect(isUnchanged(design, circuit, own)).toBe(true);
+});
