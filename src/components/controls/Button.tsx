@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { Ink } from '../../types/drawing';
 import { Icon, type IconName } from './Icon';
@@ -43,7 +43,7 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'testI
   readonly ink?: Ink;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   label,
   icon,
   framed,
@@ -60,4 +60,4 @@ export function IconButton({
       <Icon name={icon} ink={ink} />
     </Pressable>
   );
-}
+});

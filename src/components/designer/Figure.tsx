@@ -20,11 +20,15 @@ interface FigureProps extends TxtProps {
   readonly name: keyof Figures;
 }
 
+/** Bare text, so that an edit changes the characters without rendering the styled view around them. */
+const FigureText = ({ answer, name }: Pick<FigureProps, 'answer' | 'name'>): string =>
+  useFigureText(answer, name);
+
 /** One live result: its number and unit, or a dash. */
 export function Figure({ answer, name, ...look }: FigureProps): ReactNode {
   return (
     <Txt {...look} testID={`${answer}-${name}`} figures numberOfLines={1}>
-      {useFigureText(answer, name)}
+      <FigureText answer={answer} name={name} />
     </Txt>
   );
 }

@@ -13,6 +13,7 @@ import type { DesignerField } from '../../types/forms';
 import type { Adjusted } from '../controls/Adjustable';
 import { IconButton } from '../controls/Button';
 import { Slider } from '../controls/Slider';
+import { useStable } from '../controls/useStable';
 import { Wheel } from '../controls/Wheel';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
@@ -62,6 +63,8 @@ export function PartTuner({ part }: { readonly part: PartName }): ReactNode {
     set(typed && typed > 0 ? stopFrom(stops, snap(typed, snappingFor(part, series)), steps) : usual);
   }
 
+  const [down, up] = [useStable(() => step(-1)), useStable(() => step(1))];
+
   return (
     <View className="flex-[1.8] flex-row rounded border border-line bg-panel">
       <IconButton
@@ -69,7 +72,7 @@ export function PartTuner({ part }: { readonly part: PartName }): ReactNode {
         icon="minus"
         ink="accent"
         label={t('field.down', { field: label })}
-        onPress={() => step(-1)}
+        onPress={down}
       />
       <Wheel {...adjusted} onStep={step} />
       <IconButton
@@ -77,7 +80,7 @@ export function PartTuner({ part }: { readonly part: PartName }): ReactNode {
         icon="plus"
         ink="accent"
         label={t('field.up', { field: label })}
-        onPress={() => step(1)}
+        onPress={up}
       />
     </View>
   );

@@ -89,12 +89,15 @@ function boxOf(
 ): Box {
   const { r1, r2, times } = space;
   const { c } = capacitor;
+  const oneR2 = first2 === last2;
   const leastDuty =
-    knownLeast ?? times(partsOf(r1[first1]!, r2[first2]!, c), partsOf(r1[first1]!, r2[last2]!, c));
+    knownLeast ??
+    times(partsOf(r1[first1]!, r2[first2]!, c), oneR2 ? undefined : partsOf(r1[first1]!, r2[last2]!, c));
   const mostDuty =
-    first1 === last1 && first2 === last2
+    first1 === last1 && oneR2
       ? leastDuty
-      : (knownMost ?? times(partsOf(r1[last1]!, r2[last2]!, c), partsOf(r1[last1]!, r2[first2]!, c)));
+      : (knownMost ??
+        times(partsOf(r1[last1]!, r2[last2]!, c), oneR2 ? undefined : partsOf(r1[last1]!, r2[first2]!, c)));
   const bound = space.leastError(leastDuty, mostDuty);
   return { space, capacitor, first1, last1, first2, last2, leastDuty, mostDuty, bound };
 }

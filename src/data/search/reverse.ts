@@ -33,55 +33,46 @@ function rowAt(box: Box): ReverseRow {
 /** Errors up to this tie with `error`. */
 const tiedWith = (error: number): number => error * (1 + 1e-12) + 2 * ERROR_RESOLUTION;
 
+/** The rows found for one capacitor, and its boxes that wait for a later round. */
+interface Hand {
+  readonly errors: number[];
+  readonly waiting: Box[];
+}
+
 /**
- * Best-first branch and bound: single circuits leave the queue in order of error. It adds rows to `found` until
- * `needed` capacitors have `depth` rows each, and gives how many have.
+ * Best-first branch and bound: single circuits leave the queue in order of error. Each round finds one more row
+ * for every capacitor, or for as many as the list still has room for.
  */
-function collect(
-  pass: Pass,
-  maxError: number,
-  depth: number,
-  needed: number,
-  found: Set<ReverseRow>,
-): number {
-  let cutoff = maxError;
-  const counts = new Map<Capacitor, number>();
-  const filledAt = new Map<Capacitor, number>();
+function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass): ReverseRow[] {
+  const wanted = inWindow ? MAX_ROWS : CLOSEST_ROWS;
+  let cutoff = inWindow ? query.windowPct + ERROR_RESOLUTION : Number.MAX_VALUE;
+  const hands = new Map(
+    query.capacitors.map((capacitor): [Capacitor, Hand] => [capacitor, { errors: [], waiting: [] }]),
+  );
+  const rows: ReverseRow[] = [];
   const queue = new FlatQueue<Box>();
   const enqueue = (box: Box): void => {
     if (box.bound <= cutoff) queue.push(box, box.bound);
   };
-  pass.roots.forEach(enqueue);
+  roots.forEach(enqueue);
 
-  while (queue.length > 0 && queue.peekValue()! <= cutoff) {
-    const box = queue.pop()!;
-    const { capacitor, bound } = box;
-    if (bound > (filledAt.get(capacitor) ?? Infinity) || (pass.withoutWarnings && allWarn(box))) continue;
-    if (!isSingle(box)) {
-      halvesOf(box).forEach(enqueue);
-      continue;
+  for (let depth = 1, room = wanted; room > 0 && queue.length > 0; depth += 1) {
+    while (queue.length > 0 && queue.peekValue()! <= cutoff) {
+      const box = queue.pop()!;
+      const { errors, waiting } = hands.get(box.capacitor)!;
+      if (errors.length >= depth && box.bound > tiedWith(errors[depth - 1]!)) waiting.push(box);
+      else if (withoutWarnings && allWarn(box)) continue;
+      else if (!isSingle(box)) halvesOf(box).forEach(enqueue);
+      else if (!rowAt(box).warnings.some(({ code }) => withoutWarnings || code === 'stalls')) {
+        rows.push(rowAt(box));
+        // A row that tied in an earlier round takes no room here, which can only make the search look further.
+        if (errors.push(box.bound) === depth && (room -= 1) === 0)
+          cutoff = Math.min(cutoff, tiedWith(box.bound));
+      }
     }
-    const row = rowAt(box);
-    if (row.warnings.some(({ code }) => pass.withoutWarnings || code === 'stalls')) continue;
-    found.add(row);
-    counts.set(capacitor, (counts.get(capacitor) ?? 0) + 1);
-    if (counts.get(capacitor) !== depth) continue;
-    filledAt.set(capacitor, tiedWith(bound));
-    if (filledAt.size === needed) cutoff = Math.min(cutoff, tiedWith(bound));
+    for (const hand of hands.values()) hand.waiting.splice(0).forEach(enqueue);
   }
-  return filledAt.size;
-}
-
-/** Every capacitor's best pair, then every one's second, until the list is full. */
-function search(query: ReverseQuery, pass: Pass): ReverseRow[] {
-  const wanted = pass.inWindow ? MAX_ROWS : CLOSEST_ROWS;
-  const maxError = pass.inWindow ? query.windowPct + ERROR_RESOLUTION : Number.MAX_VALUE;
-  const found = new Set<ReverseRow>();
-  for (let depth = 1, needed = wanted; needed > 0; depth += 1) {
-    const filled = collect(pass, maxError, depth, needed, found);
-    needed = filled > 0 ? needed - filled : 0;
-  }
-  return bestRows([...found], wanted);
+  return bestRows(rows, wanted);
 }
 
 /** The first list that is not empty, from the most useful kind of answer to the least. */

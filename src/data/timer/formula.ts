@@ -20,10 +20,14 @@ export function formulaModel(setup: Setup): FormulaModel {
   const tausToThreshold = (from: number): number => Math.log((vcc - from) / (vcc - upper));
   const highTaus = tausToThreshold(lower);
 
-  const times = (parts: Parts, discharging = parts): Times => ({
-    high: highTaus * ohms(parts).charge * parts.c,
-    low: oneShot ? Infinity : Math.LN2 * ohms(discharging).discharge * discharging.c,
-  });
+  function times(parts: Parts, discharging = parts): Times {
+    const up = ohms(parts);
+    const down = discharging === parts ? up : ohms(discharging);
+    return {
+      high: highTaus * up.charge * parts.c,
+      low: oneShot ? Infinity : Math.LN2 * down.discharge * discharging.c,
+    };
+  }
 
   function timing(parts: Parts): Timing {
     const { high, low } = times(parts);

@@ -1,4 +1,4 @@
-import { greatest, sort } from 'd3-array';
+import { greatest } from 'd3-array';
 import type { Circuit, Setup } from '../../types/circuit';
 import type { Stall, Times, TimingModel, Warning } from '../../types/timer';
 import { peakPinAmps, USUAL_WATTS, wattsIn } from './dissipation';
@@ -24,12 +24,19 @@ const ORDER: readonly Warning['code'][] = [
 
 const MIN_HEADROOM_VOLTS = 1;
 
-function powerWarning(circuit: Circuit, stall?: Stall): Warning | false {
-  const staysLow = circuit.topology.oneShot || stall?.reason === 'cannotDischarge';
+function heatWarning(circuit: Circuit, stall?: Stall): Warning | false {
+  const { topology, vcc } = circuit;
+  const { charge, discharge, pullUp = Infinity } = topology.ohms(circuit);
+  // No resistor takes more than the whole supply across its path, so most circuits need no closer look.
+  if ((vcc * vcc) / Math.min(charge, discharge || Infinity, pullUp) <= USUAL_WATTS) return false;
+  const staysLow = topology.oneShot || stall?.reason === 'cannotDischarge';
   const resistors = fittedParts(circuit).filter((part) => part !== 'c');
   const heats = resistors.map((part) => ({ part, actual: wattsIn(circuit, part, staysLow) }));
   const hottest = greatest(heats, ({ actual }) => actual)!;
-  if (hottest.actual > USUAL_WATTS) return { code: 'power', ...hottest, limit: USUAL_WATTS };
+  return hottest.actual > USUAL_WATTS && { code: 'power', ...hottest, limit: USUAL_WATTS };
+}
+
+function pinWarning(circuit: Circuit): Warning | false {
   const [actual, limit] = [peakPinAmps(circuit), circuit.chip.maxPinA];
   return actual > limit && { code: 'power', actual, limit };
 }
@@ -78,7 +85,7 @@ function warningsAt(
   const stall = stallOf(circuit, model);
   return [
     stall !== undefined && { code: 'stalls', reason: stall.reason, atPotEnd },
-    powerWarning(circuit, stall),
+    heatWarning(circuit, stall) || pinWarning(circuit),
     speedWarning(circuit, formulaTimes(circuit)),
     triggerWarning(circuit),
     ...leakageWarnings(circuit),
@@ -96,8 +103,7 @@ export function warningsOf(circuit: Circuit, real?: TimingModel): Warning[] {
     headroomWarning(circuit),
     small !== undefined && ({ code: 'low-resistance', part: small } as const),
   ].filter((warning) => warning !== false);
-  return sort(
-    found.filter(({ code }, index) => found.findIndex((other) => other.code === code) === index),
-    ({ code }) => ORDER.indexOf(code),
-  );
+  return found
+    .filter(({ code }, index) => found.findIndex((other) => other.code === code) === index)
+    .sort((a, b) => ORDER.indexOf(a.code) - ORDER.indexOf(b.code));
 }
