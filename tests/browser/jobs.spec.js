@@ -20,7 +20,7 @@ async function simulated(app) {
 test('blink an LED at 1 Hz from three junkbox capacitors, and share the BOM', async ({ launch }) => {
   const app = await launch();
   await open(app, 'junkbox');
-  for (const value of ['100n', '4.7', '22uF/16V']) await addCapacitor(app, value);
+  for (const value of ['104', '4.7', '22uF/16V']) await addCapacitor(app, value);
   await app.tap('back');
   await open(app, 'reverse');
   await app.tap('reverse-junkbox');

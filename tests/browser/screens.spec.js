@@ -152,7 +152,7 @@ test('every circuit’s schematic is tidy on a small phone, with the longest val
 });
 
 test('in landscape the cause line and the gravest warning stay in view', async ({ page, launch }) => {
-  await page.setViewportSize({ width: 667, height: 375 });
+  await page.setViewportSize({ width: 640, height: 336 });
   await fill(await launch(), { r1: '470' });
   for (const id of ['verdict', 'gravest', 'graph', 'open-solve'])
     await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.98 });

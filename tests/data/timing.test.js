@@ -159,7 +159,7 @@ describe('the cause line', () => {
   });
 
   test('names the opening circuit’s low time, and promises nothing', () => {
-    expect(line()).toMatch(/^Low 3\.[56] % longer: discharge/);
+    expect(line()).toMatch(/^Low 3\.5[56] % longer: discharge/);
     expect(line({ circuit: 'mono', r1: 56e3, c: 100e-6 })).not.toMatch(/within/i);
   });
 

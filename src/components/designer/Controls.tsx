@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf } from '../../data/forms/designer';
+import { circuitFormOf, hasPot } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
 import { seriesName } from '../../data/locales/names';
 import { SERIES_CHOICES } from '../../data/values/series';
@@ -32,17 +32,15 @@ function SeriesChoice(): ReactNode {
 /** Every input of one circuit, with the parts first. Each follows the store by itself. */
 export function Controls({ topology }: { readonly topology: Topology }): ReactNode {
   const { resistors, ownPot } = topology;
+  // A wiper is what gets turned, so it comes first. One added just now stays under its pot, so that nothing jumps.
+  const [wiperFirst] = useState(useDesigner(hasPot));
   const optional = ownPot?.optional ?? [];
   const fieldsOf = (names: Topology['resistors']): ReactNode =>
     names.map((part) => <ResistorField key={part} part={part} />);
   return (
     <View className="gap-0.5">
-      {ownPot && (
-        <>
-          <WiperField />
-          <PotField />
-        </>
-      )}
+      {wiperFirst && <WiperField />}
+      {ownPot && <PotField />}
       {fieldsOf(resistors.filter((part) => !optional.includes(part)))}
       <CapacitorField />
       {fieldsOf(optional)}
@@ -55,7 +53,7 @@ export function Controls({ topology }: { readonly topology: Topology }): ReactNo
         </View>
       </View>
       <HalfChoice />
-      <MoreParts topology={topology} />
+      <MoreParts topology={topology} withWiper={!wiperFirst} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
 import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Txt } from '../controls/Txt';
+import { useIsEditing } from '../controls/UnitKeys';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
@@ -34,11 +35,18 @@ function PageKey({
   );
 }
 
-/** The row of keys along the foot of the display. */
-export function DisplayKeys({ width }: { readonly width: number }): ReactNode {
+/** The row of keys along the foot of the display. When `cramped`, it makes way while a field is edited. */
+export function DisplayKeys({
+  width,
+  cramped,
+}: {
+  readonly width: number;
+  readonly cramped: boolean;
+}): ReactNode {
   const { t } = useWords();
   const { store, fit } = useAppState().display;
   const onGraph = useStore(store, ({ shows }) => shows === 'graph');
+  if (useIsEditing() && cramped) return null;
   return (
     <View className="flex-row items-center border-t border-line px-1">
       <IconButton

@@ -105,7 +105,7 @@ export function Instrument({
             )}
           </View>
         )}
-        {!tight && <DisplayKeys width={width} />}
+        <DisplayKeys width={width} cramped={tight} />
       </Display>
     </Pane>
   );

@@ -22,9 +22,10 @@ import { Warnings } from './Warnings';
 
 interface MorePartsProps {
   readonly topology: Topology;
+  readonly withWiper: boolean;
 }
 
-function SeriesPot({ topology }: MorePartsProps): ReactNode {
+function SeriesPot({ topology, withWiper }: MorePartsProps): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState().forms;
   const fitted = useDesigner(hasPot);
@@ -32,7 +33,7 @@ function SeriesPot({ topology }: MorePartsProps): ReactNode {
   return (
     <>
       <PotField optional />
-      {fitted && <WiperField />}
+      {fitted && withWiper && <WiperField />}
       {topology.resistors.length > 1 && (
         <Choice
           id="pot"
@@ -66,7 +67,7 @@ const anyInUse = (form: DesignerForm, topology: Topology): boolean =>
  * The optional parts, behind one row. It stays open through clearing the last of them.
  * The warnings come as high as they can while staying under every field, so that none moves as they come and go.
  */
-export function MoreParts({ topology }: MorePartsProps): ReactNode {
+export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
   const { t } = useWords();
   const { store } = useAppState().display;
   const inUse = useDesigner((form) => anyInUse(form, topology));
@@ -91,7 +92,7 @@ export function MoreParts({ topology }: MorePartsProps): ReactNode {
       </Pressable>
       {open && (
         <>
-          {!topology.ownPot && <SeriesPot topology={topology} />}
+          {!topology.ownPot && <SeriesPot topology={topology} withWiper={withWiper} />}
           <CircuitField field="vctl" placeholder={t('field.vctlEmpty')} after={<LevelTuner field="vctl" />} />
           {topology.oneShot && <CircuitField field="trigger" placeholder={t('field.triggerEmpty')} />}
           <KindChoice />

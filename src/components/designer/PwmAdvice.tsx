@@ -13,15 +13,13 @@ import { useRoutes } from '../state/routes';
 
 function Filter(): ReactNode {
   const words = useWords();
-  const text = useResults(
-    ({ analysis }) => analysis?.real.kind === 'running' && filterText(analysis.real, words),
-  );
+  const real = useResults(({ analysis }) => analysis?.real);
   return (
-    text && (
+    real?.kind === 'running' && (
       <>
         <Heading>{words.t('designer.filterTitle')}</Heading>
         <Txt testID="pwm-filter" size="small">
-          {text}
+          {filterText(real, words)}
         </Txt>
       </>
     )

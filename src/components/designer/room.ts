@@ -7,7 +7,7 @@ import type { Figures } from '../../types/timer';
 export const TOOLBAR_HEIGHT = 48;
 const CONTROLS_WIDTH = 390;
 
-/** `tight` is a small phone with its keyboard open, where only the main figures and the graph fit. */
+/** `tight` is a small phone in landscape or with its keyboard open, where only the main figures and the graph fit. */
 export type Density = 'full' | 'compact' | 'tight';
 
 export interface DisplayRoom extends Size {

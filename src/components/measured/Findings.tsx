@@ -99,6 +99,12 @@ export function Findings({
           <Txt className="flex-1">{suspectText(suspect, circuit, words)}</Txt>
         </View>
       ))}
+      {objection && impliedC !== undefined && (
+        <Hint>
+          {`${t('measured.otherwise')} `}
+          <Hint testID="measured-c">{partText('c', impliedC, words)}</Hint>.
+        </Hint>
+      )}
     </View>
   );
 }

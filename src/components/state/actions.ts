@@ -1,5 +1,6 @@
 import { circuitIdOf } from '../../data/forms/designer';
 import { withoutOpened } from '../../data/forms/edits';
+import { NO_SIGNAL } from '../../data/forms/signal';
 import { type Identified, withoutRecord, withRecord } from '../../data/saved/records';
 import type { Slot } from '../../data/saved/slot';
 import { setWork, startingWork, workIn } from '../../data/saved/work';
@@ -11,7 +12,7 @@ import type { Notice } from './notices';
 
 /** Puts other parts into the Designer, in a way that can be undone. */
 export function replaceCircuit(
-  { forms: { designer }, display, notices }: AppState,
+  { forms: { designer, reading }, display, notices }: AppState,
   notice: Notice['name'],
   subject: string,
   change: (form: DesignerForm) => DesignerForm,
@@ -24,6 +25,8 @@ export function replaceCircuit(
   const before = designer.getState();
   const after = change(before);
   show(after);
+  // A reading belongs to the build that it was taken from.
+  reading.setState(NO_SIGNAL, true);
   notices.offerUndo(notice, subject, () =>
     show(withoutOpened(designer.getState(), before, circuitIdOf(after))),
   );

@@ -22,7 +22,11 @@ export function verdictText({ circuit, real, departure }: Analysis, words: Words
   const size = Math.abs(pct);
   const change =
     size < AS_FACTOR_PCT
-      ? formatRough(size < 100 ? Number(size.toPrecision(2)) : size, 'percent', style)
+      ? formatRough(
+          size < 10 ? Number(size.toPrecision(size < 1 ? 2 : 3)) : Math.round(size),
+          'percent',
+          style,
+        )
       : `${formatRough(1 + size / 100, 'count', style)}×`;
   const name = circuit.topology.oneShot ? 'pulse' : figure;
   const way = pct === Infinity ? 'notZero' : pct > 0 ? 'up' : 'down';

@@ -103,7 +103,7 @@ export const es: Translated<typeof en> = {
     base: 'Unidades base',
     data: 'Tus datos',
     backup: 'Hacer una copia',
-    restore: 'Restaurar una copia',
+    restore: 'Restaurar',
     backupHint:
       'La copia del teléfono no incluye esta app. Guarda el archivo en un lugar seguro. Restaurar añade a lo que hay y no sustituye nada.',
   },

@@ -52,6 +52,7 @@ export const en = {
       control: 'Real parts give no figure at this control voltage, so a reading cannot be explained.',
     },
     emptyPulse: 'Type how long the pulse lasts on your build.',
+    otherwise: 'The frequency alone would have pointed to a C of',
   },
   suspect: {
     tolerance:
@@ -128,6 +129,7 @@ export const es: Translated<typeof en> = {
         'Las piezas reales no dan cifra con esta tensión de control, así que no se puede explicar una medida.',
     },
     emptyPulse: 'Escribe cuánto dura el pulso en tu montaje.',
+    otherwise: 'La frecuencia por sí sola habría indicado un C de',
   },
   suspect: {
     tolerance:
