@@ -9,6 +9,7 @@ import { leadTimes } from '../../data/timer/scope';
 import { formatChange, formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
 import type { Target } from '../../types/target';
+import { Headline } from '../circuit/Headline';
 import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
 import { Heading, Hint, Txt } from '../controls/Txt';
@@ -40,19 +41,7 @@ function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly fara
 
   return (
     <View className="gap-2 rounded border border-line bg-panel p-3">
-      <View accessible>
-        <Hint>{t('measured.implied')}</Hint>
-        <Txt
-          testID="measured-c"
-          size="custom"
-          ink="real"
-          bold
-          figures
-          numberOfLines={1}
-          className="text-[26px] leading-8"
-        >
-          {partText('c', farads, words)}
-        </Txt>
+      <Headline testID="measured-c" label={t('measured.implied')} figure={partText('c', farads, words)}>
         <Txt testID="measured-off" size="small">
           {factor < 2
             ? t('measured.off', {
@@ -61,7 +50,7 @@ function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly fara
               })
             : t('measured.times', { factor: formatRough(factor, 'count', style), marked })}
         </Txt>
-      </View>
+      </Headline>
       <Button testID="measured-use" look="primary" label={t('measured.use')} onPress={takeIt} />
       <Hint>{t('measured.useHint')}</Hint>
     </View>

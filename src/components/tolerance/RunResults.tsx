@@ -6,6 +6,7 @@ import { mainQuantity } from '../../data/timer/times';
 import { formatRounded } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
 import type { ToleranceRun } from '../../types/tolerance';
+import { Headline } from '../circuit/Headline';
 import { Caution } from '../controls/Caution';
 import { Plate } from '../controls/Plate';
 import { CELL, TableHead, TableRow } from '../controls/TableRow';
@@ -26,22 +27,11 @@ export function RunResults({
 
   return (
     <View className="gap-6 pt-2">
-      <View accessible>
-        <Hint>{t('tolerance.nominal')}</Hint>
-        <Txt
-          testID="tolerance-nominal"
-          size="custom"
-          ink="real"
-          bold
-          figures
-          className="text-[26px] leading-8"
-        >
-          {nominal}
-        </Txt>
+      <Headline testID="tolerance-nominal" label={t('tolerance.nominal')} figure={nominal}>
         <Txt testID="tolerance-spread" figures>
           {spread}
         </Txt>
-      </View>
+      </Headline>
       <View className="gap-2">
         <Heading>{t('tolerance.corners')}</Heading>
         <View>

@@ -3,13 +3,13 @@ import type { Scope, Timeline } from '../../types/scope';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
 import { clamp } from './shapes';
 
-export const TIME_AXIS = 18;
+const TIME_AXIS = 18;
 const MARK_ROW = 24;
 const TITLE_ROW = 18;
 /** Above and below the capacitor's swing, as a share of it. */
 const MARGIN = 0.08;
 
-export interface Lane {
+interface Lane {
   readonly top: number;
   readonly bottom: number;
   readonly topVolts: number;

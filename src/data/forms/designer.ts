@@ -3,6 +3,7 @@ import type { CircuitForm, DesignerField, DesignerForm, Outcome } from '../../ty
 import type { Entry, FieldRule } from '../../types/values';
 import { TOPOLOGIES } from '../circuits/table';
 import { CHIPS } from '../timer/chips';
+import { optionalResistors } from '../timer/parts';
 import { readField, valueOf } from '../values/entry';
 import { snap } from '../values/series';
 import { mapOutcome, readForm } from './outcome';
@@ -37,7 +38,7 @@ export function rulesOf(form: DesignerForm): Rules {
     const { resistors, ownPot, oneShot } = topologyOf(form);
     const chip = CHIPS[form.chipId];
     const pot = hasPot(form);
-    const optional = ownPot?.optional ?? (pot ? [circuitFormOf(form).potOn] : []);
+    const optional = optionalResistors(topologyOf(form), pot ? circuitFormOf(form).potOn : undefined);
     rulesByForm.set(form, {
       ...Object.fromEntries(
         resistors.map((name) => [name, optional.includes(name) ? OPTIONAL_RESISTOR : RESISTOR]),

@@ -4,6 +4,7 @@ import type { Tolerances } from '../../types/tolerance';
 import { CIRCUIT_IDS, FIRST_CIRCUITS, MODES, TOPOLOGIES } from '../circuits/table';
 import { DIELECTRICS } from '../timer/capacitors';
 import { CHIP_IDS, HALVES } from '../timer/chips';
+import { optionalResistors } from '../timer/parts';
 import { SERIES_CHOICES } from '../values/series';
 
 export const LANGUAGE_CHOICES = ['system', 'en', 'es'] as const;
@@ -47,9 +48,10 @@ const tolerances = objectOf<Partial<Tolerances>>({
 
 /** Its circuit is on its tab, and has every resistor that no pot stands in for. */
 function isWhole(design: Design): boolean {
-  const { mode, resistors, ownPot, defaults } = TOPOLOGIES[design.circuit ?? FIRST_CIRCUITS[design.mode]];
+  const topology = TOPOLOGIES[design.circuit ?? FIRST_CIRCUITS[design.mode]];
+  const { mode, resistors, ownPot, defaults } = topology;
   const { pot, potOn = defaults.potOn } = design;
-  const optional = ownPot?.optional ?? (pot ? [potOn] : []);
+  const optional = optionalResistors(topology, pot ? potOn : undefined);
   return (
     mode === design.mode &&
     resistors.includes(potOn) &&

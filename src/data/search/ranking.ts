@@ -43,7 +43,7 @@ export function errorBound(
   };
 }
 
-export interface Miss {
+interface Miss {
   readonly figure: 'main' | 'high' | 'low';
   readonly pct: number;
 }

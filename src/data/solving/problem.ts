@@ -10,7 +10,7 @@ import { cycleTime } from '../timer/times';
 import { warningsOf } from '../timer/warnings';
 
 /** A target counts as met within this share of it. */
-export const MET = 5e-4;
+const MET = 5e-4;
 
 export const limitsOf = (part: PartName): [min: number, max: number] =>
   part === 'c' ? [MIN_FARADS, MAX_FARADS] : [MIN_OHMS, MAX_OHMS];

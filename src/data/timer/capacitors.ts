@@ -11,7 +11,7 @@ interface CapacitorKind {
 }
 
 /** The tolerances and a tantalum's leakage floor are assumptions. Ceramic is X7R. */
-export const CAPACITOR_KINDS: Readonly<Record<Dielectric, CapacitorKind>> = {
+const CAPACITOR_KINDS: Readonly<Record<Dielectric, CapacitorKind>> = {
   ceramic: { tolerancePct: 20, tempco: 1500, losesValueUnderBias: true },
   c0g: { tolerancePct: 5, tempco: 30, tempcoBothWays: true },
   film: { tolerancePct: 10, tempco: 600 },

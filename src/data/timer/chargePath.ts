@@ -1,7 +1,7 @@
 import type { ChargePath } from '../../types/physics';
 import type { Arc } from '../../types/timer';
 
-export interface Arrival {
+interface Arrival {
   readonly time: number;
   readonly volts: number;
   readonly segment: number;

@@ -17,6 +17,10 @@ export const PART_NAMES: readonly PartName[] = ['r1', 'r2', 'pot', 'c'];
 
 export const fittedParts = (parts: Parts): PartName[] => PART_NAMES.filter((part) => parts[part] > 0);
 
+/** The resistors that may be left out, since a pot stands in for them. */
+export const optionalResistors = ({ ownPot }: Topology, potOn?: ResistorName): readonly ResistorName[] =>
+  ownPot?.optional ?? (potOn ? [potOn] : []);
+
 const REFS: Readonly<Record<PartName, Ref>> = { r1: 'R1', r2: 'R2', pot: 'P', c: 'C' };
 
 export const refOf = (part: PartName, { resistors }: Topology): Ref =>

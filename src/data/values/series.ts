@@ -46,10 +46,6 @@ export function nearestIndex(values: readonly number[], value: number): number {
 export const snap = (value: number, series: Series | StandardSeries): number =>
   series === 'none' ? value : TABLES[series][nearestIndex(TABLES[series], value)]!;
 
-/** The next standard value strictly above or below. */
-export const stepValue = (value: number, series: StandardSeries, direction: 1 | -1): number | undefined =>
-  TABLES[series][direction > 0 ? bisectRight(TABLES[series], value) : bisectLeft(TABLES[series], value) - 1];
-
 /** The `count` standard values on each side of a value, within limits. One that is standard counts as below. */
 export function neighbours(
   value: number,

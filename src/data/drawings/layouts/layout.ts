@@ -9,7 +9,7 @@ export const CHIP_BODY = { left: 186, right: 266, top: 58, bottom: 182 };
 export const [RAIL, FLOOR] = [22, 216];
 /** The three pins on the chip's left, and how far out they reach. */
 export const [UPPER, MIDDLE, LOWER, LEFT_PINS] = [84, 146, 168, 176];
-export const RIGHT_PINS = 276;
+const RIGHT_PINS = 276;
 
 export interface Place {
   /** The leads, in the order of the part's nets. */
