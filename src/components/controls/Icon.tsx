@@ -27,7 +27,7 @@ import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import type { Ink } from '../../types/drawing';
 import { usePalette } from './theme';
 
@@ -72,7 +72,7 @@ interface IconProps {
   readonly size?: number;
 }
 
-export const Icon = memo(function Icon({ name, ink = 'text', size = 20 }: IconProps): ReactNode {
+export function Icon({ name, ink = 'text', size = 20 }: IconProps): ReactNode {
   const Glyph = ICONS[name];
   return <Glyph aria-hidden color={usePalette()[ink]} size={size} />;
-});
+}
