@@ -18,6 +18,12 @@ export type Obstacle =
   | { readonly reason: 'stalls' | 'control' | 'trigger' | 'noPot' };
 
 export type Solution =
-  | { readonly kind: 'solved'; readonly exact?: Offer; readonly standard: readonly Offer[] }
+  /** `remedy` changes C too, where that clears a warning that every standard offer has. */
+  | {
+      readonly kind: 'solved';
+      readonly exact?: Offer;
+      readonly standard: readonly Offer[];
+      readonly remedy?: Offer;
+    }
   /** `remedy` reaches the target by changing more than the user chose. */
   | { readonly kind: 'unreachable'; readonly obstacle: Obstacle; readonly remedy?: Offer };

@@ -16,6 +16,9 @@ export const designing = (expect) => ({
       true,
       'Too fast for this chip',
     ]);
+    await app.tap('flip');
+    expect(await app.text('gravest')).toBe('Too fast for this chip');
+    await app.tap('flip');
     const dashed = await app.path('trace-capacitor-real');
     await app.tap('lead-real');
     expect([await app.path('trace-capacitor'), await app.has('trace-output-formula')]).toEqual([
@@ -73,6 +76,25 @@ export const designing = (expect) => ({
     expect(await app.text('error-c')).toContain('4700000 µF or 4700 µF');
     await open(app, 'schematic');
     expect(await app.has('needs-circuit')).toBe(true);
+  },
+
+  async 'a second unit key corrects the first'(launch) {
+    const app = await launch();
+    await app.type('input-c', '4700');
+    await app.tap('unit-nF');
+    expect(await app.value('input-c')).toBe('4.7 µF');
+    await app.tap('unit-pF');
+    expect(await app.value('input-c')).toBe('4.7 nF');
+  },
+
+  async 'a new design leaves no wiper behind'(launch) {
+    const app = await launch();
+    await app.tap('more');
+    await fill(app, { pot: '100k' });
+    await app.tap('tab-mono', 'tab-astable');
+    expect(await app.has('input-wiper')).toBe(true);
+    await app.tap('open-menu', 'new-design');
+    expect(await app.has('input-wiper')).toBe(false);
   },
 
   async 'a unit key gives a number its unit, and a marking says so'(launch) {

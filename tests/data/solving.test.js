@@ -129,6 +129,8 @@ test.each([
   ['stalls', () => solvePart(problem({ r1: 22 }), 'r2', 1), true],
   ['control', () => solvePart(problem({ vctl: 1 }), 'r2', 1), false],
   ['trigger', () => solvePart(problem({ circuit: 'mono', trigger: 2 }), 'r1', 1), false],
+  ['tooFast', () => solvePair(problem(), { high: 13e-6, low: 13e-6 }), true],
+  ['tooFast', () => solvePair(problem({ circuit: 'dimmer' }), { high: 25e-6, low: 25e-6 }), true],
   ['dutyTooLow', () => solvePair(problem({}, 'formula'), { high: 0.03, low: 0.07 }), false],
   [
     'noPot',
@@ -139,3 +141,16 @@ test.each([
   const { obstacle, remedy } = solve();
   expect([obstacle.reason, remedy !== undefined]).toEqual([reason, hasRemedy]);
 });
+
+test.each(CIRCUIT_IDS.filter((id) => circuit({ circuit: id }).topology.resistors.length > 1))(
+  'the nearest that a %s pair comes to a target out of reach is nearer than its present parts',
+  (id) => {
+    const start = problem({ circuit: id });
+    const present = start.cycle({});
+    for (const duty of [0.3, 0.5, 0.8]) {
+      const { obstacle } = solvePair(start, { high: duty * 1e-6, low: (1 - duty) * 1e-6 });
+      expect(obstacle.reason).toBe('tooFast');
+      expect(obstacle.nearest.high + obstacle.nearest.low).toBeLessThanOrEqual(present);
+    }
+  },
+);

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { partStyle } from '../../data/locales/names';
 import { problemText } from '../../data/locales/problemText';
@@ -43,7 +43,7 @@ function readAs(
   const part = (value: number): string => formatPart(value, rule.quantity, partStyle(style));
   const [typed, used] = [part(reading.value), part(snap(reading.value, series))];
   if (entry.marking) return t('field.marking', { text: entry.marking });
-  if (reading.marking) return `${t('field.marking', { text: reading.marking })} = ${typed}`;
+  if (reading.marking) return `${typed} · ${t('field.marking', { text: reading.marking })}`;
   if (!entry.draft) return used === typed ? '' : `→ ${used}`;
   return used === typed ? typed : `${typed} → ${used}`;
 }
@@ -68,10 +68,14 @@ export function NumberField({
   const problem = reading.kind === 'problem' ? reading.problem : undefined;
   const wrong = !waiting && (problem || (required && reading.kind === 'empty'));
 
-  const settle = (typed: Entry): void => onChange(settledEntry(typed, rule, (value) => snap(value, series)));
+  const settled = (typed: Entry): Entry => settledEntry(typed, rule, (value) => snap(value, series));
+  // A key rewrites 4700 as 4.7 kΩ. A second key corrects the first, so it applies to 4700 too.
+  const keyed = useRef<{ readonly number: string; readonly result: Entry }>(undefined);
   const onUnit = useStable(({ symbol }: Unit): void => {
-    const number = numberIn({ text, mark });
-    if (number) settle({ text: `${number} ${symbol}`, mark });
+    const number = keyed.current?.result === entry ? keyed.current.number : numberIn({ text, mark });
+    if (!number) return;
+    keyed.current = { number, result: settled({ text: `${number} ${symbol}`, mark }) };
+    onChange(keyed.current.result);
   });
   const stopWaiting = useStable(() => onChange({ ...entry, draft: 'typed' }));
   useEffect(() => {
@@ -82,7 +86,8 @@ export function NumberField({
 
   const leave = useStable((): void => {
     if (keys.getState()?.onUnit === onUnit) keys.setState(undefined, true);
-    if (entry.draft) settle(entry);
+    keyed.current = undefined;
+    if (entry.draft) onChange(settled(entry));
   });
   // A field that is taken off the screen is never told that it lost focus.
   useEffect(() => leave, [leave]);

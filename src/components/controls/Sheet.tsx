@@ -12,7 +12,10 @@ import { useWords } from './words';
 interface SheetProps {
   readonly title: string;
   readonly onClose: () => void;
-  /** A stray tap outside must not throw what is typed away. */
+  /**
+   * A stray tap outside must not throw what is typed away. Such a sheet hangs from the top: the scroll view
+   * measures a field before the keyboard opens, and would scroll it away if the keyboard then lifted it.
+   */
   readonly holds?: 'text' | 'numbers';
   /** Focused once the sheet is up. `autoFocus` comes too early on Android, and selects nothing on iOS. */
   readonly firstField?: RefObject<TextInput | null>;
@@ -43,17 +46,18 @@ export function Sheet({
     >
       <Guarded>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000099' }}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            disabled={holds !== undefined}
-            onPress={onClose}
-            className="flex-1"
-            style={{ minHeight: top + 16 }}
-          />
+          {!holds && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              className="flex-1"
+              style={{ minHeight: top + 16 }}
+            />
+          )}
           <View
-            className="w-full max-w-xl shrink self-center rounded-t-lg bg-page"
-            style={{ paddingBottom: bottom }}
+            className={`w-full max-w-xl shrink self-center overflow-hidden bg-page ${holds ? 'rounded-b-lg' : 'rounded-t-lg'}`}
+            style={holds ? { paddingTop: top, marginBottom: bottom } : { paddingBottom: bottom }}
           >
             <View className="flex-row items-center border-b border-line py-1 pl-4 pr-1">
               <Txt role="heading" size="title" bold className="flex-1">

@@ -60,6 +60,8 @@ export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode 
   const onChange = (changed: Entry): void =>
     forms.designer.setState((form) => {
       const own = { ...form, mode, tabs: { ...form.tabs, [mode]: id } };
+      // An Undo may have put another value there since.
+      if (!changed.draft && entryAt(own, field) !== entry) return form;
       const { vcc, circuits } = withEntry(own, field, changed);
       return { vcc, circuits };
     });

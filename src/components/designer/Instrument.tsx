@@ -20,7 +20,7 @@ import { DisplayKeys } from './DisplayKeys';
 import { LiveSchematic } from './LiveSchematic';
 import { Readout } from './Readout';
 import type { DisplayRoom } from './room';
-import { Verdict } from './Verdict';
+import { Gravest, Verdict } from './Verdict';
 
 /** About what the readout and the keys take, for the first frame. */
 const AROUND_GRAPH = 185;
@@ -84,6 +84,11 @@ export function Instrument({
         {kind !== 'invalid' && <Readout topology={topology} width={width} density={density} />}
         {kind !== 'invalid' && onGraph && height > 180 && (
           <Verdict brief={tight || (density === 'compact' && withPot)} />
+        )}
+        {!onGraph && (
+          <View className="mx-3">
+            <Gravest />
+          </View>
         )}
         {kind === 'invalid' || kind === 'incomplete' ? (
           <Missing kind={kind} topology={topology} />

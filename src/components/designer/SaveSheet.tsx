@@ -49,8 +49,8 @@ export function SaveSheet({
 
   async function saveAsNew(name: string): Promise<void> {
     // After a failed write the design is already in the list, and saving again must not make a second.
-    if (opened && isSameCircuit(opened, analysis.circuit) && !(await designs.stored()))
-      return store({ ...opened, ...contents, name });
+    if (opened?.name === name && isSameCircuit(opened, analysis.circuit) && !(await designs.stored()))
+      return store({ ...opened, ...contents });
     if (roomFor(designs.store.getState().records, isPro) === 0) return routes.navigate('historyFull');
     const record = newRecord(services);
     return store({ ...record, name, ...contents, updatedAt: record.createdAt });

@@ -18,7 +18,7 @@ function Remark({ say, ...look }: TxtProps & { readonly say: typeof verdictText 
 }
 
 /** The gravest warning by name. Its advice is under the fields. */
-function Gravest(): ReactNode {
+export function Gravest(): ReactNode {
   const { t } = useWords();
   const code = useResults(({ analysis }) => analysis?.warnings[0]?.code);
   const others = useResults(({ analysis }) => (analysis?.warnings.length ?? 0) - 1);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { withOwn } from '../../data/forms/edits';
 import { aimedAt } from '../../data/forms/solve';
-import { namedPartText, partText } from '../../data/locales/names';
+import { partText } from '../../data/locales/names';
 import { suspectText } from '../../data/locales/targetText';
 import { diagnose } from '../../data/measuring/diagnose';
 import { leadTimes } from '../../data/timer/scope';
@@ -30,8 +30,8 @@ function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly fara
   // What the lead showed until now is what the user set out to get.
   function takeIt(): void {
     const { scope } = resultsOf(designer.getState());
-    if (scope) solve.setState(aimedAt(circuit, leadTimes(scope)), true);
-    replaceCircuit(app, 'applied', namedPartText({ ...circuit, c: farads }, 'c', words), (form) => ({
+    if (scope) solve.setState((form) => aimedAt(form, circuit, leadTimes(scope)), true);
+    replaceCircuit(app, 'measuredUsed', partText('c', farads, words), (form) => ({
       ...withOwn(form, { measuredC: farads }),
       lead: 'real',
     }));

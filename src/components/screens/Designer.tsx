@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { topologyOf } from '../../data/forms/designer';
 import { FormScroll } from '../controls/FormScroll';
 import { Pane } from '../controls/Pane';
@@ -14,6 +15,7 @@ import { displayRoom } from '../designer/room';
 import { Toolbar } from '../designer/Toolbar';
 import { TAB_BAR_HEIGHT } from '../frame/ModeTabs';
 import { SafeFrame } from '../frame/Page';
+import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
 
 /**
@@ -24,6 +26,7 @@ export function Designer(): ReactNode {
   const topology = useDesigner(topologyOf);
   const window = useWindowDimensions();
   const [size, onLayout] = useSize(() => ({ width: window.width, height: window.height - TAB_BAR_HEIGHT }));
+  const renewals = useStore(useAppState().display.store, (state) => state.renewals);
   const room = displayRoom(size, window);
 
   return (
@@ -35,7 +38,7 @@ export function Designer(): ReactNode {
           <Pane className="flex-1">
             <FormScroll key={topology.id} className="gap-2 px-3 pt-1">
               <OpenDesign />
-              <Controls topology={topology} />
+              <Controls key={renewals} topology={topology} />
               <AdBanner />
               <Details topology={topology} density={room.density} />
               {topology.filtered && <PwmAdvice />}

@@ -6,6 +6,7 @@ import { mainField, readSignal } from '../../data/forms/signal';
 import { partText, timesText } from '../../data/locales/names';
 import { analyse } from '../../data/timer/analyse';
 import { timesOf } from '../../data/timer/times';
+import { formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
 import { DutyField, MainField } from '../circuit/SignalFields';
 import { Button } from '../controls/Button';
@@ -64,6 +65,11 @@ function Bench({ circuit }: { readonly circuit: Circuit }): ReactNode {
       </Pair>
       {real.kind === 'running' && (
         <Hint>{t('measured.expected', { times: timesText(topology, timesOf(real), words) })}</Hint>
+      )}
+      {circuit.pot > 0 && (
+        <Txt testID="measured-wiper" size="small" bold>
+          {t('measured.wiper', { wiper: formatRough(100 * circuit.wiper, 'percent', words.style) })}
+        </Txt>
       )}
       {outcome.kind === 'ready' ? (
         <Findings circuit={circuit} reading={outcome.value} />

@@ -78,6 +78,7 @@ function Solver({ circuit, blank }: { readonly circuit: Circuit; readonly blank?
           />
         )}
       </Pair>
+      {isRange && !topology.oneShot && <Hint>{t('solve.ends')}</Hint>}
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         <View className="grow">
           <Choice<PartName>

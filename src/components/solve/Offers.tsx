@@ -1,11 +1,10 @@
-import { least } from 'd3-array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withCircuit } from '../../data/forms/edits';
 import { namedPartText, partStyle, partText } from '../../data/locales/names';
-import { achievedText, mainText, missText, obstacleText } from '../../data/locales/targetText';
-import { worstMiss } from '../../data/search/ranking';
+import { achievedText, diodeAdvice, mainText, missText, obstacleText } from '../../data/locales/targetText';
+import { closestOffer } from '../../data/solving/remedy';
 import { refOf } from '../../data/timer/parts';
 import { formatRough, formatRounded } from '../../data/values/format';
 import { snap } from '../../data/values/series';
@@ -83,9 +82,7 @@ function Advice({
   readonly target: Target;
 }): ReactNode {
   const words = useWords();
-  const best = least(standard, ({ circuit, times }) =>
-    Math.abs(worstMiss(target, circuit.topology, times[0]!).pct),
-  );
+  const best = closestOffer(standard, target);
   if (best?.changed.length !== 1) return null;
   const [{ circuit }, part] = [best, best.changed[0]!];
   return (
@@ -106,28 +103,31 @@ export function Offers({
 }: Asked & { readonly solution: Solution; readonly circuit: Circuit }): ReactNode {
   const words = useWords();
   const { t } = words;
+  const diode = diodeAdvice(asked.target, circuit, words);
+  const remedy = solution.remedy && (
+    <>
+      <Heading>{t(solution.kind === 'solved' ? 'solve.clean' : 'solve.remedy')}</Heading>
+      <OfferRow {...asked} testID="solve-remedy" offer={solution.remedy} />
+    </>
+  );
   if (solution.kind === 'unreachable') {
-    const { obstacle, remedy } = solution;
-    const next = !remedy && 'nearest' in obstacle ? ` ${t('solve.obstacle.noRemedy')}` : '';
+    const { obstacle } = solution;
+    const next = diode ?? (!remedy && 'nearest' in obstacle ? t('solve.obstacle.noRemedy') : '');
     return (
       <View className="gap-2">
         <Caution
           testID="solve-unreachable"
-          text={obstacleText(obstacle, asked.target, circuit, words) + next}
+          text={`${obstacleText(obstacle, asked.target, circuit, words)} ${next}`.trim()}
         />
-        {remedy && (
-          <>
-            <Heading>{t('solve.remedy')}</Heading>
-            <OfferRow {...asked} testID="solve-remedy" offer={remedy} />
-          </>
-        )}
+        {remedy}
       </View>
     );
   }
   const { exact, standard } = solution;
   return (
     <View className="gap-2">
-      <Advice standard={standard} target={asked.target} />
+      {diode && exact?.warnings[0] && <Caution testID="solve-diode" text={diode} />}
+      {remedy ?? <Advice standard={standard} target={asked.target} />}
       {exact && (
         <>
           <Heading>{t('solve.exact')}</Heading>

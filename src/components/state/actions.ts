@@ -1,5 +1,4 @@
-import { circuitIdOf } from '../../data/forms/designer';
-import { withoutOpened } from '../../data/forms/edits';
+import { undone } from '../../data/forms/edits';
 import { NO_SIGNAL } from '../../data/forms/signal';
 import { type Identified, withoutRecord, withRecord } from '../../data/saved/records';
 import type { Slot } from '../../data/saved/slot';
@@ -19,25 +18,24 @@ export function replaceCircuit(
 ): void {
   const show = (form: DesignerForm): void => {
     designer.setState(form, true);
-    display.store.setState({ moreOpen: undefined });
-    display.fit();
+    display.renew();
   };
-  const before = designer.getState();
+  const [before, taken] = [designer.getState(), reading.getState()];
   const after = change(before);
   show(after);
   // A reading belongs to the build that it was taken from.
   reading.setState(NO_SIGNAL, true);
-  notices.offerUndo(notice, subject, () =>
-    show(withoutOpened(designer.getState(), before, circuitIdOf(after))),
-  );
+  notices.offerUndo(notice, subject, () => {
+    show(undone(designer.getState(), before, after));
+    reading.setState(taken, true);
+  });
 }
 
 /** Puts every tab and form back to its start, and stays on the same tab. */
 export function startAfresh({ forms, settings, display, notices }: AppState): void {
   const show = (work: ReturnType<typeof workIn>): void => {
     setWork(forms, work);
-    display.store.setState({ moreOpen: undefined });
-    display.fit();
+    display.renew();
   };
   const before = workIn(forms);
   const fresh = startingWork(settings.store.getState());

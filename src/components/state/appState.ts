@@ -4,7 +4,14 @@ import type { Kept } from '../../data/saved/backup';
 import { DESIGNS, type Format, JUNKBOX, SETTINGS, WORK } from '../../data/saved/formats';
 import { createPurchase, type Purchase } from '../../data/saved/purchase';
 import { createSlot, type Slot } from '../../data/saved/slot';
-import { createForms, type Forms, keepWork, setWork, startingWork } from '../../data/saved/work';
+import {
+  createForms,
+  type Forms,
+  keepWork,
+  setWork,
+  startingWork,
+  takeLateWork,
+} from '../../data/saved/work';
 import type { StorageTrouble } from '../../types/saved';
 import type { Services } from '../../types/services';
 import type { ToleranceRun } from '../../types/tolerance';
@@ -64,6 +71,7 @@ export function createAppState(services: Services): AppState {
       await Promise.all(slots.map((slot) => slot.load()));
       setWork(forms, { ...startingWork(settings.store.getState()), ...work.store.getState() });
       display.fit();
+      if (!work.wasRead()) void takeLateWork(forms, work).then(display.renew);
       return keepWork(forms, work);
     },
   };

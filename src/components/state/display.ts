@@ -15,12 +15,16 @@ export interface DisplayState {
   readonly wanted?: DesignerField;
   /** Until the user folds or unfolds them, the optional parts show if any is in use. */
   readonly moreOpen?: boolean;
+  /** How often the whole circuit has been replaced. The fields are laid out afresh each time. */
+  readonly renewals: number;
 }
 
 export interface Display {
   readonly store: StoreApi<DisplayState>;
   /** Goes back to three periods. */
   readonly fit: () => void;
+  /** For a circuit that has been replaced as a whole. */
+  readonly renew: () => void;
 }
 
 const isBeingTyped = (form: DesignerForm): boolean =>
@@ -28,7 +32,7 @@ const isBeingTyped = (form: DesignerForm): boolean =>
 
 /** Holds the time scale through edits, so that the trace moves. */
 export function createDisplay(designer: StoreApi<DesignerForm>): Display {
-  const store = createStore<DisplayState>(() => ({ shows: 'graph' }));
+  const store = createStore<DisplayState>(() => ({ shows: 'graph', renewals: 0 }));
   /** The span from before the typing began. On the way from 10 to 22 lies 2, which must not cost the scale. */
   let rested: number | undefined;
 
@@ -46,10 +50,15 @@ export function createDisplay(designer: StoreApi<DesignerForm>): Display {
     follow(designer.getState());
   }
 
+  function renew(): void {
+    store.setState(({ renewals }) => ({ moreOpen: undefined, renewals: renewals + 1 }));
+    fit();
+  }
+
   designer.subscribe((form, before) => {
     if (circuitIdOf(form) === circuitIdOf(before)) return follow(form, store.getState().graph?.span);
     store.setState({ active: undefined, moreOpen: undefined });
     fit();
   });
-  return { store, fit };
+  return { store, fit, renew };
 }

@@ -86,8 +86,20 @@ export function withCircuit(form: DesignerForm, circuit: Circuit, rest: Partial<
   return withOwn(shared, { ...entriesOf(circuit), ...rest });
 }
 
-/** Takes back the opening of a circuit, and leaves what has since been typed into others. */
-export const withoutOpened = (form: DesignerForm, before: DesignerForm, id: CircuitId): DesignerForm => ({
-  ...before,
-  circuits: { ...form.circuits, [id]: before.circuits[id] },
-});
+/** The fields in which two values differ, as the first has them. */
+function differing<Value extends object>(before: Value, after: Value): Partial<Value> {
+  const keys = Object.keys({ ...before, ...after }) as (keyof Value)[];
+  const changed = keys.filter((key) => JSON.stringify(before[key]) !== JSON.stringify(after[key]));
+  return Object.fromEntries(changed.map((key) => [key, before[key]])) as Partial<Value>;
+}
+
+/** Takes back one change to a circuit, and leaves what has since been typed into other fields. */
+export function undone(form: DesignerForm, before: DesignerForm, after: DesignerForm): DesignerForm {
+  const id = circuitIdOf(after);
+  const old = before.circuits[id];
+  const parts = differing(old, after.circuits[id]);
+  // A measurement comes back with the capacitor that it belongs to.
+  const own = { ...form.circuits[id], ...parts, ...(parts.measuredC !== undefined && { c: old.c }) };
+  const { mode, tabs } = before;
+  return { ...form, ...differing(before, after), mode, tabs, circuits: { ...form.circuits, [id]: own } };
+}

@@ -6,16 +6,18 @@ import type { Times } from '../../types/timer';
 import type { Series } from '../../types/values';
 import { solvePart } from '../solving/onePart';
 import { solvePair } from '../solving/pair';
-import { problemOf } from '../solving/problem';
+import { type Problem, problemOf } from '../solving/problem';
 import { solveRange } from '../solving/range';
+import { withCleanOffer } from '../solving/remedy';
 import { fittedParts, quantityOf } from '../timer/parts';
 import { cycleOf, phasesOf } from '../timer/target';
+import { cycleTime } from '../timer/times';
 import { EMPTY, entryOf } from '../values/entry';
 import { orE24 } from '../values/series';
 import { readDesigner, topologyOf } from './designer';
 import { withEntry } from './edits';
 import { mapOutcome, readyValue } from './outcome';
-import { NO_SIGNAL, readMain, readSignal, signalOf } from './signal';
+import { mainField, NO_SIGNAL, readMain, readSignal, signalOf } from './signal';
 
 export const STARTING_SOLVE: SolveForm = {
   ...NO_SIGNAL,
@@ -53,16 +55,31 @@ export function partChoices(form: SolveForm, circuit: Circuit): readonly PartNam
 /** The part that the user chose, if the circuit has it; or else the one that does most for the least side effect. */
 export function chosenPart(form: SolveForm, circuit: Circuit): PartName {
   const { ownPot, resistors } = circuit.topology;
+  // A smaller pot narrows a dimmer's range, so C goes first unless it has just been measured.
+  const forOwnPot = circuit.measuredC === undefined ? 'c' : 'pot';
   return (
-    partChoices(form, circuit).find((part) => part === form.part) ?? (ownPot ? 'pot' : resistors.at(-1)!)
+    partChoices(form, circuit).find((part) => part === form.part) ?? (ownPot ? forOwnPot : resistors.at(-1)!)
   );
 }
 
-/** Asks for some times again. A signal that is to be averaged keeps its duty too, unless a pot sets that. */
-export const aimedAt = ({ topology }: Circuit, times: Times): SolveForm => ({
-  ...STARTING_SOLVE,
-  ...signalOf(topology, times, topology.filtered === true && !topology.ownPot),
-});
+/** Standard parts come within this share of the target that they were chosen for. */
+const STANDARD_MISS = 0.15;
+
+/**
+ * Asks for some times again, or for the target that led to them if the form still holds it.
+ * A signal that is to be averaged keeps its duty too, unless a pot sets that.
+ */
+export function aimedAt(form: SolveForm, circuit: Circuit, times: Times): SolveForm {
+  const { topology } = circuit;
+  const asked = readyValue(readMain(form[mainField(topology)], topology));
+  const wasAsked =
+    asked &&
+    goalOf(form, circuit) === 'value' &&
+    Math.abs(cycleTime(topology, times) / cycleOf(asked) - 1) < STANDARD_MISS;
+  return wasAsked
+    ? { ...form, aim: 'real', part: form.part === 'c' ? undefined : form.part }
+    : { ...STARTING_SOLVE, ...signalOf(topology, times, topology.filtered === true && !topology.ownPot) };
+}
 
 interface Solved {
   readonly target: Target;
@@ -74,7 +91,7 @@ export function solveForm(form: SolveForm, circuit: Circuit, series: Series): Ou
   const first = readSignal(form, topology, takesDuty(form, circuit));
   if (first.kind !== 'ready') return first;
   const target = first.value;
-  const problem = problemOf(circuit, form.aim, orE24(series));
+  const problemWith = (parts: Circuit): Problem => problemOf(parts, form.aim, orE24(series));
   const part = chosenPart(form, circuit);
 
   if (goalOf(form, circuit) === 'range') {
@@ -82,10 +99,12 @@ export function solveForm(form: SolveForm, circuit: Circuit, series: Series): Ou
       const cycles = [cycleOf(target), cycleOf(end)];
       const resistor = part === 'r2' ? part : 'r1';
       const span = { resistor, shortest: Math.min(...cycles), longest: Math.max(...cycles) } as const;
-      return { target, solution: solveRange(problem, span, form.changesC) };
+      return { target, solution: solveRange(problemWith(circuit), span, form.changesC) };
     });
   }
   const phases = phasesOf(target);
-  const solution = phases ? solvePair(problem, phases) : solvePart(problem, part, cycleOf(target));
+  const solve = (parts: Circuit): Solution =>
+    phases ? solvePair(problemWith(parts), phases) : solvePart(problemWith(parts), part, cycleOf(target));
+  const solution = phases || part !== 'c' ? withCleanOffer(circuit, target, solve) : solve(circuit);
   return { kind: 'ready', value: { target, solution } };
 }

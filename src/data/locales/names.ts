@@ -28,7 +28,7 @@ export const partText = (part: PartName, value: number, { style }: Words): strin
 
 /** "R2 5.6 kΩ" */
 export const namedPartText = (circuit: Circuit, part: PartName, words: Words): string =>
-  `${refOf(part, circuit.topology)} ${partText(part, circuit[part], words)}`;
+  `${refOf(part, circuit.topology)}\u00a0${partText(part, circuit[part], words)}`;
 
 export const partValue = (part: WiredPart, style: NumberStyle, format = formatPart): string =>
   part.kind === 'diode'

@@ -6,7 +6,7 @@ import type { Times } from '../../types/timer';
 import { worstMiss } from '../search/ranking';
 import { kindOf } from '../timer/capacitors';
 import { refOf } from '../timer/parts';
-import { inTermsOf } from '../timer/target';
+import { inTermsOf, phasesOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
 import { formatChange, formatResult, formatRough } from '../values/format';
 import { partText } from './names';
@@ -44,8 +44,13 @@ export function obstacleText(
   const { reason, nearest } = obstacle;
   if (reason === 'tooFast' || reason === 'tooSlow')
     return t(`solve.obstacle.${reason}`, { nearest: mainText(target, topology, nearest, words) });
-  const text = t(`solve.obstacle.${reason}`, { nearest: formatRough(dutyPct(nearest), 'percent', style) });
-  return reason === 'dutyTooLow' && topology.lowDutyCure ? `${text} ${t('solve.obstacle.useDiode')}` : text;
+  return t(`solve.obstacle.${reason}`, { nearest: formatRough(dutyPct(nearest), 'percent', style) });
+}
+
+/** For a duty that this circuit gives only by abusing its discharge pin. */
+export function diodeAdvice(target: Target, { topology }: Circuit, { t }: Words): string | undefined {
+  const phases = phasesOf(target);
+  return topology.lowDutyCure && phases && dutyPct(phases) < 50.1 ? t('solve.obstacle.useDiode') : undefined;
 }
 
 /** What the mistake would be, and how to check it. */

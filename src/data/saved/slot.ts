@@ -19,6 +19,8 @@ export interface Slot<Value> {
   readonly stored: () => Promise<boolean>;
   /** False while a failed read leaves only the newest changes in memory. */
   readonly wasRead: () => boolean;
+  /** Settles once a read has succeeded. */
+  readonly firstRead: Promise<void>;
   /** Tries a failed read or write again. */
   readonly retry: () => void;
 }
@@ -39,6 +41,8 @@ export function createSlot<Value>(
   /** What is in memory and not yet stored. */
   let unwritten: string | undefined;
   let queue = Promise.resolve();
+  let markRead: () => void;
+  const firstRead = new Promise<void>((resolve) => (markRead = resolve));
   const textOf = (value: Value): string => JSON.stringify(toJson(value));
 
   async function setAside(): Promise<void> {
@@ -58,6 +62,7 @@ export function createSlot<Value>(
     );
     unwritten = changes.length > 0 ? textOf(store.getState()) : undefined;
     unmerged = undefined;
+    markRead();
     if (!isNews) return;
     damagedText = text!;
     report('damaged');
@@ -97,6 +102,7 @@ export function createSlot<Value>(
   return {
     store,
     update,
+    firstRead,
     load: () => enqueue(read),
     stored: () => queue.then(() => !unmerged && unwritten === undefined),
     wasRead: () => !unmerged,

@@ -36,6 +36,22 @@ export const workIn = (forms: Forms): Work => byName(forms, (name) => forms[name
 export const setWork = (forms: Forms, work: Work): void =>
   void byName(forms, (name) => (forms[name] as StoreApi<unknown>).setState(work[name], true));
 
+/** What is stored, with whatever has been changed since `started` laid over it. */
+function withEdits<Value extends object>(stored: Value, started: Value, now: Value): Value {
+  const edits = Object.entries(now).filter(([key, value]) => value !== started[key as keyof Value]);
+  return { ...stored, ...Object.fromEntries(edits) };
+}
+
+/** Takes in work that could not be read at launch. A circuit edited meanwhile stays as it is shown. */
+export async function takeLateWork(forms: Forms, slot: Slot<Partial<Work>>): Promise<void> {
+  const started = workIn(forms);
+  await slot.firstRead;
+  const [stored, now] = [{ ...started, ...slot.store.getState() }, workIn(forms)];
+  const circuits = withEdits(stored.designer.circuits, started.designer.circuits, now.designer.circuits);
+  const designer = { ...withEdits(stored.designer, started.designer, now.designer), circuits };
+  setWork(forms, { ...withEdits(stored, started, now), designer });
+}
+
 /** Writes each form that changes from now on. Returns the way to write at once. */
 export function keepWork(forms: Forms, slot: Slot<Partial<Work>>): () => void {
   let changed: Partial<Work> | undefined;
@@ -43,14 +59,18 @@ export function keepWork(forms: Forms, slot: Slot<Partial<Work>>): () => void {
 
   function flush(): void {
     clearTimeout(timer);
+    timer = undefined;
     const changes = changed;
+    if (!changes) return;
+    // The changes wait until they can be merged with what is stored.
+    if (!slot.wasRead()) return slot.retry();
     changed = undefined;
-    if (changes) slot.update((old) => ({ ...old, ...changes }));
+    slot.update((old) => ({ ...old, ...changes }));
   }
 
   byName(forms, (name) =>
     forms[name].subscribe((form: unknown) => {
-      if (!changed) timer = setTimeout(flush, WRITE_AFTER_MS);
+      timer ??= setTimeout(flush, WRITE_AFTER_MS);
       changed = { ...changed, [name]: form };
     }),
   );

@@ -7,7 +7,7 @@ import { dutyPct } from '../timer/times';
 import { neighbours } from '../values/series';
 import { isNear, type Problem, speedObstacle, tidied } from './problem';
 import { capacitorFor, remedyAmong } from './remedy';
-import { crossing } from './roots';
+import { crossing, resistanceGiving } from './roots';
 
 const STANDARD_PAIRS = 3;
 
@@ -18,15 +18,16 @@ function nearestPair(problem: Problem, wanted: Times, others: Partial<Parts> = {
   const { c } = others;
   const r2For = (r1: number): number =>
     crossing((r2) => problem.times({ r1, r2, c }).low, wanted.low, MIN_OHMS, MAX_OHMS);
-  const highFor = (r1: number): number => {
-    const { high, low } = problem.times({ r1, r2: r2For(r1), c });
-    // An R1 so small that C never discharges counts as too small.
-    return low < Infinity ? high : 0;
+  const timesFor = (r1: number): Times => problem.times({ r1, r2: r2For(r1), c });
+  // An R1 that fights the discharge so hard that the low time overruns counts as too small.
+  const highFor = (longestLow: number) => (r1: number) => {
+    const { high, low } = timesFor(r1);
+    return low < longestLow ? high : 0;
   };
   const r1 =
-    highFor(MIN_USUAL_OHMS) < wanted.high
-      ? crossing(highFor, wanted.high, MIN_USUAL_OHMS, MAX_OHMS)
-      : crossing(highFor, wanted.high, MIN_OHMS, MIN_USUAL_OHMS);
+    highFor(Infinity)(MIN_USUAL_OHMS) < wanted.high
+      ? crossing(highFor(Infinity), wanted.high, MIN_USUAL_OHMS, MAX_OHMS)
+      : crossing(highFor(1.0001 * wanted.low), wanted.high, MIN_OHMS, MIN_USUAL_OHMS);
   return { r1, r2: r2For(r1) };
 }
 
@@ -41,10 +42,17 @@ const exactly = (
     return isNear(high, wanted.high) && isNear(low, wanted.low);
   });
 
-/** The duty is the obstacle where one phase can be met and only the other cannot. */
+/** The times nearest to a period, at any duty. */
+function nearestInSpeed(problem: Problem, cycle: number): Times {
+  const r2 = resistanceGiving((ohms) => problem.cycle({ r1: MIN_USUAL_OHMS, r2: ohms }), cycle);
+  return problem.times({ r1: resistanceGiving((r1) => problem.cycle({ r1, r2 }), cycle), r2 });
+}
+
+/** The duty is the obstacle where the period alone could be met. */
 function obstacleOf(problem: Problem, nearest: Times, wanted: Times): Obstacle {
-  if (!isNear(nearest.low, wanted.low) && !isNear(nearest.high, wanted.high))
-    return speedObstacle(problem, nearest, wanted.high + wanted.low);
+  const cycle = wanted.high + wanted.low;
+  const atAnyDuty = nearestInSpeed(problem, cycle);
+  if (!isNear(atAnyDuty.high + atAnyDuty.low, cycle)) return speedObstacle(problem, atAnyDuty, cycle);
   return { reason: dutyPct(nearest) > dutyPct(wanted) ? 'dutyTooLow' : 'dutyTooHigh', nearest };
 }
 
@@ -56,7 +64,9 @@ export function solvePair(problem: Problem, wanted: Times): Solution {
   const pair = nearestPair(problem, wanted);
   const exact = exactly(problem, pair, wanted);
   if (!exact) {
-    const remedy = remedyAmong(problem, [{ c: capacitorFor(wanted.high + wanted.low) }], (trial) =>
+    // A pot in the path may need a smaller C than the resistors alone would.
+    const trials = [1, 10, 100].map((share) => ({ c: capacitorFor((wanted.high + wanted.low) / share) }));
+    const remedy = remedyAmong(problem, trials, (trial) =>
       exactly(problem, nearestPair(problem, wanted, trial), wanted, trial),
     );
     return { kind: 'unreachable', obstacle: obstacleOf(problem, problem.times(pair), wanted), remedy };

@@ -13,6 +13,8 @@ const CAPACITORS = standardValues('E6', MIN_FARADS, MAX_FARADS);
 /** Pots of 1 and 5 in a decade are the easiest to find, which is worth this much wasted travel. */
 const EASY_POT_PCT = 10;
 
+const BULKY_FARADS = 1e-3;
+
 interface Span {
   readonly resistor: ResistorName;
   /** The periods or pulses at the two ends. */
@@ -65,6 +67,7 @@ function bestCovers(problem: Problem, span: Span, changesC: boolean): Offer[] {
   return sort(
     capacitors.flatMap((c) => cover(problem, span, c, changesC)),
     ({ warnings }) => warnings.length,
+    ({ circuit }) => circuit.c > BULKY_FARADS,
     ({ circuit, wastedPct }) => wastedPct! - (/^[15]0*$/.test(`${circuit.pot}`) ? EASY_POT_PCT : 0),
   ).slice(0, OFFERS);
 }

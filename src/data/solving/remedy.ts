@@ -1,6 +1,10 @@
-import type { Parts } from '../../types/circuit';
-import type { Offer } from '../../types/solve';
-import { MAX_FARADS, MIN_FARADS } from '../timer/parts';
+import { least } from 'd3-array';
+import type { Circuit, Parts } from '../../types/circuit';
+import type { Offer, Solution } from '../../types/solve';
+import type { Target } from '../../types/target';
+import { worstMiss } from '../search/ranking';
+import { MAX_FARADS, MIN_FARADS, withParts } from '../timer/parts';
+import { cycleOf } from '../timer/target';
 import { snap } from '../values/series';
 import type { Problem } from './problem';
 
@@ -22,4 +26,22 @@ export function remedyAmong(
     if (solved) return problem.offer({ ...trial, ...solved });
   }
   return undefined;
+}
+
+export const closestOffer = (offers: readonly Offer[], target: Target): Offer | undefined =>
+  least(offers, ({ circuit, times }) => Math.abs(worstMiss(target, circuit.topology, times[0]!).pct));
+
+const isClean = ({ warnings }: Offer): boolean => warnings.length === 0;
+
+/** Solves for resistors. If every standard offer then warns, adds one on another C that does not. */
+export function withCleanOffer(
+  circuit: Circuit,
+  target: Target,
+  solve: (circuit: Circuit) => Solution,
+): Solution {
+  const solution = solve(circuit);
+  if (solution.kind !== 'solved' || solution.standard.some(isClean)) return solution;
+  const other = solve(withParts(circuit, { c: capacitorFor(cycleOf(target)) }));
+  const clean = other.kind === 'solved' ? closestOffer(other.standard.filter(isClean), target) : undefined;
+  return { ...solution, remedy: clean && { ...clean, changed: [...clean.changed, 'c'] } };
 }

@@ -112,8 +112,8 @@ export const es: Translated<typeof en> = {
         'Un diodo desvía de R2 la corriente de carga, así que se puede fijar cualquier ciclo de trabajo.',
     },
     dimmer: {
-      name: 'Regulador',
-      title: 'Regulador',
+      name: 'Atenuador',
+      title: 'Atenuador',
       about: 'Un potenciómetro fija el ciclo, para motores y LED.',
       note: 'Al 0 % el cursor está en el extremo de P que da a D1, y el ciclo es mínimo.',
       formula: 'tAlto = ln 2 · (R1 + w · P) · C\ntBajo = ln 2 · (R2 + (1 − w) · P) · C',

@@ -19,12 +19,14 @@ export const en = {
     span: '{{from}} to {{to}}',
     wasted: '{{pct}} of the travel to spare',
     remedy: 'This would reach it',
+    clean: 'With another C, and no warning',
+    ends: 'Each end is a frequency, or the length of a whole period.',
     obstacle: {
       tooFast: 'Too fast for these parts. The nearest they give is {{nearest}}.',
       tooSlow: 'Too slow for these parts. The nearest they give is {{nearest}}.',
       dutyTooLow: 'With this C the duty cannot be that low. The nearest is {{nearest}}.',
       dutyTooHigh: 'With this C the duty cannot be that high. The nearest is {{nearest}}.',
-      useDiode: 'The PWM tab’s diode circuit goes under 50 %.',
+      useDiode: 'The PWM tab’s diode circuit is made for 50 % and under.',
       stalls: 'The circuit stalls with any value of this part. Clear the Designer’s warning first.',
       control: 'Real parts give no figure at this control voltage. Raise it, or aim at the formula.',
       trigger: 'The trigger lasts longer than that, and holds the output high. Use the Edge circuit.',
@@ -35,6 +37,7 @@ export const en = {
   measured: {
     empty: 'Type what your meter or scope reads. With the duty too, wiring mistakes show up.',
     expected: 'Expected with the marked parts: {{times}}',
+    wiper: 'This takes the wiper to be at {{wiper}}, as in the Designer. Check that first.',
     implied: 'C would have to be',
     off: '{{change}} from its marked {{marked}}',
     times: '{{factor}} times its marked {{marked}}',
@@ -93,12 +96,14 @@ export const es: Translated<typeof en> = {
     span: 'De {{from}} a {{to}}',
     wasted: 'Sobra el {{pct}} del recorrido',
     remedy: 'Así sí se alcanza',
+    clean: 'Con otro C, y sin avisos',
+    ends: 'Cada extremo es una frecuencia o la duración de un periodo entero.',
     obstacle: {
       tooFast: 'Demasiado rápido para estas piezas. Lo más cercano es {{nearest}}.',
       tooSlow: 'Demasiado lento para estas piezas. Lo más cercano es {{nearest}}.',
       dutyTooLow: 'Con este C el ciclo no puede ser tan bajo. Lo más cercano es {{nearest}}.',
       dutyTooHigh: 'Con este C el ciclo no puede ser tan alto. Lo más cercano es {{nearest}}.',
-      useDiode: 'El circuito con diodo de la pestaña PWM baja del 50 %.',
+      useDiode: 'El circuito con diodo de la pestaña PWM está pensado para el 50 % o menos.',
       stalls:
         'El circuito se detiene con cualquier valor de esta pieza. Resuelve antes el aviso del Diseñador.',
       control: 'Las piezas reales no dan cifra con esta tensión de control. Súbela o ajusta a la fórmula.',
@@ -111,6 +116,7 @@ export const es: Translated<typeof en> = {
     empty:
       'Escribe lo que marca tu multímetro u osciloscopio. Si añades el ciclo, salen a la luz los errores de cableado.',
     expected: 'Previsto con los valores marcados: {{times}}',
+    wiper: 'Se supone el cursor al {{wiper}}, como en el Diseñador. Compruébalo primero.',
     implied: 'C tendría que valer',
     off: '{{change}} respecto a los {{marked}} marcados',
     times: '{{factor}} veces los {{marked}} marcados',
