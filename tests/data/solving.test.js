@@ -154,3 +154,18 @@ test.each(CIRCUIT_IDS.filter((id) => circuit({ circuit: id }).topology.resistors
     }
   },
 );
+
+test('a duty out of reach is measured against parts that run', () => {
+  const random = randomLcg(31);
+  const obstacles = Array.from({ length: 600 }, () => {
+    const start = randomCircuit(random, { circuit: pickFrom(random, ['classic', 'dimmer']), ...ORDINARY });
+    const [cycle, duty] = [
+      (start.r1 + start.r2) * start.c * logUniform(random, 0.1, 30),
+      0.02 + 0.3 * random(),
+    ];
+    const wanted = { high: duty * cycle, low: (1 - duty) * cycle };
+    return solvePair(problemOf(start, 'real', 'E24'), wanted).obstacle;
+  }).filter((obstacle) => obstacle?.reason.startsWith('duty'));
+  expect(obstacles.length).toBeGreaterThan(20);
+  expect(obstacles.filter(({ nearest }) => nearest.high + nearest.low === Infinity)).toEqual([]);
+});

@@ -10,6 +10,7 @@ import { capacitorFor, remedyAmong } from './remedy';
 import { crossing, resistanceGiving } from './roots';
 
 const STANDARD_PAIRS = 3;
+const CLEAR_OF_STALL = 1.001;
 
 type Pair = Pick<Parts, 'r1' | 'r2'>;
 
@@ -18,16 +19,16 @@ function nearestPair(problem: Problem, wanted: Times, others: Partial<Parts> = {
   const { c } = others;
   const r2For = (r1: number): number =>
     crossing((r2) => problem.times({ r1, r2, c }).low, wanted.low, MIN_OHMS, MAX_OHMS);
-  const timesFor = (r1: number): Times => problem.times({ r1, r2: r2For(r1), c });
-  // An R1 that fights the discharge so hard that the low time overruns counts as too small.
-  const highFor = (longestLow: number) => (r1: number) => {
-    const { high, low } = timesFor(r1);
-    return low < longestLow ? high : 0;
-  };
+  const highFor = (r1: number): number => problem.times({ r1, r2: r2For(r1), c }).high;
+  // Under some value, R1 fights the discharge so hard that the low time overruns with any R2. This curve stays
+  // finite through the stall, and passes ½ there.
+  const lowShare = (r1: number): number =>
+    wanted.low / (wanted.low + problem.times({ r1, r2: MIN_OHMS, c }).low);
+  const leastR1 = (): number => CLEAR_OF_STALL * crossing(lowShare, 0.5, MIN_OHMS, MIN_USUAL_OHMS);
   const r1 =
-    highFor(Infinity)(MIN_USUAL_OHMS) < wanted.high
-      ? crossing(highFor(Infinity), wanted.high, MIN_USUAL_OHMS, MAX_OHMS)
-      : crossing(highFor(1.0001 * wanted.low), wanted.high, MIN_OHMS, MIN_USUAL_OHMS);
+    highFor(MIN_USUAL_OHMS) < wanted.high
+      ? crossing(highFor, wanted.high, MIN_USUAL_OHMS, MAX_OHMS)
+      : crossing(highFor, wanted.high, Math.min(leastR1(), MIN_USUAL_OHMS), MIN_USUAL_OHMS);
   return { r1, r2: r2For(r1) };
 }
 
@@ -64,9 +65,12 @@ export function solvePair(problem: Problem, wanted: Times): Solution {
   const pair = nearestPair(problem, wanted);
   const exact = exactly(problem, pair, wanted);
   if (!exact) {
-    // A pot in the path may need a smaller C than the resistors alone would.
-    const trials = [1, 10, 100].map((share) => ({ c: capacitorFor((wanted.high + wanted.low) / share) }));
-    const remedy = remedyAmong(problem, trials, (trial) =>
+    // A pot must not take up the whole of either phase by itself.
+    const c = Math.min(
+      capacitorFor(wanted.high + wanted.low),
+      capacitorFor(Math.min(wanted.high, wanted.low), 1.5 * problem.circuit.pot),
+    );
+    const remedy = remedyAmong(problem, [{ c }], (trial) =>
       exactly(problem, nearestPair(problem, wanted, trial), wanted, trial),
     );
     return { kind: 'unreachable', obstacle: obstacleOf(problem, problem.times(pair), wanted), remedy };

@@ -11,9 +11,9 @@ import type { Problem } from './problem';
 /** Resistors around this draw little current, and leakage hardly moves them. */
 const COMFORTABLE_OHMS = 22e3;
 
-/** A standard capacitor that gives about this period or pulse with comfortable resistors. */
-export const capacitorFor = (cycle: number): number =>
-  Math.min(Math.max(snap(cycle / COMFORTABLE_OHMS, 'E6'), MIN_FARADS), MAX_FARADS);
+/** A standard capacitor that gives about this period or pulse with a resistance. */
+export const capacitorFor = (cycle: number, ohms = COMFORTABLE_OHMS): number =>
+  snap(Math.min(Math.max(cycle / ohms, MIN_FARADS), MAX_FARADS), 'E6');
 
 /** The first of some other changes with which `solve` succeeds, as one offer. */
 export function remedyAmong(

@@ -4,6 +4,8 @@ import { MAX_OHMS, MIN_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
 type Curve = (value: number) => number;
 
 const PRECISION = 1e-6;
+/** A curve that has not crossed within this share of a value jumps there. */
+const NARROWEST = 1e-7;
 const MAX_STEPS = 60;
 
 /**
@@ -14,7 +16,7 @@ export function crossing(curve: Curve, wanted: number, low: number, high: number
   let [under, over] = [curve(low) - wanted, curve(high) - wanted];
   if (under >= 0) return low;
   if (over <= 0) return high;
-  for (let step = 0, lastSide = 0; step < MAX_STEPS; step += 1) {
+  for (let step = 0, lastSide = 0; step < MAX_STEPS && high - low > NARROWEST * low; step += 1) {
     const value = over < Infinity ? low + ((high - low) * under) / (under - over) : Math.sqrt(low * high);
     const miss = curve(value) - wanted;
     if (Math.abs(miss) < PRECISION * wanted) return value;
