@@ -86,10 +86,11 @@ export type Warning =
       readonly limit: number;
     }
   | { readonly code: 'too-fast'; readonly reason: 'frequency' | 'pulse'; readonly limit: number }
-  | { readonly code: 'chip-leakage'; readonly reason: 'resistance' | 'shift'; readonly amount: number }
+  | { readonly code: 'chip-leakage'; readonly reason: 'resistance'; readonly limit: number }
+  | { readonly code: 'chip-leakage'; readonly reason: 'shift' }
   | { readonly code: 'capacitor-leakage'; readonly leakage: number; readonly least: number }
   | { readonly code: 'control-range'; readonly reason: 'low' | 'high'; readonly limit: number }
-  | { readonly code: 'headroom'; readonly volts: number }
+  | { readonly code: 'headroom' }
   | { readonly code: 'trigger-held' }
   | { readonly code: 'stalls'; readonly reason: Stall['reason']; readonly atPotEnd: boolean };
 

@@ -3,8 +3,7 @@ import { Pressable, View } from 'react-native';
 import { drawTraceKey } from '../../data/drawings/traceKey';
 import type { Answer } from '../../types/timer';
 import { Picture } from '../controls/Picture';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
+import { SMALL, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
@@ -30,12 +29,7 @@ export function LeadKey({ answer, children }: PropsWithChildren<{ readonly answe
       className="min-h-11 flex-1 justify-center active:opacity-60"
     >
       <View className="flex-row items-center gap-2">
-        <Txt
-          size="caption"
-          ink={leads ? 'text' : 'muted'}
-          bold={leads}
-          maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
-        >
+        <Txt {...SMALL} ink={leads ? 'text' : 'muted'} bold={leads}>
           {t(`answer.${answer}`)}
         </Txt>
         {(leads || standsOut) && <Picture drawing={drawTraceKey(answer, leads)} />}

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp } from '../../data/drawings/shapes';
+import { clamp } from '../../data/values/clamp';
 import { Adjustable, type Adjusted, sidewaysDrag } from './Adjustable';
 import { useSize } from './useSize';
 import { useStable } from './useStable';

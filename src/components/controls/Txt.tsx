@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { unbroken } from '../../data/values/format';
-import { FONTS } from './theme';
+import { DISPLAY_TEXT_SCALE, FONTS } from './theme';
 
 const SIZES = {
   caption: 'text-xs',
@@ -10,6 +10,9 @@ const SIZES = {
   title: 'text-lg',
   custom: '',
 } as const;
+
+/** The props of small text on the display and the bars. */
+export const SMALL = { size: 'caption', maxFontSizeMultiplier: DISPLAY_TEXT_SCALE } as const;
 
 const INKS = {
   text: 'text-text',

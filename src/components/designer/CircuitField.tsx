@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { circuitFormOf, entryAt, rulesOf, topologyOf } from '../../data/forms/designer';
-import { withEntry } from '../../data/forms/edits';
+import { circuitFormOf, circuitIdOf, entryAt, rulesOf, topologyOf } from '../../data/forms/designer';
+import { showing, withEntry } from '../../data/forms/edits';
 import { WIPER } from '../../data/forms/rules';
 import { snappingFor } from '../../data/forms/stops';
 import { fieldLabel } from '../../data/locales/names';
@@ -47,7 +47,7 @@ interface CircuitFieldProps extends Partial<
 export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode {
   const { forms, display } = useAppState();
   const { label, entry, rule, series } = useFieldState(field);
-  const { id, mode } = useDesigner(topologyOf);
+  const id = useDesigner(circuitIdOf);
   const input = useRef<TextInput>(null);
   const wanted = useStore(display.store, (state) => state.wanted === field);
   useEffect(() => {
@@ -59,7 +59,7 @@ export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode 
   // A field settles as it leaves the screen, when another circuit may already have been chosen.
   const onChange = (changed: Entry): void =>
     forms.designer.setState((form) => {
-      const own = { ...form, mode, tabs: { ...form.tabs, [mode]: id } };
+      const own = showing(form, id);
       // An Undo may have put another value there since.
       if (!changed.draft && entryAt(own, field) !== entry) return form;
       const { vcc, circuits } = withEntry(own, field, changed);

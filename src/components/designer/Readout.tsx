@@ -9,14 +9,12 @@ import { DASH, formatClock, formatRough } from '../../data/values/format';
 import type { Topology } from '../../types/circuit';
 import type { Answer, Figures } from '../../types/timer';
 import { ANSWERS, LeadKey, useLeads } from '../circuit/LeadKey';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
+import { SMALL, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useDesigner, useResults } from '../state/hooks';
 import { Figure, useFigureText } from './Figure';
 import { type Density, figuresOnDisplay } from './room';
 
-export const SMALL = { size: 'caption', maxFontSizeMultiplier: DISPLAY_TEXT_SCALE } as const;
 const CELL = { ...SMALL, figures: true, numberOfLines: 1, className: 'flex-1' } as const;
 const LABEL_WIDTH = 52;
 

@@ -56,7 +56,7 @@ export function SaveSheet({
     return store({ ...record, name, ...contents, updatedAt: record.createdAt });
   }
 
-  const update = (design: Design, name: string): boolean =>
+  const update = (design: Design, name: string): void =>
     updateRecord(app, designs, [design, { ...design, ...contents, name, updatedAt: services.now() }], name);
 
   return (

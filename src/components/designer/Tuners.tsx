@@ -4,6 +4,7 @@ import { entryAt, supplyOf } from '../../data/forms/designer';
 import { withEntry } from '../../data/forms/edits';
 import { snappingFor, stopFrom, stopsOf } from '../../data/forms/stops';
 import { partStyle } from '../../data/locales/names';
+import { thresholdVolts } from '../../data/timer/levels';
 import { entryOf, valueOf } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
 import { parseEntry } from '../../data/values/parse';
@@ -88,7 +89,9 @@ export function PartTuner({ part }: { readonly part: PartName }): ReactNode {
 
 /** The wiper, or the control voltage, which rests at ⅔ of the supply. */
 export function LevelTuner({ field }: { readonly field: 'wiper' | 'vctl' }): ReactNode {
-  const unset = useDesigner((form) => (field === 'wiper' ? 50 : (2 * (supplyOf(form) ?? 0)) / 3));
+  const unset = useDesigner((form) =>
+    field === 'wiper' ? 50 : thresholdVolts({ vcc: supplyOf(form) ?? 0 }),
+  );
   const { value, stops, adjusted, set } = useTuning(field, unset);
   return <Slider {...adjusted} onChange={(stop) => stops[stop] !== value && set(stops[stop]!)} />;
 }

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { spreadText, verdictText } from '../../data/locales/resultText';
 import { Icon } from '../controls/Icon';
-import { Txt, type TxtProps } from '../controls/Txt';
+import { SMALL, Txt, type TxtProps } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useResults } from '../state/hooks';
-import { SMALL } from './Readout';
 
 function Remark({ say, ...look }: TxtProps & { readonly say: typeof verdictText }): ReactNode {
   const words = useWords();

@@ -1,5 +1,5 @@
-import { clamp } from '../../data/drawings/shapes';
 import { figureNames } from '../../data/timer/figures';
+import { clamp } from '../../data/values/clamp';
 import type { Topology } from '../../types/circuit';
 import type { Size } from '../../types/drawing';
 import type { Figures } from '../../types/timer';

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/Button';
 import { KeyboardAvoidingView } from '../controls/keyboard';
 import { useTapGuard } from '../controls/TapGuard';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
+import { SMALL, Txt } from '../controls/Txt';
 import { UnitKeys } from '../controls/UnitKeys';
 import { useWords } from '../controls/words';
 import { type PageName, useRoutes } from '../state/routes';
@@ -81,7 +80,7 @@ export function Page({ name, subtitle, children }: PropsWithChildren<PageProps>)
               {t(`screen.${name}`)}
             </Txt>
             {subtitle && (
-              <Txt size="caption" ink="muted" maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
+              <Txt {...SMALL} ink="muted">
                 {subtitle}
               </Txt>
             )}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { withCircuit } from '../../data/forms/edits';
-import { namedPartText } from '../../data/locales/names';
+import { namedPartsText } from '../../data/locales/names';
 import { achievedText, missText } from '../../data/locales/targetText';
 import { reverseSearch } from '../../data/search/reverse';
-import { modelOf } from '../../data/timer/analyse';
 import { figuresOf } from '../../data/timer/figures';
 import { fittedParts } from '../../data/timer/parts';
+import { realModel } from '../../data/timer/realParts';
 import { formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
 import type { ReverseQuery } from '../../types/reverse';
@@ -30,8 +30,7 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
   const allAddDiode = rows.every(({ circuit }) => addsDiode(circuit));
 
   function load(circuit: Circuit): void {
-    const parts = fittedParts(circuit).map((part) => namedPartText(circuit, part, words));
-    replaceCircuit(app, 'applied', parts.join(', '), (form) => ({
+    replaceCircuit(app, 'applied', namedPartsText(circuit, fittedParts(circuit), words), (form) => ({
       ...withCircuit(form, circuit, { series, designId: undefined }),
       lead: aim,
     }));
@@ -39,7 +38,7 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
   }
 
   function notesOn(circuit: Circuit): string[] {
-    const { supplyAverage } = figuresOf(circuit, modelOf(circuit, 'real').timing(circuit) as Timing);
+    const { supplyAverage } = figuresOf(circuit, realModel(circuit).timing(circuit) as Timing);
     return [
       t(circuit.topology.oneShot ? 'reverse.drawsInPulse' : 'reverse.draws', {
         current: formatRough(supplyAverage, 'current', style),

@@ -1,22 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { backupOf, MAX_BACKUP_MEGABYTES, restoreBackup } from '../../data/saved/backup';
 import { Button } from '../controls/Button';
 import { Pair } from '../controls/Pair';
 import { useWords } from '../controls/words';
-import { share } from '../state/actions';
 import { type AppState, useAppState } from '../state/appState';
+import { useShare } from '../state/useShare';
 
 const allStored = async ({ designs, junkbox }: AppState): Promise<boolean> =>
   (await designs.stored()) && (await junkbox.stored());
-
-async function backUp(app: AppState): Promise<void> {
-  const { storage, sharer, now } = app.services;
-  // A list that could not be read looks empty, and must not be passed off as a backup.
-  const unread = [app.designs, app.junkbox].filter((slot) => !slot.wasRead());
-  if (unread.length > 0)
-    return app.notices.show('unreadable', undefined, () => unread.forEach((slot) => slot.retry()));
-  await share(app, async () => sharer.shareFile(await backupOf(app, storage, now())));
-}
 
 async function restore(app: AppState): Promise<void> {
   const { notices, services } = app;
@@ -36,15 +27,20 @@ async function restore(app: AppState): Promise<void> {
 export function BackupKeys(): ReactNode {
   const { t } = useWords();
   const app = useAppState();
-  // Android refuses a second share sheet while one is open.
-  const [sharing, setSharing] = useState(false);
-  const startBackup = (): void => {
-    setSharing(true);
-    void backUp(app).then(() => setSharing(false));
-  };
+  const { busy, share } = useShare();
+
+  function backUp(): void {
+    const { storage, sharer, now } = app.services;
+    // A list that could not be read looks empty, and must not be passed off as a backup.
+    const unread = [app.designs, app.junkbox].filter((slot) => !slot.wasRead());
+    if (unread.length > 0)
+      return app.notices.show('unreadable', undefined, () => unread.forEach((slot) => slot.retry()));
+    void share(async () => sharer.shareFile(await backupOf(app, storage, now())));
+  }
+
   return (
     <Pair>
-      <Button testID="backup" label={t('settings.backup')} disabled={sharing} onPress={startBackup} />
+      <Button testID="backup" label={t('settings.backup')} disabled={busy} onPress={backUp} />
       <Button testID="restore-backup" label={t('settings.restore')} onPress={() => void restore(app)} />
     </Pair>
   );

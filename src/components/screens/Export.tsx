@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { bomOf, type Exported } from '../../data/exports/bom';
 import { fileName, type TextExport, textFile } from '../../data/exports/files';
@@ -8,7 +8,6 @@ import { suggestedName } from '../../data/locales/names';
 import { warningText } from '../../data/locales/warningText';
 import { isSameCircuit } from '../../data/saved/designs';
 import { runTolerance } from '../../data/tolerance/monteCarlo';
-import type { ShareOutcome } from '../../types/services';
 import type { Analysis } from '../../types/timer';
 import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
@@ -16,10 +15,10 @@ import { FormScroll } from '../controls/FormScroll';
 import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { CircuitPage } from '../frame/CircuitPage';
-import { share } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useDesigner, useIsPro, useOpenDesign, useTolerances } from '../state/hooks';
 import { useRoutes } from '../state/routes';
+import { useShare } from '../state/useShare';
 
 const TEXT_EXPORTS: readonly (readonly [TextExport, testID: string])[] = [
   ['bomText', 'share-bom-text'],
@@ -39,18 +38,12 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
   // A design's name holds only while the circuit is still the one that was saved.
   const name = opened && isSameCircuit(opened, circuit) ? opened.name : suggestedName(analysis, lead, words);
   const design: Exported = { name, analysis, tolerances: tolerances ?? usualTolerances(circuit) };
-  // Android refuses a second share sheet while one is open.
-  const [busy, setBusy] = useState(false);
-
-  function start(job: () => Promise<ShareOutcome>): void {
-    setBusy(true);
-    void share(app, job).then(() => setBusy(false));
-  }
+  const { busy, share } = useShare();
 
   function askForReport(): void {
     if (!isPro) return routes.navigate('upgrade');
     if (!tolerances) return app.notices.show('badTolerances');
-    start(async () => {
+    void share(async () => {
       const run = await runTolerance(circuit, tolerances, { now });
       return sharer.sharePdf(fileName(name, '.pdf'), reportOf(analysis, lead, run!, name, words));
     });
@@ -68,7 +61,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
             icon="export"
             label={t(`export.${kind}`)}
             disabled={busy}
-            onPress={() => start(() => sharer.shareFile(textFile(kind, design, words)))}
+            onPress={() => void share(() => sharer.shareFile(textFile(kind, design, words)))}
           />
         ))}
         <Button

@@ -3,25 +3,14 @@ import { View } from 'react-native';
 import { CIRCUIT_IDS } from '../../data/circuits/table';
 import { PIN_NAMES } from '../../data/circuits/wiring';
 import { drawPinout, DUAL_PIN_NAMES } from '../../data/drawings/pinout';
-import { withMarks } from '../../data/values/format';
 import { FormScroll } from '../controls/FormScroll';
 import { Plate } from '../controls/Plate';
-import { Txt, type TxtProps } from '../controls/Txt';
+import { Prose } from '../controls/Prose';
+import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { Page } from '../frame/Page';
 
 type Topic = 'formulas' | 'theory' | 'real' | 'misses' | 'pinout' | 'esr' | 'decoupling' | 'filtering';
-
-/** Its numbers take the region's decimal mark. */
-function Prose({ text, ...look }: TxtProps & { readonly text: string }): ReactNode {
-  return withMarks(text, useWords().style.mark)
-    .split('\n\n')
-    .map((paragraph) => (
-      <Txt key={paragraph} {...look}>
-        {paragraph}
-      </Txt>
-    ));
-}
 
 function Section({ topic, children }: PropsWithChildren<{ readonly topic: Topic }>): ReactNode {
   const { t } = useWords();

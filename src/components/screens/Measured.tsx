@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { withOwn } from '../../data/forms/edits';
@@ -48,7 +48,7 @@ function Bench({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const { text } = form[mainField(topology)];
   const [startsEmpty] = useState(text === '');
   const outcome = readSignal(form, topology);
-  const { real } = analyse({ ...circuit, measuredC: undefined });
+  const { real } = useMemo(() => analyse({ ...circuit, measuredC: undefined }), [circuit]);
 
   return (
     <FormScroll className="gap-3 px-3 pt-2">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { FormScroll } from '../controls/FormScroll';
-import { Txt } from '../controls/Txt';
+import { Prose } from '../controls/Prose';
 import { useWords } from '../controls/words';
 import { Page } from '../frame/Page';
 
@@ -9,11 +9,7 @@ export function Privacy(): ReactNode {
   return (
     <Page name="privacy">
       <FormScroll typed={false}>
-        {t('privacy.body')
-          .split('\n\n')
-          .map((paragraph) => (
-            <Txt key={paragraph}>{paragraph}</Txt>
-          ))}
+        <Prose text={t('privacy.body')} />
       </FormScroll>
     </Page>
   );

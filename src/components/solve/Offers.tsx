@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withCircuit } from '../../data/forms/edits';
-import { namedPartText, partStyle, partText } from '../../data/locales/names';
+import { namedPartsText, partStyle, partText } from '../../data/locales/names';
 import { achievedText, diodeAdvice, mainText, missText, obstacleText } from '../../data/locales/targetText';
 import { closestOffer } from '../../data/solving/remedy';
 import { refOf } from '../../data/timer/parts';
@@ -28,9 +28,10 @@ interface Asked {
 function OfferRow({
   testID,
   offer,
+  withMiss,
   target,
   aim,
-}: Asked & { readonly testID: string; readonly offer: Offer }): ReactNode {
+}: Asked & { readonly testID: string; readonly offer: Offer; readonly withMiss?: boolean }): ReactNode {
   const words = useWords();
   const { t, style } = words;
   const routes = useRoutes();
@@ -39,8 +40,7 @@ function OfferRow({
   const { topology } = circuit;
 
   function apply(): void {
-    const parts = changed.map((part) => namedPartText(circuit, part, words));
-    replaceCircuit(app, 'applied', parts.join(', '), (form) => {
+    replaceCircuit(app, 'applied', namedPartsText(circuit, changed, words), (form) => {
       // A series would snap an exact resistor away again.
       const { series } = circuitFormOf(form);
       const onSeries = [circuit.r1, circuit.r2].every((ohms) => ohms === 0 || snap(ohms, series) === ohms);
@@ -54,7 +54,7 @@ function OfferRow({
     wastedPct === undefined
       ? {
           gives: achievedText(target, topology, times[0]!, words),
-          miss: testID === 'solve-standard' ? missText(target, topology, times[0]!, words) : undefined,
+          miss: withMiss ? missText(target, topology, times[0]!, words) : undefined,
         }
       : {
           gives: t('solve.span', { from, to }),
@@ -136,7 +136,7 @@ export function Offers({
       )}
       {standard.length > 0 && <Heading>{t('solve.standard')}</Heading>}
       {standard.map((offer, index) => (
-        <OfferRow key={index} {...asked} testID="solve-standard" offer={offer} />
+        <OfferRow key={index} {...asked} testID="solve-standard" offer={offer} withMiss />
       ))}
       <Hint>{t('solve.hint')}</Hint>
     </View>

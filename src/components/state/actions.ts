@@ -5,7 +5,6 @@ import type { Slot } from '../../data/saved/slot';
 import { setWork, startingWork, workIn } from '../../data/saved/work';
 import type { DesignerForm } from '../../types/forms';
 import type { Shelf } from '../../types/saved';
-import type { ShareOutcome } from '../../types/services';
 import type { AppState } from './appState';
 import type { Notice } from './notices';
 
@@ -53,23 +52,13 @@ export function deleteRecord<Item extends Identified>(
   notices.offerUndo('deleted', name, () => slot.update(withRecord(item)));
 }
 
-/** Replaces a record, in a way that can be undone. Gives false if there is no room for it. */
+/** Replaces a record, in a way that can be undone. */
 export function updateRecord<Item extends Identified>(
   { notices }: AppState,
   slot: Slot<Shelf<Item>>,
   [old, changed]: readonly [Item, Item],
   name: string,
-): boolean {
-  if (!slot.update(withRecord(changed))) return false;
-  notices.offerUndo('updated', name, () => slot.update(withRecord(old)));
-  return true;
-}
-
-/** Runs a share, and says so if it cannot be done. */
-export async function share({ notices }: AppState, job: () => Promise<ShareOutcome>): Promise<void> {
-  try {
-    if ((await job()) === 'unavailable') notices.show('sharingUnavailable');
-  } catch {
-    notices.show('shareFailed');
-  }
+): void {
+  if (slot.update(withRecord(changed)))
+    notices.offerUndo('updated', name, () => slot.update(withRecord(old)));
 }

@@ -10,6 +10,7 @@ import { Headline } from '../circuit/Headline';
 import { Caution } from '../controls/Caution';
 import { Plate } from '../controls/Plate';
 import { CELL, TableHead, TableRow } from '../controls/TableRow';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 
@@ -64,7 +65,7 @@ export function RunResults({
             <View>
               {run.sensitivities.map((row) => (
                 <View key={row.variable} testID="tornado-row" className="flex-row items-center">
-                  <Txt size="small" bold maxFontSizeMultiplier={1.3} className="w-11">
+                  <Txt size="small" bold maxFontSizeMultiplier={DISPLAY_TEXT_SCALE} className="w-11">
                     {`${variableLabel(row, circuit, words)} `}
                   </Txt>
                   <View className="flex-1">

@@ -8,12 +8,9 @@ import { formatMoment, formatResult } from '../../data/values/format';
 import type { Scope } from '../../types/scope';
 import type { Answer } from '../../types/timer';
 import { ANSWERS, LeadKey } from '../circuit/LeadKey';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
+import { SMALL, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
-
-const SMALL = { size: 'caption', maxFontSizeMultiplier: DISPLAY_TEXT_SCALE } as const;
 
 function Volts({ scope, answer }: { readonly scope: Scope; readonly answer: Answer }): ReactNode {
   const { t, style } = useWords();

@@ -9,8 +9,7 @@ import type { Scope } from '../../types/scope';
 import { Graph } from '../circuit/Graph';
 import { Display } from '../controls/Display';
 import { Picture } from '../controls/Picture';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
+import { SMALL, Txt } from '../controls/Txt';
 import { useSize } from '../controls/useSize';
 import { useAppState } from '../state/appState';
 import { CURSORS } from '../state/viewport';
@@ -46,12 +45,7 @@ export function ScopeDisplay({ scope, band }: { readonly scope: Scope; readonly 
       {band && (
         <View className="flex-row items-center gap-2 px-3 py-1">
           <Picture drawing={BAND_KEY} />
-          <Txt
-            testID="envelope-figures"
-            size="caption"
-            maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
-            className="flex-1"
-          >
+          <Txt testID="envelope-figures" {...SMALL} className="flex-1">
             {band}
           </Txt>
         </View>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { clamp } from '../../data/drawings/shapes';
 import {
   caughtOnEdge,
   fractionAt,
@@ -10,6 +9,7 @@ import {
   timeAt,
   WHOLE_VIEW,
 } from '../../data/drawings/timeView';
+import { clamp } from '../../data/values/clamp';
 import { formatResult, formatRough } from '../../data/values/format';
 import type { Scope } from '../../types/scope';
 import { IconButton } from '../controls/Button';

@@ -1,7 +1,7 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { clamp } from '../../data/drawings/shapes';
 import { caughtOnEdge, moveView, timeAt, WHOLE_VIEW } from '../../data/drawings/timeView';
 import { plotFraction } from '../../data/drawings/waveform';
+import { clamp } from '../../data/values/clamp';
 import type { Scope } from '../../types/scope';
 import { moveCursor, type Viewport } from '../state/viewport';
 

@@ -3,9 +3,10 @@ import type { Drawing } from '../../types/drawing';
 import type { Sensitivity, ToleranceRun } from '../../types/tolerance';
 import type { Quantity } from '../../types/values';
 import type { Words } from '../locales/words';
+import { clamp } from '../values/clamp';
 import { formatChange } from '../values/format';
 import { AXIS_TEXT, fitsAcross, horizontalTicks } from './axis';
-import { clamp, labelStyle, line, rectangle, textWidth } from './shapes';
+import { labelStyle, line, rectangle, textWidth } from './shapes';
 
 const BINS = 24;
 const note = labelStyle(AXIS_TEXT, 'muted');

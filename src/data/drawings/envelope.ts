@@ -1,8 +1,9 @@
 import type { Point } from '../../types/drawing';
 import type { Timeline } from '../../types/scope';
 import { capacitorVolts, type PlacedSpan, spansBetween } from '../timer/timeline';
+import { clamp } from '../values/clamp';
 import type { Lanes } from './lanes';
-import { clamp, polyline, rectangle } from './shapes';
+import { polyline, rectangle } from './shapes';
 import { curvePoints, type TimeWindow } from './traces';
 
 /** Each phase of the fastest unit that starts by `to`, with the same phase of the slowest. */

@@ -1,7 +1,7 @@
 import { max, min } from 'd3-array';
 import type { Scope, Timeline } from '../../types/scope';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
-import { clamp } from './shapes';
+import { clamp } from '../values/clamp';
 
 const TIME_AXIS = 18;
 const MARK_ROW = 24;

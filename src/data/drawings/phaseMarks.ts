@@ -2,9 +2,10 @@ import { least } from 'd3-array';
 import type { Label } from '../../types/drawing';
 import type { Words } from '../locales/words';
 import type { PlacedSpan } from '../timer/timeline';
+import { clamp } from '../values/clamp';
 import { formatResult } from '../values/format';
 import { AXIS_TEXT } from './axis';
-import { clamp, labelStyle, line, textWidth } from './shapes';
+import { labelStyle, line, textWidth } from './shapes';
 import type { TimeWindow } from './traces';
 
 const GAP = 8;

@@ -5,10 +5,11 @@ import type { ChipPin, Net, Ref, WiredPart } from '../../types/wiring';
 import { wiringOf } from '../circuits/wiring';
 import { partValue } from '../locales/names';
 import type { Words } from '../locales/words';
+import { clamp } from '../values/clamp';
 import { formatRounded } from '../values/format';
 import { CHIP_BODY, GRID, type Place, SUPPLY } from './layouts/layout';
 import { LAYOUTS } from './layouts/table';
-import { circle, clamp, labelStyle, polyline, rectangle } from './shapes';
+import { circle, labelStyle, polyline, rectangle } from './shapes';
 import { groundSymbol, middleOf, partSymbol, supplySymbol } from './symbols';
 
 const reference = labelStyle(12, 'text', true);

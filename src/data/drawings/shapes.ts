@@ -31,5 +31,3 @@ export const labelStyle =
     anchor,
     bold,
   });
-
-export const clamp = (value: number, min: number, max: number): number => Math.max(min, Math.min(max, value));

@@ -1,7 +1,7 @@
 import type { TimeView } from '../../types/drawing';
 import type { Scope } from '../../types/scope';
-import { spansBetween } from '../timer/timeline';
-import { clamp } from './shapes';
+import { periodOf, spansBetween } from '../timer/timeline';
+import { clamp } from '../values/clamp';
 
 export const MAX_ZOOM = 1000;
 export const WHOLE_VIEW: TimeView = { zoom: 1, start: 0 };
@@ -32,7 +32,7 @@ export const fractionAt = (duration: number, { zoom, start }: TimeView, time: nu
 /** The nearest edge of a drawn trace within `reach` of a time, or else that time. */
 export function caughtOnEdge({ lead, other, standsOut }: Scope, time: number, reach: number): number {
   const edges = [lead, ...(other && standsOut ? [other] : [])]
-    .filter(({ cycle }) => cycle[0]!.duration + cycle[1]!.duration > reach)
+    .filter((trace) => periodOf(trace) > reach)
     .flatMap((trace) => spansBetween(trace, Math.max(time - reach, 0), time + reach))
     .map(({ start }) => start)
     .filter((edge) => Math.abs(edge - time) <= reach);

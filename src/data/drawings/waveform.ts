@@ -2,13 +2,14 @@ import type { Drawing, Label, Point, Size, Stroke } from '../../types/drawing';
 import type { Scope, Timeline, Trace } from '../../types/scope';
 import type { Words } from '../locales/words';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
-import { type PlacedSpan, spansBetween, voltsAt } from '../timer/timeline';
+import { periodOf, type PlacedSpan, spansBetween, voltsAt } from '../timer/timeline';
+import { clamp } from '../values/clamp';
 import { formatRough, formatRounded } from '../values/format';
 import { AXIS_TEXT, axisTicks, fitsAcross, horizontalTicks } from './axis';
 import { envelopeBand } from './envelope';
 import { type Lanes, lanesOf } from './lanes';
 import { phaseMarks } from './phaseMarks';
-import { circle, clamp, labelStyle, line, polyline, textWidth } from './shapes';
+import { circle, labelStyle, line, polyline, textWidth } from './shapes';
 import { ANSWER_INKS, BAND_STYLE, traceStyle } from './traceKey';
 import { curvePoints, squarePoints, type TimeWindow } from './traces';
 
@@ -32,8 +33,7 @@ export const plotFraction = (x: number, width: number): number => (x - LEFT) / (
 
 /** The lead, and the other answer where it stands out. */
 export function drawnTraces({ lead, other, standsOut }: Scope, span: number): Trace[] {
-  const period = other ? other.cycle[0]!.duration + other.cycle[1]!.duration : 0;
-  return other && standsOut && span < MOST_CYCLES * period ? [lead, other] : [lead];
+  return other && standsOut && span < MOST_CYCLES * periodOf(other) ? [lead, other] : [lead];
 }
 
 /** The levels at which the output switches, and their text. */

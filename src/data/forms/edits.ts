@@ -65,7 +65,7 @@ export function withDielectric(form: DesignerForm, dielectric: Dielectric): Desi
   return withOwn(form, { dielectric, tolerances });
 }
 
-function showing(form: DesignerForm, id: CircuitId): DesignerForm {
+export function showing(form: DesignerForm, id: CircuitId): DesignerForm {
   const { mode } = TOPOLOGIES[id];
   return { ...form, mode, tabs: { ...form.tabs, [mode]: id } };
 }

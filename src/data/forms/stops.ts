@@ -1,6 +1,7 @@
 import { range } from 'd3-array';
 import type { DesignerField } from '../../types/forms';
 import type { FieldRule, Series } from '../../types/values';
+import { clamp } from '../values/clamp';
 import { orE24, standardValues } from '../values/series';
 
 /** Only fixed resistors snap. */
@@ -26,5 +27,5 @@ export function stopFrom(stops: readonly number[], value: number, steps: number)
   const above = stops.findIndex((stop) => stop >= value);
   const index = above < 0 ? stops.length : above;
   const moved = steps > 0 && stops[index] !== value ? index + steps - 1 : index + steps;
-  return steps === 0 ? value : stops[Math.max(0, Math.min(stops.length - 1, moved))]!;
+  return steps === 0 ? value : stops[clamp(moved, 0, stops.length - 1)]!;
 }

@@ -30,6 +30,9 @@ export const partText = (part: PartName, value: number, { style }: Words): strin
 export const namedPartText = (circuit: Circuit, part: PartName, words: Words): string =>
   `${refOf(part, circuit.topology)}\u00a0${partText(part, circuit[part], words)}`;
 
+export const namedPartsText = (circuit: Circuit, parts: readonly PartName[], words: Words): string =>
+  parts.map((part) => namedPartText(circuit, part, words)).join(', ');
+
 export const partValue = (part: WiredPart, style: NumberStyle, format = formatPart): string =>
   part.kind === 'diode'
     ? part.model

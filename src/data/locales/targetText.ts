@@ -42,9 +42,12 @@ export function obstacleText(
   const { t, style } = words;
   if (!('nearest' in obstacle)) return t(`solve.obstacle.${obstacle.reason}`);
   const { reason, nearest } = obstacle;
-  if (reason === 'tooFast' || reason === 'tooSlow')
-    return t(`solve.obstacle.${reason}`, { nearest: mainText(target, topology, nearest, words) });
-  return t(`solve.obstacle.${reason}`, { nearest: formatRough(dutyPct(nearest), 'percent', style) });
+  const inSpeed = reason === 'tooFast' || reason === 'tooSlow';
+  return t(`solve.obstacle.${reason}`, {
+    nearest: inSpeed
+      ? mainText(target, topology, nearest, words)
+      : formatRough(dutyPct(nearest), 'percent', style),
+  });
 }
 
 /** For a duty that this circuit gives only by abusing its discharge pin. */

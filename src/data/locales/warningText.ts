@@ -31,7 +31,7 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
       return t(`warning.${warning.reason}`, { chip, limit: rough(warning.limit, mainQuantity(topology)) });
     case 'chip-leakage':
       if (warning.reason === 'resistance')
-        return t('warning.chipResistance', { chip, limit: rough(warning.amount, 'resistance') });
+        return t('warning.chipResistance', { chip, limit: rough(warning.limit, 'resistance') });
       return t(circuit.chip.process === 'bipolar' ? 'warning.bipolarLeakage' : 'warning.cmosLeakage');
     case 'capacitor-leakage':
       return t('warning.capacitorLeakage', {

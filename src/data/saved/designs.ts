@@ -2,10 +2,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Circuit } from '../../types/circuit';
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Design } from '../../types/saved';
-import { FIRST_CIRCUITS, TOPOLOGIES } from '../circuits/table';
+import { FIRST_CIRCUITS } from '../circuits/table';
 import { withCircuit } from '../forms/edits';
 import { setTolerances, toleranceFormOf } from '../forms/tolerance';
 import { CHIPS } from '../timer/chips';
+import { topologyIn } from './schemas';
 
 export const FREE_DESIGNS = 5;
 
@@ -47,7 +48,7 @@ export const contentsOf = (
 });
 
 export function circuitOf(design: Design): Circuit {
-  const topology = TOPOLOGIES[design.circuit ?? FIRST_CIRCUITS[design.mode]];
+  const topology = topologyIn(design);
   return {
     topology,
     chip: CHIPS[design.chipId],

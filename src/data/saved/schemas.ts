@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Topology } from '../../types/circuit';
 import type { Design, JunkCap, Settings } from '../../types/saved';
 import type { Tolerances } from '../../types/tolerance';
 import { CIRCUIT_IDS, FIRST_CIRCUITS, MODES, TOPOLOGIES } from '../circuits/table';
@@ -46,9 +47,12 @@ const tolerances = objectOf<Partial<Tolerances>>({
   runs: maybe(finite),
 });
 
+export const topologyIn = (design: Design): Topology =>
+  TOPOLOGIES[design.circuit ?? FIRST_CIRCUITS[design.mode]];
+
 /** Its circuit is on its tab, and has every resistor that no pot stands in for. */
 function isWhole(design: Design): boolean {
-  const topology = TOPOLOGIES[design.circuit ?? FIRST_CIRCUITS[design.mode]];
+  const topology = topologyIn(design);
   const { mode, resistors, ownPot, defaults } = topology;
   const { pot, potOn = defaults.potOn } = design;
   const optional = optionalResistors(topology, pot ? potOn : undefined);

@@ -5,6 +5,7 @@ import type { Target } from '../../types/target';
 import { worstMiss } from '../search/ranking';
 import { MAX_FARADS, MIN_FARADS, withParts } from '../timer/parts';
 import { cycleOf } from '../timer/target';
+import { clamp } from '../values/clamp';
 import { snap } from '../values/series';
 import type { Problem } from './problem';
 
@@ -13,7 +14,7 @@ const COMFORTABLE_OHMS = 22e3;
 
 /** A standard capacitor that gives about this period or pulse with a resistance. */
 export const capacitorFor = (cycle: number, ohms = COMFORTABLE_OHMS): number =>
-  snap(Math.min(Math.max(cycle / ohms, MIN_FARADS), MAX_FARADS), 'E6');
+  snap(clamp(cycle / ohms, MIN_FARADS, MAX_FARADS), 'E6');
 
 /** The first of some other changes with which `solve` succeeds, as one offer. */
 export function remedyAmong(

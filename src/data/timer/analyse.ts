@@ -1,5 +1,5 @@
-import type { Circuit, Setup } from '../../types/circuit';
-import type { Analysis, Answer, Times, TimingModel } from '../../types/timer';
+import type { Circuit } from '../../types/circuit';
+import type { Analysis, Times } from '../../types/timer';
 import { kindOf } from './capacitors';
 import { departureOf } from './departure';
 import { flawsOf } from './flaws';
@@ -9,9 +9,6 @@ import { asBuilt, potEnds } from './parts';
 import { realModel } from './realParts';
 import { timesOf } from './times';
 import { warningsOf } from './warnings';
-
-export const modelOf = (setup: Setup, answer: Answer): TimingModel =>
-  answer === 'real' ? realModel(setup) : formulaModel(setup);
 
 /** Both answers for a circuit, how they differ, and its warnings. */
 export function analyse(circuit: Circuit): Analysis {

@@ -28,13 +28,12 @@ function leakageShift(circuit: Circuit): number {
 function chipLeakage(circuit: Circuit, least: number): Warning | undefined {
   const { topology, chip, vcc } = circuit;
   const limit = chip.maxChargingOhms ? extended(chip.maxChargingOhms, vcc) : Infinity;
-  if (topology.ohms(circuit).charge > limit)
-    return { code: 'chip-leakage', reason: 'resistance', amount: limit };
+  if (topology.ohms(circuit).charge > limit) return { code: 'chip-leakage', reason: 'resistance', limit };
 
   // A leak moves a phase by less than its share of the least current, so most circuits need no closer look.
   const leaks = chip.thresholdLeakageA + chip.dischargeLeakageA + DIODE.saturationAmps;
   const shift = leaks < MAX_SHIFT * least ? 0 : leakageShift(circuit);
-  return shift > MAX_SHIFT ? { code: 'chip-leakage', reason: 'shift', amount: 100 * shift } : undefined;
+  return shift > MAX_SHIFT ? { code: 'chip-leakage', reason: 'shift' } : undefined;
 }
 
 /** Larger resistors never clear these warnings. */

@@ -10,8 +10,11 @@ export interface PlacedSpan {
 export const arcVolts = ({ from, target, tau }: Arc, elapsed: number): number =>
   tau > 0 ? target + (from - target) * Math.exp(-elapsed / tau) : target;
 
+export const periodOf = ({ cycle }: Timeline): number => sum(cycle, (span) => span.duration);
+
 /** The spans that overlap a stretch of time, in order. */
-export function spansBetween({ opening, cycle }: Timeline, from: number, to: number): PlacedSpan[] {
+export function spansBetween(timeline: Timeline, from: number, to: number): PlacedSpan[] {
+  const { opening, cycle } = timeline;
   const placed: PlacedSpan[] = [];
   let start = 0;
   const place = (span: Span): void => {
@@ -19,7 +22,7 @@ export function spansBetween({ opening, cycle }: Timeline, from: number, to: num
     start += span.duration;
   };
   opening.forEach(place);
-  const period = sum(cycle, (span) => span.duration);
+  const period = periodOf(timeline);
   // One period short, so that rounding cannot skip the span that holds `from`.
   start += period * Math.max(0, Math.floor((from - start) / period) - 1);
   while (start <= to) cycle.forEach(place);

@@ -60,7 +60,7 @@ function headroomWarning(setup: Setup): Warning | false {
   const { topology, chip, vcc } = setup;
   const volts = vcc - chip.outputDropV - thresholdVolts(setup);
   const narrow = topology.fedFromOutput === true && chip.outputDropV > 0 && volts < MIN_HEADROOM_VOLTS;
-  return narrow && { code: 'headroom', volts };
+  return narrow && { code: 'headroom' };
 }
 
 function triggerWarning(circuit: Circuit): Warning | false {
