@@ -25,7 +25,7 @@ const TEXTS = [
 ];
 
 /** Runs in the page. It never deletes, so every record that it has seen stored must still be there. */
-async function walk({ steps, seed, texts }) {
+async function walk({ steps, screens, seed, texts }) {
   let state = seed;
   const pick = (list) => list[(state = (state * 48271) % 2147483647) % list.length];
   const setValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set;
@@ -34,15 +34,19 @@ async function walk({ steps, seed, texts }) {
   const seen = new Set();
   const titles = new Set();
 
-  for (let step = 0; step < steps; step += 1) {
+  // Toasts come and go by the clock, so one seed can give different walks. One that has missed a screen carries on.
+  for (let step = 0; step < (titles.size < screens ? 4 * steps : steps); step += 1) {
     const root = document.querySelector('[aria-modal=true]') ?? document.body;
     const controls = [
       ...root.querySelectorAll('input, [role=button], [role=radio], [role=tab], [role=switch]'),
     ].filter(({ dataset: { testid = '' } }) => !/delete|share|backup|undo/.test(testid));
     if (controls.length === 0) return { fault: `nothing to tap at step ${step}` };
-    // The menu gets extra turns, so that the walk leaves the Designer often.
+    // The menu gets extra turns, so that the walk leaves the Designer often. So do the keys that save.
+    const saving = controls.filter(({ dataset: { testid = '' } }) => /(^|-)save|junkbox-add/.test(testid));
     const control = pick([
       ...controls,
+      ...saving,
+      ...saving,
       ...Array(6).fill(root.querySelector('[data-testid=open-menu]') ?? controls[0]),
     ]);
     if (control.tagName === 'INPUT') {
@@ -75,7 +79,12 @@ test('3,000 seeded taps and entries end with no crash, no NaN and no record lost
 }) => {
   test.setTimeout(400_000);
   await launch({ stored: { designs: designs(3), junkcaps: [capacitor(1e-7)] } });
-  const { fault, screens, records } = await page.evaluate(walk, { steps: 3000, seed: 555, texts: TEXTS });
+  const { fault, screens, records } = await page.evaluate(walk, {
+    steps: 3000,
+    screens: 14,
+    seed: 555,
+    texts: TEXTS,
+  });
   expect(fault).toBeUndefined();
   expect(screens).toBeGreaterThanOrEqual(14);
   expect(records).toBeGreaterThan(4);
