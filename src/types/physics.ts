@@ -14,7 +14,7 @@ export interface Diode {
 }
 
 /** All that sets real parts apart from the formula, at one supply voltage. */
-export interface Flaws {
+export interface Parasitics {
   readonly dischargeOhms: number;
   readonly triggerDelay: number;
   readonly thresholdDelay: number;
@@ -44,11 +44,11 @@ export interface ChargePath {
 
 /** What a circuit builds its charge and discharge paths from. */
 export interface Drive {
-  readonly flaws: Flaws;
+  readonly parasitics: Parasitics;
   /** From the supply through `pullUp` to the open discharge pin, and on to C. */
-  readonly pinOpen: PathFrom;
+  readonly dischargeOff: PathFrom;
   /** The same while the discharge pin conducts. */
-  readonly pinClosed: PathFrom;
+  readonly dischargeOn: PathFrom;
   readonly outputHigh: (c: number, ohms: number) => ChargePath;
   readonly outputLow: (c: number, ohms: number) => ChargePath;
 }

@@ -54,7 +54,7 @@ export interface Settings {
 export type StorageTrouble = 'unreadable' | 'damaged' | 'writeFailed' | 'full';
 
 /** A stored list. Records that this release does not understand are kept as they came. */
-export interface Shelf<Item> {
+export interface RecordSet<Item> {
   readonly records: readonly Item[];
   readonly foreign: readonly unknown[];
 }

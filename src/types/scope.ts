@@ -1,14 +1,14 @@
 import type { Circuit } from './circuit';
 import type { Answer, Phase } from './timer';
 
-export interface Span extends Phase {
+export interface Interval extends Phase {
   readonly isHigh: boolean;
 }
 
 /** `opening` plays once from time zero, then `cycle` repeats. */
 export interface Timeline {
-  readonly opening: readonly Span[];
-  readonly cycle: readonly Span[];
+  readonly opening: readonly Interval[];
+  readonly cycle: readonly Interval[];
   readonly highVolts: number;
 }
 

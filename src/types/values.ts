@@ -60,7 +60,7 @@ export type TextProblem =
   | { readonly code: 'ambiguous'; readonly readings: readonly [number, number] }
   | { readonly code: 'tooLow' | 'tooHigh' };
 
-export type Reading =
+export type ParseResult =
   | { readonly kind: 'empty' }
   | { readonly kind: 'problem'; readonly problem: TextProblem }
   | {

@@ -1,23 +1,23 @@
 import { backupOf, restoreBackup } from '../../src/data/saved/backup';
 import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
-import { createSlot } from '../../src/data/saved/slot';
+import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import released from '../fixtures/stored-1.1.json';
 import { memoryStorage } from '../support/memoryStorage';
 import { design, designs, PRO } from '../support/records';
 
 async function phone(stored) {
   const storage = memoryStorage(stored);
-  const slots = [DESIGNS, JUNKBOX, SETTINGS].map((format) =>
-    createSlot(format, { storage, now: () => 42 }, () => undefined),
+  const stores = [DESIGNS, JUNKBOX, SETTINGS].map((format) =>
+    createPersistedStore(format, { storage, now: () => 42 }, () => undefined),
   );
-  await Promise.all(slots.map((slot) => slot.load()));
-  const kept = { designs: slots[0], junkbox: slots[1], settings: slots[2] };
+  await Promise.all(stores.map((persisted) => persisted.load()));
+  const kept = { designs: stores[0], junkbox: stores[1], settings: stores[2] };
   return {
     storage,
     backUp: async () => (await backupOf(kept, storage, 0)).contents,
     async restore(text, bytes = text.length) {
       const result = await restoreBackup({ bytes, text: async () => text }, kept, storage);
-      await Promise.all(slots.map((slot) => slot.stored()));
+      await Promise.all(stores.map((persisted) => persisted.stored()));
       return result;
     },
   };

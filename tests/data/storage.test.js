@@ -1,6 +1,6 @@
 import { DESIGNS, JUNKBOX, SETTINGS, WORK } from '../../src/data/saved/formats';
 import { withoutRecord, withRecord } from '../../src/data/saved/records';
-import { createSlot } from '../../src/data/saved/slot';
+import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import first from '../fixtures/stored-1.0.json';
 import second from '../fixtures/stored-1.1.json';
 import { memoryStorage } from '../support/memoryStorage';
@@ -10,14 +10,21 @@ const settled = () => new Promise((resolve) => setImmediate(resolve));
 
 async function open(storage, format = DESIGNS) {
   const troubles = [];
-  const slot = createSlot(format, { storage, now: () => 42 }, (trouble) => troubles.push(trouble));
-  await slot.load();
+  const persisted = createPersistedStore(format, { storage, now: () => 42 }, (trouble) =>
+    troubles.push(trouble),
+  );
+  await persisted.load();
   const save = async (item) => {
-    const accepted = slot.update(withRecord(item));
+    const accepted = persisted.update(withRecord(item));
     await settled();
     return accepted;
   };
-  return { ...slot, troubles, save, value: () => slot.store.getState().records ?? slot.store.getState() };
+  return {
+    ...persisted,
+    troubles,
+    save,
+    value: () => persisted.store.getState().records ?? persisted.store.getState(),
+  };
 }
 
 test.each([
@@ -25,12 +32,12 @@ test.each([
   ...[DESIGNS, JUNKBOX, SETTINGS, WORK].map((format) => [format.key, '1.1', format, second]),
 ])('%s as format %s stored it opens whole, and is written back the same', async (_, __, format, released) => {
   const storage = memoryStorage(released);
-  const slot = await open(storage, format);
-  expect(slot.value()).toEqual(released[format.key]);
-  slot.update((value) => value);
+  const persisted = await open(storage, format);
+  expect(persisted.value()).toEqual(released[format.key]);
+  persisted.update((value) => value);
   await settled();
   expect(storage.json(format.key)).toEqual(released[format.key]);
-  expect(slot.troubles).toEqual([]);
+  expect(persisted.troubles).toEqual([]);
 });
 
 test.each([
@@ -39,9 +46,13 @@ test.each([
   ['empty text', '', []],
 ])('%s is reported, and copied aside before any write', async (_, text, kept) => {
   const storage = memoryStorage({ designs: text });
-  const slot = await open(storage);
-  expect([slot.value(), slot.troubles, storage.map.get('designs')]).toEqual([kept, ['damaged'], text]);
-  await slot.save(design(9));
+  const persisted = await open(storage);
+  expect([persisted.value(), persisted.troubles, storage.map.get('designs')]).toEqual([
+    kept,
+    ['damaged'],
+    text,
+  ]);
+  await persisted.save(design(9));
   expect(storage.map.get('designs.damaged.42')).toBe(text);
   expect(storage.json('designs')).toEqual([...kept, design(9)]);
 });
@@ -60,9 +71,9 @@ test('a record that is not understood stays in its list, untouched', async () =>
     null,
   ];
   const storage = memoryStorage({ designs: [design(0), ...foreign] });
-  const slot = await open(storage);
-  await slot.save(design(9));
-  expect([slot.value(), slot.troubles]).toEqual([[design(0), design(9)], []]);
+  const persisted = await open(storage);
+  await persisted.save(design(9));
+  expect([persisted.value(), persisted.troubles]).toEqual([[design(0), design(9)], []]);
   expect([...storage.map.keys()]).toEqual(['designs']);
   expect(storage.json('designs')).toEqual([...foreign, design(0), design(9)]);
 });
@@ -73,14 +84,17 @@ test('damaged text stays in place while it cannot be copied', async () => {
     .spyOn(storage, 'setItem')
     .mockRejectedValueOnce(new Error('full'))
     .mockRejectedValueOnce(new Error('full'));
-  const slot = await open(storage);
-  await slot.save(design(9));
+  const persisted = await open(storage);
+  await persisted.save(design(9));
   expect([...storage.map]).toEqual([['designs', '[{']]);
 });
 
 test('one bad setting costs no other, and unknown fields survive', async () => {
-  const slot = await open(memoryStorage({ settings: { language: 'fr', isPro: true, later: 1 } }), SETTINGS);
-  expect(slot.value()).toEqual({ ...SETTINGS.empty, isPro: true, later: 1 });
+  const persisted = await open(
+    memoryStorage({ settings: { language: 'fr', isPro: true, later: 1 } }),
+    SETTINGS,
+  );
+  expect(persisted.value()).toEqual({ ...SETTINGS.empty, isPro: true, later: 1 });
   expect((await open(memoryStorage({ designs: [design(0, { later: 1 })] }))).value()[0].later).toBe(1);
 });
 
@@ -88,33 +102,33 @@ test.each([1, 2])('after %p failed reads, new saves join what was stored', async
   const storage = memoryStorage({ designs: designs(2) });
   const reads = jest.spyOn(storage, 'getItem');
   for (let count = 0; count < failures; count += 1) reads.mockRejectedValueOnce(new Error('busy'));
-  const slot = await open(storage);
-  expect([slot.value(), slot.troubles]).toEqual([[], ['unreadable']]);
-  await slot.save(design(2));
+  const persisted = await open(storage);
+  expect([persisted.value(), persisted.troubles]).toEqual([[], ['unreadable']]);
+  await persisted.save(design(2));
   expect(storage.json('designs')).toEqual(designs(failures === 1 ? 3 : 2));
-  expect(slot.troubles).not.toContain('writeFailed');
-  await slot.save(design(3));
-  expect([storage.json('designs'), slot.value()]).toEqual([designs(4), designs(4)]);
+  expect(persisted.troubles).not.toContain('writeFailed');
+  await persisted.save(design(3));
+  expect([storage.json('designs'), persisted.value()]).toEqual([designs(4), designs(4)]);
 });
 
 test('a full disk keeps the value in memory, and the next write stores it', async () => {
   const storage = memoryStorage();
-  const slot = await open(storage);
+  const persisted = await open(storage);
   jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('full'));
-  await slot.save(design(0));
-  expect([slot.value(), slot.troubles]).toEqual([designs(1), ['writeFailed']]);
-  await slot.save(design(1));
+  await persisted.save(design(0));
+  expect([persisted.value(), persisted.troubles]).toEqual([designs(1), ['writeFailed']]);
+  await persisted.save(design(1));
   expect(storage.json('designs')).toEqual(designs(2));
 });
 
 test('saves made while a slow write is under way all land, in order', async () => {
   const storage = memoryStorage();
-  const slot = await open(storage);
+  const persisted = await open(storage);
   let finish;
   const slow = (key, value) =>
     new Promise((resolve) => (finish = resolve)).then(() => storage.map.set(key, value));
   jest.spyOn(storage, 'setItem').mockImplementationOnce(slow);
-  for (const item of designs(20)) await slot.save(item);
+  for (const item of designs(20)) await persisted.save(item);
   finish();
   await settled();
   expect(storage.json('designs')).toEqual(designs(20));
@@ -123,8 +137,12 @@ test('saves made while a slow write is under way all land, in order', async () =
 test('a save past 1.8 MB is refused by its bytes, and a delete still works', async () => {
   const stored = [design(0, { name: '💡'.repeat(440_000) }), design(1)];
   const storage = memoryStorage({ designs: stored });
-  const slot = await open(storage);
-  expect(await slot.save(design(2, { name: '💡'.repeat(10_000) }))).toBe(false);
-  expect([slot.value(), slot.troubles, storage.json('designs')]).toEqual([stored, ['full'], stored]);
-  expect(slot.update(withoutRecord(design(1)))).toBe(true);
+  const persisted = await open(storage);
+  expect(await persisted.save(design(2, { name: '💡'.repeat(10_000) }))).toBe(false);
+  expect([persisted.value(), persisted.troubles, storage.json('designs')]).toEqual([
+    stored,
+    ['full'],
+    stored,
+  ]);
+  expect(persisted.update(withoutRecord(design(1)))).toBe(true);
 });

@@ -4,7 +4,7 @@ import { analyse } from '../../src/data/timer/analyse';
 import { quiescentAmps } from '../../src/data/timer/chipCurves';
 import { CHIPS } from '../../src/data/timer/chips';
 import { answersOf } from '../../src/data/timer/figures';
-import { FLAWLESS } from '../../src/data/timer/flaws';
+import { NO_PARASITICS } from '../../src/data/timer/parasitics';
 import { formulaModel } from '../../src/data/timer/formula';
 import { pwmFilter } from '../../src/data/timer/pwmFilter';
 import { realModel } from '../../src/data/timer/realParts';
@@ -100,7 +100,10 @@ describe('real parts', () => {
     const random = randomLcg(1);
     for (let run = 0; run < 500; run += 1) {
       const tried = randomCircuit(random, { changes: { wiper: 0.05 + 0.9 * random() }, ohms: [100, 10e6] });
-      const [ideal, formula] = [realModel(tried, FLAWLESS).timing(tried), formulaModel(tried).timing(tried)];
+      const [ideal, formula] = [
+        realModel(tried, NO_PARASITICS).timing(tried),
+        formulaModel(tried).timing(tried),
+      ];
       for (const phase of tried.topology.oneShot ? ['high'] : ['high', 'low', 'firstHigh']) {
         expect(errorPct(ideal[phase].duration, formula[phase].duration)).toBeLessThan(0.001);
       }

@@ -7,15 +7,15 @@ import { curvePoints, squarePoints } from '../../src/data/drawings/traces';
 import { drawWaveform } from '../../src/data/drawings/waveform';
 import { analyse } from '../../src/data/timer/analyse';
 import { scopeOf } from '../../src/data/timer/scope';
-import { spansBetween, voltsAt } from '../../src/data/timer/timeline';
+import { intervalsBetween, voltsAt } from '../../src/data/timer/timeline';
 import { circuit, logUniform, randomCircuit, wordsIn } from '../support/circuits';
 
 const same = (value) => value;
 
 /** A trace as [seconds, volts]. */
 function sampled(trace, from, to) {
-  const [spans, window] = [spansBetween(trace, from, to), { from, to, x: same }];
-  return { output: squarePoints(spans, window, 1, 0), capacitor: curvePoints(spans, window, same) };
+  const [intervals, window] = [intervalsBetween(trace, from, to), { from, to, x: same }];
+  return { output: squarePoints(intervals, window, 1, 0), capacitor: curvePoints(intervals, window, same) };
 }
 
 const edgesOf = (points) => pairs(points).flatMap(([a, b]) => (a[1] === b[1] ? [] : [b[0]]));
@@ -53,7 +53,7 @@ test('every oscillating trace is continuous, from power-on too', () => {
     for (const { opening, cycle } of [scope.lead, scope.other].filter(Boolean)) {
       // At the end of a pot the formula empties C in no time at all.
       if (cycle.some(({ duration }) => duration === 0)) continue;
-      const arcs = [...opening, ...cycle, ...cycle].flatMap((span) => span.arcs);
+      const arcs = [...opening, ...cycle, ...cycle].flatMap((interval) => interval.arcs);
       const jumps = pairs(arcs, (a, b) =>
         Math.abs(a.target + (a.from - a.target) * Math.exp(-a.duration / a.tau) - b.from),
       );

@@ -11,7 +11,7 @@ export interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   readonly ref?: Ref<TextInput>;
   readonly error?: string;
   /** How the text was read. */
-  readonly reading?: string;
+  readonly echo?: string;
   readonly onEnter?: () => void;
   readonly onLeave?: () => void;
   /** Beside the label, and beside the box. */
@@ -29,7 +29,7 @@ export function Field({
   id,
   label,
   error,
-  reading = '',
+  echo = '',
   onEnter,
   onLeave,
   aside,
@@ -42,7 +42,7 @@ export function Field({
   const border = error ? 'border-danger' : focused ? 'border-accent' : 'border-edge';
   return (
     <View>
-      <FieldLabel label={label} reading={{ testID: `reading-${id}`, text: reading }}>
+      <FieldLabel label={label} echo={{ testID: `reading-${id}`, text: echo }}>
         {aside}
       </FieldLabel>
       <View className="flex-row gap-2">

@@ -5,14 +5,14 @@ import { Txt } from './Txt';
 interface FieldLabelProps {
   readonly label: string;
   /** How the field's text was read. A long label gives way to it, so that the field never moves while it is typed in. */
-  readonly reading?: { readonly testID: string; readonly text: string };
+  readonly echo?: { readonly testID: string; readonly text: string };
 }
 
 /** About what fits across half a small phone. */
 const MOST_CHARACTERS = 18;
 
-export function FieldLabel({ label, reading, children }: PropsWithChildren<FieldLabelProps>): ReactNode {
-  const givesWay = reading?.text && label.length > 3 && label.length + reading.text.length > MOST_CHARACTERS;
+export function FieldLabel({ label, echo, children }: PropsWithChildren<FieldLabelProps>): ReactNode {
+  const givesWay = echo?.text && label.length > 3 && label.length + echo.text.length > MOST_CHARACTERS;
   return (
     <View className="min-h-5 flex-row items-center gap-x-2">
       {!givesWay && (
@@ -20,9 +20,9 @@ export function FieldLabel({ label, reading, children }: PropsWithChildren<Field
           {label}
         </Txt>
       )}
-      {reading?.text ? (
+      {echo?.text ? (
         <Txt
-          testID={reading.testID}
+          testID={echo.testID}
           size="small"
           ink="accent"
           bold
@@ -30,7 +30,7 @@ export function FieldLabel({ label, reading, children }: PropsWithChildren<Field
           numberOfLines={1}
           className="max-w-full"
         >
-          {reading.text}
+          {echo.text}
         </Txt>
       ) : null}
       {children}

@@ -7,7 +7,7 @@ import { fromKeypad, readField, ruleFor, settledEntry, textUnder, typedEntry } f
 import { formatPart } from '../../data/values/format';
 import { numberIn } from '../../data/values/parse';
 import { snap } from '../../data/values/series';
-import type { Entry, FieldRule, Reading, Series, Unit } from '../../types/values';
+import type { Entry, FieldRule, ParseResult, Series, Unit } from '../../types/values';
 import { Field, type FieldProps } from './Field';
 import { useUnitKeys } from './UnitKeys';
 import { useStable } from './useStable';
@@ -34,16 +34,16 @@ const SIGNED_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', defaul
 /** How the text was read, where that is not plain from the text itself. */
 function readAs(
   entry: Entry,
-  reading: Reading,
+  parsed: ParseResult,
   rule: FieldRule,
   series: Series,
   { t, style }: Words,
 ): string {
-  if (reading.kind !== 'value') return '';
+  if (parsed.kind !== 'value') return '';
   const part = (value: number): string => formatPart(value, rule.quantity, partStyle(style));
-  const [typed, used] = [part(reading.value), part(snap(reading.value, series))];
+  const [typed, used] = [part(parsed.value), part(snap(parsed.value, series))];
   if (entry.marking) return t('field.marking', { text: entry.marking });
-  if (reading.marking) return `${typed} · ${t('field.marking', { text: reading.marking })}`;
+  if (parsed.marking) return `${typed} · ${t('field.marking', { text: parsed.marking })}`;
   if (!entry.draft) return used === typed ? '' : `→ ${used}`;
   return used === typed ? typed : `${typed} → ${used}`;
 }
@@ -61,12 +61,12 @@ export function NumberField({
   const words = useWords();
   const { mark } = words.style;
   const keys = useUnitKeys();
-  const reading = readField(entry, rule);
+  const parsed = readField(entry, rule);
   const inForce = ruleFor(entry, rule);
   const text = textUnder(entry, mark);
   const waiting = entry.draft === 'waiting';
-  const problem = reading.kind === 'problem' ? reading.problem : undefined;
-  const wrong = !waiting && (problem || (required && reading.kind === 'empty'));
+  const problem = parsed.kind === 'problem' ? parsed.problem : undefined;
+  const wrong = !waiting && (problem || (required && parsed.kind === 'empty'));
 
   const settled = (typed: Entry): Entry => settledEntry(typed, rule, (value) => snap(value, series));
   // A key rewrites 4700 as 4.7 kΩ. A second key corrects the first, so it applies to 4700 too.
@@ -108,7 +108,7 @@ export function NumberField({
       autoCapitalize="none"
       autoComplete="off"
       selectTextOnFocus
-      reading={readAs(entry, reading, inForce, series, words)}
+      echo={readAs(entry, parsed, inForce, series, words)}
     />
   );
 }

@@ -45,16 +45,16 @@ interface CircuitFieldProps extends Partial<
 }
 
 export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode {
-  const { forms, display } = useAppState();
+  const { forms, view } = useAppState();
   const { label, entry, rule, series } = useFieldState(field);
   const id = useDesigner(circuitIdOf);
   const input = useRef<TextInput>(null);
-  const wanted = useStore(display.store, (state) => state.wanted === field);
+  const wanted = useStore(view.store, (state) => state.wanted === field);
   useEffect(() => {
     if (!wanted) return;
     input.current?.focus();
-    display.store.setState({ wanted: undefined });
-  }, [wanted, display]);
+    view.store.setState({ wanted: undefined });
+  }, [wanted, view]);
 
   // A field settles as it leaves the screen, when another circuit may already have been chosen.
   const onChange = (changed: Entry): void =>
@@ -76,7 +76,7 @@ export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode 
       rule={rule}
       series={snappingFor(field, series)}
       onChange={onChange}
-      onEnter={() => display.store.setState({ active: field })}
+      onEnter={() => view.store.setState({ active: field })}
     />
   );
 }

@@ -44,7 +44,7 @@ export function DisplayKeys({
   readonly cramped: boolean;
 }): ReactNode {
   const { t } = useWords();
-  const { store, fit } = useAppState().display;
+  const { store, fit } = useAppState().view;
   const onGraph = useStore(store, ({ shows }) => shows === 'graph');
   if (useIsEditing() && cramped) return null;
   return (

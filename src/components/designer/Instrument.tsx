@@ -26,12 +26,12 @@ import { Gravest, Verdict } from './Verdict';
 const AROUND_GRAPH = 185;
 
 function LiveGraph(size: Size): ReactNode {
-  const graph = useStore(useAppState().display.store, (state) => state.graph);
+  const graph = useStore(useAppState().view.store, (state) => state.graph);
   return graph && <Graph scope={graph.scope} to={graph.span} {...size} />;
 }
 
 function CurrentSchematic(size: Size): ReactNode {
-  const last = useStore(useAppState().display.store, (state) => state.graph?.scope.circuit);
+  const last = useStore(useAppState().view.store, (state) => state.graph?.scope.circuit);
   const circuit = useResults(({ analysis }) => analysis?.circuit) ?? last;
   return circuit && <LiveSchematic circuit={circuit} {...size} />;
 }
@@ -73,7 +73,7 @@ export function Instrument({
   const routes = useRoutes();
   const kind = useResults(({ outcome }) => outcome.kind);
   const drawable = useResults(({ outcome, scope }) => outcome.kind === 'waiting' || scope !== undefined);
-  const onGraph = useStore(useAppState().display.store, ({ shows }) => shows === 'graph');
+  const onGraph = useStore(useAppState().view.store, ({ shows }) => shows === 'graph');
   const [room, onLayout] = useSize(() => ({ width, height: Math.max(height - AROUND_GRAPH, 80) }));
   const withPot = useDesigner(hasPot);
   const tight = density === 'tight';

@@ -19,7 +19,7 @@ const MAX_WIDTH = 560;
 export function LiveSchematic({ circuit, ...room }: Size & { readonly circuit: Circuit }): ReactNode {
   const words = useWords();
   const app = useAppState();
-  const active = useStore(app.display.store, (state) => (state.active === 'wiper' ? 'pot' : state.active));
+  const active = useStore(app.view.store, (state) => (state.active === 'wiper' ? 'pot' : state.active));
   const parts = fittedParts(circuit);
   const ringed = parts.find((part) => part === active);
   const width = Math.min(room.width, MAX_WIDTH);

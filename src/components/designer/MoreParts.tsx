@@ -69,7 +69,7 @@ const anyInUse = (form: DesignerForm, topology: Topology): boolean =>
  */
 export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
   const { t } = useWords();
-  const { store } = useAppState().display;
+  const { store } = useAppState().view;
   const inUse = useDesigner((form) => anyInUse(form, topology));
   const [everUsed, setEverUsed] = useState(inUse);
   if (inUse && !everUsed) setEverUsed(true);

@@ -30,7 +30,7 @@ interface Tuning extends FieldState {
 /** An empty field's control rests at `unset`. */
 function useTuning(field: DesignerField, unset: number): Tuning {
   const { t, style } = useWords();
-  const { forms, display } = useAppState();
+  const { forms, view } = useAppState();
   const state = useFieldState(field);
   const { label, rule, series, value } = state;
   const stops = useMemo(() => stopsOf(field, rule, series), [field, rule, series]);
@@ -45,7 +45,7 @@ function useTuning(field: DesignerField, unset: number): Tuning {
       last: stops.length - 1,
     },
     set(wanted) {
-      display.store.setState({ active: field });
+      view.store.setState({ active: field });
       forms.designer.setState((form) => withEntry(form, field, entryOf(wanted, rule.quantity)));
     },
   };

@@ -11,7 +11,7 @@ export const optionalFields = ({ ownPot, oneShot }: Topology): DesignerField[] =
 ];
 
 /** Brings a field into view, and gives it the focus. */
-export function askFor({ display, forms }: AppState, field: DesignerField): void {
+export function askFor({ view, forms }: AppState, field: DesignerField): void {
   const folded = optionalFields(topologyOf(forms.designer.getState())).includes(field);
-  display.store.setState({ wanted: field, ...(folded && { moreOpen: true }) });
+  view.store.setState({ wanted: field, ...(folded && { moreOpen: true }) });
 }

@@ -32,9 +32,11 @@ export function BackupKeys(): ReactNode {
   function backUp(): void {
     const { storage, sharer, now } = app.services;
     // A list that could not be read looks empty, and must not be passed off as a backup.
-    const unread = [app.designs, app.junkbox].filter((slot) => !slot.wasRead());
+    const unread = [app.designs, app.junkbox].filter((persisted) => !persisted.wasRead());
     if (unread.length > 0)
-      return app.notices.show('unreadable', undefined, () => unread.forEach((slot) => slot.retry()));
+      return app.notices.show('unreadable', undefined, () =>
+        unread.forEach((persisted) => persisted.retry()),
+      );
     void share(async () => sharer.shareFile(await backupOf(app, storage, now())));
   }
 

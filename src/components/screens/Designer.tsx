@@ -26,7 +26,7 @@ export function Designer(): ReactNode {
   const topology = useDesigner(topologyOf);
   const window = useWindowDimensions();
   const [size, onLayout] = useSize(() => ({ width: window.width, height: window.height - TAB_BAR_HEIGHT }));
-  const renewals = useStore(useAppState().display.store, (state) => state.renewals);
+  const renewals = useStore(useAppState().view.store, (state) => state.renewals);
   const room = displayRoom(size, window);
 
   return (

@@ -1,23 +1,23 @@
 import { undone } from '../../data/forms/edits';
 import { NO_SIGNAL } from '../../data/forms/signal';
+import type { PersistedStore } from '../../data/saved/persistedStore';
 import { type Identified, withoutRecord, withRecord } from '../../data/saved/records';
-import type { Slot } from '../../data/saved/slot';
 import { setWork, startingWork, workIn } from '../../data/saved/work';
 import type { DesignerForm } from '../../types/forms';
-import type { Shelf } from '../../types/saved';
+import type { RecordSet } from '../../types/saved';
 import type { AppState } from './appState';
 import type { Notice } from './notices';
 
 /** Puts other parts into the Designer, in a way that can be undone. */
 export function replaceCircuit(
-  { forms: { designer, reading }, display, notices }: AppState,
+  { forms: { designer, reading }, view, notices }: AppState,
   notice: Notice['name'],
   subject: string,
   change: (form: DesignerForm) => DesignerForm,
 ): void {
   const show = (form: DesignerForm): void => {
     designer.setState(form, true);
-    display.renew();
+    view.renew();
   };
   const [before, taken] = [designer.getState(), reading.getState()];
   const after = change(before);
@@ -31,10 +31,10 @@ export function replaceCircuit(
 }
 
 /** Puts every tab and form back to its start, and stays on the same tab. */
-export function startAfresh({ forms, settings, display, notices }: AppState): void {
+export function startAfresh({ forms, settings, view, notices }: AppState): void {
   const show = (work: ReturnType<typeof workIn>): void => {
     setWork(forms, work);
-    display.renew();
+    view.renew();
   };
   const before = workIn(forms);
   const fresh = startingWork(settings.store.getState());
@@ -44,21 +44,21 @@ export function startAfresh({ forms, settings, display, notices }: AppState): vo
 
 export function deleteRecord<Item extends Identified>(
   { notices }: AppState,
-  slot: Slot<Shelf<Item>>,
+  persisted: PersistedStore<RecordSet<Item>>,
   item: Item,
   name: string,
 ): void {
-  slot.update(withoutRecord(item));
-  notices.offerUndo('deleted', name, () => slot.update(withRecord(item)));
+  persisted.update(withoutRecord(item));
+  notices.offerUndo('deleted', name, () => persisted.update(withRecord(item)));
 }
 
 /** Replaces a record, in a way that can be undone. */
 export function updateRecord<Item extends Identified>(
   { notices }: AppState,
-  slot: Slot<Shelf<Item>>,
+  persisted: PersistedStore<RecordSet<Item>>,
   [old, changed]: readonly [Item, Item],
   name: string,
 ): void {
-  if (slot.update(withRecord(changed)))
-    notices.offerUndo('updated', name, () => slot.update(withRecord(old)));
+  if (persisted.update(withRecord(changed)))
+    notices.offerUndo('updated', name, () => persisted.update(withRecord(old)));
 }

@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import type { Kept } from '../../data/saved/backup';
+import type { UserData } from '../../data/saved/backup';
 import { DESIGNS, type Format, JUNKBOX, SETTINGS, WORK } from '../../data/saved/formats';
+import { createPersistedStore, type PersistedStore } from '../../data/saved/persistedStore';
 import { createPurchase, type Purchase } from '../../data/saved/purchase';
-import { createSlot, type Slot } from '../../data/saved/slot';
 import {
   createForms,
   type Forms,
@@ -15,17 +15,17 @@ import {
 import type { StorageTrouble } from '../../types/saved';
 import type { Services } from '../../types/services';
 import type { ToleranceRun } from '../../types/tolerance';
-import { createDisplay, type Display } from './display';
+import { createDesignerView, type DesignerView } from './designerView';
 import { createNotices, type Notices } from './notices';
 import { createViewport, type Viewport } from './viewport';
 
 /** Forms and views live here and not in their screens, so that leaving a screen loses nothing. */
-export interface AppState extends Kept {
+export interface AppState extends UserData {
   readonly services: Services;
   readonly forms: Forms;
   readonly purchase: Purchase;
   readonly notices: Notices;
-  readonly display: Display;
+  readonly view: DesignerView;
   readonly viewport: Viewport;
   /** The last tolerance run, with the inputs that it answers for. */
   readonly lastRun: StoreApi<{ readonly inputs?: string; readonly run?: ToleranceRun }>;
@@ -35,43 +35,43 @@ export interface AppState extends Kept {
 
 export function createAppState(services: Services): AppState {
   const notices = createNotices();
-  const slots: Pick<Slot<unknown>, 'load' | 'retry'>[] = [];
-  const retry = (): void => slots.forEach((slot) => slot.retry());
+  const stores: Pick<PersistedStore<unknown>, 'load' | 'retry'>[] = [];
+  const retry = (): void => stores.forEach((persisted) => persisted.retry());
   const report = (trouble: StorageTrouble): void =>
     notices.show(
       trouble,
       undefined,
       trouble === 'unreadable' || trouble === 'writeFailed' ? retry : undefined,
     );
-  function slotOf<Value>(format: Format<Value>, onTrouble = report): Slot<Value> {
-    const slot = createSlot(format, services, onTrouble);
-    slots.push(slot);
-    return slot;
+  function persist<Value>(format: Format<Value>, onTrouble = report): PersistedStore<Value> {
+    const persisted = createPersistedStore(format, services, onTrouble);
+    stores.push(persisted);
+    return persisted;
   }
 
   // The work is written after every edit, so each kind of trouble with it is told only once.
   const told = new Set<StorageTrouble>();
-  const work = slotOf(WORK, (trouble) => told.size < told.add(trouble).size && report(trouble));
-  const settings = slotOf(SETTINGS);
+  const work = persist(WORK, (trouble) => told.size < told.add(trouble).size && report(trouble));
+  const settings = persist(SETTINGS);
   const forms = createForms();
-  const display = createDisplay(forms.designer);
+  const view = createDesignerView(forms.designer);
 
   return {
     services,
     settings,
     forms,
     notices,
-    display,
-    designs: slotOf(DESIGNS),
-    junkbox: slotOf(JUNKBOX),
+    view,
+    designs: persist(DESIGNS),
+    junkbox: persist(JUNKBOX),
     purchase: createPurchase(services.billing, settings, notices.show),
     viewport: createViewport(),
     lastRun: createStore(() => ({})),
     async load() {
-      await Promise.all(slots.map((slot) => slot.load()));
+      await Promise.all(stores.map((persisted) => persisted.load()));
       setWork(forms, { ...startingWork(settings.store.getState()), ...work.store.getState() });
-      display.fit();
-      if (!work.wasRead()) void takeLateWork(forms, work).then(display.renew);
+      view.fit();
+      if (!work.wasRead()) void takeLateWork(forms, work).then(view.renew);
       return keepWork(forms, work);
     },
   };

@@ -16,8 +16,8 @@ export const classic: Topology = {
     return { charge: pullUp + discharge, discharge, pullUp };
   },
   paths: {
-    charge: (parts, drive) => drive.pinOpen(parts.c, withPot(parts, 'r1'), withPot(parts, 'r2')),
-    discharge: (parts, drive) => drive.pinClosed(parts.c, withPot(parts, 'r1'), withPot(parts, 'r2')),
+    charge: (parts, drive) => drive.dischargeOff(parts.c, withPot(parts, 'r1'), withPot(parts, 'r2')),
+    discharge: (parts, drive) => drive.dischargeOn(parts.c, withPot(parts, 'r1'), withPot(parts, 'r2')),
   },
   network: (circuit) => ({
     triggerPin: 'cap',

@@ -11,15 +11,29 @@ const both: Branch = (parts) => 1 / (1 / towardsD1(parts) + 1 / towardsD2(parts)
 
 /** The diode that blocks still leaks, and that current goes the same way as the other's. */
 const steered = (up: Branch, down: Branch): Paths => ({
-  charge: (parts, { pinOpen, flaws }) =>
-    pinOpen(parts.c, parts.r1, up(parts), flaws.diode.forward, OPEN_OHMS, -flaws.diode.leakAmps),
-  discharge: (parts, { pinClosed, flaws }) =>
-    pinClosed(parts.c, parts.r1, down(parts), flaws.diode.backward, OPEN_OHMS, flaws.diode.leakAmps),
+  charge: (parts, { dischargeOff, parasitics }) =>
+    dischargeOff(
+      parts.c,
+      parts.r1,
+      up(parts),
+      parasitics.diode.forward,
+      OPEN_OHMS,
+      -parasitics.diode.leakAmps,
+    ),
+  discharge: (parts, { dischargeOn, parasitics }) =>
+    dischargeOn(
+      parts.c,
+      parts.r1,
+      down(parts),
+      parasitics.diode.backward,
+      OPEN_OHMS,
+      parasitics.diode.leakAmps,
+    ),
 });
 
 const WIRES_FOR_DIODES: Paths = {
-  charge: (parts, drive) => drive.pinOpen(parts.c, parts.r1, both(parts)),
-  discharge: (parts, drive) => drive.pinClosed(parts.c, parts.r1, both(parts)),
+  charge: (parts, drive) => drive.dischargeOff(parts.c, parts.r1, both(parts)),
+  discharge: (parts, drive) => drive.dischargeOn(parts.c, parts.r1, both(parts)),
 };
 
 /** Two diodes send the charge through one side of a pot and the discharge through the other. */

@@ -4,10 +4,10 @@ import { classic } from './classic';
 import { diode as diodePart } from './components';
 
 const pathsWithDiode = (way: 'forward' | 'backward'): Paths => ({
-  charge: (parts, { pinOpen, flaws }) =>
-    pinOpen(parts.c, withPot(parts, 'r1'), 0, flaws.diode[way], withPot(parts, 'r2')),
-  discharge: (parts, { pinClosed, flaws }) =>
-    pinClosed(parts.c, withPot(parts, 'r1'), 0, flaws.diode[way], withPot(parts, 'r2')),
+  charge: (parts, { dischargeOff, parasitics }) =>
+    dischargeOff(parts.c, withPot(parts, 'r1'), 0, parasitics.diode[way], withPot(parts, 'r2')),
+  discharge: (parts, { dischargeOn, parasitics }) =>
+    dischargeOn(parts.c, withPot(parts, 'r1'), 0, parasitics.diode[way], withPot(parts, 'r2')),
 });
 
 /** A diode carries the charging current past R2, so R1 sets the high time and R2 the low time. */

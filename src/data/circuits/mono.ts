@@ -15,8 +15,8 @@ export const mono: Topology = {
   heldTriggerCure: 'edge',
   ohms: (parts) => ({ charge: withPot(parts, 'r1'), discharge: 0, pullUp: withPot(parts, 'r1') }),
   paths: {
-    charge: (parts, drive) => drive.pinOpen(parts.c, withPot(parts, 'r1'), 0),
-    discharge: (parts, drive) => drive.pinClosed(parts.c, withPot(parts, 'r1'), 0),
+    charge: (parts, drive) => drive.dischargeOff(parts.c, withPot(parts, 'r1'), 0),
+    discharge: (parts, drive) => drive.dischargeOn(parts.c, withPot(parts, 'r1'), 0),
   },
   network: (circuit) => ({
     triggerPin: 'trig',

@@ -1,6 +1,6 @@
 import type { Point } from '../../types/drawing';
 import type { Timeline } from '../../types/scope';
-import { capacitorVolts, type PlacedSpan, spansBetween } from '../timer/timeline';
+import { capacitorVolts, type PlacedInterval, intervalsBetween } from '../timer/timeline';
 import { clamp } from '../values/clamp';
 import type { Lanes } from './lanes';
 import { polyline, rectangle } from './shapes';
@@ -10,13 +10,13 @@ import { curvePoints, type TimeWindow } from './traces';
 function matchedPhases(
   [fastest, slowest]: readonly [Timeline, Timeline],
   to: number,
-): [PlacedSpan, PlacedSpan][] {
+): [PlacedInterval, PlacedInterval][] {
   const { opening, cycle } = slowest;
   let start = 0;
-  return spansBetween(fastest, 0, to).map((fast, index) => {
-    const span = opening[index] ?? cycle[(index - opening.length) % cycle.length]!;
-    const slow = { start, span };
-    start += span.duration;
+  return intervalsBetween(fastest, 0, to).map((fast, index) => {
+    const interval = opening[index] ?? cycle[(index - opening.length) % cycle.length]!;
+    const slow = { start, interval };
+    start += interval.duration;
     return [fast, slow];
   });
 }
@@ -26,17 +26,17 @@ export function envelopeBand(units: readonly [Timeline, Timeline], window: TimeW
   const { output, capacitor } = lanes;
   const x = (time: number): number => window.x(clamp(time, window.from, window.to));
   // What lies outside the window collapses onto its border.
-  const curve = ({ start, span }: PlacedSpan): Point[] => [
-    [x(start), capacitor.y(capacitorVolts(span, 0))],
-    ...curvePoints([{ start, span }], window, capacitor.y),
-    [x(start + span.duration), capacitor.y(capacitorVolts(span, span.duration))],
+  const curve = ({ start, interval }: PlacedInterval): Point[] => [
+    [x(start), capacitor.y(capacitorVolts(interval, 0))],
+    ...curvePoints([{ start, interval }], window, capacitor.y),
+    [x(start + interval.duration), capacitor.y(capacitorVolts(interval, interval.duration))],
   ];
   const top = output.y(units[0].highVolts);
 
   return matchedPhases(units, window.to)
     .map(([fast, slow]) => {
       // Every outline runs the same way round, so that overlaps add up and do not cancel.
-      const [upper, lower] = fast.span.isHigh ? [fast, slow] : [slow, fast];
+      const [upper, lower] = fast.interval.isHigh ? [fast, slow] : [slow, fast];
       const edges = rectangle(x(fast.start), top, x(slow.start) - x(fast.start), output.bottom - top);
       return `${edges}${polyline([...curve(upper), ...curve(lower).reverse()])}z`;
     })

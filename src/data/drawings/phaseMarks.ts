@@ -1,7 +1,7 @@
 import { least } from 'd3-array';
 import type { Label } from '../../types/drawing';
 import type { Words } from '../locales/words';
-import type { PlacedSpan } from '../timer/timeline';
+import type { PlacedInterval } from '../timer/timeline';
 import { clamp } from '../values/clamp';
 import { formatResult } from '../values/format';
 import { AXIS_TEXT } from './axis';
@@ -21,16 +21,16 @@ interface MarkRow {
 
 /** Dimension lines over one high and one low phase, with their labels kept apart and in view. */
 export function phaseMarks(
-  spans: readonly PlacedSpan[],
+  intervals: readonly PlacedInterval[],
   { from, to, x }: TimeWindow,
   { y, left, withLow }: MarkRow,
   { t, style }: Words,
 ): { d: string; labels: Label[] } {
-  const middleOf = ({ start, span }: PlacedSpan): number =>
-    (Math.max(start, from) + Math.min(start + span.duration, to)) / 2;
-  const nearest = (isHigh: boolean, fraction: number): PlacedSpan | undefined =>
+  const middleOf = ({ start, interval }: PlacedInterval): number =>
+    (Math.max(start, from) + Math.min(start + interval.duration, to)) / 2;
+  const nearest = (isHigh: boolean, fraction: number): PlacedInterval | undefined =>
     least(
-      spans.filter(({ span }) => span.isHigh === isHigh),
+      intervals.filter(({ interval }) => interval.isHigh === isHigh),
       (placed) => Math.abs(middleOf(placed) - from - fraction * (to - from)),
     );
 
@@ -38,14 +38,14 @@ export function phaseMarks(
     .filter((placed) => placed !== undefined)
     .sort((a, b) => a.start - b.start)
     .map((placed) => {
-      const text = `${t(placed.span.isHigh ? 'graph.high' : 'graph.low')} ${formatResult(placed.span.duration, 'time', style)}`;
+      const text = `${t(placed.interval.isHigh ? 'graph.high' : 'graph.low')} ${formatResult(placed.interval.duration, 'time', style)}`;
       return { ...placed, text, width: textWidth(text, AXIS_TEXT), middle: x(middleOf(placed)) };
     });
 
   let d = '';
   let free = left;
-  const labels = marks.flatMap(({ start, span, text, width, middle }, index) => {
-    const end = start + span.duration;
+  const labels = marks.flatMap(({ start, interval, text, width, middle }, index) => {
+    const end = start + interval.duration;
     d += line(x(Math.max(start, from)), y, x(Math.min(end, to)), y);
     for (const edge of [start, end])
       if (edge >= from && x(edge) <= x(to) + 0.5) d += line(x(edge), y - 3, x(edge), y + 3);

@@ -1,6 +1,6 @@
 import type { TimeView } from '../../types/drawing';
 import type { Scope } from '../../types/scope';
-import { periodOf, spansBetween } from '../timer/timeline';
+import { periodOf, intervalsBetween } from '../timer/timeline';
 import { clamp } from '../values/clamp';
 
 export const MAX_ZOOM = 1000;
@@ -33,7 +33,7 @@ export const fractionAt = (duration: number, { zoom, start }: TimeView, time: nu
 export function caughtOnEdge({ lead, other, standsOut }: Scope, time: number, reach: number): number {
   const edges = [lead, ...(other && standsOut ? [other] : [])]
     .filter((trace) => periodOf(trace) > reach)
-    .flatMap((trace) => spansBetween(trace, Math.max(time - reach, 0), time + reach))
+    .flatMap((trace) => intervalsBetween(trace, Math.max(time - reach, 0), time + reach))
     .map(({ start }) => start)
     .filter((edge) => Math.abs(edge - time) <= reach);
   return edges.sort((a, b) => Math.abs(a - time) - Math.abs(b - time))[0] ?? time;

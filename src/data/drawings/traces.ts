@@ -1,5 +1,5 @@
 import type { Point } from '../../types/drawing';
-import { arcVolts, type PlacedSpan } from '../timer/timeline';
+import { arcVolts, type PlacedInterval } from '../timer/timeline';
 
 /** The visible stretch of time, and where times fall on the drawing. */
 export interface TimeWindow {
@@ -17,23 +17,27 @@ const SETTLED_TAUS = 7;
 
 /** Every edge is drawn, however close to the next, so that the narrowest pulse shows. */
 export const squarePoints = (
-  spans: readonly PlacedSpan[],
+  intervals: readonly PlacedInterval[],
   { from, to, x }: TimeWindow,
   high: number,
   low: number,
 ): Point[] =>
-  spans.flatMap(({ start, span }): Point[] => [
-    [x(Math.max(start, from)), span.isHigh ? high : low],
-    [x(Math.min(start + span.duration, to)), span.isHigh ? high : low],
+  intervals.flatMap(({ start, interval }): Point[] => [
+    [x(Math.max(start, from)), interval.isHigh ? high : low],
+    [x(Math.min(start + interval.duration, to)), interval.isHigh ? high : low],
   ]);
 
 /** Samples only what is in the window, and always both ends of each arc, so that corners are exact. */
-export function curvePoints(spans: readonly PlacedSpan[], { from, to, x }: TimeWindow, y: VoltsToY): Point[] {
+export function curvePoints(
+  intervals: readonly PlacedInterval[],
+  { from, to, x }: TimeWindow,
+  y: VoltsToY,
+): Point[] {
   const points: Point[] = [];
-  for (const { start, span } of spans) {
-    const end = Math.min(start + span.duration, to);
+  for (const { start, interval } of intervals) {
+    const end = Math.min(start + interval.duration, to);
     let arcStart = start;
-    for (const arc of span.arcs) {
+    for (const arc of interval.arcs) {
       const first = Math.max(from - arcStart, 0);
       const last = Math.min(end - arcStart, arc.duration);
       if (first <= last) {

@@ -2,7 +2,7 @@ import type { Drawing, Label, Point, Size, Stroke } from '../../types/drawing';
 import type { Scope, Timeline, Trace } from '../../types/scope';
 import type { Words } from '../locales/words';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
-import { periodOf, type PlacedSpan, spansBetween, voltsAt } from '../timer/timeline';
+import { periodOf, type PlacedInterval, intervalsBetween, voltsAt } from '../timer/timeline';
 import { clamp } from '../values/clamp';
 import { formatRough, formatRounded } from '../values/format';
 import { AXIS_TEXT, axisTicks, fitsAcross, horizontalTicks } from './axis';
@@ -73,7 +73,8 @@ export function drawWaveform(scope: Scope, frame: WaveformFrame, words: Words): 
   const x = (time: number): number => LEFT + ((right - LEFT) * (time - from)) / (to - from);
   const window: TimeWindow = { from, to, x };
   // Stopping just short leaves out the edge that would begin a fourth period.
-  const visible = (timeline: Timeline): PlacedSpan[] => spansBetween(timeline, from, to - (to - from) * 1e-9);
+  const visible = (timeline: Timeline): PlacedInterval[] =>
+    intervalsBetween(timeline, from, to - (to - from) * 1e-9);
   const traces = drawnTraces(scope, to - from);
   const lanes = lanesOf(scope, [...traces, ...(scope.envelope ?? [])], height);
   const { trigger, output, capacitor } = lanes;
@@ -96,15 +97,15 @@ export function drawWaveform(scope: Scope, frame: WaveformFrame, words: Words): 
   /** A monostable's time starts at its trigger, so its lanes start with an edge. */
   const edgeFrom = (y: number): Point[] => (trigger && from === 0 ? [[LEFT, y]] : []);
   const strokesOf = (trace: Trace, index: number): Stroke[] => {
-    const spans = visible(trace);
+    const intervals = visible(trace);
     const [look, suffix] = [traceStyle(trace.answer, index === 0), index === 0 ? '' : `-${trace.answer}`];
     const square = [
       ...edgeFrom(output.bottom),
-      ...squarePoints(spans, window, output.y(trace.highVolts), output.bottom),
+      ...squarePoints(intervals, window, output.y(trace.highVolts), output.bottom),
     ];
     return [
       { ...look, id: `trace-output${suffix}`, d: polyline(square) },
-      { ...look, id: `trace-capacitor${suffix}`, d: polyline(curvePoints(spans, window, capacitor.y)) },
+      { ...look, id: `trace-capacitor${suffix}`, d: polyline(curvePoints(intervals, window, capacitor.y)) },
     ];
   };
   const drawn = traces.flatMap(strokesOf);
@@ -146,9 +147,9 @@ export function drawWaveform(scope: Scope, frame: WaveformFrame, words: Words): 
   ];
 
   if (trigger && scope.trigger) {
-    const spans = visible(scope.trigger);
-    const input = [...edgeFrom(trigger.top), ...squarePoints(spans, window, trigger.top, trigger.bottom)];
-    const pin = polyline(curvePoints(spans, window, trigger.y));
+    const intervals = visible(scope.trigger);
+    const input = [...edgeFrom(trigger.top), ...squarePoints(intervals, window, trigger.top, trigger.bottom)];
+    const pin = polyline(curvePoints(intervals, window, trigger.y));
     strokes.push({ id: 'trace-trigger', d: polyline(input), stroke: 'text', width: 1.25 });
     if (pin) strokes.push({ id: 'trace-trigger-pin', d: pin, stroke: 'muted', dash: '2 2' });
   }

@@ -4,9 +4,9 @@ import type { Analysis, Timing } from '../../types/timer';
 import type { Net, WiredPart } from '../../types/wiring';
 import { wiringOf } from '../circuits/wiring';
 import { DIODE } from '../timer/diode';
-import { flawsOf } from '../timer/flaws';
 import { formulaModel } from '../timer/formula';
 import { thresholdVolts } from '../timer/levels';
+import { parasiticsOf } from '../timer/parasitics';
 import { asBuilt, MIN_OHMS } from '../timer/parts';
 import { timingOf } from '../timer/times';
 import { oneLine } from '../values/name';
@@ -73,7 +73,7 @@ function partLines(part: WiredPart, circuit: Circuit, edge: number): string[] {
 
 /** The rest between pulses: long enough for the chip to react and for C to empty again, to within e⁻⁸. */
 const idleTime = (circuit: Circuit, { high, low }: Timing): number =>
-  Math.max(high.duration / 2, 8 * low.arcs[0]!.tau) + flawsOf(circuit).triggerDelay;
+  Math.max(high.duration / 2, 8 * low.arcs[0]!.tau) + parasiticsOf(circuit).triggerDelay;
 
 interface Pacing {
   /** From one cycle or trigger to the next, and the simulator's largest step. */

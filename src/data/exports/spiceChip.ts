@@ -1,7 +1,7 @@
 import type { Setup } from '../../types/circuit';
 import { PIN_NAMES } from '../circuits/wiring';
 import { quiescentAmps } from '../timer/chipCurves';
-import { flawsOf } from '../timer/flaws';
+import { parasiticsOf } from '../timer/parasitics';
 
 /** Plain ASCII with an exponent, because SPICE reads 1M as a thousandth and 10µF as ten farads. */
 export const spiceNumber = (value: number, digits = 9): string =>
@@ -28,7 +28,7 @@ const switchModel = (name: string, ohms: number): string =>
 /** The chip as a behavioural subcircuit, in B sources and switches, with pins in DIP-8 order. */
 export function spiceChip(setup: Setup, timeStep: number): string[] {
   const { chip, vcc } = setup;
-  const flaws = flawsOf(setup);
+  const parasitics = parasiticsOf(setup);
   const n = spiceNumber;
   const leg = n(chip.dividerLegOhms);
   const dividerAmps = vcc / (3 * chip.dividerLegOhms);
@@ -40,8 +40,8 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
   const rampFarads = 1e-9;
   const shortest = MIN_DELAY_STEPS * timeStep;
   const rampAmps = (delay: number): string => n(rampFarads / Math.max(delay, shortest));
-  const rampUp = `u(V(q)-0.5)*${rampAmps(flaws.triggerDelay)}*min(1,(1.001-V(ramp))*2000)`;
-  const rampDown = `u(0.5-V(q))*${rampAmps(flaws.thresholdDelay)}*min(1,(V(ramp)+0.001)*2000)`;
+  const rampUp = `u(V(q)-0.5)*${rampAmps(parasitics.triggerDelay)}*min(1,(1.001-V(ramp))*2000)`;
+  const rampDown = `u(0.5-V(q))*${rampAmps(parasitics.thresholdDelay)}*min(1,(V(ramp)+0.001)*2000)`;
   const pins = PIN_NAMES.map((name) => (name === 'GND' ? 'vss' : name.toLowerCase()));
 
   return [
@@ -52,9 +52,9 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     `Rmid cont half ${leg}`,
     `Rbot half vss ${leg}`,
     `Iq vcc vss ${n(Math.max(0, quiescentAmps(chip, vcc) - dividerAmps))}`,
-    `Ctrig trig vss ${n(flaws.inputFarads)}`,
-    `Cthres thres vss ${n(flaws.inputFarads)}`,
-    `Ithres thres vss ${n(flaws.thresholdAmps)}`,
+    `Ctrig trig vss ${n(parasitics.inputFarads)}`,
+    `Cthres thres vss ${n(parasitics.inputFarads)}`,
+    `Ithres thres vss ${n(parasitics.thresholdAmps)}`,
     '* Comparators and latch: reset overrides trigger, and trigger overrides threshold',
     `Bcmp cmp 0 V=${GAIN}*(${set}-${clear}-10*u(${chip.resetV}-V(reset,vss)))`,
     'Vone one 0 1',
@@ -62,7 +62,7 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     'Rq q 0 1e3',
     `.model latch sw(vt=0 vh=${GAIN} ron=1e-3 roff=1e12)`,
     '* Propagation delays: a clamped ramp that switches at each end',
-    ...(shortest > Math.min(flaws.triggerDelay, flaws.thresholdDelay)
+    ...(shortest > Math.min(parasitics.triggerDelay, parasitics.thresholdDelay)
       ? [`* Stretched to ${n(shortest)} s, since this run's time step cannot resolve less`]
       : []),
     `Bramp 0 ramp I=${rampUp}-${rampDown}`,
@@ -70,14 +70,14 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     `Cramp ramp 0 ${n(rampFarads)} ic=${setup.topology.oneShot ? -0.001 : 1.001}`,
     `Blate late 0 V=${GAIN}*(2*V(ramp)-1)`,
     '* Output and discharge transistor',
-    `Vdrop vcc high ${n(flaws.outputDrop)}`,
+    `Vdrop vcc high ${n(parasitics.outputDrop)}`,
     'Shigh high out late 0 source',
     'Slow out vss 0 late drain',
     'Sdisch disch vss 0 late sink',
-    `Idisch disch vss ${n(flaws.dischargeLeakAmps)}`,
-    switchModel('source', flaws.outputHighOhms || LEVEL_OHMS),
-    switchModel('drain', flaws.outputLowOhms),
-    switchModel('sink', flaws.dischargeOhms),
+    `Idisch disch vss ${n(parasitics.dischargeLeakAmps)}`,
+    switchModel('source', parasitics.outputHighOhms || LEVEL_OHMS),
+    switchModel('drain', parasitics.outputLowOhms),
+    switchModel('sink', parasitics.dischargeOhms),
     `.ends ${chip.id}`,
   ];
 }

@@ -11,10 +11,10 @@ export function readForm<Name extends string>(
   let gap: Outcome<never, Name> | undefined;
   for (const [field, rule] of Object.entries(rules) as [Name, FieldRule | undefined][]) {
     if (!rule) continue;
-    const reading = readField(entries[field], rule);
-    if (reading.kind === 'value') values[field] = reading.value;
+    const parsed = readField(entries[field], rule);
+    if (parsed.kind === 'value') values[field] = parsed.value;
     else if (entries[field].draft === 'waiting') gap ??= { kind: 'waiting', field };
-    else if (reading.kind === 'problem') return { kind: 'invalid', field };
+    else if (parsed.kind === 'problem') return { kind: 'invalid', field };
     else if (!rule.optional) gap ??= { kind: 'incomplete', field };
   }
   return gap ?? { kind: 'ready', value: values };

@@ -62,8 +62,8 @@ export const toleranceRules = ({ tempMin }: Entries): typeof RULES => ({
 });
 
 function statedBothWays(entry: Entry | undefined): true | undefined {
-  const reading = entry && readField(entry, TEMPCO);
-  return (reading?.kind === 'value' && reading.bothWays) || undefined;
+  const parsed = entry && readField(entry, TEMPCO);
+  return (parsed?.kind === 'value' && parsed.bothWays) || undefined;
 }
 
 export function readTolerance(form: ToleranceForm, circuit: Circuit): Outcome<Tolerances> {
@@ -77,7 +77,7 @@ export function readTolerance(form: ToleranceForm, circuit: Circuit): Outcome<To
 }
 
 /** The valid values among those that the user set, to store with a design. */
-export function setTolerances(form: ToleranceForm): Partial<Tolerances> | undefined {
+export function toleranceOverrides(form: ToleranceForm): Partial<Tolerances> | undefined {
   const values = TOLERANCE_FIELDS.flatMap((field) => {
     const value = form[field] && valueOf(readField(form[field], RULES[field]));
     return value === undefined ? [] : [[field, value] as const];

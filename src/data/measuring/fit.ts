@@ -2,7 +2,7 @@ import { cross, extent } from 'd3-array';
 import type { Circuit, Parts } from '../../types/circuit';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
-import { flawsOf } from '../timer/flaws';
+import { parasiticsOf } from '../timer/parasitics';
 import { realModel } from '../timer/realParts';
 import { cycleOf, phasesOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
@@ -50,17 +50,17 @@ export function fitOf(
   leakSiemens = 0,
 ): Fit | undefined {
   const { topology } = circuit;
-  const flaws = { ...flawsOf(circuit), leakSiemens };
-  const model = realModel(circuit, flaws);
+  const parasitics = { ...parasiticsOf(circuit), leakSiemens };
+  const model = realModel(circuit, parasitics);
   const logCycle = (times: Times): number => Math.log(cycleTime(topology, times));
   const nominal = model.times(circuit);
   const read = Math.log(cycleOf(reading));
   if (!(Math.abs(read - logCycle(nominal)) < 1)) return undefined;
 
   const models =
-    topology.fedFromOutput && flaws.outputDrop > 0
+    topology.fedFromOutput && parasitics.outputDrop > 0
       ? OUTPUT_DROP_SCALES.map((scale) =>
-          realModel(circuit, { ...flaws, outputDrop: scale * flaws.outputDrop }),
+          realModel(circuit, { ...parasitics, outputDrop: scale * parasitics.outputDrop }),
         )
       : [model];
   const corners = [nominal, ...cross(models, resistorCorners(circuit), ({ times }, parts) => times(parts))];

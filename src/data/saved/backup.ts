@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Design, JunkCap, Settings, Shelf } from '../../types/saved';
+import type { Design, JunkCap, Settings, RecordSet } from '../../types/saved';
 import type { KeyValueStorage, PickedFile, TextFile } from '../../types/services';
 import { roomFor } from './designs';
 import { DESIGNS, JUNKBOX, SETTINGS } from './formats';
+import type { PersistedStore } from './persistedStore';
 import type { Identified } from './records';
 import { parseJson, SIDE_KEY, textSetAside } from './setAside';
-import type { Slot } from './slot';
 
 export const MAX_BACKUP_MEGABYTES = 5;
 const APP = 'timer-555-calculator';
@@ -19,17 +19,17 @@ const backupSchema = v.object({
   damaged: v.record(v.pipe(v.string(), v.regex(SIDE_KEY)), v.string()),
 });
 
-export interface Kept {
-  readonly designs: Slot<Shelf<Design>>;
-  readonly junkbox: Slot<Shelf<JunkCap>>;
-  readonly settings: Slot<Settings>;
+export interface UserData {
+  readonly designs: PersistedStore<RecordSet<Design>>;
+  readonly junkbox: PersistedStore<RecordSet<JunkCap>>;
+  readonly settings: PersistedStore<Settings>;
 }
 
 /** The settings without the purchase, which only the store can give. */
 const preferences = ({ isPro: _, proReceiptId: __, ...rest }: Settings): Partial<Settings> => rest;
 
 export async function backupOf(
-  { designs, junkbox, settings }: Kept,
+  { designs, junkbox, settings }: UserData,
   storage: KeyValueStorage,
   time: number,
 ): Promise<TextFile> {
@@ -49,7 +49,7 @@ export async function backupOf(
 }
 
 /** The records of `from` that `into` lacks. */
-function missing<Item extends Identified>(into: Shelf<Item>, from: Shelf<Item>): Shelf<Item> {
+function missing<Item extends Identified>(into: RecordSet<Item>, from: RecordSet<Item>): RecordSet<Item> {
   const known = new Set([
     ...into.records.map(({ id }) => id),
     ...into.foreign.map((item) => JSON.stringify(item)),
@@ -62,10 +62,10 @@ function missing<Item extends Identified>(into: Shelf<Item>, from: Shelf<Item>):
 }
 
 const joinedWith =
-  <Item extends Identified>(added: Shelf<Item>) =>
-  (shelf: Shelf<Item>): Shelf<Item> => {
-    const { records, foreign } = missing(shelf, added);
-    return { records: [...shelf.records, ...records], foreign: [...shelf.foreign, ...foreign] };
+  <Item extends Identified>(added: RecordSet<Item>) =>
+  (recordSet: RecordSet<Item>): RecordSet<Item> => {
+    const { records, foreign } = missing(recordSet, added);
+    return { records: [...recordSet.records, ...records], foreign: [...recordSet.foreign, ...foreign] };
   };
 
 export type Restored =
@@ -81,24 +81,24 @@ export type Restored =
 /** Adds what the file has and the device lacks. Settings are taken only where none has been changed here. */
 export async function restoreBackup(
   file: PickedFile,
-  kept: Kept,
+  data: UserData,
   storage: KeyValueStorage,
 ): Promise<Restored> {
   if (file.bytes > MAX_BACKUP_MEGABYTES * 1e6) return { kind: 'tooLarge' };
   const read = v.safeParse(backupSchema, parseJson(await file.text()));
   if (!read.success) return { kind: 'notBackup' };
   const backup = read.output;
-  const [before, settings] = [kept.designs.store.getState(), kept.settings.store.getState()];
+  const [before, settings] = [data.designs.store.getState(), data.settings.store.getState()];
 
   const designs = missing(before, DESIGNS.salvage(backup.designs).value);
   const room = roomFor(before.records, settings.isPro);
   const newest = designs.records.slice(Math.max(designs.records.length - room, 0));
-  const capacitors = missing(kept.junkbox.store.getState(), JUNKBOX.salvage(backup.junkcaps).value);
-  if (!kept.designs.update(joinedWith({ ...designs, records: newest }))) return { kind: 'full' };
-  if (!kept.junkbox.update(joinedWith(capacitors))) return { kind: 'full' };
+  const capacitors = missing(data.junkbox.store.getState(), JUNKBOX.salvage(backup.junkcaps).value);
+  if (!data.designs.update(joinedWith({ ...designs, records: newest }))) return { kind: 'full' };
+  if (!data.junkbox.update(joinedWith(capacitors))) return { kind: 'full' };
 
   if (shallow(preferences(settings), preferences(SETTINGS.empty)))
-    kept.settings.update((old) => ({ ...old, ...preferences(SETTINGS.salvage(backup.settings).value) }));
+    data.settings.update((old) => ({ ...old, ...preferences(SETTINGS.salvage(backup.settings).value) }));
   const setAside = await textSetAside(storage);
   for (const [key, text] of Object.entries(backup.damaged))
     if (!(key in setAside)) await storage.setItem(key, text);

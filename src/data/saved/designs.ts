@@ -4,7 +4,7 @@ import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Design } from '../../types/saved';
 import { FIRST_CIRCUITS } from '../circuits/table';
 import { withCircuit } from '../forms/edits';
-import { setTolerances, toleranceFormOf } from '../forms/tolerance';
+import { toleranceOverrides, toleranceFormOf } from '../forms/tolerance';
 import { CHIPS } from '../timer/chips';
 import { topologyIn } from './schemas';
 
@@ -44,7 +44,7 @@ export const contentsOf = (
 ): CircuitFields & Pick<Design, 'series' | 'tolerances'> => ({
   ...fieldsOf(circuit),
   series: own.series,
-  tolerances: setTolerances(own.tolerances),
+  tolerances: toleranceOverrides(own.tolerances),
 });
 
 export function circuitOf(design: Design): Circuit {
@@ -80,4 +80,4 @@ export const isSameCircuit = (design: Design, circuit: Circuit): boolean =>
 export const isUnchanged = (design: Design, circuit: Circuit, own: CircuitForm): boolean =>
   isSameCircuit(design, circuit) &&
   design.series === own.series &&
-  shallow(setTolerances(toleranceFormOf(design.tolerances)), setTolerances(own.tolerances));
+  shallow(toleranceOverrides(toleranceFormOf(design.tolerances)), toleranceOverrides(own.tolerances));

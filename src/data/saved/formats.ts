@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Work } from '../../types/forms';
-import type { Design, JunkCap, Settings, Shelf } from '../../types/saved';
+import type { Design, JunkCap, Settings, RecordSet } from '../../types/saved';
 import { designSchema, type Fields, junkCapSchema, type Schema, settingsFields } from './schemas';
 import { workFields } from './workSchema';
 
@@ -13,7 +13,7 @@ export interface Format<Value> {
   readonly toJson: (value: Value) => unknown;
 }
 
-function listOf<Item>(key: string, schema: Schema<Item>): Format<Shelf<Item>> {
+function listOf<Item>(key: string, schema: Schema<Item>): Format<RecordSet<Item>> {
   const empty = { records: [], foreign: [] };
   return {
     key,

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Settings } from '../../types/saved';
 import type { Billing, BillingResult } from '../../types/services';
-import type { Slot } from './slot';
+import type { PersistedStore } from './persistedStore';
 
 /** Owned is `isPro` in the settings, so it is not repeated here. */
 export type PurchaseState = 'idle' | 'pending' | 'awaitingApproval' | 'failed';
@@ -25,7 +25,7 @@ const UNREACHABLE: BillingResult = { status: 'failed', reason: 'error' };
 /** No result ever takes Pro away, so being offline cannot. */
 export function createPurchase(
   billing: Billing,
-  settings: Slot<Settings>,
+  settings: PersistedStore<Settings>,
   notify: (notice: PurchaseNotice) => void,
 ): Purchase {
   const store = createStore<PurchaseState>(() => 'idle');

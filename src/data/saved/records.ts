@@ -1,5 +1,5 @@
 import type { Capacitor } from '../../types/reverse';
-import type { JunkCap, Shelf } from '../../types/saved';
+import type { JunkCap, RecordSet } from '../../types/saved';
 import type { Services } from '../../types/services';
 
 export interface Identified {
@@ -17,7 +17,7 @@ export function newRecord({
 /** Replaces the record with this ID, or adds it. */
 export const withRecord =
   <Item extends Identified>(item: Item) =>
-  ({ records, foreign }: Shelf<Item>): Shelf<Item> => ({
+  ({ records, foreign }: RecordSet<Item>): RecordSet<Item> => ({
     foreign,
     records: records.some(({ id }) => id === item.id)
       ? records.map((old) => (old.id === item.id ? item : old))
@@ -26,7 +26,7 @@ export const withRecord =
 
 export const withoutRecord =
   <Item extends Identified>(item: Item) =>
-  ({ records, foreign }: Shelf<Item>): Shelf<Item> => ({
+  ({ records, foreign }: RecordSet<Item>): RecordSet<Item> => ({
     foreign,
     records: records.filter(({ id }) => id !== item.id),
   });

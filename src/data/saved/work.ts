@@ -6,7 +6,7 @@ import { STARTING_REVERSE } from '../forms/reverse';
 import { NO_SIGNAL } from '../forms/signal';
 import { STARTING_SOLVE } from '../forms/solve';
 import { SETTINGS } from './formats';
-import type { Slot } from './slot';
+import type { PersistedStore } from './persistedStore';
 
 /** An edit only sets a timer. The write comes this long after, or as the app leaves the screen. */
 const WRITE_AFTER_MS = 400;
@@ -43,17 +43,17 @@ function withEdits<Value extends object>(stored: Value, started: Value, now: Val
 }
 
 /** Takes in work that could not be read at launch. A circuit edited meanwhile stays as it is shown. */
-export async function takeLateWork(forms: Forms, slot: Slot<Partial<Work>>): Promise<void> {
+export async function takeLateWork(forms: Forms, persisted: PersistedStore<Partial<Work>>): Promise<void> {
   const started = workIn(forms);
-  await slot.firstRead;
-  const [stored, now] = [{ ...started, ...slot.store.getState() }, workIn(forms)];
+  await persisted.firstRead;
+  const [stored, now] = [{ ...started, ...persisted.store.getState() }, workIn(forms)];
   const circuits = withEdits(stored.designer.circuits, started.designer.circuits, now.designer.circuits);
   const designer = { ...withEdits(stored.designer, started.designer, now.designer), circuits };
   setWork(forms, { ...withEdits(stored, started, now), designer });
 }
 
 /** Writes each form that changes from now on. Returns the way to write at once. */
-export function keepWork(forms: Forms, slot: Slot<Partial<Work>>): () => void {
+export function keepWork(forms: Forms, persisted: PersistedStore<Partial<Work>>): () => void {
   let changed: Partial<Work> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -63,9 +63,9 @@ export function keepWork(forms: Forms, slot: Slot<Partial<Work>>): () => void {
     const changes = changed;
     if (!changes) return;
     // The changes wait until they can be merged with what is stored.
-    if (!slot.wasRead()) return slot.retry();
+    if (!persisted.wasRead()) return persisted.retry();
     changed = undefined;
-    slot.update((old) => ({ ...old, ...changes }));
+    persisted.update((old) => ({ ...old, ...changes }));
   }
 
   byName(forms, (name) =>

@@ -15,7 +15,7 @@ const EASY_POT_PCT = 10;
 
 const BULKY_FARADS = 1e-3;
 
-interface Span {
+interface CycleRange {
   readonly resistor: ResistorName;
   /** The periods or pulses at the two ends. */
   readonly shortest: number;
@@ -23,16 +23,16 @@ interface Span {
 }
 
 const curveOf =
-  (problem: Problem, { resistor }: Span, c: number) =>
+  (problem: Problem, { resistor }: CycleRange, c: number) =>
   (ohms: number): number =>
     problem.cycle({ [resistor]: ohms, pot: 0, c });
 
 /** The resistance at the short end, or the nearest to it. */
-const shortEnd = (problem: Problem, span: Span, c: number): number =>
+const shortEnd = (problem: Problem, span: CycleRange, c: number): number =>
   resistanceGiving(curveOf(problem, span, c), span.shortest);
 
 /** The largest standard resistor that reaches the short end, with the smallest pot that then reaches the long. */
-function cover(problem: Problem, span: Span, c: number, changesC: boolean): Offer[] {
+function cover(problem: Problem, span: CycleRange, c: number, changesC: boolean): Offer[] {
   const curve = curveOf(problem, span, c);
   const from = shortEnd(problem, span, c);
   const fixed = standardValues(problem.series, MIN_OHMS, from).at(-1);
@@ -51,7 +51,7 @@ function cover(problem: Problem, span: Span, c: number, changesC: boolean): Offe
 }
 
 /** Those for which the formula asks for a pot near the sizes that are sold. */
-function likelyCapacitors({ circuit }: Problem, { resistor, shortest, longest }: Span): number[] {
+function likelyCapacitors({ circuit }: Problem, { resistor, shortest, longest }: CycleRange): number[] {
   const { topology } = circuit;
   const { times } = formulaModel(circuit);
   const unit = (ohms: number): number =>
@@ -62,7 +62,7 @@ function likelyCapacitors({ circuit }: Problem, { resistor, shortest, longest }:
   );
 }
 
-function bestCovers(problem: Problem, span: Span, changesC: boolean): Offer[] {
+function bestCovers(problem: Problem, span: CycleRange, changesC: boolean): Offer[] {
   const capacitors = changesC ? likelyCapacitors(problem, span) : [problem.circuit.c];
   return sort(
     capacitors.flatMap((c) => cover(problem, span, c, changesC)),
@@ -73,7 +73,7 @@ function bestCovers(problem: Problem, span: Span, changesC: boolean): Offer[] {
 }
 
 /** A standard resistor and pot, and C if it may change, that cover two ends with little travel wasted. */
-export function solveRange(problem: Problem, span: Span, changesC: boolean): Solution {
+export function solveRange(problem: Problem, span: CycleRange, changesC: boolean): Solution {
   const blocked = problem.blocked(span.shortest);
   if (blocked) return { kind: 'unreachable', obstacle: blocked };
 

@@ -2,9 +2,9 @@ import type { Circuit } from '../../types/circuit';
 import type { Analysis, Times } from '../../types/timer';
 import { kindOf } from './capacitors';
 import { departureOf } from './departure';
-import { flawsOf } from './flaws';
 import { formulaModel } from './formula';
 import { controlTooLow } from './levels';
+import { parasiticsOf } from './parasitics';
 import { asBuilt, potEnds } from './parts';
 import { realModel } from './realParts';
 import { timesOf } from './times';
@@ -12,9 +12,9 @@ import { warningsOf } from './warnings';
 
 /** Both answers for a circuit, how they differ, and its warnings. */
 export function analyse(circuit: Circuit): Analysis {
-  const flaws = flawsOf(circuit);
+  const parasitics = parasiticsOf(circuit);
   const textbook = formulaModel(circuit);
-  const model = controlTooLow(circuit) ? undefined : realModel(circuit, flaws);
+  const model = controlTooLow(circuit) ? undefined : realModel(circuit, parasitics);
   const formula = textbook.timing(circuit);
   const real = model?.timing(asBuilt(circuit)) ?? { kind: 'unknown' };
   const ends = potEnds(circuit).map((end) => ({
@@ -26,7 +26,7 @@ export function analyse(circuit: Circuit): Analysis {
     formula,
     real,
     departure:
-      real.kind === 'running' ? departureOf(circuit, flaws, timesOf(formula), timesOf(real)) : undefined,
+      real.kind === 'running' ? departureOf(circuit, parasitics, timesOf(formula), timesOf(real)) : undefined,
     ends: ends.length > 0 ? ends : undefined,
     warnings: warningsOf(circuit, model),
   };

@@ -34,7 +34,7 @@ function segmentAt(path: ChargePath, volts: number): number {
  * An infinite `limit` only sets the direction. With both infinite, or a limit out of reach, time is Infinity.
  * Passing the `segment` of an arrival at `from` saves looking it up.
  */
-export function follow(
+export function integrate(
   path: ChargePath,
   from: number,
   limit: number,

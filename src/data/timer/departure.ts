@@ -1,9 +1,9 @@
 import { greatest } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
-import type { Flaws } from '../../types/physics';
+import type { Parasitics } from '../../types/physics';
 import type { Cause, Departure, Times } from '../../types/timer';
-import { FLAWLESS, leakageAlone } from './flaws';
 import { formulaTimes } from './formula';
+import { NO_PARASITICS, leakageAlone } from './parasitics';
 import { asBuilt } from './parts';
 import { realModel } from './realParts';
 
@@ -17,33 +17,38 @@ const FIGURES: Readonly<Record<Departure['figure'], (times: Times) => number>> =
 };
 
 /** The times with each cause as the only one. */
-function timesByCause(circuit: Circuit, flaws: Flaws): [Cause, Times][] {
-  const { triggerDelay, thresholdDelay, outputDrop, outputHighOhms, outputLowOhms } = flaws;
-  const alone: [Cause, Partial<Flaws>][] = [
+function timesByCause(circuit: Circuit, parasitics: Parasitics): [Cause, Times][] {
+  const { triggerDelay, thresholdDelay, outputDrop, outputHighOhms, outputLowOhms } = parasitics;
+  const alone: [Cause, Partial<Parasitics>][] = [
     ['leakage', leakageAlone(circuit)],
-    ['diode', { diode: flaws.diode }],
+    ['diode', { diode: parasitics.diode }],
     ['delay', { triggerDelay, thresholdDelay }],
-    ['discharge', { dischargeOhms: flaws.dischargeOhms }],
-    ['capacitance', { inputFarads: flaws.inputFarads }],
+    ['discharge', { dischargeOhms: parasitics.dischargeOhms }],
+    ['capacitance', { inputFarads: parasitics.inputFarads }],
     ['output', { outputDrop, outputHighOhms, outputLowOhms }],
-    ['trigger', { heldFor: flaws.heldFor }],
+    ['trigger', { heldFor: parasitics.heldFor }],
   ];
   const tried = alone.map(([cause, only]): [Cause, Times] => [
     cause,
-    realModel(circuit, { ...FLAWLESS, ...only }).times(circuit),
+    realModel(circuit, { ...NO_PARASITICS, ...only }).times(circuit),
   ]);
   return circuit.measuredC ? [...tried, ['measured', formulaTimes(asBuilt(circuit))]] : tried;
 }
 
 /** The largest departure, and the cause that moves that figure furthest when it is the only one. */
-export function departureOf(circuit: Circuit, flaws: Flaws, formula: Times, real: Times): Departure {
+export function departureOf(
+  circuit: Circuit,
+  parasitics: Parasitics,
+  formula: Times,
+  real: Times,
+): Departure {
   const pctOf = (name: Departure['figure']): number =>
     100 * (FIGURES[name](real) / FIGURES[name](formula) - 1);
   const names = circuit.topology.oneShot ? (['high'] as const) : (['frequency', 'high', 'low'] as const);
   const figure = greatest(names, (name) => Math.abs(pctOf(name)))!;
   const pct = pctOf(figure);
   const [cause] = greatest(
-    timesByCause(circuit, flaws),
+    timesByCause(circuit, parasitics),
     ([, times]) => Math.sign(pct) * FIGURES[figure](times),
   )!;
   return { figure, pct, cause };

@@ -1,5 +1,5 @@
 import type { Setup } from '../../types/circuit';
-import type { ChargePath, Drive, Flaws, Segment } from '../../types/physics';
+import type { ChargePath, Drive, Parasitics, Segment } from '../../types/physics';
 import { NO_DIODE } from './diode';
 import { MIN_OHMS } from './parts';
 
@@ -10,10 +10,10 @@ export const OPEN_OHMS = 1e14;
 const atLeastContact = (ohms: number): number => (ohms > MIN_OHMS ? ohms : MIN_OHMS);
 
 /** The ways in which a chip at one supply can feed C. */
-export function driveOf({ topology, vcc }: Setup, flaws: Flaws): Drive {
-  const { dischargeOhms, dischargeLeakAmps, thresholdAmps, leakSiemens } = flaws;
+export function driveOf({ topology, vcc }: Setup, parasitics: Parasitics): Drive {
+  const { dischargeOhms, dischargeLeakAmps, thresholdAmps, leakSiemens } = parasitics;
   // The threshold input is always on C; the trigger input too, unless it is a monostable's.
-  const pinFarads = flaws.inputFarads * (topology.oneShot ? 1 : 2);
+  const pinFarads = parasitics.inputFarads * (topology.oneShot ? 1 : 2);
 
   const path = (
     c: number,
@@ -33,16 +33,17 @@ export function driveOf({ topology, vcc }: Setup, flaws: Flaws): Drive {
   });
 
   return {
-    flaws,
-    pinOpen: (c, pullUp, ohms, diode, shuntOhms, leakAmps) =>
+    parasitics,
+    dischargeOff: (c, pullUp, ohms, diode, shuntOhms, leakAmps) =>
       path(c, vcc - pullUp * dischargeLeakAmps, atLeastContact(pullUp) + ohms, diode, shuntOhms, leakAmps),
-    pinClosed(c, pullUp, ohms, diode, shuntOhms, leakAmps) {
+    dischargeOn(c, pullUp, ohms, diode, shuntOhms, leakAmps) {
       // The pull-up and the discharge transistor form a divider, so C falls towards a voltage above zero.
       const upper = atLeastContact(pullUp);
       const share = dischargeOhms / (upper + dischargeOhms);
       return path(c, vcc * share, upper * share + ohms, diode, shuntOhms, leakAmps);
     },
-    outputHigh: (c, ohms) => path(c, vcc - flaws.outputDrop, flaws.outputHighOhms + atLeastContact(ohms)),
-    outputLow: (c, ohms) => path(c, 0, flaws.outputLowOhms + atLeastContact(ohms)),
+    outputHigh: (c, ohms) =>
+      path(c, vcc - parasitics.outputDrop, parasitics.outputHighOhms + atLeastContact(ohms)),
+    outputLow: (c, ohms) => path(c, 0, parasitics.outputLowOhms + atLeastContact(ohms)),
   };
 }

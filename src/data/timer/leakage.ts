@@ -3,8 +3,8 @@ import type { Warning } from '../../types/timer';
 import { leakageLimit } from './capacitors';
 import { extended } from './chipCurves';
 import { DIODE } from './diode';
-import { FLAWLESS, leakageAlone } from './flaws';
 import { thresholdVolts, triggerVolts } from './levels';
+import { NO_PARASITICS, leakageAlone } from './parasitics';
 import { realModel } from './realParts';
 
 const MAX_SHIFT = 0.03;
@@ -18,8 +18,8 @@ function leastAmps(circuit: Circuit): number {
 
 /** How far the leakage of the chip and the diode moves the phase that it moves more. */
 function leakageShift(circuit: Circuit): number {
-  const [leaky, tight] = [leakageAlone(circuit), FLAWLESS].map((flaws) =>
-    realModel(circuit, flaws).times(circuit),
+  const [leaky, tight] = [leakageAlone(circuit), NO_PARASITICS].map((parasitics) =>
+    realModel(circuit, parasitics).times(circuit),
   );
   const shift = (phase: 'high' | 'low'): number => Math.abs(leaky![phase] / tight![phase] - 1) || 0;
   return Math.max(shift('high'), shift('low'));

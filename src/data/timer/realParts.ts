@@ -1,10 +1,10 @@
 import type { Parts, Setup } from '../../types/circuit';
-import type { Flaws } from '../../types/physics';
+import type { Parasitics } from '../../types/physics';
 import type { Arc, Stall, Times, Timing, TimingModel } from '../../types/timer';
-import { follow } from './chargePath';
+import { integrate } from './chargePath';
 import { driveOf } from './drive';
-import { flawsOf } from './flaws';
 import { thresholdVolts, triggerVolts } from './levels';
+import { parasiticsOf } from './parasitics';
 
 interface Traced {
   readonly high: Arc[];
@@ -12,32 +12,32 @@ interface Traced {
 }
 
 /** What a built circuit does. Each comparator acts a delay after its level is crossed, while C carries on. */
-export function realModel(setup: Setup, flaws: Flaws = flawsOf(setup)): TimingModel {
+export function realModel(setup: Setup, parasitics: Parasitics = parasiticsOf(setup)): TimingModel {
   const { topology, vcc } = setup;
   const { oneShot, paths } = topology;
-  const { triggerDelay, thresholdDelay } = flaws;
+  const { triggerDelay, thresholdDelay } = parasitics;
   const [upper, lower] = [thresholdVolts(setup), triggerVolts(setup)];
-  const drive = driveOf(setup, flaws);
+  const drive = driveOf(setup, parasitics);
   // Trigger overrides threshold, and the output rose a delay after the trigger fell.
-  const heldHigh = flaws.heldFor - triggerDelay;
+  const heldHigh = parasitics.heldFor - triggerDelay;
 
   /** One cycle from its valley, or from `start`. */
   function walk(parts: Parts, discharging = parts, traced?: Traced, start?: number): Times {
     const charge = paths.charge(parts, drive);
     const discharge = paths.discharge(discharging, drive);
-    const valley = follow(discharge, lower, -Infinity, oneShot ? Infinity : triggerDelay);
+    const valley = integrate(discharge, lower, -Infinity, oneShot ? Infinity : triggerDelay);
     // A monostable that idles above its threshold never starts timing.
     if (oneShot && valley.volts >= upper) return { high: Infinity, low: Infinity };
 
     const from = start ?? (oneShot || valley.volts < lower ? valley.volts : lower);
-    const rise = follow(charge, from, upper, Infinity, traced?.high);
+    const rise = integrate(charge, from, upper, Infinity, traced?.high);
     const lag = thresholdDelay + (heldHigh > rise.time ? heldHigh - rise.time : 0);
     const high = rise.time + lag;
     const peak =
-      high < Infinity ? follow(charge, upper, Infinity, lag, traced?.high, rise.segment).volts : upper;
-    const fall = follow(discharge, peak, oneShot ? -Infinity : lower, Infinity, traced?.low);
+      high < Infinity ? integrate(charge, upper, Infinity, lag, traced?.high, rise.segment).volts : upper;
+    const fall = integrate(discharge, peak, oneShot ? -Infinity : lower, Infinity, traced?.low);
     if (traced && fall.time < Infinity)
-      follow(discharge, lower, -Infinity, triggerDelay, traced.low, fall.segment);
+      integrate(discharge, lower, -Infinity, triggerDelay, traced.low, fall.segment);
     return { high, low: fall.time + triggerDelay };
   }
 
@@ -56,8 +56,8 @@ export function realModel(setup: Setup, flaws: Flaws = flawsOf(setup)): TimingMo
       high: { duration: high, arcs: steady.high },
       low: { duration: low, arcs: steady.low },
       firstHigh: { duration: walk(parts, parts, first, 0).high, arcs: first.high },
-      outputVolts: vcc - flaws.outputDrop,
-      dischargeAmps: vcc / (pullUp + flaws.dischargeOhms),
+      outputVolts: vcc - parasitics.outputDrop,
+      dischargeAmps: vcc / (pullUp + parasitics.dischargeOhms),
     };
   }
 

@@ -1,5 +1,5 @@
 import type { Circuit } from '../../types/circuit';
-import type { Scope, Span, Timeline } from '../../types/scope';
+import type { Scope, Interval, Timeline } from '../../types/scope';
 import type { Analysis, Answer, Times, Timing } from '../../types/timer';
 import { STANDS_OUT_PCT } from './departure';
 import { leadOf, otherAnswer, timingOf } from './times';
@@ -17,11 +17,11 @@ interface ScopeOptions {
 }
 
 function oscillating({ high, low, firstHigh, outputVolts }: Timing, fromPowerOn: boolean): Timeline {
-  const lowSpan = { ...low, isHigh: false };
+  const lowInterval = { ...low, isHigh: false };
   return {
     highVolts: outputVolts,
-    opening: fromPowerOn ? [{ ...firstHigh, isHigh: true }, lowSpan] : [],
-    cycle: [{ ...high, isHigh: true }, lowSpan],
+    opening: fromPowerOn ? [{ ...firstHigh, isHigh: true }, lowInterval] : [],
+    cycle: [{ ...high, isHigh: true }, lowInterval],
   };
 }
 
@@ -40,7 +40,7 @@ function triggerOf(circuit: Circuit, pulses: number[]): { timeline: Timeline; sp
   const tau = topology.triggerRecovery?.(circuit);
   const width = trigger ?? TRIGGER_WIDTH * Math.min(...pulses);
   const spacing = TRIGGER_SPACING * Math.max(width, ...pulses);
-  const level = (isHigh: boolean, duration: number): Span => ({
+  const level = (isHigh: boolean, duration: number): Interval => ({
     isHigh,
     duration,
     arcs: tau ? [{ duration, from: isHigh ? vcc : 0, target: vcc, tau }] : [],

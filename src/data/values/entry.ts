@@ -1,4 +1,4 @@
-import type { DecimalMark, Entry, FieldRule, Quantity, Reading, Unit } from '../../types/values';
+import type { DecimalMark, Entry, FieldRule, Quantity, ParseResult, Unit } from '../../types/values';
 import { formatInUnit, unitFor } from './format';
 import { otherMark } from './numeral';
 import { parseEntry } from './parse';
@@ -7,8 +7,8 @@ export const EMPTY: Entry = { text: '', mark: '.' };
 
 const ENDS_IN_BARE_PREFIX = /\d\s*(?:[pnuµμm]|pico|nano|micro|mill?i)\s*$/i;
 
-const understood = (reading: Reading): boolean =>
-  reading.kind !== 'problem' || reading.problem.code === 'ambiguous';
+const understood = (parsed: ParseResult): boolean =>
+  parsed.kind !== 'problem' || parsed.problem.code === 'ambiguous';
 
 /** The rule that the text falls under. A prefix alone never switches the quantity. */
 export function ruleFor(entry: Entry, rule: FieldRule): FieldRule {
@@ -19,26 +19,26 @@ export function ruleFor(entry: Entry, rule: FieldRule): FieldRule {
 }
 
 /** Reads a field against its range. Where zero is out of range, it counts as not filled in yet. */
-export function readField(entry: Entry, rule: FieldRule): Reading {
+export function readField(entry: Entry, rule: FieldRule): ParseResult {
   const { quantity, min, max, zeroIsTooLow } = ruleFor(entry, rule);
-  const reading = parseEntry(entry, quantity);
-  if (reading.kind === 'problem' && rule.or && !understood(reading)) {
+  const parsed = parseEntry(entry, quantity);
+  if (parsed.kind === 'problem' && rule.or && !understood(parsed)) {
     const other = parseEntry(entry, rule.or.quantity);
     const onItsWay = other.kind !== 'problem' || ['unfinished', 'ambiguous'].includes(other.problem.code);
     if (onItsWay) return { kind: 'problem', problem: { code: 'unfinished' } };
   }
-  if (reading.kind !== 'value') return reading;
-  const { value } = reading;
+  if (parsed.kind !== 'value') return parsed;
+  const { value } = parsed;
   if (value === 0 && min > 0 && !zeroIsTooLow) return { kind: 'empty' };
   if (value < min) return { kind: 'problem', problem: { code: 'tooLow' } };
   if (value > max) return { kind: 'problem', problem: { code: 'tooHigh' } };
   if (quantity === 'count' && !Number.isInteger(value))
     return { kind: 'problem', problem: { code: 'notWhole' } };
-  return reading;
+  return parsed;
 }
 
-export const valueOf = (reading: Reading): number | undefined =>
-  reading.kind === 'value' ? reading.value : undefined;
+export const valueOf = (parsed: ParseResult): number | undefined =>
+  parsed.kind === 'value' ? parsed.value : undefined;
 
 /** A value as people write it: 9.1 MΩ, 3.3 nF. */
 export function entryOf(value: number | undefined, quantity: Quantity, unit?: Unit): Entry {
@@ -55,8 +55,8 @@ const MAX_KEPT_LENGTH = 200;
  */
 export function typedEntry(text: string, mark: DecimalMark, rule: FieldRule): Entry {
   const entry = { text: text.slice(0, MAX_KEPT_LENGTH), mark };
-  const reading = readField(entry, rule);
-  const code = reading.kind === 'problem' ? reading.problem.code : reading.kind;
+  const parsed = readField(entry, rule);
+  const code = parsed.kind === 'problem' ? parsed.problem.code : parsed.kind;
   const fixedBy = ({ symbol }: Unit): boolean =>
     readField({ text: `${text} ${symbol}`, mark }, rule).kind === 'value';
   const awaitsUnit = code === 'tooHigh' && rule.units?.some(fixedBy);
@@ -66,20 +66,20 @@ export function typedEntry(text: string, mark: DecimalMark, rule: FieldRule): En
 }
 
 /** Minutes, hours or bpm, if the text is in one of them. No prefix stands in for these. */
-export const everydayUnit = (reading: Reading): Unit | undefined =>
-  reading.kind === 'value' && (reading.unit.factor ?? reading.unit.divisor) ? reading.unit : undefined;
+export const everydayUnit = (parsed: ParseResult): Unit | undefined =>
+  parsed.kind === 'value' && (parsed.unit.factor ?? parsed.unit.divisor) ? parsed.unit : undefined;
 
 /** The entry once the user has left it. It keeps an everyday unit, and a tempco keeps its ±. */
 export function settledEntry(entry: Entry, rule: FieldRule, adjust: (value: number) => number): Entry {
-  const reading = readField(entry, rule);
-  if (reading.kind !== 'value') return { text: entry.text, mark: entry.mark };
-  const { value, marking, bothWays } = reading;
+  const parsed = readField(entry, rule);
+  if (parsed.kind !== 'value') return { text: entry.text, mark: entry.mark };
+  const { value, marking, bothWays } = parsed;
   const { quantity } = ruleFor(entry, rule);
-  const { text, mark } = entryOf(adjust(value), quantity, everydayUnit(reading));
+  const { text, mark } = entryOf(adjust(value), quantity, everydayUnit(parsed));
   return { text: bothWays && quantity === 'tempco' ? `±${text}` : text, mark, marking };
 }
 
-/** The reading rules are symmetric in the two marks, so swapping them keeps the value. */
+/** The parsing rules are symmetric in the two marks, so swapping them keeps the value. */
 export const textUnder = (entry: Entry, mark: DecimalMark): string =>
   entry.mark === mark
     ? entry.text

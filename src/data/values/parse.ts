@@ -1,4 +1,4 @@
-import type { DecimalMark, Entry, Quantity, Reading, TextProblem, Unit } from '../../types/values';
+import type { DecimalMark, Entry, Quantity, ParseResult, TextProblem, Unit } from '../../types/values';
 import { durationReadings } from './duration';
 import { bareCapacitor, bareResistor, markedFarads } from './markings';
 import { readNumeral } from './numeral';
@@ -20,7 +20,7 @@ const LETTER_AS_MARK: Readonly<Partial<Record<Quantity, RegExp>>> = {
 
 const NUMBER_THEN_UNIT = /^([\d.,]+(?:[ '’]\d[\d.,]*)*)(?:e([+-]?\d+))?(.*)$/i;
 
-const problem = (found: TextProblem): Reading => ({ kind: 'problem', problem: found });
+const problem = (found: TextProblem): ParseResult => ({ kind: 'problem', problem: found });
 
 /** Folds the look-alikes that keyboards and pasted text bring. NFKC on the whole text would turn 10³ into 103. */
 const fold = (text: string): string =>
@@ -42,7 +42,7 @@ const PLUS_OR_MINUS = /^(\+\/?-|±) ?/;
 const STATED_BOTH_WAYS: readonly Quantity[] = ['percent', 'tempco'];
 
 /** A capacitor's marking or a time in several parts, which are not one number with one unit. */
-function parseSpecial(text: string, quantity: Quantity, mark: DecimalMark): Reading | undefined {
+function parseSpecial(text: string, quantity: Quantity, mark: DecimalMark): ParseResult | undefined {
   const marked = quantity === 'capacitance' && markedFarads(text);
   if (marked) return { kind: 'value', value: marked, unit: PICOFARAD, marking: text };
   const [value, rival] = (quantity === 'time' && durationReadings(text, mark)) || [];
@@ -52,7 +52,7 @@ function parseSpecial(text: string, quantity: Quantity, mark: DecimalMark): Read
     : problem({ code: 'ambiguous', readings: [value, rival] });
 }
 
-function parseFolded(folded: string, quantity: Quantity, mark: DecimalMark): Reading {
+function parseFolded(folded: string, quantity: Quantity, mark: DecimalMark): ParseResult {
   const sign = folded.startsWith('-') ? -1 : 1;
   const bothWays = STATED_BOTH_WAYS.includes(quantity) && PLUS_OR_MINUS.test(folded);
   const unsigned = folded.replace(bothWays ? PLUS_OR_MINUS : /^[+-] ?/, '');
@@ -100,17 +100,17 @@ function parseFolded(folded: string, quantity: Quantity, mark: DecimalMark): Rea
 const COMPLETIONS = ['1', '00', 'V', '1V', '%', '1%', 'W', '4W', '104', '04'];
 
 /** Reads one quantity as people type it. Text on its way to being valid is `unfinished`. */
-export function parseEntry(entry: Entry, quantity: Quantity): Reading {
+export function parseEntry(entry: Entry, quantity: Quantity): ParseResult {
   if (entry.text.length > MAX_TEXT_LENGTH) return problem({ code: 'tooLong' });
   const folded = fold(entry.text);
   if (folded === '') return { kind: 'empty' };
 
-  const reading = parseFolded(folded, quantity, entry.mark);
-  if (reading.kind !== 'problem' || reading.problem.code === 'ambiguous') return reading;
+  const parsed = parseFolded(folded, quantity, entry.mark);
+  if (parsed.kind !== 'problem' || parsed.problem.code === 'ambiguous') return parsed;
   const completes = COMPLETIONS.some(
     (ending) => parseFolded(folded + ending, quantity, entry.mark).kind === 'value',
   );
-  return completes ? problem({ code: 'unfinished' }) : reading;
+  return completes ? problem({ code: 'unfinished' }) : parsed;
 }
 
 /** The number that the text starts with, ready to take a unit: `4k7` gives 4.7. */

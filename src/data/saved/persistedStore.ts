@@ -10,7 +10,7 @@ const MAX_BYTES = 1_800_000;
 type Change<Value> = (value: Value) => Value;
 
 /** One stored value, held in memory and written behind. */
-export interface Slot<Value> {
+export interface PersistedStore<Value> {
   readonly store: StoreApi<Value>;
   readonly load: () => Promise<void>;
   /** Applies at once. Gives false, and changes nothing, if the result would be too large to read back. */
@@ -28,11 +28,11 @@ export interface Slot<Value> {
 const byteLength = (text: string): number => new TextEncoder().encode(text).length;
 
 /** Never writes over what it could not read, and keeps writes in order. */
-export function createSlot<Value>(
+export function createPersistedStore<Value>(
   { key, empty, salvage, toJson }: Format<Value>,
   { storage, now }: Pick<Services, 'storage' | 'now'>,
   report: (trouble: StorageTrouble) => void,
-): Slot<Value> {
+): PersistedStore<Value> {
   const store = createStore<Value>(() => empty);
   /** Changes made before a read has succeeded. They are replayed on top of what it finds. */
   let unmerged: Change<Value>[] | undefined = [];

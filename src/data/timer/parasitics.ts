@@ -1,12 +1,12 @@
 import type { Setup } from '../../types/circuit';
-import type { Flaws } from '../../types/physics';
+import type { Parasitics } from '../../types/physics';
 import { held, transistorOhms } from './chipCurves';
 import { DIODE, diodeOf } from './diode';
 
 /** Under a microvolt forward. */
 const IDEAL = { ideality: 1e-6, seriesOhms: 0 };
 
-export const FLAWLESS: Flaws = {
+export const NO_PARASITICS: Parasitics = {
   dischargeOhms: 0,
   triggerDelay: 0,
   thresholdDelay: 0,
@@ -24,7 +24,7 @@ export const FLAWLESS: Flaws = {
 const REAL_DIODE = diodeOf(DIODE);
 const LEAKY_DIODE = diodeOf({ ...IDEAL, saturationAmps: DIODE.saturationAmps });
 
-export const flawsOf = ({ topology, chip, vcc, trigger = 0 }: Setup): Flaws => ({
+export const parasiticsOf = ({ topology, chip, vcc, trigger = 0 }: Setup): Parasitics => ({
   dischargeOhms: transistorOhms(chip.dischargeOhms, vcc),
   triggerDelay: held(chip.triggerDelayS, vcc),
   thresholdDelay: held(chip.thresholdDelayS, vcc),
@@ -39,9 +39,9 @@ export const flawsOf = ({ topology, chip, vcc, trigger = 0 }: Setup): Flaws => (
   heldFor: topology.heldTriggerCure ? trigger : 0,
 });
 
-/** The leakage of the chip and the diode, with no other flaw. */
-export const leakageAlone = ({ chip }: Setup): Flaws => ({
-  ...FLAWLESS,
+/** The leakage of the chip and the diode, with nothing else. */
+export const leakageAlone = ({ chip }: Setup): Parasitics => ({
+  ...NO_PARASITICS,
   thresholdAmps: chip.thresholdLeakageA,
   dischargeLeakAmps: chip.dischargeLeakageA,
   diode: LEAKY_DIODE,

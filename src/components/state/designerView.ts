@@ -6,7 +6,7 @@ import type { Scope } from '../../types/scope';
 import { resultsOf } from './results';
 
 /** How the Designer is being looked at. It outlasts a visit to another screen. */
-export interface DisplayState {
+export interface DesignerViewState {
   readonly shows: 'graph' | 'schematic';
   /** The last graph that there was, and the time that it spans. */
   readonly graph?: { readonly scope: Scope; readonly span: number };
@@ -19,8 +19,8 @@ export interface DisplayState {
   readonly renewals: number;
 }
 
-export interface Display {
-  readonly store: StoreApi<DisplayState>;
+export interface DesignerView {
+  readonly store: StoreApi<DesignerViewState>;
   /** Goes back to three periods. */
   readonly fit: () => void;
   /** For a circuit that has been replaced as a whole. */
@@ -31,12 +31,12 @@ const isBeingTyped = (form: DesignerForm): boolean =>
   (Object.keys(rulesOf(form)) as DesignerField[]).some((field) => entryAt(form, field).draft);
 
 /** Holds the time scale through edits, so that the trace moves. */
-export function createDisplay(designer: StoreApi<DesignerForm>): Display {
-  const store = createStore<DisplayState>(() => ({ shows: 'graph', renewals: 0 }));
+export function createDesignerView(designer: StoreApi<DesignerForm>): DesignerView {
+  const store = createStore<DesignerViewState>(() => ({ shows: 'graph', renewals: 0 }));
   /** The span from before the typing began. On the way from 10 to 22 lies 2, which must not cost the scale. */
   let rested: number | undefined;
 
-  function follow(form: DesignerForm, shown?: number): void {
+  function rescale(form: DesignerForm, shown?: number): void {
     const { scope } = resultsOf(form);
     if (!scope) return;
     const span = heldSpan(scope, rested, shown);
@@ -47,7 +47,7 @@ export function createDisplay(designer: StoreApi<DesignerForm>): Display {
   function fit(): void {
     rested = undefined;
     store.setState({ graph: undefined });
-    follow(designer.getState());
+    rescale(designer.getState());
   }
 
   function renew(): void {
@@ -56,7 +56,7 @@ export function createDisplay(designer: StoreApi<DesignerForm>): Display {
   }
 
   designer.subscribe((form, before) => {
-    if (circuitIdOf(form) === circuitIdOf(before)) return follow(form, store.getState().graph?.span);
+    if (circuitIdOf(form) === circuitIdOf(before)) return rescale(form, store.getState().graph?.span);
     store.setState({ active: undefined, moreOpen: undefined });
     fit();
   });
