@@ -38,11 +38,14 @@ const onPhone = (platform) => {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'data',
       testMatch: ['<rootDir>/tests/{data,spice,project}/**/*.test.js'],
       setupFiles: ['<rootDir>/tests/support/seed.js'],
+      // Looking these up through Jest's sandbox makes the searches several times slower.
+      sandboxInjectedGlobals: ['Math', 'Number', 'Infinity', 'Object', 'JSON'],
       transform: { '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
       transformIgnorePatterns,
     },

@@ -6,7 +6,13 @@ export default defineConfig({
   outputDir: 'build/browser',
   reporter: 'list',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
+  // The longest tests start first, so that no core is left waiting at the end.
+  projects: [
+    { name: 'walk', testMatch: 'walk.spec.js' },
+    { name: 'screens', testMatch: 'screens.spec.js' },
+    { name: 'flows', testIgnore: /walk|screens/ },
+  ],
   timeout: 120_000,
   use: {
     viewport: { width: 390, height: 844 },

@@ -1,3 +1,4 @@
+import { randomLcg } from 'd3-random';
 import { capacitor, designs } from '../support/records';
 import { expect, test } from './fixtures';
 
@@ -24,68 +25,92 @@ const TEXTS = [
   '9'.repeat(50),
 ];
 
-/** Runs in the page. It never deletes, so every record that it has seen stored must still be there. */
-async function walk({ steps, screens, seed, texts }) {
-  let state = seed;
-  const pick = (list) => list[(state = (state * 48271) % 2147483647) % list.length];
-  const setValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set;
-  const storedIds = () =>
-    ['designs', 'junkcaps'].flatMap((key) => JSON.parse(localStorage.getItem(key)).map(({ id }) => id));
-  const seen = new Set();
-  const titles = new Set();
-
-  // Toasts come and go by the clock, so one seed can give different walks. One that has missed a screen carries on.
-  for (let step = 0; step < (titles.size < screens ? 4 * steps : steps); step += 1) {
-    const root = document.querySelector('[aria-modal=true]') ?? document.body;
-    const controls = [
-      ...root.querySelectorAll('input, [role=button], [role=radio], [role=tab], [role=switch]'),
-    ].filter(({ dataset: { testid = '' } }) => !/delete|share|backup|undo/.test(testid));
-    if (controls.length === 0) return { fault: `nothing to tap at step ${step}` };
-    // The menu gets extra turns, so that the walk leaves the Designer often. So do the keys that save.
-    const saving = controls.filter(({ dataset: { testid = '' } }) => /(^|-)save|junkbox-add/.test(testid));
-    const control = pick([
-      ...controls,
-      ...saving,
-      ...saving,
-      ...Array(6).fill(root.querySelector('[data-testid=open-menu]') ?? controls[0]),
-    ]);
-    if (control.tagName === 'INPUT') {
-      control.focus();
-      // Most entries are valid, or the screens that need a circuit would seldom have one.
-      setValue.call(control, pick([pick(texts), '5', '9', '12']));
-      control.dispatchEvent(new Event('input', { bubbles: true }));
-    } else {
-      document.activeElement.blur();
-      control.click();
-    }
-    await new Promise((resolve) => setTimeout(resolve));
-
-    const drawn = [...document.querySelectorAll('path')].map((path) => path.getAttribute('d')).join();
-    const shown = document.getElementById('root').innerText;
-    if (/NaN|Infinity|undefined/.test(drawn + shown.replace(/[“«].*?[”»]|^NaN$|· NaN/gm, '')))
-      return { fault: `step ${step}: ${shown}` };
-    if (document.querySelector('[data-testid=crash]')) return { fault: `a crash at step ${step}` };
-    const ids = storedIds();
-    if ([...seen].some((id) => !ids.includes(id))) return { fault: `a record was lost at step ${step}` };
-    ids.forEach((id) => seen.add(id));
-    titles.add(document.querySelector('[data-testid^=title-]')?.dataset.testid);
+/** Runs in the page: one tap or entry, chosen by three random draws. Gives what it did. */
+function act({ draws, texts }) {
+  const pick = (list) => list[Math.floor(draws.pop() * list.length)];
+  const root = document.querySelector('[aria-modal=true]') ?? document.body;
+  const controls = [
+    ...root.querySelectorAll(
+      'input, [role=button], [role=radio], [role=tab], [role=switch], [role=checkbox]',
+    ),
+  ].filter(({ dataset: { testid = '' } }) => !/delete|share|backup|^undo$/.test(testid));
+  // The menu gets extra turns, so that the walk leaves the Designer often. So do the keys that save.
+  const saving = controls.filter(({ dataset: { testid = '' } }) => /(^|-)save|junkbox-add/.test(testid));
+  const control = pick([
+    ...controls,
+    ...saving,
+    ...saving,
+    ...Array(6).fill(root.querySelector('[data-testid=open-menu]') ?? controls[0]),
+  ]);
+  if (control.tagName === 'INPUT') {
+    control.focus();
+    // Most entries are valid, or the screens that need a circuit would seldom have one.
+    Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set.call(
+      control,
+      pick([pick(texts), '5', '9', '12']),
+    );
+    control.dispatchEvent(new Event('input', { bubbles: true }));
+  } else {
+    document.activeElement.blur();
+    control.click();
   }
-  return { screens: titles.size, records: seen.size };
+  return `${control.dataset.testid} ${control.value}`;
 }
 
-test('3,000 seeded taps and entries end with no crash, no NaN and no record lost', async ({
-  page,
-  launch,
-}) => {
-  test.setTimeout(400_000);
+/** Runs in the page. */
+function look() {
+  const drawn = [...document.querySelectorAll('path')].map((path) => path.getAttribute('d')).join();
+  const shown = document.getElementById('root').innerText;
+  const isRaw = /NaN|Infinity|undefined/.test(drawn + shown.replace(/[“«].*?[”»]|^NaN$|· NaN/gm, ''));
+  return {
+    fault: isRaw || document.querySelector('[data-testid=crash]') ? shown : undefined,
+    ids: ['designs', 'junkcaps'].flatMap((key) => JSON.parse(localStorage.getItem(key)).map(({ id }) => id)),
+    title: document.querySelector('[data-testid^=title-]')?.dataset.testid,
+  };
+}
+
+/** It never deletes, so every record that it has seen stored must still be there. */
+async function walk(page, seed, steps) {
+  const random = randomLcg(seed);
+  const [trail, seen, titles] = [[], new Set(), new Set()];
+  while (trail.length < steps) {
+    trail.push(await page.evaluate(act, { draws: [random(), random(), random()], texts: TEXTS }));
+    await page.clock.fastForward(250);
+    const { fault, ids, title } = await page.evaluate(look);
+    const lost = [...seen].find((id) => !ids.includes(id));
+    if (fault || lost)
+      throw new Error(
+        `Seed ${seed}, step ${trail.length}, after ${trail.slice(-5)}: ${fault ?? `lost ${lost}`}`,
+      );
+    ids.forEach((id) => seen.add(id));
+    titles.add(title);
+  }
+  return { trail, screens: titles.size, records: seen.size };
+}
+
+const SEED = Number(process.env.SEED ?? 555);
+
+// Time passes only between steps, so toasts come and go at the same steps on every run.
+test.beforeEach(async ({ page, launch }) => {
+  await page.clock.install({ time: 0 });
   await launch({ stored: { designs: designs(3), junkcaps: [capacitor(1e-7)] } });
-  const { fault, screens, records } = await page.evaluate(walk, {
-    steps: 3000,
-    screens: 14,
-    seed: 555,
-    texts: TEXTS,
-  });
-  expect(fault).toBeUndefined();
+  await page.clock.pauseAt(3600e3);
+});
+
+test('3,000 seeded taps and entries end with no crash, no NaN and no record lost', async ({ page }) => {
+  test.setTimeout(600_000);
+  const { screens, records } = await walk(page, SEED, 3000);
   expect(screens).toBeGreaterThanOrEqual(14);
   expect(records).toBeGreaterThan(4);
+});
+
+test('a walk replays from its seed', async ({ page }) => {
+  const { trail } = await walk(page, SEED, 150);
+  await page.addInitScript(() => ['work', 'settings'].forEach((key) => localStorage.removeItem(key)));
+  await page.evaluate(() => sessionStorage.clear());
+  await page.clock.resume();
+  await page.reload();
+  await page.getByTestId('input-vcc').waitFor();
+  await page.clock.pauseAt(7200e3);
+  expect((await walk(page, SEED, 150)).trail).toEqual(trail);
 });

@@ -9,7 +9,9 @@ import { standardValues } from '../../src/data/values/series';
 import { circuit, errorPct, logUniform, pickFrom } from '../support/circuits';
 import { simulate } from '../support/ngspice';
 
-const random = randomLcg(Number(process.env.SEED ?? 555));
+let random;
+beforeEach(() => void (random = randomLcg(Number(process.env.SEED ?? 555))));
+
 const within = (share) => 1 + share * (2 * random() - 1);
 const TOLERANCES = { ceramic: 0.2, film: 0.1, electrolytic: 0.2 };
 const RUNS = 12;
