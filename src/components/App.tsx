@@ -65,8 +65,8 @@ export function App({ services }: { readonly services: Services }): ReactNode {
                 <UnitKeysProvider>
                   <Guarded>
                     <Launch />
+                    <Toasts />
                   </Guarded>
-                  <Toasts />
                 </UnitKeysProvider>
               </TapGuardProvider>
             </WordsProvider>

@@ -39,8 +39,9 @@ export interface Topology {
   readonly resistors: readonly ResistorName[];
   /** Set where the pot is part of the circuit, and names the resistors that may then be left out. */
   readonly ownPot?: { readonly optional: readonly ResistorName[] };
-  /** Circuits that share this object keep their parts when the user switches between them. */
   readonly defaults: Parts;
+  /** Circuits of one family differ only around the timing parts, which come along when the user switches. */
+  readonly family?: CircuitId;
   readonly ohms: (parts: Parts) => Resistances;
   readonly paths: Paths;
   /** C is fed from the output, so the output's level and resistance set the timing. */
@@ -49,7 +50,9 @@ export interface Topology {
   readonly dumpsCharge?: boolean;
   /** The output is meant to be averaged. */
   readonly filtered?: boolean;
-  /** Set where a long trigger holds the output high, and names the circuit that cures it. */
+  /** A long trigger holds the output high. */
+  readonly triggerHolds?: boolean;
+  /** The circuit to offer when it does. */
   readonly heldTriggerCure?: CircuitId;
   /** The time constant with which TRIG recovers while the trigger is still low. */
   readonly triggerRecovery?: (circuit: Circuit) => number;
@@ -60,19 +63,21 @@ export interface Topology {
   readonly network: (circuit: Circuit) => Network;
 }
 
+/** The control voltage, and how long a monostable's trigger lasts. */
+export type OptionalInput = 'vctl' | 'trigger';
+
 /** Everything about a circuit but its timing parts. */
-export interface Setup {
+export interface Setup extends Readonly<Partial<Record<OptionalInput, number>>> {
   readonly topology: Topology;
   readonly chip: Chip;
   readonly half: Half;
   readonly vcc: number;
-  readonly vctl?: number;
-  /** How long a monostable's trigger lasts. */
-  readonly trigger?: number;
 }
 
 export interface Circuit extends Setup, Parts {
   readonly dielectric?: Dielectric;
   /** What a bench reading showed C to be. Real parts use it in place of `c`. */
   readonly measuredC?: number;
+  /** Set where C does not have the usual tolerance of its kind. */
+  readonly cTolPct?: number;
 }

@@ -1,5 +1,5 @@
 import type { ChipId, Half } from './chip';
-import type { CircuitId, Dielectric, Mode, PartName, ResistorName } from './circuit';
+import type { CircuitId, Dielectric, Mode, OptionalInput, PartName, ResistorName } from './circuit';
 import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
 import type { Entry, ResistorSeries, Series } from './values';
@@ -9,19 +9,28 @@ export type Outcome<Value, Field extends string = string> =
   | { readonly kind: 'incomplete' | 'invalid' | 'waiting'; readonly field: Field }
   | { readonly kind: 'ready'; readonly value: Value };
 
-export type CircuitField = PartName | 'wiper' | 'vctl' | 'trigger';
+export type CircuitField = PartName | 'wiper' | OptionalInput;
 export type DesignerField = CircuitField | 'vcc';
 export type ToleranceField = Exclude<keyof Tolerances, 'tcCBothWays'>;
 
 /** Only the fields that the user set. The rest follow the capacitor's kind, or a fixed default. */
 export type ToleranceForm = Readonly<Partial<Record<ToleranceField, Entry>>>;
 
+/** All that one circuit owns. `data/forms/lifetimes.ts` says when each thing ends. */
 export interface CircuitForm extends Readonly<Record<CircuitField, Entry>> {
   readonly potOn: ResistorName;
   readonly series: Series;
   readonly tolerances: ToleranceForm;
   readonly dielectric?: Dielectric;
   readonly measuredC?: number;
+  /** While C is being typed, empty or wrong: the value that it had before. */
+  readonly formerC?: number;
+  readonly lead: Answer;
+  readonly solve: SolveForm;
+  readonly goal?: GoalForm;
+  readonly reading: SignalForm;
+  /** How often the circuit has been replaced as a whole. */
+  readonly generation: number;
   /** The design that this circuit was last saved as or loaded from. */
   readonly designId?: string;
 }
@@ -31,7 +40,6 @@ export interface DesignerForm {
   readonly chipId: ChipId;
   readonly half: Half;
   readonly vcc: Entry;
-  readonly lead: Answer;
   /** The circuit chosen on each tab. */
   readonly tabs: Readonly<Record<Mode, CircuitId>>;
   readonly circuits: Readonly<Record<CircuitId, CircuitForm>>;
@@ -54,10 +62,14 @@ export interface ReverseForm extends SignalForm {
   readonly junkboxOnly: boolean;
 }
 
-export interface SolveForm extends SignalForm {
-  readonly goal: 'value' | 'range';
+/** What the user wants of a circuit. */
+export interface GoalForm extends SignalForm {
+  readonly kind: 'value' | 'range';
   /** The other end of a range. */
   readonly end: Entry;
+}
+
+export interface SolveForm extends GoalForm {
   /** Until one is chosen, the circuit's usual one. */
   readonly part?: PartName;
   readonly changesC: boolean;
@@ -68,8 +80,6 @@ export interface SolveForm extends SignalForm {
 export interface Work {
   readonly designer: DesignerForm;
   readonly reverse: ReverseForm;
-  readonly solve: SolveForm;
-  readonly reading: SignalForm;
 }
 
 export interface CapacitorForm {

@@ -1,5 +1,7 @@
 import type { ChipId, Half } from './chip';
 import type { CircuitId, Dielectric, Mode, ResistorName } from './circuit';
+import type { DesignerForm, ReverseForm, SignalForm, SolveForm } from './forms';
+import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
 import type { Series, UnitStyle } from './values';
 
@@ -16,7 +18,7 @@ export interface Design {
   readonly series: Series;
   /** The control voltage, in any circuit. */
   readonly pwmControl?: number;
-  /** Absent for the circuit that the tab opens on. */
+  /** Absent for `classic`, `mono` and `diode`. */
   readonly circuit?: CircuitId;
   readonly pot?: number;
   readonly potOn?: ResistorName;
@@ -27,6 +29,8 @@ export interface Design {
   readonly measuredC?: number;
   /** Only those that the user set. */
   readonly tolerances?: Partial<Tolerances>;
+  /** Absent for the formula. */
+  readonly lead?: Answer;
   readonly createdAt: number;
   readonly updatedAt: number;
 }
@@ -57,4 +61,12 @@ export type StorageTrouble = 'unreadable' | 'damaged' | 'writeFailed' | 'full';
 export interface RecordSet<Item> {
   readonly records: readonly Item[];
   readonly foreign: readonly unknown[];
+}
+
+/** The work as any release stored it. Format 1.1 had one lead, one Solve form and one reading for all circuits. */
+export interface StoredWork {
+  readonly designer?: DesignerForm & { readonly lead?: Answer };
+  readonly reverse?: ReverseForm;
+  readonly solve?: Omit<SolveForm, 'kind'> & { readonly goal: SolveForm['kind'] };
+  readonly reading?: SignalForm;
 }

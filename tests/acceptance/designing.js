@@ -1,4 +1,4 @@
-import { appears, chooseCircuit, figure, fill, open } from './steps';
+import { appears, chooseCircuit, chooseKind, figure, fill, keyIn, open } from './steps';
 
 /** The Designer, its graph, and the Waveform screen. */
 export const designing = (expect) => ({
@@ -85,6 +85,37 @@ export const designing = (expect) => ({
     expect(await app.value('input-c')).toBe('4.7 µF');
     await app.tap('unit-pF');
     expect(await app.value('input-c')).toBe('4.7 nF');
+  },
+
+  async 'a value keyed as it is printed loses no digit'(launch) {
+    const app = await launch();
+    await app.tap('tab-mono', 'more');
+    for (const [field, keys, shown] of [
+      ['r1', '4 kΩ 7', '4.7 kΩ'],
+      ['r1', '3 kΩ 3 kΩ', '3.3 kΩ'],
+      ['r1', '47 MΩ 4 . 7 kΩ', '4.7 kΩ'],
+      ['r1', '10 kΩ 2 . 2 kΩ', '2.2 kΩ'],
+      ['r1', '1 MΩ 0 5', '1.05 MΩ'],
+      ['r1', '4 Ω 7', '4.7 Ω'],
+      ['c', '4 nF 7', '4.7 nF'],
+      ['c', '2 µF 2', '2.2 µF'],
+      ['trigger', '1 min 3 0 s', '90 s'],
+    ]) {
+      await keyIn(app, `input-${field}`, ...keys.split(' '));
+      await app.leave(`input-${field}`);
+      expect([keys, await app.value(`input-${field}`)]).toEqual([keys, shown]);
+    }
+  },
+
+  async 'a half-typed value comes back from a restart with its unit'(launch) {
+    const app = await launch();
+    await chooseKind(app, 'tantalum');
+    await app.type('input-c', '0.1');
+    await app.restart();
+    expect([await app.value('input-c'), await app.text('capacitor-note')]).toEqual([
+      '100 nF',
+      'Ceramic ±20 %',
+    ]);
   },
 
   async 'a new design leaves no wiper behind'(launch) {
@@ -193,7 +224,7 @@ export const designing = (expect) => ({
     expect(await app.text('warning-headroom')).toContain('TLC555');
     await fill(app, { vcc: '9', r1: '1M', c: '4.7' });
     expect(await app.has('warning-capacitor-leakage')).toBe(true);
-    await app.tap('more', 'kind-film');
+    await chooseKind(app, 'film');
     expect([await app.has('warning-capacitor-leakage'), await app.text('spread')]).toEqual([
       false,
       expect.stringContaining('±10 %'),

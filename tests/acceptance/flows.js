@@ -1,8 +1,10 @@
 import { designing } from './designing';
 import { finding } from './finding';
+import { owning } from './owning';
 import { pro } from './pro';
 import { saving } from './saving';
+import { undoing } from './undoing';
 
 /** Behaviour beyond the acceptance checks, on the same three platforms. */
 export const flows = (expect) =>
-  Object.assign({}, ...[designing, finding, saving, pro].map((group) => group(expect)));
+  Object.assign({}, ...[designing, finding, owning, undoing, saving, pro].map((group) => group(expect)));

@@ -94,8 +94,8 @@ export const saving = (expect) => ({
     expect([await app.text('circuit-picker'), await app.text('formula-duty')]).toEqual(['Dimmer', '20.79 %']);
     expect(await left()).toEqual(['38 kHz', '12 V', '4k7x']);
     await app.tap('open-menu', 'new-design');
-    expect(await left()).toEqual(['1 kHz', '9 V', '10 kΩ']);
-    await app.tap('undo');
+    expect(await left()).toEqual(['38 kHz', '12 V', '10 kΩ']);
+    await app.tap('undo-edit');
     expect(await left()).toEqual(['38 kHz', '12 V', '4k7x']);
   },
 
@@ -124,6 +124,73 @@ export const saving = (expect) => ({
     await app.until(async () => expect(await app.stored('designs')).toMatchObject(names));
   },
 
+  async 'the update key names its design, and a new name makes Save as new the main key'(launch) {
+    const app = await launch({ stored: { designs: [design(0, { name: 'Clock', lead: 'real' })] } });
+    await open(app, 'history');
+    expect(await app.text('history-row')).toContain('Real parts 6.');
+    await app.tap('history-row');
+    expect(await app.label('graph')).toMatch(/^Real parts/);
+    await app.tap('save');
+    expect(await app.text('save-update')).toBe('Update “Clock”');
+    await app.type('input-name', 'Buzzer');
+    await app.submit('input-name');
+    await app.until(async () =>
+      expect(await app.stored('designs')).toMatchObject([
+        { name: 'Clock' },
+        { name: 'Buzzer', lead: 'real' },
+      ]),
+    );
+  },
+
+  async 'a name suggested in Spanish is still a suggestion in English'(launch) {
+    const app = await launch({ stored: { designs: [design(0, { name: 'Astable 6,87 Hz (fórmula)' })] } });
+    await open(app, 'history');
+    await app.tap('history-row');
+    await fill(app, { c: '1' });
+    await app.tap('save');
+    expect(await app.value('input-name')).toBe('Astable 68.7 Hz (formula)');
+  },
+
+  async 'a deletion undone past the free limit loses nothing, and the count says so'(launch) {
+    const app = await launch({ stored: { designs: designs(5) } });
+    await open(app, 'history');
+    await app.tap('history-more', 'history-delete', 'back', 'save', 'save-confirm', 'undo');
+    await open(app, 'history');
+    expect(await app.texts('history-row')).toHaveLength(6);
+    expect(await app.text('list')).toContain('You have 6 designs, and all are kept');
+  },
+
+  async 'a restore names what differs, asks once, and applies the default chip'(launch) {
+    const app = await launch({ stored: { designs: designs(1), junkcaps: [capacitor(1e-7)] } });
+    const file = { designs: [design(0, { r2: 22e3 })], junkcaps: [capacitor(1e-7, 9)] };
+    const backup = JSON.stringify({
+      ...file,
+      app: 'timer-555-calculator',
+      settings: { defaultChipId: 'TLC555' },
+      damaged: {},
+    });
+    const held = async () => ({
+      designs: await app.stored('designs'),
+      junkcaps: await app.stored('junkcaps'),
+    });
+    await open(app, 'settings');
+    for (const [choice, expected, said] of [
+      ['keep', await held(), 'Kept as they are here: 2'],
+      ['take', file, 'Replaced from the file: 2'],
+    ]) {
+      await app.pick('restore-backup', backup);
+      await appears(app, 'restore-conflict');
+      expect((await app.texts('restore-conflict')).join()).toMatch(
+        /Design 0.*10 kΩ.*22 kΩ.*100 nF.*1 in stock.*9 in stock/,
+      );
+      await app.tap(`restore-${choice}`);
+      await app.until(async () => expect(await app.text('toast-restored')).toContain(said));
+      expect(await held()).toEqual(expected);
+    }
+    await app.tap('back');
+    expect(await app.text('chip-picker')).toBe('TLC555');
+  },
+
   async 'two deleted designs are named, and both come back'(launch) {
     const app = await launch({ stored: { designs: designs(2) } });
     await open(app, 'history');
@@ -140,7 +207,7 @@ export const saving = (expect) => ({
     await open(app, 'history');
     await app.tap('history-row', 'tab-astable');
     expect(await app.label('bands-r2')).toBe('green-brown-red-gold');
-    await app.tap('undo');
+    await app.tap('undo-edit');
     expect(await app.value('input-vcc')).toBe('9 V');
     await app.tap('tab-mono');
     expect([await app.value('input-r1'), await app.has('open-design')]).toEqual(['100 kΩ', false]);

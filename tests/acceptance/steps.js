@@ -4,6 +4,19 @@ export const chooseChip = (app, chip) => app.tap('chip-picker', `chip-${chip}`);
 
 export const chooseCircuit = (app, id) => app.tap('circuit-picker', `circuit-${id}`);
 
+export const chooseKind = (app, kind) => app.tap('kind-picker', `kind-${kind}`);
+
+export const redo = (app) => app.tap('open-menu', 'redo-edit');
+
+/** Digits and unit keys in turn, as on a keypad. The first digits replace what the field held. */
+export async function keyIn(app, id, first, ...keys) {
+  await app.type(id, first);
+  for (const key of keys) {
+    if (/^[\d.,]$/.test(key)) await app.type(id, (await app.value(id)) + key);
+    else await app.tap(`unit-${key}`);
+  }
+}
+
 export async function enter(app, id, text) {
   await app.type(id, text);
   await app.leave(id);
@@ -75,7 +88,7 @@ export async function tour(app, look) {
     await app.tap(`tab-${mode}`);
     await look(mode);
   }
-  for (const sheet of ['chip-picker', 'circuit-picker', 'open-menu', 'save']) {
+  for (const sheet of ['chip-picker', 'circuit-picker', 'kind-picker', 'open-menu', 'save']) {
     await app.tap(sheet);
     await look(sheet);
     await app.tap('close');

@@ -83,6 +83,7 @@ export async function launch({
       getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/picked' }] });
       await tap(id);
     },
+    submit: (id) => fire(id, 'submitEditing'),
     focus: (id) => fire(id, 'focus'),
     leave: (id) => fire(id, 'blur'),
     has: async (id) => all(id).length > 0,

@@ -87,6 +87,7 @@ test('saving as new after a failed update makes a second design', async () => {
   const writes = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
   await app.tap('save', 'save-update');
   await appears(app, 'toast-writeFailed');
+  expect(await app.has('toast-updated')).toBe(false);
   writes.mockRestore();
   await app.tap('save');
   await app.type('input-name', 'Copy');
@@ -103,10 +104,22 @@ test('Undo brings back a part and a reading, even while a field is being typed i
   await open(app, 'history');
   await app.tap('history-row');
   await app.type('input-r1', '22');
-  await app.tap('undo', 'open-measured');
+  await app.tap('undo-edit', 'undo-edit', 'tab-mono', 'open-measured');
   expect(await app.value('measured-value')).toBe('1.2 s');
   await app.tap('back', 'tab-astable');
   expect(await app.value('input-r1')).toBe('33 kΩ');
+});
+
+test('a list that could not be read is not called empty, and the notice goes once it is read', async () => {
+  const storage = memoryStorage({ designs: designs(2) });
+  const { getItem } = storage;
+  storage.getItem = (key) => (key === 'designs' ? Promise.reject(new Error('Busy')) : getItem(key));
+  const app = await launch({ services: { storage } });
+  await open(app, 'history');
+  expect(await app.has('history-empty')).toBe(false);
+  storage.getItem = getItem;
+  await app.tap('history-unread-action');
+  expect([(await app.texts('history-row')).length, await app.has('toast-unreadable')]).toEqual([2, false]);
 });
 
 test('a screen that throws offers a way back, and loses nothing', async () => {

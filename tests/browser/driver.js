@@ -41,6 +41,7 @@ export async function launchIn(page, url, { stored = {}, billing = {} } = {}) {
         buffer: Buffer.from(contents),
       });
     },
+    submit: (id) => one(id).press('Enter'),
     focus: (id) => one(id).focus(),
     leave: (id) => one(id).blur(),
     has: async (id) => (await all(id).count()) > 0,

@@ -45,6 +45,9 @@ test('a wheel takes 12 points for each value, and scrolling from it is only a sc
   );
   await app.until(async () => expect((await middleOf(page, 'slider-r2'))[1]).toBeLessThan(y - 40));
   expect(await app.value('input-r2')).toBe('13 kΩ');
+  // The whole turn was one step.
+  await app.tap('undo-edit', 'undo-edit');
+  expect(await app.value('input-r2')).toBe('10 kΩ');
 });
 
 test('the dimmer’s slider is its wiper, and the graph follows it', async ({ page, launch }) => {
@@ -115,10 +118,22 @@ test('the second of two quick taps does nothing on what opened', async ({ page, 
   await app.tap('close', 'back');
   await open(app, 'reverse');
   await doubleTapOver('down-c', 'reverse-row', async () => {
-    await app.tap('dismiss');
+    await app.tap('undo-edit');
     await open(app, 'reverse');
   });
   expect(await app.text('toast-applied')).toContain(`C ${await app.value('input-c')}.`);
+});
+
+test('a double tap on a toast’s Undo is one undo, and reaches nothing under it', async ({ page, launch }) => {
+  const app = await launch({ stored: { designs: designs(2) } });
+  await open(app, 'history');
+  await app.tap('history-more', 'history-delete', 'history-more', 'history-delete', 'back');
+  for (const count of [1, 2]) {
+    await page.getByTestId('undo').hover();
+    await page.mouse.dblclick(...(await middleOf(page, 'undo')), { delay: 20 });
+    await app.until(async () => expect(await app.stored('designs')).toHaveLength(count));
+  }
+  await expect(page.getByTestId('undo-edit')).toBeDisabled();
 });
 
 test('a swipe deletes with undo, a long press renames, and the keyboard loads', async ({ page, launch }) => {

@@ -1,6 +1,7 @@
-import { backupOf, restoreBackup } from '../../src/data/saved/backup';
+import { backupOf } from '../../src/data/saved/backup';
 import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
 import { createPersistedStore } from '../../src/data/saved/persistedStore';
+import { openBackup, restoreBackup } from '../../src/data/saved/restore';
 import released from '../fixtures/stored-1.1.json';
 import { memoryStorage } from '../support/memoryStorage';
 import { design, designs, PRO } from '../support/records';
@@ -16,7 +17,8 @@ async function phone(stored) {
     storage,
     backUp: async () => (await backupOf(kept, storage, 0)).contents,
     async restore(text, bytes = text.length) {
-      const result = await restoreBackup({ bytes, text: async () => text }, kept, storage);
+      const opened = await openBackup({ bytes, text: async () => text }, kept);
+      const result = opened.backup ? await restoreBackup(opened, 'keep', kept, storage) : opened;
       await Promise.all(stores.map((persisted) => persisted.stored()));
       return result;
     },
@@ -39,13 +41,16 @@ test.each([
 ])('a backup %s restores whole, and a second time adds nothing', async (_, mangle) => {
   const text = mangle(await (await phone(OLD)).backUp());
   const fresh = await phone({ settings: PRO });
-  expect(await fresh.restore(text)).toEqual({
-    kind: 'restored',
+  expect(await fresh.restore(text)).toMatchObject({
     designs: released.designs.length,
     capacitors: released.junkcaps.length,
-    left: 0,
+    left: { limit: 0, foreign: 1 },
   });
-  expect(await fresh.restore(text)).toEqual({ kind: 'restored', designs: 0, capacitors: 0, left: 0 });
+  expect(await fresh.restore(text)).toMatchObject({
+    designs: 0,
+    capacitors: 0,
+    left: { kept: 0, settings: 0 },
+  });
   expect(['designs', 'junkcaps', 'settings'].map(fresh.storage.json)).toEqual([
     OLD.designs,
     OLD.junkcaps,
@@ -61,7 +66,10 @@ test('a restore never grants Pro, overwrites nothing, and says what the free lim
   for (const language of ['system', 'es']) {
     const free = await phone({ designs: [mine], settings: { language } });
     const result = await free.restore(JSON.stringify({ ...backup, settings: { ...PRO, language: 'en' } }));
-    expect(result).toMatchObject({ designs: 4, left: 3 });
+    expect(result).toMatchObject({
+      designs: 4,
+      left: { limit: 3, kept: 1, settings: language === 'es' ? 1 : 0 },
+    });
     expect(free.storage.json('designs')).toEqual([mine, ...designs(8).slice(4)]);
     expect(free.storage.json('settings')).toMatchObject({ language: language === 'es' ? 'es' : 'en' });
     expect(free.storage.json('settings').isPro).toBeFalsy();
@@ -78,11 +86,11 @@ test.each([
 ])('the file %j is refused, and changes nothing', async (text) => {
   const { storage, restore } = await phone({ designs: designs(1) });
   const before = [...storage.map];
-  expect(await restore(text)).toEqual({ kind: 'notBackup' });
+  expect(await restore(text)).toEqual('notBackup');
   expect([...storage.map]).toEqual(before);
 });
 
 test('a file over 5 MB is refused by its size alone', async () => {
   const { backUp, restore } = await phone();
-  expect(await restore(await backUp(), 5_000_001)).toEqual({ kind: 'tooLarge' });
+  expect(await restore(await backUp(), 5_000_001)).toEqual('tooLarge');
 });

@@ -230,7 +230,7 @@ test.each([
   ['+-30', 'tempco', '±30 ppm/°C'],
   ['10kk', 'resistance', '10kk'],
 ])('%s as a %s rests as %s', (text, quantity, rested) => {
-  expect(settledEntry({ text, mark: '.' }, ruleFor(quantity), (value) => value).text).toBe(rested);
+  expect(settledEntry({ text, mark: '.' }, ruleFor(quantity)).text).toBe(rested);
 });
 
 test('a unit key takes the number from any text', () => {

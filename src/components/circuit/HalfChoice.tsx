@@ -17,7 +17,7 @@ export function HalfChoice(): ReactNode {
         label={t('chip.half')}
         options={HALVES}
         value={value}
-        onChange={(half) => designer.setState({ half })}
+        onChange={(half) => designer.edit((form) => ({ ...form, half }))}
       />
     )
   );

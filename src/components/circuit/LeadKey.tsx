@@ -1,18 +1,20 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { drawTraceKey } from '../../data/drawings/traceKey';
+import { circuitFormOf } from '../../data/forms/designer';
+import { withOwn } from '../../data/forms/edits';
+import { resultsOf } from '../../data/forms/results';
 import type { Answer } from '../../types/timer';
 import { Picture } from '../controls/Picture';
 import { SMALL, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
-import { resultsOf } from '../state/results';
 
 export const ANSWERS = ['formula', 'real'] as const;
 
 export const useLeads = (answer: Answer): boolean =>
-  useDesigner((form) => (resultsOf(form).scope?.lead.answer ?? form.lead) === answer);
+  useDesigner((form) => (resultsOf(form).scope?.lead.answer ?? circuitFormOf(form).lead) === answer);
 
 /** An answer's name, with a sample of its trace while that is on the graph. A tap makes it lead. */
 export function LeadKey({ answer, children }: PropsWithChildren<{ readonly answer: Answer }>): ReactNode {
@@ -25,7 +27,7 @@ export function LeadKey({ answer, children }: PropsWithChildren<{ readonly answe
       testID={`lead-${answer}`}
       role="radio"
       aria-checked={leads}
-      onPress={() => designer.setState({ lead: answer })}
+      onPress={() => designer.edit((form) => withOwn(form, { lead: answer }))}
       className="min-h-11 flex-1 justify-center active:opacity-60"
     >
       <View className="flex-row items-center gap-2">

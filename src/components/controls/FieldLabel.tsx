@@ -14,7 +14,7 @@ const MOST_CHARACTERS = 18;
 export function FieldLabel({ label, echo, children }: PropsWithChildren<FieldLabelProps>): ReactNode {
   const givesWay = echo?.text && label.length > 3 && label.length + echo.text.length > MOST_CHARACTERS;
   return (
-    <View className="min-h-5 flex-row items-center gap-x-2">
+    <View className="min-h-5 flex-row items-end gap-x-2">
       {!givesWay && (
         <Txt size="small" bold className={label.length > 3 ? 'shrink' : ''}>
           {label}

@@ -5,8 +5,8 @@ import { problemText } from '../../data/locales/problemText';
 import type { Words } from '../../data/locales/words';
 import { fromKeypad, readField, ruleFor, settledEntry, textUnder, typedEntry } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
-import { numberIn } from '../../data/values/parse';
 import { snap } from '../../data/values/series';
+import { type KeyPress, numberForKey, typedAfterKey } from '../../data/values/unitKey';
 import type { Entry, FieldRule, ParseResult, Series, Unit } from '../../types/values';
 import { Field, type FieldProps } from './Field';
 import { useUnitKeys } from './UnitKeys';
@@ -19,7 +19,8 @@ export interface NumberFieldProps extends Pick<
 > {
   readonly entry: Entry;
   readonly rule: FieldRule;
-  readonly onChange: (entry: Entry) => void;
+  /** `visit` is the same object until the user leaves the field. */
+  readonly onChange: (entry: Entry, visit: object) => void;
   readonly series?: Series;
   /** Whether an empty field is an error. */
   readonly required?: boolean;
@@ -50,7 +51,7 @@ function readAs(
 
 /** At rest it shows its value as people write it. Only typing changes it, so a visit never does. */
 export function NumberField({
-  entry,
+  entry: held,
   rule,
   onChange,
   series = 'none',
@@ -61,6 +62,8 @@ export function NumberField({
   const words = useWords();
   const { mark } = words.style;
   const keys = useUnitKeys();
+  // Text that was never left, as when the app was closed on it, gets its unit here.
+  const entry = held.draft ? held : settledEntry(held, rule);
   const parsed = readField(entry, rule);
   const inForce = ruleFor(entry, rule);
   const text = textUnder(entry, mark);
@@ -68,16 +71,20 @@ export function NumberField({
   const problem = parsed.kind === 'problem' ? parsed.problem : undefined;
   const wrong = !waiting && (problem || (required && parsed.kind === 'empty'));
 
-  const settled = (typed: Entry): Entry => settledEntry(typed, rule, (value) => snap(value, series));
-  // A key rewrites 4700 as 4.7 kΩ. A second key corrects the first, so it applies to 4700 too.
-  const keyed = useRef<{ readonly number: string; readonly result: Entry }>(undefined);
-  const onUnit = useStable(({ symbol }: Unit): void => {
-    const number = keyed.current?.result === entry ? keyed.current.number : numberIn({ text, mark });
+  const visit = useRef<{ lastKey?: KeyPress }>({});
+  const change = (changed: Entry): void => onChange(changed, visit.current);
+  const onUnit = useStable((unit: Unit): void => {
+    const number = numberForKey({ ...entry, text, mark }, unit, rule, visit.current.lastKey);
     if (!number) return;
-    keyed.current = { number, result: settled({ text: `${number} ${symbol}`, mark }) };
-    onChange(keyed.current.result);
+    const keyed = settledEntry({ text: `${number} ${unit.symbol}`, mark }, rule, series);
+    visit.current.lastKey = { number, text: textUnder(keyed, mark) };
+    change(keyed);
   });
-  const stopWaiting = useStable(() => onChange({ ...entry, draft: 'typed' }));
+  const onText = (typed: string): void => {
+    const plain = { text: fromKeypad(typed, words.region.mark, mark), mark };
+    change(typedEntry(typedAfterKey(plain, rule, visit.current.lastKey), mark, rule));
+  };
+  const stopWaiting = useStable(() => change({ ...entry, draft: 'typed' }));
   useEffect(() => {
     if (!waiting) return undefined;
     const timer = setTimeout(stopWaiting, PAUSE_MS);
@@ -86,8 +93,8 @@ export function NumberField({
 
   const leave = useStable((): void => {
     if (keys.getState()?.onUnit === onUnit) keys.setState(undefined, true);
-    keyed.current = undefined;
-    if (entry.draft) onChange(settled(entry));
+    if (entry.draft) change(settledEntry(entry, rule, series));
+    visit.current = {};
   });
   // A field that is taken off the screen is never told that it lost focus.
   useEffect(() => leave, [leave]);
@@ -96,7 +103,7 @@ export function NumberField({
     <Field
       {...field}
       value={text}
-      onChangeText={(typed) => onChange(typedEntry(fromKeypad(typed, words.region.mark, mark), mark, rule))}
+      onChangeText={onText}
       onEnter={() => {
         keys.setState({ units: rule.units ?? [], onUnit }, true);
         onEnter?.();

@@ -17,6 +17,8 @@ interface SheetProps {
    * measures a field before the keyboard opens, and would scroll it away if the keyboard then lifted it.
    */
   readonly holds?: 'text' | 'numbers';
+  /** What is typed applies at once, so closing it cancels nothing. */
+  readonly live?: boolean;
   /** Focused once the sheet is up. `autoFocus` comes too early on Android, and selects nothing on iOS. */
   readonly firstField?: RefObject<TextInput | null>;
 }
@@ -27,6 +29,7 @@ export function Sheet({
   title,
   onClose,
   holds,
+  live,
   firstField,
   children,
 }: PropsWithChildren<SheetProps>): ReactNode {
@@ -66,7 +69,7 @@ export function Sheet({
               <IconButton
                 testID="close"
                 icon="close"
-                label={t(holds ? 'action.cancel' : 'action.close')}
+                label={t(holds && !live ? 'action.cancel' : 'action.close')}
                 onPress={onClose}
               />
             </View>

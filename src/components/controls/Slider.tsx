@@ -8,23 +8,31 @@ import { useStable } from './useStable';
 
 const THUMB = 22;
 
+/** `drag` is the same object for all the moves of one drag. */
+type OnMove = (to: number, drag?: object) => void;
+
+function sliding(testID: string, seek: OnMove): ReturnType<typeof Gesture.Race> {
+  let drag = {};
+  return Gesture.Race(
+    sidewaysDrag(testID)
+      .onStart(() => void (drag = {}))
+      .onUpdate(({ x }) => seek(x, drag)),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(8)
+      .onStart(({ x }) => seek(x)),
+  );
+}
+
 /** A thumb on a track, for something with two ends. A sideways drag or a tap moves it. */
-export function Slider({
-  onChange,
-  ...adjusted
-}: Adjusted & { readonly onChange: (stop: number) => void }): ReactNode {
+export function Slider({ onChange, ...adjusted }: Adjusted & { readonly onChange: OnMove }): ReactNode {
   const { testID, stop, last } = adjusted;
   const [{ width }, onLayout] = useSize((window) => ({ width: window.width / 2, height: 0 }));
-  const moveTo = (wanted: number): void => onChange(clamp(Math.round(wanted), 0, last));
-  const seek = useStable(({ x }: { x: number }) => moveTo((last * (x - THUMB / 2)) / (width - THUMB)));
-  const gesture = useMemo(
-    () =>
-      Gesture.Race(
-        sidewaysDrag(testID).onUpdate(seek),
-        Gesture.Tap().runOnJS(true).maxDistance(8).onStart(seek),
-      ),
-    [testID, seek],
+  const moveTo: OnMove = (wanted, drag) => onChange(clamp(Math.round(wanted), 0, last), drag);
+  const seek = useStable((x: number, drag?: object) =>
+    moveTo((last * (x - THUMB / 2)) / (width - THUMB), drag),
   );
+  const gesture = useMemo(() => sliding(testID, seek), [testID, seek]);
   return (
     <Adjustable
       {...adjusted}

@@ -35,9 +35,12 @@ function createTapGuard(): Guard {
 
 const GuardContext = createContext<Guard | undefined>(undefined);
 
+/** Gives the way to make a second tap in the place of the last one do nothing. */
+export const useShield = (): (() => void) => use(GuardContext)!.raise;
+
 /** For a screen or sheet: when it comes or goes under a finger, a second tap in that place does nothing. */
 export function useTapGuard(): void {
-  const { raise } = use(GuardContext)!;
+  const raise = useShield();
   useLayoutEffect(() => {
     raise();
     return raise;

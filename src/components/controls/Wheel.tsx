@@ -30,22 +30,22 @@ const RIDGED: Drawing = {
 };
 const FACE = <Picture drawing={RIDGED} />;
 
-function turning(testID: string, onStep: (steps: number) => void): ReturnType<typeof sidewaysDrag> {
-  let turned = 0;
+/** `drag` is the same object for all the steps of one turn. */
+type OnStep = (steps: number, drag?: object) => void;
+
+function turning(testID: string, onStep: OnStep): ReturnType<typeof sidewaysDrag> {
+  let drag = { turned: 0 };
   return sidewaysDrag(testID)
-    .onStart(() => void (turned = 0))
+    .onStart(() => void (drag = { turned: 0 }))
     .onUpdate(({ translationX }) => {
-      const steps = Math.round(translationX / PITCH) - turned;
-      turned += steps;
-      if (steps !== 0) onStep(steps);
+      const steps = Math.round(translationX / PITCH) - drag.turned;
+      drag.turned += steps;
+      if (steps !== 0) onStep(steps, drag);
     });
 }
 
 /** A thumbwheel. It turns by the distance dragged, so touching it never makes a value jump. */
-export function Wheel({
-  onStep,
-  ...adjusted
-}: Adjusted & { readonly onStep: (steps: number) => void }): ReactNode {
+export function Wheel({ onStep, ...adjusted }: Adjusted & { readonly onStep: OnStep }): ReactNode {
   const step = useStable(onStep);
   const gesture = useMemo(() => turning(adjusted.testID, step), [adjusted.testID, step]);
   return (

@@ -20,7 +20,7 @@ export function ChipSheet({
   const { t, style } = useWords();
   const { designer } = useAppState().forms;
   const choose = (chipId: ChipId): void => {
-    designer.setState({ chipId });
+    designer.edit((form) => ({ ...form, chipId }));
     onClose();
   };
   return (

@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { circuitFormOf, circuitIdOf, entryAt, rulesOf, topologyOf } from '../../data/forms/designer';
-import { showing, withEntry } from '../../data/forms/edits';
+import { circuitFormOf, entryAt, rulesOf, topologyOf } from '../../data/forms/designer';
+import { withEntry } from '../../data/forms/edits';
 import { WIPER } from '../../data/forms/rules';
 import { snappingFor } from '../../data/forms/stops';
 import { fieldLabel } from '../../data/locales/names';
@@ -47,7 +47,6 @@ interface CircuitFieldProps extends Partial<
 export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode {
   const { forms, view } = useAppState();
   const { label, entry, rule, series } = useFieldState(field);
-  const id = useDesigner(circuitIdOf);
   const input = useRef<TextInput>(null);
   const wanted = useStore(view.store, (state) => state.wanted === field);
   useEffect(() => {
@@ -56,15 +55,11 @@ export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode 
     view.store.setState({ wanted: undefined });
   }, [wanted, view]);
 
-  // A field settles as it leaves the screen, when another circuit may already have been chosen.
-  const onChange = (changed: Entry): void =>
-    forms.designer.setState((form) => {
-      const own = showing(form, id);
-      // An Undo may have put another value there since.
-      if (!changed.draft && entryAt(own, field) !== entry) return form;
-      const { vcc, circuits } = withEntry(own, field, changed);
-      return { vcc, circuits };
-    });
+  function onChange(changed: Entry, visit: object): void {
+    // A field settles as it leaves the screen, when the store has already done so and moved on.
+    if (changed.draft || entryAt(forms.designer.getState(), field) === entry)
+      forms.designer.edit((form) => withEntry(form, field, changed), visit);
+  }
 
   return (
     <NumberField

@@ -40,7 +40,7 @@ export function CircuitSheet({
             role="radio"
             aria-checked={topology === chosen}
             onPress={() => {
-              designer.setState((form) => withTopology(form, topology.id));
+              designer.edit((form) => withTopology(form, topology.id));
               onClose();
             }}
           >

@@ -24,7 +24,7 @@ function SeriesChoice(): ReactNode {
       options={SERIES_CHOICES}
       value={useDesigner((form) => circuitFormOf(form).series)}
       name={(option) => seriesName(option, words)}
-      onChange={(series) => designer.setState((form) => withOwn(form, { series }))}
+      onChange={(series) => designer.edit((form) => withOwn(form, { series }))}
     />
   );
 }
@@ -33,7 +33,9 @@ function SeriesChoice(): ReactNode {
 export function Controls({ topology }: { readonly topology: Topology }): ReactNode {
   const { resistors, ownPot } = topology;
   // A wiper is what gets turned, so it comes first. One added just now stays under its pot, so that nothing jumps.
-  const [wiperFirst] = useState(useDesigner(hasPot));
+  const withPot = useDesigner((form) => hasPot(form) || circuitFormOf(form).pot.draft !== undefined);
+  const [wiperFirst, setWiperFirst] = useState(withPot);
+  if (wiperFirst && !withPot) setWiperFirst(false);
   const optional = ownPot?.optional ?? [];
   const fieldsOf = (names: Topology['resistors']): ReactNode =>
     names.map((part) => <ResistorField key={part} part={part} />);

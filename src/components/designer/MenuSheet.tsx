@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon, type IconName } from '../controls/Icon';
 import { Row } from '../controls/Row';
 import { Sheet } from '../controls/Sheet';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { startAfresh } from '../state/actions';
+import { startNewDesign } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useIsPro } from '../state/hooks';
 import { type PageName, useRoutes } from '../state/routes';
 
-type Item = (PageName & IconName) | 'new';
+type Item = (PageName & IconName) | 'new' | 'redo';
 
 const GROUPS = {
-  design: ['reverse', 'new'],
+  design: ['reverse', 'new', 'redo'],
   circuit: ['schematic', 'waveform', 'tolerance', 'export'],
   library: ['history', 'junkbox'],
   app: ['guide', 'settings', 'upgrade'],
@@ -24,23 +25,29 @@ function MenuItem({ item, onClose }: { readonly item: Item; readonly onClose: ()
   const routes = useRoutes();
   const app = useAppState();
   const isPro = useIsPro();
-  const label =
+  const { history, redo } = app.forms.designer;
+  const disabled = useStore(history, ({ future }) => item === 'redo' && future.length === 0);
+  const { testID, label, act } =
     item === 'new'
-      ? t('action.newDesign')
-      : item === 'upgrade' && isPro
-        ? t('pro.title')
-        : t(`screen.${item}`);
+      ? { testID: 'new-design', label: t('action.newDesign'), act: () => startNewDesign(app) }
+      : item === 'redo'
+        ? { testID: 'redo-edit', label: t('action.redo'), act: redo }
+        : {
+            testID: `open-${item}`,
+            label: item === 'upgrade' && isPro ? t('pro.title') : t(`screen.${item}`),
+            act: () => routes.navigate(item),
+          };
   const locked = item === 'tolerance' && !isPro;
   return (
     <Row
-      testID={item === 'new' ? 'new-design' : `open-${item}`}
+      testID={testID}
+      disabled={disabled}
       aria-label={locked ? t('pro.locked', { feature: label }) : label}
       onPress={() => {
         onClose();
-        if (item === 'new') startAfresh(app);
-        else routes.navigate(item);
+        act();
       }}
-      className="min-w-[50%]"
+      className={`min-w-[50%] ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={item} ink="accent" />
       <Txt size="small">{label}</Txt>

@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { dielectricFor } from '../../data/forms/capacitor';
 import { circuitFormOf, entryAt, hasPot } from '../../data/forms/designer';
-import { withDielectric, withOwn } from '../../data/forms/edits';
+import { withOwn } from '../../data/forms/edits';
+import { OPTIONAL_INPUTS, optionalInputsOf } from '../../data/forms/optionalInputs';
+import { fieldLabel } from '../../data/locales/names';
+import type { Words } from '../../data/locales/words';
 import { refOf } from '../../data/timer/parts';
-import type { Topology } from '../../types/circuit';
+import type { OptionalInput, Topology } from '../../types/circuit';
 import type { DesignerForm } from '../../types/forms';
 import { Choice } from '../controls/Choice';
-import { DielectricChoice } from '../controls/DielectricChoice';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
@@ -41,37 +42,43 @@ function SeriesPot({ topology, withWiper }: MorePartsProps): ReactNode {
           options={topology.resistors}
           value={potOn}
           name={(resistor) => refOf(resistor, topology)}
-          onChange={(chosen) => designer.setState((form) => withOwn(form, { potOn: chosen }))}
+          onChange={(chosen) => designer.edit((form) => withOwn(form, { potOn: chosen }))}
         />
       )}
     </>
   );
 }
 
-function KindChoice(): ReactNode {
-  const { designer } = useAppState().forms;
-  const value = useDesigner((form) => dielectricFor(circuitFormOf(form).c, circuitFormOf(form).dielectric));
+function OptionalField({ name }: { readonly name: OptionalInput }): ReactNode {
+  const { t } = useWords();
+  const { restsAt } = OPTIONAL_INPUTS[name];
   return (
-    <DielectricChoice
-      id="kind"
-      value={value}
-      onChange={(kind) => designer.setState((form) => withDielectric(form, kind))}
+    <CircuitField
+      field={name}
+      placeholder={t(`field.${name}Empty`)}
+      after={restsAt && <LevelTuner field={name} restsAt={restsAt} />}
     />
   );
 }
 
-const anyInUse = (form: DesignerForm, topology: Topology): boolean =>
-  optionalFields(topology).some((field) => field !== 'wiper' && entryAt(form, field).text !== '');
+const namesInUse = (form: DesignerForm, topology: Topology, words: Words): string =>
+  optionalFields(topology)
+    .filter((field) => field !== 'wiper' && entryAt(form, field).text !== '')
+    .map((field) =>
+      (field === 'pot' ? words.t('field.pot') : fieldLabel(field, topology, words)).toLowerCase(),
+    )
+    .join(', ');
 
 /**
  * The optional parts, behind one row. It stays open through clearing the last of them.
  * The warnings come as high as they can while staying under every field, so that none moves as they come and go.
  */
 export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { store } = useAppState().view;
-  const inUse = useDesigner((form) => anyInUse(form, topology));
-  const [everUsed, setEverUsed] = useState(inUse);
+  const inUse = useDesigner((form) => namesInUse(form, topology, words));
+  const [everUsed, setEverUsed] = useState(inUse !== '');
   if (inUse && !everUsed) setEverUsed(true);
   const open = useStore(store, ({ moreOpen }) => moreOpen) ?? everUsed;
 
@@ -86,16 +93,18 @@ export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
         className="min-h-11 flex-row items-center gap-2 active:opacity-60"
       >
         <Txt size="small" ink="accent" bold className="shrink">
-          {t(topology.ownPot ? 'designer.moreWithoutPot' : 'designer.more')}
+          {inUse && !open
+            ? t('designer.inUse', { parts: inUse })
+            : t(topology.ownPot ? 'designer.moreWithoutPot' : 'designer.more')}
         </Txt>
         <Icon name={open ? 'fold' : 'open'} ink="accent" size={18} />
       </Pressable>
       {open && (
         <>
           {!topology.ownPot && <SeriesPot topology={topology} withWiper={withWiper} />}
-          <CircuitField field="vctl" placeholder={t('field.vctlEmpty')} after={<LevelTuner field="vctl" />} />
-          {topology.oneShot && <CircuitField field="trigger" placeholder={t('field.triggerEmpty')} />}
-          <KindChoice />
+          {optionalInputsOf(topology).map((name) => (
+            <OptionalField key={name} name={name} />
+          ))}
           <Warnings />
         </>
       )}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf } from '../../data/forms/designer';
+import { resultsOf } from '../../data/forms/results';
 import { isUnchanged } from '../../data/saved/designs';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useDesigner, useOpenDesign } from '../state/hooks';
-import { resultsOf } from '../state/results';
 
 /** Names the saved design that is open, and says whether it has been changed since. */
 export function OpenDesign(): ReactNode {

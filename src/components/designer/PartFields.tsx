@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { circuitFormOf, rulesOf } from '../../data/forms/designer';
-import { partText } from '../../data/locales/names';
+import { rulesOf } from '../../data/forms/designer';
 import type { ResistorName } from '../../types/circuit';
-import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useDesigner } from '../state/hooks';
 import { Bands } from './Bands';
 import { CircuitField, useFieldState } from './CircuitField';
+import { KindPicker } from './KindPicker';
 import { LevelTuner, PartTuner } from './Tuners';
 
 function ResistorBands({ part }: { readonly part: ResistorName }): ReactNode {
@@ -27,25 +26,8 @@ export function ResistorField({ part }: { readonly part: ResistorName }): ReactN
   );
 }
 
-/** The kind and the measured value, once there is either. */
-function CapacitorNote(): ReactNode {
-  const words = useWords();
-  const { t } = words;
-  const dielectric = useDesigner((form) => circuitFormOf(form).dielectric);
-  const measuredC = useDesigner((form) => circuitFormOf(form).measuredC);
-  const notes = [
-    dielectric && t(`dielectric.${dielectric}`),
-    measuredC && t('designer.measuredC', { value: partText('c', measuredC, words) }),
-  ];
-  return (
-    <Txt testID="capacitor-note" size="caption" ink={measuredC ? 'real' : 'muted'} className="ml-auto">
-      {notes.filter(Boolean).join(' · ')}
-    </Txt>
-  );
-}
-
 export function CapacitorField(): ReactNode {
-  return <CircuitField field="c" aside={<CapacitorNote />} after={<PartTuner part="c" />} />;
+  return <CircuitField field="c" aside={<KindPicker />} after={<PartTuner part="c" />} />;
 }
 
 export function PotField({ optional }: { readonly optional?: boolean }): ReactNode {
@@ -61,5 +43,5 @@ export function PotField({ optional }: { readonly optional?: boolean }): ReactNo
 }
 
 export function WiperField(): ReactNode {
-  return <CircuitField field="wiper" after={<LevelTuner field="wiper" />} />;
+  return <CircuitField field="wiper" after={<LevelTuner field="wiper" restsAt={() => 50} />} />;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { resultsOf } from '../../data/forms/results';
 import { signalOf } from '../../data/forms/signal';
 import { filterText } from '../../data/locales/resultText';
 import { leadTimes } from '../../data/timer/scope';
@@ -8,7 +9,6 @@ import { Heading, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useResults } from '../state/hooks';
-import { resultsOf } from '../state/results';
 import { useRoutes } from '../state/routes';
 
 function Filter(): ReactNode {

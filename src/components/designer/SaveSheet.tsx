@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
-import { suggestedName } from '../../data/locales/names';
-import { circuitOf, contentsOf, isSameCircuit, roomFor } from '../../data/saved/designs';
+import { isSuggestedName, suggestedName } from '../../data/locales/names';
+import { contentsOf, isSameCircuit, roomFor } from '../../data/saved/designs';
 import { newRecord, withRecord } from '../../data/saved/records';
-import { analyse } from '../../data/timer/analyse';
+import { oneLine } from '../../data/values/name';
 import type { Design } from '../../types/saved';
 import type { Analysis } from '../../types/timer';
-import { ANSWERS } from '../circuit/LeadKey';
 import { useWords } from '../controls/words';
-import { NameSheet } from '../saved/NameSheet';
+import { type NameAction, NameSheet } from '../saved/NameSheet';
 import { updateRecord } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useDesigner, useIsPro, useOpenDesign } from '../state/hooks';
@@ -30,21 +29,13 @@ export function SaveSheet({
   const isPro = useIsPro();
   const opened = useOpenDesign();
   const own = useDesigner(circuitFormOf);
-  const suggested = suggestedName(
-    analysis,
-    useDesigner((form) => form.lead),
-    words,
-  );
+  const suggested = suggestedName(analysis, own.lead, words);
   const contents = contentsOf(analysis.circuit, own);
 
-  // A name that the app suggested states a figure, and would misstate it once the circuit has changed.
-  const wasSuggested = (design: Design): boolean =>
-    ANSWERS.some((answer) => design.name === suggestedName(analyse(circuitOf(design)), answer, words));
-
-  async function store(design: Design): Promise<void> {
+  function store(design: Design): void {
     if (!designs.update(withRecord(design))) return;
-    forms.designer.setState((form) => withOwn(form, { designId: design.id }));
-    if (await designs.stored()) notices.show('saved', { name: design.name });
+    forms.designer.amend((form) => withOwn(form, { designId: design.id }));
+    designs.whenStored(() => notices.confirm('saved', design.name));
   }
 
   async function saveAsNew(name: string): Promise<void> {
@@ -59,23 +50,25 @@ export function SaveSheet({
   const update = (design: Design, name: string): void =>
     updateRecord(app, designs, [design, { ...design, ...contents, name, updatedAt: services.now() }], name);
 
+  // A name that the app suggested states a figure, and would misstate it once the circuit has changed.
+  const offered = opened && !isSuggestedName(opened.name) ? opened.name : suggested;
+
+  function actionsFor(name: string): NameAction[] {
+    const asNew = {
+      testID: 'save-confirm',
+      label: t(opened ? 'history.saveAsNew' : 'action.save'),
+      onSave: saveAsNew,
+    };
+    if (!opened) return [asNew];
+    const over = {
+      testID: 'save-update',
+      label: t('history.update', { name: opened.name }),
+      onSave: () => update(opened, name),
+    };
+    return name === oneLine(offered) ? [over, asNew] : [asNew, over];
+  }
+
   return (
-    <NameSheet
-      title={t('history.saveTitle')}
-      name={opened && !wasSuggested(opened) ? opened.name : suggested}
-      actions={[
-        ...(opened
-          ? [
-              {
-                testID: 'save-update',
-                label: t('history.update'),
-                onSave: (name: string) => update(opened, name),
-              },
-            ]
-          : []),
-        { testID: 'save-confirm', label: t(opened ? 'history.saveAsNew' : 'action.save'), onSave: saveAsNew },
-      ]}
-      onClose={onClose}
-    />
+    <NameSheet title={t('history.saveTitle')} name={offered} actionsFor={actionsFor} onClose={onClose} />
   );
 }

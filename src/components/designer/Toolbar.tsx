@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+import { resultsOf } from '../../data/forms/results';
 import { chipText } from '../../data/locales/names';
 import { roomFor } from '../../data/saved/designs';
 import { CHIPS } from '../../data/timer/chips';
@@ -13,7 +15,6 @@ import { useIsEditing } from '../controls/UnitKeys';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner, useIsPro, useOpenDesign } from '../state/hooks';
-import { resultsOf } from '../state/results';
 import { useRoutes } from '../state/routes';
 import { ChipSheet } from './ChipSheet';
 import { CircuitSheet } from './CircuitSheet';
@@ -47,6 +48,25 @@ function Picker({ label, text, ...props }: PickerProps): ReactNode {
   );
 }
 
+function UndoKey(): ReactNode {
+  const { t } = useWords();
+  const { history, undo } = useAppState().forms.designer;
+  const nothing = useStore(history, ({ past }) => past.length === 0);
+  const onPress = (): void => {
+    undo();
+    Keyboard.dismiss();
+  };
+  return (
+    <IconButton
+      testID="undo-edit"
+      icon="undo"
+      label={t('action.undo')}
+      disabled={nothing}
+      onPress={onPress}
+    />
+  );
+}
+
 /** When `cramped`, the keys give their room to the field being edited, and an open sheet stays open. */
 export function Toolbar({
   topology,
@@ -70,6 +90,8 @@ export function Toolbar({
   };
 
   function askToSave(): void {
+    // A capacitor is known only once its value has settled.
+    forms.designer.amend((form) => form);
     const { analysis } = resultsOf(forms.designer.getState());
     if (!analysis) notices.show('cannotSave');
     else if (!opened && roomFor(designs.store.getState().records, isPro) === 0)
@@ -93,11 +115,13 @@ export function Toolbar({
             text={circuit}
             onPress={() => open('circuit')}
           />
+          <View className="flex-1" />
+          <UndoKey />
           <Pressable
             testID="save"
             role="button"
             onPress={askToSave}
-            className="ml-auto min-h-11 min-w-11 justify-center rounded px-1 active:bg-tint"
+            className="min-h-11 min-w-11 justify-center rounded px-1 active:bg-tint"
           >
             <Txt
               size="custom"

@@ -4,7 +4,6 @@ import { entryAt, supplyOf } from '../../data/forms/designer';
 import { withEntry } from '../../data/forms/edits';
 import { snappingFor, stopFrom, stopsOf } from '../../data/forms/stops';
 import { partStyle } from '../../data/locales/names';
-import { thresholdVolts } from '../../data/timer/levels';
 import { entryOf, valueOf } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
 import { parseEntry } from '../../data/values/parse';
@@ -24,7 +23,7 @@ import { type FieldState, useFieldState } from './CircuitField';
 interface Tuning extends FieldState {
   readonly stops: readonly number[];
   readonly adjusted: Adjusted;
-  readonly set: (value: number) => void;
+  readonly set: (value: number, drag?: object) => void;
 }
 
 /** An empty field's control rests at `unset`. */
@@ -44,9 +43,9 @@ function useTuning(field: DesignerField, unset: number): Tuning {
       stop: nearestIndex(stops, value ?? unset),
       last: stops.length - 1,
     },
-    set(wanted) {
+    set(wanted, drag) {
       view.store.setState({ active: field });
-      forms.designer.setState((form) => withEntry(form, field, entryOf(wanted, rule.quantity)));
+      forms.designer.edit((form) => withEntry(form, field, entryOf(wanted, rule.quantity)), drag);
     },
   };
 }
@@ -58,10 +57,10 @@ export function PartTuner({ part }: { readonly part: PartName }): ReactNode {
   const usual = part === 'c' ? 100e-9 : 10e3;
   const { label, rule, series, stops, adjusted, set } = useTuning(part, usual);
 
-  function step(steps: number): void {
+  function step(steps: number, drag?: object): void {
     // Read afresh, since a drag may take several steps between two renders. Out of range comes back into it.
     const typed = valueOf(parseEntry(entryAt(designer.getState(), part), rule.quantity));
-    set(typed && typed > 0 ? stopFrom(stops, snap(typed, snappingFor(part, series)), steps) : usual);
+    set(typed && typed > 0 ? stopFrom(stops, snap(typed, snappingFor(part, series)), steps) : usual, drag);
   }
 
   const [down, up] = [useStable(() => step(-1)), useStable(() => step(1))];
@@ -87,11 +86,14 @@ export function PartTuner({ part }: { readonly part: PartName }): ReactNode {
   );
 }
 
-/** The wiper, or the control voltage, which rests at ⅔ of the supply. */
-export function LevelTuner({ field }: { readonly field: 'wiper' | 'vctl' }): ReactNode {
-  const unset = useDesigner((form) =>
-    field === 'wiper' ? 50 : thresholdVolts({ vcc: supplyOf(form) ?? 0 }),
-  );
+interface LevelTunerProps {
+  readonly field: DesignerField;
+  readonly restsAt: (vcc: number) => number;
+}
+
+/** A slider, for a field with two ends. */
+export function LevelTuner({ field, restsAt }: LevelTunerProps): ReactNode {
+  const unset = useDesigner((form) => restsAt(supplyOf(form) ?? 0));
   const { value, stops, adjusted, set } = useTuning(field, unset);
-  return <Slider {...adjusted} onChange={(stop) => stops[stop] !== value && set(stops[stop]!)} />;
+  return <Slider {...adjusted} onChange={(stop, drag) => stops[stop] !== value && set(stops[stop]!, drag)} />;
 }

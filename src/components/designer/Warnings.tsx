@@ -29,7 +29,7 @@ export function Warnings(): ReactNode {
               <Button
                 testID="use-cure"
                 label={t('designer.useCure', { circuit: t(`circuit.${cure}.name`) })}
-                onPress={() => designer.setState((form) => withTopology(form, cure))}
+                onPress={() => designer.edit((form) => withTopology(form, cure))}
               />
             )}
           </Caution>

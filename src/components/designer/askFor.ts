@@ -1,13 +1,13 @@
 import { topologyOf } from '../../data/forms/designer';
+import { optionalInputsOf } from '../../data/forms/optionalInputs';
 import type { Topology } from '../../types/circuit';
 import type { DesignerField } from '../../types/forms';
 import type { AppState } from '../state/appState';
 
 /** The fields that wait behind one row. */
-export const optionalFields = ({ ownPot, oneShot }: Topology): DesignerField[] => [
-  ...(ownPot ? [] : (['pot', 'wiper'] as const)),
-  'vctl',
-  ...(oneShot ? (['trigger'] as const) : []),
+export const optionalFields = (topology: Topology): DesignerField[] => [
+  ...(topology.ownPot ? [] : (['pot', 'wiper'] as const)),
+  ...optionalInputsOf(topology),
 ];
 
 /** Brings a field into view, and gives it the focus. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../controls/EmptyState';
 import { useWords } from '../controls/words';
-import { startAfresh } from '../state/actions';
+import { startNewDesign } from '../state/actions';
 import { useAppState } from '../state/appState';
 
 /** All state lives above the screens, so going back loses nothing. A new design is the way out if that fails too. */
@@ -12,7 +12,7 @@ export function Crash({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useWords();
   const app = useAppState();
   const afresh = (): void => {
-    startAfresh(app);
+    startNewDesign(app);
     resetErrorBoundary();
   };
   return (

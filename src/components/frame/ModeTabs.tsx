@@ -39,7 +39,7 @@ export function ModeTabs({ state, insets }: BottomTabBarProps): ReactNode {
             testID={`tab-${mode}`}
             role="tab"
             aria-selected={selected}
-            onPress={() => designer.setState({ mode })}
+            onPress={() => designer.amend((form) => ({ ...form, mode }))}
             className={`min-h-[52px] flex-1 items-center justify-center gap-1 border-t-2 active:bg-tint ${selected ? 'border-accent' : 'border-panel'}`}
           >
             <Picture

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '../controls/Button';
 import { Display } from '../controls/Display';
 import { KeyboardStickyView } from '../controls/keyboard';
+import { useShield } from '../controls/TapGuard';
 import { Txt } from '../controls/Txt';
 import { UNIT_KEYS_HEIGHT, useIsEditing } from '../controls/UnitKeys';
 import { useAnnouncement } from '../controls/useAnnouncement';
@@ -30,9 +31,14 @@ function Toast({ notices, action, onClose }: ToastProps): ReactNode {
   const [first] = notices as [Notice];
   const texts = notices.map(({ name, values }) => t(`notice.${name}`, values as never) as unknown as string);
   const close = useStable(onClose);
+  const shield = useShield();
+  const once = (act: () => void) => (): void => {
+    shield();
+    act();
+  };
   useAnnouncement(texts[0]);
   useEffect(() => {
-    const timer = setTimeout(close, first.name === 'saved' ? BRIEF_MS : LONG_MS);
+    const timer = setTimeout(close, first.brief ? BRIEF_MS : LONG_MS);
     return () => clearTimeout(timer);
   }, [first, close]);
 
@@ -52,7 +58,7 @@ function Toast({ notices, action, onClose }: ToastProps): ReactNode {
         <Pressable
           testID={action.testID}
           role="button"
-          onPress={action.onPress}
+          onPress={once(action.onPress)}
           className="min-h-11 justify-center px-3 active:opacity-60"
         >
           <Txt bold ink="accent">
@@ -60,7 +66,7 @@ function Toast({ notices, action, onClose }: ToastProps): ReactNode {
           </Txt>
         </Pressable>
       )}
-      <IconButton testID="dismiss" icon="close" label={t('action.close')} onPress={onClose} />
+      <IconButton testID="dismiss" icon="close" label={t('action.close')} onPress={once(onClose)} />
     </Display>
   );
 }

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withOwn } from '../../data/forms/edits';
-import { aimedAt } from '../../data/forms/solve';
+import { withMeasuredC } from '../../data/forms/goal';
 import { partText } from '../../data/locales/names';
 import { suspectText } from '../../data/locales/targetText';
 import { diagnose } from '../../data/measuring/diagnose';
-import { leadTimes } from '../../data/timer/scope';
 import { formatChange, formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
 import type { Target } from '../../types/target';
@@ -16,7 +14,6 @@ import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
-import { resultsOf } from '../state/results';
 import { goHome, useRoutes } from '../state/routes';
 
 function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly farads: number }): ReactNode {
@@ -24,17 +21,10 @@ function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly fara
   const { t, style } = words;
   const routes = useRoutes();
   const app = useAppState();
-  const { designer, solve } = app.forms;
   const [factor, marked] = [farads / circuit.c, partText('c', circuit.c, words)];
 
-  // What the lead showed until now is what the user set out to get.
   function takeIt(): void {
-    const { scope } = resultsOf(designer.getState());
-    if (scope) solve.setState((form) => aimedAt(form, circuit, leadTimes(scope)), true);
-    replaceCircuit(app, 'measuredUsed', partText('c', farads, words), (form) => ({
-      ...withOwn(form, { measuredC: farads }),
-      lead: 'real',
-    }));
+    replaceCircuit(app, 'measuredUsed', partText('c', farads, words), (form) => withMeasuredC(form, farads));
     goHome(routes);
     routes.navigate('solve');
   }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withCircuit } from '../../data/forms/edits';
+import { withReverseRow } from '../../data/forms/goal';
 import { namedPartsText } from '../../data/locales/names';
 import { achievedText, missText } from '../../data/locales/targetText';
 import { reverseSearch } from '../../data/search/reverse';
@@ -30,10 +30,9 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
   const allAddDiode = rows.every(({ circuit }) => addsDiode(circuit));
 
   function load(circuit: Circuit): void {
-    replaceCircuit(app, 'applied', namedPartsText(circuit, fittedParts(circuit), words), (form) => ({
-      ...withCircuit(form, circuit, { series, designId: undefined }),
-      lead: aim,
-    }));
+    replaceCircuit(app, 'applied', namedPartsText(circuit, fittedParts(circuit), words), (form) =>
+      withReverseRow(form, circuit, series, app.forms.reverse.getState()),
+    );
     goHome(routes);
   }
 

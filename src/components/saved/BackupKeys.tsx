@@ -1,49 +1,72 @@
-import type { ReactNode } from 'react';
-import { backupOf, MAX_BACKUP_MEGABYTES, restoreBackup } from '../../data/saved/backup';
+import { type ReactNode, useState } from 'react';
+import { restoredText } from '../../data/locales/restoreText';
+import { backupOf } from '../../data/saved/backup';
+import { MAX_BACKUP_MEGABYTES, openBackup, type Restore, restoreBackup } from '../../data/saved/restore';
 import { Button } from '../controls/Button';
 import { Pair } from '../controls/Pair';
 import { useWords } from '../controls/words';
-import { type AppState, useAppState } from '../state/appState';
+import { useAppState } from '../state/appState';
 import { useShare } from '../state/useShare';
-
-const allStored = async ({ designs, junkbox }: AppState): Promise<boolean> =>
-  (await designs.stored()) && (await junkbox.stored());
-
-async function restore(app: AppState): Promise<void> {
-  const { notices, services } = app;
-  try {
-    const file = await services.pickFile();
-    if (!file) return;
-    const result = await restoreBackup(file, app, services.storage);
-    if (result.kind !== 'restored') return notices.show(result.kind, { limit: MAX_BACKUP_MEGABYTES });
-    const { designs, capacitors, left } = result;
-    if (await allStored(app))
-      notices.show(left > 0 ? 'restoredInPart' : 'restored', { designs, capacitors, left });
-  } catch {
-    notices.show('unreadableFile');
-  }
-}
+import { ConflictSheet } from './ConflictSheet';
 
 export function BackupKeys(): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const app = useAppState();
+  const { designs, junkbox, notices } = app;
+  const { storage, sharer, now, pickFile } = app.services;
   const { busy, share } = useShare();
+  const [asking, setAsking] = useState<Restore>();
 
-  function backUp(): void {
-    const { storage, sharer, now } = app.services;
-    // A list that could not be read looks empty, and must not be passed off as a backup.
-    const unread = [app.designs, app.junkbox].filter((persisted) => !persisted.wasRead());
-    if (unread.length > 0)
-      return app.notices.show('unreadable', undefined, () =>
-        unread.forEach((persisted) => persisted.retry()),
+  /** A list that could not be read looks empty. It must not pass for a backup, or for room under the free limit. */
+  const onceRead = (job: () => Promise<void>) => (): void => {
+    const unread = [designs, junkbox, app.settings].filter(({ isRead }) => !isRead.getState());
+    if (unread.length === 0) void job();
+    else notices.show('unreadable', undefined, () => unread.forEach(({ retry }) => retry()));
+  };
+
+  async function finish(opened: Restore, conflicts: 'take' | 'keep'): Promise<void> {
+    setAsking(undefined);
+    try {
+      const restored = await restoreBackup(opened, conflicts, app, storage);
+      const name = restored.left.limit > 0 ? 'restoredInPart' : 'restored';
+      designs.whenStored(() =>
+        junkbox.whenStored(() => notices.show(name, { text: restoredText(restored, words) })),
       );
-    void share(async () => sharer.shareFile(await backupOf(app, storage, now())));
+    } catch {
+      notices.show('notRestored');
+    }
   }
 
+  async function restore(): Promise<void> {
+    try {
+      const file = await pickFile();
+      if (!file) return;
+      const opened = await openBackup(file, app);
+      if (typeof opened === 'string') notices.show(opened, { limit: MAX_BACKUP_MEGABYTES });
+      else if (opened.designs.length + opened.capacitors.length > 0) setAsking(opened);
+      else await finish(opened, 'keep');
+    } catch {
+      notices.show('unreadableFile');
+    }
+  }
+
+  const backUp = (): Promise<void> =>
+    share(async () => sharer.shareFile(await backupOf(app, storage, now())));
+
   return (
-    <Pair>
-      <Button testID="backup" label={t('settings.backup')} disabled={busy} onPress={backUp} />
-      <Button testID="restore-backup" label={t('settings.restore')} onPress={() => void restore(app)} />
-    </Pair>
+    <>
+      <Pair>
+        <Button testID="backup" label={t('settings.backup')} disabled={busy} onPress={onceRead(backUp)} />
+        <Button testID="restore-backup" label={t('settings.restore')} onPress={onceRead(restore)} />
+      </Pair>
+      {asking && (
+        <ConflictSheet
+          restore={asking}
+          onChoose={(conflicts) => void finish(asking, conflicts)}
+          onClose={() => setAsking(undefined)}
+        />
+      )}
+    </>
   );
 }

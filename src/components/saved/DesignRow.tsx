@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { setupText } from '../../data/locales/names';
-import { circuitOf, withDesign } from '../../data/saved/designs';
+import { circuitOf, leadIn, withDesign } from '../../data/saved/designs';
+import { analyse } from '../../data/timer/analyse';
 import { formulaTimes } from '../../data/timer/formula';
-import { mainFigure, mainQuantity } from '../../data/timer/times';
+import { mainFigure, mainQuantity, timesOf, timingOf } from '../../data/timer/times';
 import { formatResult } from '../../data/values/format';
 import type { Design } from '../../types/saved';
 import { IconButton } from '../controls/Button';
@@ -36,7 +37,9 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
   const app = useAppState();
   const circuit = circuitOf(design);
   const { topology } = circuit;
-  const main = formatResult(mainFigure(topology, formulaTimes(circuit)), mainQuantity(topology), style);
+  const real = leadIn(design) === 'real' ? timingOf(analyse(circuit), 'real') : undefined;
+  const figure = mainFigure(topology, real ? timesOf(real) : formulaTimes(circuit));
+  const main = `${t(real ? 'answer.real' : 'answer.formula')} ${formatResult(figure, mainQuantity(topology), style)}`;
 
   const load = (): void => {
     replaceCircuit(app, 'loaded', design.name, (form) => withDesign(form, design));

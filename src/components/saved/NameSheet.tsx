@@ -6,7 +6,7 @@ import { Field } from '../controls/Field';
 import { Sheet } from '../controls/Sheet';
 import { useWords } from '../controls/words';
 
-interface NameAction {
+export interface NameAction {
   readonly testID: string;
   readonly label: string;
   readonly onSave: (name: string) => unknown;
@@ -15,21 +15,22 @@ interface NameAction {
 interface NameSheetProps {
   readonly title: string;
   readonly name: string;
-  /** The first is the one that the return key takes. */
-  readonly actions: readonly NameAction[];
+  /** For the name as typed. The first is the main one, which the return key takes. */
+  readonly actionsFor: (name: string) => readonly NameAction[];
   readonly onClose: () => void;
 }
 
 export function NameSheet({
   title,
   name,
-  actions,
+  actionsFor,
   onClose,
   children,
 }: PropsWithChildren<NameSheetProps>): ReactNode {
   const { t } = useWords();
   const [text, setText] = useState(name);
   const input = useRef<TextInput>(null);
+  const actions = actionsFor(oneLine(text));
   const problem = nameProblem(text);
   const save = ({ onSave }: NameAction): void => {
     if (problem) return;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { bomOf, type Exported } from '../../data/exports/bom';
 import { fileName, type TextExport, textFile } from '../../data/exports/files';
 import { reportOf } from '../../data/exports/report';
+import { circuitFormOf } from '../../data/forms/designer';
 import { usualTolerances } from '../../data/forms/tolerance';
 import { suggestedName } from '../../data/locales/names';
 import { warningText } from '../../data/locales/warningText';
@@ -34,7 +35,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { sharer, now } = app.services;
   const { circuit, warnings } = analysis;
   const [isPro, opened, tolerances] = [useIsPro(), useOpenDesign(), useTolerances(circuit)];
-  const lead = useDesigner((form) => form.lead);
+  const lead = useDesigner((form) => circuitFormOf(form).lead);
   // A design's name holds only while the circuit is still the one that was saved.
   const name = opened && isSameCircuit(opened, circuit) ? opened.name : suggestedName(analysis, lead, words);
   const design: Exported = { name, analysis, tolerances: tolerances ?? usualTolerances(circuit) };

@@ -12,6 +12,7 @@ import { DesignRow } from '../saved/DesignRow';
 import { ForeignNote } from '../saved/ForeignNote';
 import { NameSheet } from '../saved/NameSheet';
 import { RecordList } from '../saved/RecordList';
+import { Unread } from '../saved/Unread';
 import { deleteRecord, updateRecord } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useIsPro } from '../state/hooks';
@@ -22,6 +23,7 @@ export function History(): ReactNode {
   const app = useAppState();
   const { designs, services } = app;
   const { records: saved, foreign } = useStore(designs.store);
+  const isRead = useStore(designs.isRead);
   const newestFirst = useMemo(() => sort(saved, ({ createdAt }) => createdAt).reverse(), [saved]);
   const dates = useMemo(
     () => new Intl.DateTimeFormat(region.tag, { year: 'numeric', month: 'short', day: 'numeric' }),
@@ -31,14 +33,22 @@ export function History(): ReactNode {
   const close = (): void => setRenaming(undefined);
   const hint = [
     t('history.hint'),
-    ...(isPro ? [] : [t('history.used', { used: saved.length, limit: FREE_DESIGNS })]),
+    ...(isPro || !isRead
+      ? []
+      : [
+          t(saved.length > FREE_DESIGNS ? 'history.overLimit' : 'history.used', {
+            used: saved.length,
+            limit: FREE_DESIGNS,
+          }),
+        ]),
   ].join(' ');
 
   return (
     <Page name="history">
       <ForeignNote total={foreign.length} />
+      {!isRead && <Unread id="history" list={designs} />}
       {saved.length === 0 ? (
-        <ToDesigner id="history-empty" message={t('history.empty')} />
+        isRead && <ToDesigner id="history-empty" message={t('history.empty')} />
       ) : (
         <RecordList
           items={newestFirst}
@@ -50,7 +60,7 @@ export function History(): ReactNode {
         <NameSheet
           title={t('history.rename')}
           name={renaming.name}
-          actions={[
+          actionsFor={() => [
             {
               testID: 'save-confirm',
               label: t('action.save'),

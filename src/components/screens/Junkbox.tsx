@@ -13,6 +13,7 @@ import { Page } from '../frame/Page';
 import { CapacitorSheet } from '../saved/CapacitorSheet';
 import { ForeignNote } from '../saved/ForeignNote';
 import { RecordList } from '../saved/RecordList';
+import { Unread } from '../saved/Unread';
 import { useAppState } from '../state/appState';
 
 interface CapacitorRowProps {
@@ -38,7 +39,9 @@ const CapacitorRow = memo(function CapacitorRow({ cap, onEdit }: CapacitorRowPro
 
 export function Junkbox(): ReactNode {
   const { t } = useWords();
-  const { records, foreign } = useStore(useAppState().junkbox.store);
+  const { junkbox } = useAppState();
+  const { records, foreign } = useStore(junkbox.store);
+  const isRead = useStore(junkbox.isRead);
   const caps = useMemo(() => sort(records, ({ value }) => value), [records]);
   const [editing, setEditing] = useState<JunkCap | 'new'>();
   const add = (): void => setEditing('new');
@@ -46,13 +49,16 @@ export function Junkbox(): ReactNode {
   return (
     <Page name="junkbox">
       <ForeignNote total={foreign.length} />
+      {!isRead && <Unread id="junkbox" list={junkbox} />}
       {caps.length === 0 ? (
-        <EmptyState
-          id="junkbox-empty"
-          message={t('junkbox.empty')}
-          action={t('junkbox.addFirst')}
-          onPress={add}
-        />
+        isRead && (
+          <EmptyState
+            id="junkbox-empty"
+            message={t('junkbox.empty')}
+            action={t('junkbox.addFirst')}
+            onPress={add}
+          />
+        )
       ) : (
         <>
           <View className="w-full max-w-2xl self-center p-4">

@@ -1,13 +1,15 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
+import { circuitFormOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
+import { withReading } from '../../data/forms/goal';
 import { mainField, readSignal } from '../../data/forms/signal';
 import { partText, timesText } from '../../data/locales/names';
 import { analyse } from '../../data/timer/analyse';
 import { timesOf } from '../../data/timer/times';
 import { formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
+import type { SignalForm } from '../../types/forms';
 import { DutyField, MainField } from '../circuit/SignalFields';
 import { Button } from '../controls/Button';
 import { FormScroll } from '../controls/FormScroll';
@@ -18,6 +20,7 @@ import { CircuitPage } from '../frame/CircuitPage';
 import { Findings } from '../measured/Findings';
 import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
 
 function InUse({ farads }: { readonly farads: number }): ReactNode {
   const words = useWords();
@@ -42,8 +45,10 @@ function InUse({ farads }: { readonly farads: number }): ReactNode {
 function Bench({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { reading } = useAppState().forms;
-  const form = useStore(reading);
+  const { designer } = useAppState().forms;
+  const form = useDesigner((state) => circuitFormOf(state).reading);
+  const onChange = (changes: Partial<SignalForm>): void =>
+    designer.amend((state) => withReading(state, changes));
   const { topology, measuredC } = circuit;
   const { text } = form[mainField(topology)];
   const [startsEmpty] = useState(text === '');
@@ -59,9 +64,9 @@ function Bench({ circuit }: { readonly circuit: Circuit }): ReactNode {
           topology={topology}
           autoFocus={startsEmpty}
           required={text !== ''}
-          onChange={reading.setState}
+          onChange={onChange}
         />
-        {!topology.oneShot && <DutyField id="measured-duty" form={form} onChange={reading.setState} />}
+        {!topology.oneShot && <DutyField id="measured-duty" form={form} onChange={onChange} />}
       </Pair>
       {real.kind === 'running' && (
         <Hint>{t('measured.expected', { times: timesText(topology, timesOf(real), words) })}</Hint>

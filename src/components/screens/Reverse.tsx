@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { FIRST_CIRCUITS, MODES, TOPOLOGIES } from '../../data/circuits/table';
+import { MODES, TOPOLOGIES } from '../../data/circuits/table';
 import { circuitFormOf, setupOf } from '../../data/forms/designer';
 import { readReverse } from '../../data/forms/reverse';
 import { WINDOW } from '../../data/forms/rules';
 import { setupText } from '../../data/locales/names';
 import { capacitorsInStock } from '../../data/saved/records';
-import { STANDARD_CAPACITORS } from '../../data/search/reverse';
+import { SEARCHED_CIRCUITS, STANDARD_CAPACITORS } from '../../data/search/reverse';
 import { orE24 } from '../../data/values/series';
 import type { Setup } from '../../types/circuit';
 import type { ReverseForm } from '../../types/forms';
@@ -24,6 +24,7 @@ import { useWords } from '../controls/words';
 import { ToDesigner } from '../frame/CircuitPage';
 import { Page } from '../frame/Page';
 import { ReverseList } from '../reverse/ReverseList';
+import { Unread } from '../saved/Unread';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
 import { useRoutes } from '../state/routes';
@@ -39,8 +40,11 @@ interface FoundProps {
 function Found({ form, setup, series }: FoundProps): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
-  const { records } = useStore(useAppState().junkbox.store);
+  const { junkbox } = useAppState();
+  const { records } = useStore(junkbox.store);
+  const isRead = useStore(junkbox.isRead);
   const capacitors = form.junkboxOnly ? capacitorsInStock(records) : STANDARD_CAPACITORS;
+  if (capacitors.length === 0 && !isRead) return <Unread id="empty-junkbox" list={junkbox} />;
   if (capacitors.length === 0) {
     return (
       <EmptyState
@@ -73,7 +77,7 @@ function Search({ setup }: { readonly setup: Setup }): ReactNode {
         options={MODES}
         value={topology.mode}
         name={(mode) => t(`mode.${mode}`)}
-        onChange={(mode) => designer.setState({ mode })}
+        onChange={(mode) => designer.amend((state) => ({ ...state, mode }))}
       />
       <Pair>
         <MainField id="reverse-target" form={form} topology={topology} onChange={reverse.setState} required />
@@ -123,7 +127,7 @@ function Search({ setup }: { readonly setup: Setup }): ReactNode {
 export function Reverse(): ReactNode {
   const words = useWords();
   const form = useDesigner((state) => state);
-  const setup = setupOf(form, TOPOLOGIES[FIRST_CIRCUITS[form.mode]]);
+  const setup = setupOf(form, TOPOLOGIES[SEARCHED_CIRCUITS[form.mode]]);
   return (
     <Page name="reverse" subtitle={setup && setupText(setup, words)}>
       {setup ? <Search setup={setup} /> : <ToDesigner />}

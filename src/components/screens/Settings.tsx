@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { withSeriesEverywhere } from '../../data/forms/edits';
 import { seriesName } from '../../data/locales/names';
 import { LANGUAGE_CHOICES, UNIT_STYLES } from '../../data/saved/schemas';
 import { CHIP_IDS } from '../../data/timer/chips';
@@ -25,17 +24,13 @@ export function Settings(): ReactNode {
   const words = useWords();
   const { t, style } = words;
   const routes = useRoutes();
-  const { settings, forms } = useAppState();
+  const { settings } = useAppState();
   const stored = useStore(settings.store);
   const bind = <Name extends keyof Stored>(
     name: Name,
-    applyNow?: (value: Stored[Name]) => void,
   ): { value: Stored[Name]; onChange: (value: Stored[Name]) => void } => ({
     value: stored[name],
-    onChange(value) {
-      settings.update((old) => ({ ...old, [name]: value }));
-      applyNow?.(value);
-    },
+    onChange: (value) => settings.update((old) => ({ ...old, [name]: value })),
   });
 
   return (
@@ -58,16 +53,14 @@ export function Settings(): ReactNode {
           }
         />
         <Choice
-          {...bind('defaultSeries', (series) =>
-            forms.designer.setState((form) => withSeriesEverywhere(form, series)),
-          )}
+          {...bind('defaultSeries')}
           id="default-series"
           label={t('settings.defaultSeries')}
           options={SERIES_CHOICES}
           name={(series) => seriesName(series, words)}
         />
         <Choice
-          {...bind('defaultChipId', (chipId) => forms.designer.setState({ chipId }))}
+          {...bind('defaultChipId')}
           id="default-chip"
           label={t('settings.defaultChip')}
           options={CHIP_IDS}

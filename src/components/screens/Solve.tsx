@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { circuitFormOf } from '../../data/forms/designer';
+import { withAsked } from '../../data/forms/goal';
 import { mainField, mainRule } from '../../data/forms/signal';
 import {
   chosenPart,
   circuitToSolve,
-  goalOf,
+  kindOfGoal,
   partChoices,
   solveForm,
   takesDuty,
@@ -14,6 +14,7 @@ import {
 import { partText, setupText } from '../../data/locales/names';
 import { refOf } from '../../data/timer/parts';
 import type { Circuit, PartName } from '../../types/circuit';
+import type { SolveForm } from '../../types/forms';
 import { AimChoice, DutyField, MainField } from '../circuit/SignalFields';
 import { Choice } from '../controls/Choice';
 import { FormScroll } from '../controls/FormScroll';
@@ -34,13 +35,14 @@ const GOALS = ['value', 'range'] as const;
 function Solver({ circuit, blank }: { readonly circuit: Circuit; readonly blank?: PartName }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { solve } = useAppState().forms;
-  const typed = useStore(solve);
+  const { designer } = useAppState().forms;
+  const typed = useDesigner((state) => circuitFormOf(state).solve);
+  const ask = (changes: Partial<SolveForm>): void => designer.amend((state) => withAsked(state, changes));
   const form = blank ? { ...typed, part: blank } : typed;
   const series = useDesigner((state) => circuitFormOf(state).series);
   const { topology, measuredC } = circuit;
   const [startsEmpty] = useState(form[mainField(topology)].text === '');
-  const isRange = goalOf(form, circuit) === 'range';
+  const isRange = kindOfGoal(form, circuit) === 'range';
   const bothResistors = takesDuty(form, circuit) && form.duty.text.trim() !== '';
   const outcome = solveForm(form, circuit, series);
 
@@ -52,9 +54,9 @@ function Solver({ circuit, blank }: { readonly circuit: Circuit; readonly blank?
           label={t('solve.goal')}
           hideLabel
           options={GOALS}
-          value={form.goal}
+          value={form.kind}
           name={(goal) => t(`solve.${goal}`)}
-          onChange={(goal) => solve.setState({ goal })}
+          onChange={(kind) => ask({ kind })}
         />
       )}
       <Pair>
@@ -64,9 +66,9 @@ function Solver({ circuit, blank }: { readonly circuit: Circuit; readonly blank?
           topology={topology}
           label={isRange ? t('solve.from') : undefined}
           autoFocus={startsEmpty}
-          onChange={solve.setState}
+          onChange={ask}
         />
-        {takesDuty(form, circuit) && <DutyField id="solve-duty" form={form} onChange={solve.setState} />}
+        {takesDuty(form, circuit) && <DutyField id="solve-duty" form={form} onChange={ask} />}
         {isRange && (
           <NumberField
             id="solve-end"
@@ -74,7 +76,7 @@ function Solver({ circuit, blank }: { readonly circuit: Circuit; readonly blank?
             label={t('solve.to')}
             entry={form.end}
             rule={mainRule(topology)}
-            onChange={(end) => solve.setState({ end })}
+            onChange={(end) => ask({ end })}
           />
         )}
       </Pair>
@@ -87,17 +89,17 @@ function Solver({ circuit, blank }: { readonly circuit: Circuit; readonly blank?
             options={bothResistors ? topology.resistors : blank ? [blank] : partChoices(form, circuit)}
             value={bothResistors ? topology.resistors : chosenPart(form, circuit)}
             name={(part) => refOf(part, topology)}
-            onChange={(part) => solve.setState({ part })}
+            onChange={(part) => ask({ part })}
           />
         </View>
-        <AimChoice id="solve-aim" value={form.aim} onChange={(aim) => solve.setState({ aim })} />
+        <AimChoice id="solve-aim" value={form.aim} onChange={(aim) => ask({ aim })} />
       </View>
       {isRange && (
         <Toggle
           testID="solve-c"
           label={t('solve.changesC')}
           value={form.changesC}
-          onChange={(changesC) => solve.setState({ changesC })}
+          onChange={(changesC) => ask({ changesC })}
         />
       )}
       {measuredC !== undefined && form.aim === 'real' && (

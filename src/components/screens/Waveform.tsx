@@ -1,9 +1,9 @@
 import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { circuitFormOf } from '../../data/forms/designer';
 import { envelopeText } from '../../data/locales/toleranceSummary';
 import { scopeOf } from '../../data/timer/scope';
-import { timesOf } from '../../data/timer/times';
 import { cornersOf, envelopeOf } from '../../data/tolerance/corners';
 import type { Analysis } from '../../types/timer';
 import { Caution } from '../controls/Caution';
@@ -26,7 +26,7 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
   const { circuit } = analysis;
   const { viewport } = useAppState();
   const tolerances = useTolerances(circuit);
-  const lead = useDesigner((form) => form.lead);
+  const lead = useDesigner((form) => circuitFormOf(form).lead);
   const fromPowerOn = useStore(viewport, (state) => state.fromPowerOn);
   const withEnvelope = useStore(viewport, (state) => state.withEnvelope);
   const { width, height } = useWindowDimensions();
@@ -40,13 +40,7 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
       scope: scopeOf(analysis, { lead, fromPowerOn, envelope: found && envelopeOf(circuit, found) }),
     };
   }, [analysis, circuit, lead, fromPowerOn, withEnvelope, modelled, tolerances]);
-  const setFor = JSON.stringify([
-    circuit.topology.id,
-    timesOf(analysis.formula),
-    circuit.trigger,
-    circuit.measuredC,
-  ]);
-  useLayoutEffect(() => scope && openOn(viewport, scope, setFor), [viewport, scope, setFor]);
+  useLayoutEffect(() => scope && openOn(viewport, scope), [viewport, scope]);
   if (!scope) return <ToDesigner />;
 
   return (

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf } from '../../data/forms/designer';
-import { withCircuit } from '../../data/forms/edits';
+import { withSolved } from '../../data/forms/goal';
 import { namedPartsText, partStyle, partText } from '../../data/locales/names';
 import { achievedText, diodeAdvice, mainText, missText, obstacleText } from '../../data/locales/targetText';
 import { closestOffer } from '../../data/solving/remedy';
 import { refOf } from '../../data/timer/parts';
 import { formatRough, formatRounded } from '../../data/values/format';
-import { snap } from '../../data/values/series';
 import type { Circuit } from '../../types/circuit';
 import type { Offer, Solution } from '../../types/solve';
 import type { Target } from '../../types/target';
@@ -40,12 +38,9 @@ function OfferRow({
   const { topology } = circuit;
 
   function apply(): void {
-    replaceCircuit(app, 'applied', namedPartsText(circuit, changed, words), (form) => {
-      // A series would snap an exact resistor away again.
-      const { series } = circuitFormOf(form);
-      const onSeries = [circuit.r1, circuit.r2].every((ohms) => ohms === 0 || snap(ohms, series) === ohms);
-      return { ...withCircuit(form, circuit, { series: onSeries ? series : 'none' }), lead: aim };
-    });
+    replaceCircuit(app, 'applied', namedPartsText(circuit, changed, words), (form) =>
+      withSolved(form, circuit),
+    );
     goHome(routes);
   }
 

@@ -1,64 +1,67 @@
-import { undone } from '../../data/forms/edits';
-import { NO_SIGNAL } from '../../data/forms/signal';
+import { circuitFormOf } from '../../data/forms/designer';
+import type { DesignerStore } from '../../data/forms/designerStore';
+import { type Defaults, withDefaults, withNewDesign } from '../../data/forms/edits';
+import type { UserData } from '../../data/saved/backup';
+import { linkedDesign } from '../../data/saved/designs';
 import type { PersistedStore } from '../../data/saved/persistedStore';
 import { type Identified, withoutRecord, withRecord } from '../../data/saved/records';
-import { setWork, startingWork, workIn } from '../../data/saved/work';
 import type { DesignerForm } from '../../types/forms';
-import type { RecordSet } from '../../types/saved';
+import type { RecordSet, Settings } from '../../types/saved';
 import type { AppState } from './appState';
 import type { Notice } from './notices';
 
-/** Puts other parts into the Designer, in a way that can be undone. */
+/** Puts other parts into the Designer as one step, and says so. */
 export function replaceCircuit(
-  { forms: { designer, reading }, view, notices }: AppState,
+  { forms, view, notices }: AppState,
   notice: Notice['name'],
-  subject: string,
+  name: string,
   change: (form: DesignerForm) => DesignerForm,
 ): void {
-  const show = (form: DesignerForm): void => {
-    designer.setState(form, true);
-    view.renew();
-  };
-  const [before, taken] = [designer.getState(), reading.getState()];
-  const after = change(before);
-  show(after);
-  // A reading belongs to the build that it was taken from.
-  reading.setState(NO_SIGNAL, true);
-  notices.offerUndo(notice, subject, () => {
-    show(undone(designer.getState(), before, after));
-    reading.setState(taken, true);
-  });
+  forms.designer.edit(change);
+  view.renew();
+  notices.confirm(notice, name);
 }
 
-/** Puts every tab and form back to its start, and stays on the same tab. */
-export function startAfresh({ forms, settings, view, notices }: AppState): void {
-  const show = (work: ReturnType<typeof workIn>): void => {
-    setWork(forms, work);
-    view.renew();
-  };
-  const before = workIn(forms);
-  const fresh = startingWork(settings.store.getState());
-  show({ ...fresh, designer: { ...fresh.designer, mode: before.designer.mode } });
-  notices.offerUndo('newDesign', '', () => show(before));
+export const startNewDesign = (app: AppState): void =>
+  replaceCircuit(app, 'newDesign', '', (form) => withNewDesign(form, app.settings.store.getState()));
+
+/** A default that is changed, in Settings or by a backup, applies at once unless a saved design is open. */
+export function applyChangedDefaults({ settings, designs }: UserData, designer: DesignerStore): void {
+  settings.store.subscribe((now, before) => {
+    const changed = <Name extends keyof Defaults>(name: Name): Settings[Name] | undefined =>
+      now[name] === before[name] ? undefined : now[name];
+    const opened = linkedDesign(
+      designs.store.getState().records,
+      circuitFormOf(designer.getState()).designId,
+    );
+    // Settings that are only now being read are no change.
+    if (opened || !settings.isRead.getState()) return;
+    designer.edit((form) =>
+      withDefaults(form, {
+        defaultChipId: changed('defaultChipId'),
+        defaultSeries: changed('defaultSeries'),
+      }),
+    );
+  });
 }
 
 export function deleteRecord<Item extends Identified>(
   { notices }: AppState,
-  persisted: PersistedStore<RecordSet<Item>>,
+  list: PersistedStore<RecordSet<Item>>,
   item: Item,
   name: string,
 ): void {
-  persisted.update(withoutRecord(item));
-  notices.offerUndo('deleted', name, () => persisted.update(withRecord(item)));
+  list.update(withoutRecord(item));
+  list.whenStored(() => notices.offerUndo('deleted', name, () => list.update(withRecord(item))));
 }
 
 /** Replaces a record, in a way that can be undone. */
 export function updateRecord<Item extends Identified>(
   { notices }: AppState,
-  persisted: PersistedStore<RecordSet<Item>>,
+  list: PersistedStore<RecordSet<Item>>,
   [old, changed]: readonly [Item, Item],
   name: string,
 ): void {
-  if (persisted.update(withRecord(changed)))
-    notices.offerUndo('updated', name, () => persisted.update(withRecord(old)));
+  if (list.update(withRecord(changed)))
+    list.whenStored(() => notices.offerUndo('updated', name, () => list.update(withRecord(old))));
 }

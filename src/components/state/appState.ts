@@ -4,17 +4,11 @@ import type { UserData } from '../../data/saved/backup';
 import { DESIGNS, type Format, JUNKBOX, SETTINGS, WORK } from '../../data/saved/formats';
 import { createPersistedStore, type PersistedStore } from '../../data/saved/persistedStore';
 import { createPurchase, type Purchase } from '../../data/saved/purchase';
-import {
-  createForms,
-  type Forms,
-  keepWork,
-  setWork,
-  startingWork,
-  takeLateWork,
-} from '../../data/saved/work';
+import { createForms, type Forms, keepWork } from '../../data/saved/work';
 import type { StorageTrouble } from '../../types/saved';
 import type { Services } from '../../types/services';
 import type { ToleranceRun } from '../../types/tolerance';
+import { applyChangedDefaults } from './actions';
 import { createDesignerView, type DesignerView } from './designerView';
 import { createNotices, type Notices } from './notices';
 import { createViewport, type Viewport } from './viewport';
@@ -44,7 +38,7 @@ export function createAppState(services: Services): AppState {
       trouble === 'unreadable' || trouble === 'writeFailed' ? retry : undefined,
     );
   function persist<Value>(format: Format<Value>, onTrouble = report): PersistedStore<Value> {
-    const persisted = createPersistedStore(format, services, onTrouble);
+    const persisted = createPersistedStore(format, services, onTrouble, notices.withdraw);
     stores.push(persisted);
     return persisted;
   }
@@ -53,26 +47,27 @@ export function createAppState(services: Services): AppState {
   const told = new Set<StorageTrouble>();
   const work = persist(WORK, (trouble) => told.size < told.add(trouble).size && report(trouble));
   const settings = persist(SETTINGS);
+  const data = { settings, designs: persist(DESIGNS), junkbox: persist(JUNKBOX) };
   const forms = createForms();
   const view = createDesignerView(forms.designer);
 
+  applyChangedDefaults(data, forms.designer);
+
   return {
+    ...data,
     services,
-    settings,
     forms,
     notices,
     view,
-    designs: persist(DESIGNS),
-    junkbox: persist(JUNKBOX),
     purchase: createPurchase(services.billing, settings, notices.show),
     viewport: createViewport(),
     lastRun: createStore(() => ({})),
     async load() {
       await Promise.all(stores.map((persisted) => persisted.load()));
-      setWork(forms, { ...startingWork(settings.store.getState()), ...work.store.getState() });
+      const writeWork = keepWork(forms, work, settings.store.getState());
       view.fit();
-      if (!work.wasRead()) void takeLateWork(forms, work).then(view.renew);
-      return keepWork(forms, work);
+      work.isRead.subscribe(view.renew);
+      return writeWork;
     },
   };
 }

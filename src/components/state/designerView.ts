@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 import { heldSpan } from '../../data/drawings/timeView';
-import { circuitIdOf, entryAt, rulesOf } from '../../data/forms/designer';
+import { circuitFormOf, circuitIdOf, entryAt, rulesOf } from '../../data/forms/designer';
+import type { DesignerStore } from '../../data/forms/designerStore';
+import { resultsOf } from '../../data/forms/results';
 import type { DesignerField, DesignerForm } from '../../types/forms';
 import type { Scope } from '../../types/scope';
-import { resultsOf } from './results';
 
 /** How the Designer is being looked at. It outlasts a visit to another screen. */
 export interface DesignerViewState {
@@ -31,7 +32,7 @@ const isBeingTyped = (form: DesignerForm): boolean =>
   (Object.keys(rulesOf(form)) as DesignerField[]).some((field) => entryAt(form, field).draft);
 
 /** Holds the time scale through edits, so that the trace moves. */
-export function createDesignerView(designer: StoreApi<DesignerForm>): DesignerView {
+export function createDesignerView(designer: DesignerStore): DesignerView {
   const store = createStore<DesignerViewState>(() => ({ shows: 'graph', renewals: 0 }));
   /** The span from before the typing began. On the way from 10 to 22 lies 2, which must not cost the scale. */
   let rested: number | undefined;
@@ -56,9 +57,11 @@ export function createDesignerView(designer: StoreApi<DesignerForm>): DesignerVi
   }
 
   designer.subscribe((form, before) => {
-    if (circuitIdOf(form) === circuitIdOf(before)) return rescale(form, store.getState().graph?.span);
-    store.setState({ active: undefined, moreOpen: undefined });
-    fit();
+    if (circuitIdOf(form) !== circuitIdOf(before)) {
+      store.setState({ active: undefined, moreOpen: undefined });
+      fit();
+    } else if (circuitFormOf(form).generation !== circuitFormOf(before).generation) renew();
+    else rescale(form, store.getState().graph?.span);
   });
   return { store, fit, renew };
 }

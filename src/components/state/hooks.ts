@@ -2,13 +2,14 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { circuitFormOf } from '../../data/forms/designer';
 import { readyValue } from '../../data/forms/outcome';
+import { type Results, resultsOf } from '../../data/forms/results';
 import { readTolerance } from '../../data/forms/tolerance';
+import { linkedDesign } from '../../data/saved/designs';
 import type { Circuit } from '../../types/circuit';
 import type { DesignerForm } from '../../types/forms';
 import type { Design } from '../../types/saved';
 import type { Tolerances } from '../../types/tolerance';
 import { useAppState } from './appState';
-import { type Results, resultsOf } from './results';
 
 export const useIsPro = (): boolean => useStore(useAppState().settings.store, (settings) => settings.isPro);
 
@@ -22,9 +23,7 @@ export const useResults = <Picked>(pick: (results: Results) => Picked): Picked =
 /** The saved design that the Designer's circuit came from. */
 export function useOpenDesign(): Design | undefined {
   const id = useDesigner((form) => circuitFormOf(form).designId);
-  return useStore(useAppState().designs.store, ({ records }) =>
-    id === undefined ? undefined : records.find((design) => design.id === id),
-  );
+  return useStore(useAppState().designs.store, ({ records }) => linkedDesign(records, id));
 }
 
 export function useTolerances(circuit: Circuit): Tolerances | undefined {

@@ -5,6 +5,7 @@ export interface Notice {
   readonly name: keyof Strings['notice'];
   readonly values?: Readonly<Record<string, string | number>>;
   readonly retry?: () => void;
+  readonly brief?: boolean;
 }
 
 interface Undoable extends Notice {
@@ -20,6 +21,10 @@ interface Shown {
 export interface Notices {
   readonly store: StoreApi<Shown>;
   readonly show: (name: Notice['name'], values?: Notice['values'], retry?: () => void) => void;
+  /** Says briefly what was done. */
+  readonly confirm: (name: Notice['name'], subject: string) => void;
+  /** Takes away a notice of trouble that is over. */
+  readonly withdraw: (name: Notice['name']) => void;
   /** Says what was replaced or deleted. Each can be undone in turn until the toast goes. */
   readonly offerUndo: (name: Notice['name'], subject: string, undo: () => void) => void;
 }
@@ -29,6 +34,9 @@ export function createNotices(): Notices {
   return {
     store,
     show: (name, values, retry) => store.setState({ notice: { name, values, retry } }),
+    confirm: (name, subject) => store.setState({ notice: { name, values: { name: subject }, brief: true } }),
+    withdraw: (name) =>
+      store.setState((shown) => (shown.notice?.name === name ? { notice: undefined } : shown)),
     offerUndo: (name, subject, undo) =>
       store.setState(({ undoable }) => ({
         undoable: [...undoable, { name, values: { name: subject }, undo }],

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
-import { withDielectric, withOwn } from '../../data/forms/edits';
+import { withOwn } from '../../data/forms/edits';
 import { toleranceEntries, toleranceRules } from '../../data/forms/tolerance';
 import { dielectricOf } from '../../data/timer/capacitors';
 import type { Circuit } from '../../types/circuit';
 import type { ToleranceField } from '../../types/forms';
+import { ToleranceInput } from '../circuit/ToleranceInput';
 import { DielectricChoice } from '../controls/DielectricChoice';
-import { NumberField } from '../controls/NumberField';
 import { Pair } from '../controls/Pair';
-import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
 
 export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): ReactNode {
-  const { t } = useWords();
   const { designer } = useAppState().forms;
   const entries = toleranceEntries(
     useDesigner((form) => circuitFormOf(form).tolerances),
@@ -21,19 +19,7 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
   );
   const rules = toleranceRules(entries);
   const field = (name: ToleranceField, id: string): ReactNode => (
-    <NumberField
-      id={`tolerance-${id}`}
-      testID={`tolerance-${id}`}
-      label={t(`tolerance.${name}`)}
-      entry={entries[name]}
-      rule={rules[name]}
-      onChange={(entry) =>
-        designer.setState((form) =>
-          withOwn(form, { tolerances: { ...circuitFormOf(form).tolerances, [name]: entry } }),
-        )
-      }
-      required
-    />
+    <ToleranceInput field={name} id={id} entry={entries[name]} rule={rules[name]} />
   );
   return (
     <>
@@ -48,7 +34,7 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
       <DielectricChoice
         id="kind"
         value={dielectricOf(circuit)}
-        onChange={(kind) => designer.setState((form) => withDielectric(form, kind))}
+        onChange={(dielectric) => designer.edit((form) => withOwn(form, { dielectric }))}
       />
       <Pair>
         {field('tcRppm', 'tempco-r')}

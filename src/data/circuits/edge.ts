@@ -18,7 +18,7 @@ function couplingFor(circuit: Circuit): { ohms: number; farads: number } {
 export const edge: Topology = {
   ...mono,
   id: 'edge',
-  heldTriggerCure: undefined,
+  triggerHolds: false,
   triggerRecovery(circuit) {
     const { ohms, farads } = couplingFor(circuit);
     return ohms * farads;

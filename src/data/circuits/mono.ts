@@ -12,6 +12,8 @@ export const mono: Topology = {
   resistors: ['r1'],
   defaults: { ...NO_PARTS, r1: 100e3, c: 10e-6 },
   dumpsCharge: true,
+  family: 'mono',
+  triggerHolds: true,
   heldTriggerCure: 'edge',
   ohms: (parts) => ({ charge: withPot(parts, 'r1'), discharge: 0, pullUp: withPot(parts, 'r1') }),
   paths: {

@@ -1,4 +1,5 @@
 import type { CircuitId, Mode, Topology } from '../../types/circuit';
+import { recordOf } from '../values/recordOf';
 import { classic } from './classic';
 import { dimmer } from './dimmer';
 import { diode } from './diode';
@@ -16,13 +17,16 @@ export const TOPOLOGIES: Readonly<Record<CircuitId, Topology>> = {
 };
 export const CIRCUIT_IDS = Object.keys(TOPOLOGIES) as CircuitId[];
 
-/** The circuit that each tab opens on. The Reverse Designer searches these. */
+/** The circuit that each tab opens on. */
 export const FIRST_CIRCUITS: Readonly<Record<Mode, CircuitId>> = {
   astable: 'classic',
   mono: 'mono',
   pwm: 'diode',
 };
 export const MODES = Object.keys(FIRST_CIRCUITS) as Mode[];
+
+export const forEachCircuit = <Value>(make: (id: CircuitId) => Value): Record<CircuitId, Value> =>
+  recordOf(CIRCUIT_IDS, make);
 
 export const circuitsOn = (mode: Mode): Topology[] =>
   Object.values(TOPOLOGIES).filter((topology) => topology.mode === mode);

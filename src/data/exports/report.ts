@@ -8,6 +8,7 @@ import { LIGHT } from '../drawings/palette';
 import { drawSchematic } from '../drawings/schematic';
 import { BAND_KEY, drawTraceKey } from '../drawings/traceKey';
 import { drawnTraces, drawWaveform } from '../drawings/waveform';
+import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
 import { chipText, fieldLabel, figureLabel, partStyle, setupText, timesText } from '../locales/names';
 import { buildNotes, filterText, spreadText, verdictText } from '../locales/resultText';
 import { envelopeText, toleranceSummary, variableLabel } from '../locales/toleranceSummary';
@@ -54,8 +55,11 @@ function inputs(circuit: Circuit, words: Words): Markup {
     ['vcc', circuit.vcc, 'voltage'],
     ...fittedParts(circuit).map((part): (typeof values)[number] => [part, circuit[part], quantityOf(part)]),
     ['wiper', circuit.pot > 0 ? 100 * circuit.wiper : undefined, 'percent'],
-    ['vctl', circuit.vctl, 'voltage'],
-    ['trigger', circuit.trigger, 'time'],
+    ...OPTIONAL_INPUT_NAMES.map((name): (typeof values)[number] => [
+      name,
+      circuit[name],
+      OPTIONAL_INPUTS[name].quantity,
+    ]),
   ];
   const given = values.filter(([, value]) => value !== undefined);
   return section(

@@ -5,9 +5,12 @@ import { TOPOLOGIES } from '../circuits/table';
 import { CHIPS } from '../timer/chips';
 import { optionalResistors } from '../timer/parts';
 import { readField, valueOf } from '../values/entry';
+import { recordOf } from '../values/recordOf';
 import { snap } from '../values/series';
+import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS, optionalInputsOf } from './optionalInputs';
 import { mapOutcome, readForm } from './outcome';
-import { CAPACITOR, controlRule, OPTIONAL_RESISTOR, RESISTOR, supplyRule, TRIGGER, WIPER } from './rules';
+import { CAPACITOR, OPTIONAL_RESISTOR, RESISTOR, supplyRule, WIPER } from './rules';
+import { C_TOLERANCE } from './tolerance';
 
 export const circuitIdOf = (form: DesignerForm): CircuitId => form.tabs[form.mode];
 export const topologyOf = (form: DesignerForm): Topology => TOPOLOGIES[circuitIdOf(form)];
@@ -28,6 +31,18 @@ export function setupOf(form: DesignerForm, topology: Topology): Setup | undefin
 export const hasPot = (form: DesignerForm): boolean =>
   topologyOf(form).ownPot !== undefined || readField(circuitFormOf(form).pot, RESISTOR).kind !== 'empty';
 
+export const faradsOf = ({ c }: CircuitForm): number | undefined => valueOf(readField(c, CAPACITOR));
+
+const cToleranceOf = ({ tolerances: { cTolPct } }: CircuitForm): number | undefined =>
+  cTolPct && valueOf(readField(cTolPct, C_TOLERANCE));
+
+/** The capacitor, whatever the other fields hold. */
+export const capacitorOf = (own: CircuitForm): Pick<Circuit, 'c' | 'dielectric' | 'cTolPct'> => ({
+  c: faradsOf(own) ?? own.formerC ?? 0,
+  dielectric: own.dielectric,
+  cTolPct: cToleranceOf(own),
+});
+
 type Rules = Readonly<Partial<Record<DesignerField, FieldRule>>>;
 
 const rulesByForm = new WeakMap<DesignerForm, Rules>();
@@ -35,7 +50,7 @@ const rulesByForm = new WeakMap<DesignerForm, Rules>();
 /** The fields that the chosen circuit has now, in the order that the screen shows them. */
 export function rulesOf(form: DesignerForm): Rules {
   if (!rulesByForm.has(form)) {
-    const { resistors, ownPot, oneShot } = topologyOf(form);
+    const { resistors, ownPot } = topologyOf(form);
     const chip = CHIPS[form.chipId];
     const pot = hasPot(form);
     const optional = optionalResistors(topologyOf(form), pot ? circuitFormOf(form).potOn : undefined);
@@ -47,8 +62,9 @@ export function rulesOf(form: DesignerForm): Rules {
       vcc: supplyRule(chip),
       pot: ownPot ? RESISTOR : OPTIONAL_RESISTOR,
       wiper: pot ? WIPER : undefined,
-      vctl: controlRule(chip, supplyOf(form)),
-      trigger: oneShot ? TRIGGER : undefined,
+      ...recordOf(optionalInputsOf(topologyOf(form)), (name) =>
+        OPTIONAL_INPUTS[name].rule(chip, supplyOf(form)),
+      ),
     });
   }
   return rulesByForm.get(form)!;
@@ -63,8 +79,7 @@ export function readDesigner(form: DesignerForm): Outcome<Circuit, DesignerField
     chip: CHIPS[form.chipId],
     half: form.half,
     vcc: values.vcc,
-    vctl: values.vctl,
-    trigger: values.trigger,
+    ...recordOf(OPTIONAL_INPUT_NAMES, (name) => values[name]),
     r1: snapped(values.r1),
     r2: snapped(values.r2),
     c: values.c,
@@ -73,5 +88,6 @@ export function readDesigner(form: DesignerForm): Outcome<Circuit, DesignerField
     potOn: own.potOn,
     dielectric: own.dielectric,
     measuredC: own.measuredC,
+    cTolPct: cToleranceOf(own),
   }));
 }

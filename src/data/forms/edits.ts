@@ -1,47 +1,45 @@
-import type { Circuit, CircuitId, Dielectric, Parts } from '../../types/circuit';
-import type { CircuitForm, DesignerField, DesignerForm } from '../../types/forms';
+import type { ChipId } from '../../types/chip';
+import type { Circuit, CircuitId, Parts } from '../../types/circuit';
+import type { CircuitForm, DesignerField, DesignerForm, ToleranceField } from '../../types/forms';
 import type { Settings } from '../../types/saved';
-import type { Entry, Series } from '../../types/values';
-import { CIRCUIT_IDS, FIRST_CIRCUITS, TOPOLOGIES } from '../circuits/table';
-import { entryOf, readField, valueOf } from '../values/entry';
-import { circuitFormOf, circuitIdOf, topologyOf } from './designer';
-import { CAPACITOR } from './rules';
+import type { Entry, FieldRule, Series } from '../../types/values';
+import { FIRST_CIRCUITS, forEachCircuit, TOPOLOGIES } from '../circuits/table';
+import { PART_NAMES, quantityOf } from '../timer/parts';
+import { entryOf, settledEntry } from '../values/entry';
+import { recordOf } from '../values/recordOf';
+import { circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyOf, topologyOf } from './designer';
+import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
+import { NO_SIGNAL, STARTING_SOLVE } from './signal';
+import { snappingFor } from './stops';
 
-type Defaults = Pick<Settings, 'defaultChipId' | 'defaultSeries'>;
+export type Defaults = Pick<Settings, 'defaultChipId' | 'defaultSeries'>;
 
-const entriesOf = (parts: Parts & Partial<Circuit>): Omit<CircuitForm, 'series' | 'tolerances'> => ({
-  r1: entryOf(parts.r1 || undefined, 'resistance'),
-  r2: entryOf(parts.r2 || undefined, 'resistance'),
-  pot: entryOf(parts.pot || undefined, 'resistance'),
-  c: entryOf(parts.c, 'capacitance'),
+const partEntries = (parts: Parts): Pick<CircuitForm, keyof Parts> => ({
+  ...recordOf(PART_NAMES, (part) => entryOf(parts[part] || undefined, quantityOf(part))),
   wiper: entryOf(100 * parts.wiper, 'percent'),
-  vctl: entryOf(parts.vctl, 'voltage'),
-  trigger: entryOf(parts.trigger, 'time'),
   potOn: parts.potOn,
-  dielectric: parts.dielectric,
-  measuredC: parts.measuredC,
 });
 
-const forEachCircuit = (make: (id: CircuitId) => CircuitForm): DesignerForm['circuits'] =>
-  Object.fromEntries(CIRCUIT_IDS.map((id) => [id, make(id)])) as DesignerForm['circuits'];
+const formOf = (circuit: Parts & Partial<Circuit>, series: Series): CircuitForm => ({
+  ...partEntries(circuit),
+  ...recordOf(OPTIONAL_INPUT_NAMES, (name) => entryOf(circuit[name], OPTIONAL_INPUTS[name].quantity)),
+  dielectric: circuit.dielectric,
+  measuredC: circuit.measuredC,
+  series,
+  tolerances: {},
+  lead: 'formula',
+  solve: STARTING_SOLVE,
+  reading: NO_SIGNAL,
+  generation: 0,
+});
 
 export const startingForm = ({ defaultChipId, defaultSeries }: Defaults): DesignerForm => ({
   mode: 'astable',
   chipId: defaultChipId,
   half: 'A',
   vcc: entryOf(9, 'voltage'),
-  lead: 'formula',
   tabs: FIRST_CIRCUITS,
-  circuits: forEachCircuit((id) => ({
-    ...entriesOf(TOPOLOGIES[id].defaults),
-    series: defaultSeries,
-    tolerances: {},
-  })),
-});
-
-export const withSeriesEverywhere = (form: DesignerForm, series: Series): DesignerForm => ({
-  ...form,
-  circuits: forEachCircuit((id) => ({ ...form.circuits[id], series })),
+  circuits: forEachCircuit((id) => formOf(TOPOLOGIES[id].defaults, defaultSeries)),
 });
 
 /** Changes the chosen circuit's own fields. */
@@ -50,19 +48,28 @@ export const withOwn = (form: DesignerForm, changes: Partial<CircuitForm>): Desi
   circuits: { ...form.circuits, [circuitIdOf(form)]: { ...circuitFormOf(form), ...changes } },
 });
 
-/** A measurement belongs to one capacitor, so changing C ends it. */
-export function withEntry(form: DesignerForm, field: DesignerField, entry: Entry): DesignerForm {
-  if (field === 'vcc') return { ...form, vcc: entry };
-  const { c, measuredC } = circuitFormOf(form);
-  const farads = (text: Entry): number | undefined => valueOf(readField(text, CAPACITOR));
-  const ends = measuredC !== undefined && field === 'c' && farads(entry) !== farads(c);
-  return withOwn(form, { [field]: entry, measuredC: ends ? undefined : measuredC });
-}
+export const withEntry = (form: DesignerForm, field: DesignerField, entry: Entry): DesignerForm =>
+  field === 'vcc' ? { ...form, vcc: entry } : withOwn(form, { [field]: entry });
 
-/** The tempco follows the new kind, even if one was typed for the old. */
-export function withDielectric(form: DesignerForm, dielectric: Dielectric): DesignerForm {
-  const { tcCppm: _, ...tolerances } = circuitFormOf(form).tolerances;
-  return withOwn(form, { dielectric, tolerances });
+export const withTolerance = (form: DesignerForm, field: ToleranceField, entry: Entry): DesignerForm =>
+  withOwn(form, { tolerances: { ...circuitFormOf(form).tolerances, [field]: entry } });
+
+/** Other timing parts in the same design. */
+export const withTimingParts = (form: DesignerForm, parts: Parts): DesignerForm =>
+  withOwn(form, partEntries(parts));
+
+/** As if the user had left the field that they are typing in. */
+export function withDraftsSettled(form: DesignerForm): DesignerForm {
+  const { series, tolerances } = circuitFormOf(form);
+  let settled = form;
+  for (const [field, rule] of Object.entries(rulesOf(form)) as [DesignerField, FieldRule?][]) {
+    const entry = entryAt(form, field);
+    if (rule && entry.draft)
+      settled = withEntry(settled, field, settledEntry(entry, rule, snappingFor(field, series)));
+  }
+  for (const [field, { draft, ...entry }] of Object.entries(tolerances) as [ToleranceField, Entry][])
+    if (draft) settled = withTolerance(settled, field, entry);
+  return settled;
 }
 
 export function showing(form: DesignerForm, id: CircuitId): DesignerForm {
@@ -70,36 +77,52 @@ export function showing(form: DesignerForm, id: CircuitId): DesignerForm {
   return { ...form, mode, tabs: { ...form.tabs, [mode]: id } };
 }
 
-/** Switches circuit within a tab. The series comes along, and so do the parts where both circuits have the same. */
+/** Shows a circuit with nothing left of what it held. */
+const replaced = (form: DesignerForm, id: CircuitId, own: CircuitForm): DesignerForm => ({
+  ...showing(form, id),
+  circuits: { ...form.circuits, [id]: { ...own, generation: form.circuits[id].generation + 1 } },
+});
+
+/** The present design, wired another way. A reading stays with the wiring that it was taken from. */
+export const movedTo = (form: DesignerForm, id: CircuitId): DesignerForm =>
+  id === circuitIdOf(form) ? form : replaced(form, id, { ...circuitFormOf(form), reading: NO_SIGNAL });
+
+/** Switches circuit within a tab. */
 export function withTopology(form: DesignerForm, id: CircuitId): DesignerForm {
-  const own = circuitFormOf(form);
-  return withOwn(
-    showing(form, id),
-    TOPOLOGIES[id].defaults === topologyOf(form).defaults ? own : { series: own.series },
-  );
+  const { family } = topologyOf(form);
+  return family && family === TOPOLOGIES[id].family ? movedTo(form, id) : showing(form, id);
 }
 
-/** Opens a whole circuit on its tab. The other tabs keep their parts. */
-export function withCircuit(form: DesignerForm, circuit: Circuit, rest: Partial<CircuitForm>): DesignerForm {
+/** Opens a whole circuit on its tab. The other circuits keep their parts. */
+export function withCircuit(
+  form: DesignerForm,
+  circuit: Circuit,
+  rest: Partial<CircuitForm> & Pick<CircuitForm, 'series'>,
+): DesignerForm {
   const { topology, chip, half, vcc } = circuit;
-  const shared = { ...showing(form, topology.id), chipId: chip.id, half, vcc: entryOf(vcc, 'voltage') };
-  return withOwn(shared, { ...entriesOf(circuit), ...rest });
+  const shared = { ...form, chipId: chip.id, half, vcc: entryOf(vcc, 'voltage') };
+  return replaced(shared, topology.id, { ...formOf(circuit, rest.series), ...rest });
 }
 
-/** The fields in which two values differ, as the first has them. */
-function differing<Value extends object>(before: Value, after: Value): Partial<Value> {
-  const keys = Object.keys({ ...before, ...after }) as (keyof Value)[];
-  const changed = keys.filter((key) => JSON.stringify(before[key]) !== JSON.stringify(after[key]));
-  return Object.fromEntries(changed.map((key) => [key, before[key]])) as Partial<Value>;
+const withChipIfItRuns = (form: DesignerForm, chipId: ChipId): DesignerForm =>
+  supplyOf({ ...form, chipId }) === undefined ? form : { ...form, chipId };
+
+export function withNewDesign(form: DesignerForm, { defaultChipId, defaultSeries }: Defaults): DesignerForm {
+  const { id, defaults } = topologyOf(form);
+  return replaced(withChipIfItRuns(form, defaultChipId), id, formOf(defaults, defaultSeries));
 }
 
-/** Takes back one change to a circuit, and leaves what has since been typed into other fields. */
-export function undone(form: DesignerForm, before: DesignerForm, after: DesignerForm): DesignerForm {
-  const id = circuitIdOf(after);
-  const old = before.circuits[id];
-  const parts = differing(old, after.circuits[id]);
-  // A measurement comes back with the capacitor that it belongs to.
-  const own = { ...form.circuits[id], ...parts, ...(parts.measuredC !== undefined && { c: old.c }) };
-  const { mode, tabs } = before;
-  return { ...form, ...differing(before, after), mode, tabs, circuits: { ...form.circuits, [id]: own } };
+/** The series goes to the circuit shown, and to those that still have their first parts, which it cannot move. */
+export function withDefaults(
+  form: DesignerForm,
+  { defaultChipId, defaultSeries }: Partial<Defaults>,
+): DesignerForm {
+  const shared = defaultChipId ? withChipIfItRuns(form, defaultChipId) : form;
+  if (!defaultSeries) return shared;
+  const circuits = forEachCircuit((id) => {
+    const [own, first] = [form.circuits[id], partEntries(TOPOLOGIES[id].defaults)];
+    const unused = !own.designId && PART_NAMES.every((part) => own[part].text === first[part].text);
+    return unused || id === circuitIdOf(form) ? { ...own, series: defaultSeries } : own;
+  });
+  return { ...shared, circuits };
 }

@@ -1,4 +1,4 @@
-import { readDesigner } from '../../data/forms/designer';
+import { readDesigner, circuitFormOf } from '../../data/forms/designer';
 import { analyse } from '../../data/timer/analyse';
 import { answersOf } from '../../data/timer/figures';
 import { scopeOf } from '../../data/timer/scope';
@@ -24,7 +24,7 @@ export function resultsOf(form: DesignerForm): Results {
     const analysis = outcome.kind === 'ready' ? analyse(outcome.value) : undefined;
     const derived = analysis && {
       answers: answersOf(analysis),
-      scope: scopeOf(analysis, { lead: form.lead }),
+      scope: scopeOf(analysis, { lead: circuitFormOf(form).lead }),
     };
     resultsByForm.set(form, { outcome, analysis, ...derived });
   }

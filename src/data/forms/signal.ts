@@ -1,5 +1,5 @@
 import type { Topology } from '../../types/circuit';
-import type { Outcome, SignalForm } from '../../types/forms';
+import type { Outcome, SignalForm, SolveForm } from '../../types/forms';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
 import type { Entry, FieldRule } from '../../types/values';
@@ -10,6 +10,14 @@ import { mapOutcome, readForm } from './outcome';
 import { DUTY, PULSE, RATE } from './rules';
 
 export const NO_SIGNAL: SignalForm = { rate: EMPTY, pulse: EMPTY, duty: EMPTY };
+
+export const STARTING_SOLVE: SolveForm = {
+  ...NO_SIGNAL,
+  kind: 'value',
+  end: EMPTY,
+  changesC: false,
+  aim: 'real',
+};
 
 export const mainField = ({ oneShot }: Topology): 'pulse' | 'rate' => (oneShot ? 'pulse' : 'rate');
 export const mainRule = ({ oneShot }: Topology): FieldRule => (oneShot ? PULSE : RATE);

@@ -2,7 +2,6 @@ import type { Circuit, PartName } from '../../types/circuit';
 import type { DesignerForm, Outcome, SolveForm } from '../../types/forms';
 import type { Solution } from '../../types/solve';
 import type { Target } from '../../types/target';
-import type { Times } from '../../types/timer';
 import type { Series } from '../../types/values';
 import { solvePart } from '../solving/onePart';
 import { solvePair } from '../solving/pair';
@@ -11,21 +10,12 @@ import { solveRange } from '../solving/range';
 import { withCleanOffer } from '../solving/remedy';
 import { fittedParts, quantityOf } from '../timer/parts';
 import { cycleOf, phasesOf } from '../timer/target';
-import { cycleTime } from '../timer/times';
-import { EMPTY, entryOf } from '../values/entry';
+import { entryOf } from '../values/entry';
 import { orE24 } from '../values/series';
 import { readDesigner, topologyOf } from './designer';
 import { withEntry } from './edits';
 import { mapOutcome, readyValue } from './outcome';
-import { mainField, NO_SIGNAL, readMain, readSignal, signalOf } from './signal';
-
-export const STARTING_SOLVE: SolveForm = {
-  ...NO_SIGNAL,
-  goal: 'value',
-  end: EMPTY,
-  changesC: false,
-  aim: 'real',
-};
+import { readMain, readSignal } from './signal';
 
 /** The Designer's circuit. One part may be blank: it is then the one to find, and its usual value stands in. */
 export function circuitToSolve(form: DesignerForm): { circuit: Circuit; blank?: PartName } | undefined {
@@ -39,15 +29,15 @@ export function circuitToSolve(form: DesignerForm): { circuit: Circuit; blank?: 
 }
 
 /** A pot that is part of the circuit moves the duty and not the frequency, so it has no range to solve. */
-export const goalOf = (form: SolveForm, { topology }: Circuit): SolveForm['goal'] =>
-  topology.ownPot ? 'value' : form.goal;
+export const kindOfGoal = (form: SolveForm, { topology }: Circuit): SolveForm['kind'] =>
+  topology.ownPot ? 'value' : form.kind;
 
 export const takesDuty = (form: SolveForm, circuit: Circuit): boolean =>
-  circuit.topology.resistors.length > 1 && goalOf(form, circuit) === 'value';
+  circuit.topology.resistors.length > 1 && kindOfGoal(form, circuit) === 'value';
 
 export function partChoices(form: SolveForm, circuit: Circuit): readonly PartName[] {
   const { resistors } = circuit.topology;
-  return goalOf(form, circuit) === 'range'
+  return kindOfGoal(form, circuit) === 'range'
     ? resistors
     : [...resistors, ...(circuit.pot > 0 ? (['pot'] as const) : []), 'c'];
 }
@@ -60,25 +50,6 @@ export function chosenPart(form: SolveForm, circuit: Circuit): PartName {
   return (
     partChoices(form, circuit).find((part) => part === form.part) ?? (ownPot ? forOwnPot : resistors.at(-1)!)
   );
-}
-
-/** Standard parts come within this share of the target that they were chosen for. */
-const STANDARD_MISS = 0.15;
-
-/**
- * Asks for some times again, or for the target that led to them if the form still holds it.
- * A signal that is to be averaged keeps its duty too, unless a pot sets that.
- */
-export function aimedAt(form: SolveForm, circuit: Circuit, times: Times): SolveForm {
-  const { topology } = circuit;
-  const asked = readyValue(readMain(form[mainField(topology)], topology));
-  const wasAsked =
-    asked &&
-    goalOf(form, circuit) === 'value' &&
-    Math.abs(cycleTime(topology, times) / cycleOf(asked) - 1) < STANDARD_MISS;
-  return wasAsked
-    ? { ...form, aim: 'real', part: form.part === 'c' ? undefined : form.part }
-    : { ...STARTING_SOLVE, ...signalOf(topology, times, topology.filtered === true && !topology.ownPot) };
 }
 
 interface Solved {
@@ -94,7 +65,7 @@ export function solveForm(form: SolveForm, circuit: Circuit, series: Series): Ou
   const problemWith = (parts: Circuit): Problem => problemOf(parts, form.aim, orE24(series));
   const part = chosenPart(form, circuit);
 
-  if (goalOf(form, circuit) === 'range') {
+  if (kindOfGoal(form, circuit) === 'range') {
     return mapOutcome(readMain(form.end, topology), (end) => {
       const cycles = [cycleOf(target), cycleOf(end)];
       const resistor = part === 'r2' ? part : 'r1';

@@ -10,10 +10,12 @@ const TEMPERATURE: FieldRule = { quantity: 'temperature', min: -55, max: 150 };
 const TEMPCO: FieldRule = { quantity: 'tempco', min: -5000, max: 5000 };
 const RESISTANCE: FieldRule = { quantity: 'percent', min: 0, max: 50 };
 
+export const C_TOLERANCE: FieldRule = { quantity: 'percent', min: 0, max: 80 };
+
 const RULES: Readonly<Record<ToleranceField, FieldRule>> = {
   rTolPct: RESISTANCE,
   potTolPct: RESISTANCE,
-  cTolPct: { quantity: 'percent', min: 0, max: 80 },
+  cTolPct: C_TOLERANCE,
   tempMin: TEMPERATURE,
   tempMax: TEMPERATURE,
   tcRppm: TEMPCO,

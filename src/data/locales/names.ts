@@ -3,9 +3,11 @@ import type { DesignerField } from '../../types/forms';
 import type { Analysis, Answer, Figures, Times } from '../../types/timer';
 import type { ColourCode, NumberStyle, Series } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
-import { quantityOf, refOf } from '../timer/parts';
+import { CIRCUIT_IDS } from '../circuits/table';
+import { isPart, quantityOf, refOf } from '../timer/parts';
 import { dutyPct, leadOf, mainFigure, mainQuantity, timesOf, timingOf } from '../timer/times';
 import { formatPart, formatResult, formatRounded } from '../values/format';
+import { en, es } from './languages';
 import type { Words } from './words';
 
 export function figureLabel(name: keyof Figures, { oneShot }: Topology, { t }: Words): string {
@@ -15,9 +17,7 @@ export function figureLabel(name: keyof Figures, { oneShot }: Topology, { t }: W
 
 export function fieldLabel(field: DesignerField, topology: Topology, { t }: Words): string {
   if (field === 'vcc') return 'Vcc';
-  return field === 'wiper' || field === 'vctl' || field === 'trigger'
-    ? t(`field.${field}`)
-    : refOf(field, topology);
+  return isPart(field) ? refOf(field, topology) : t(`field.${field}`);
 }
 
 /** Parts always take prefixes, as shops list them. */
@@ -68,4 +68,14 @@ export function suggestedName(analysis: Analysis, chosen: Answer, { t, style }: 
   if (!timing) return title;
   const main = formatRounded(mainFigure(topology, timesOf(timing)), mainQuantity(topology), style);
   return `${title} ${main} (${t(`answer.${lead}`).toLowerCase()})`;
+}
+
+/** Whether a name has the shape of a suggested one, in either language. */
+export function isSuggestedName(name: string): boolean {
+  const [, title, answer] = /^(.+) [\d.,]+\s\S+ \((.+)\)$/.exec(name) ?? [];
+  return [en, es].some(
+    (strings) =>
+      CIRCUIT_IDS.some((id) => strings.circuit[id].title === title) &&
+      Object.values(strings.answer).some((each) => each.toLowerCase() === answer),
+  );
 }

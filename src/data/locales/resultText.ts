@@ -3,7 +3,7 @@ import type { Scope } from '../../types/scope';
 import type { Analysis, Timing } from '../../types/timer';
 import { wiringOf } from '../circuits/wiring';
 import { timesAcrossTolerance } from '../timer/analyse';
-import { kindOf } from '../timer/capacitors';
+import { tolerancePctOf } from '../timer/capacitors';
 import { pwmFilter } from '../timer/pwmFilter';
 import { mainFigure, mainQuantity, timesOf } from '../timer/times';
 import { formatResult, formatRough, formatRounded } from '../values/format';
@@ -33,7 +33,7 @@ export function verdictText({ circuit, real, departure }: Analysis, words: Words
   return `${t(`verdict.${name}.${way}`, { change })}: ${t(`cause.${cause}`)}`;
 }
 
-/** What the capacitor's usual tolerance does to real parts, or the measurement that has replaced it. */
+/** What the capacitor's tolerance does to real parts, or the measurement that has replaced it. */
 export function spreadText({ circuit, real }: Analysis, words: Words): string {
   const { t, style } = words;
   const { topology, measuredC } = circuit;
@@ -43,7 +43,7 @@ export function spreadText({ circuit, real }: Analysis, words: Words): string {
     .map((times) => mainFigure(topology, times))
     .sort((a, b) => a - b)
     .map((figure) => formatRough(figure, mainQuantity(topology), style));
-  return t('verdict.spread', { pct: kindOf(circuit).tolerancePct, from, to });
+  return t('verdict.spread', { pct: tolerancePctOf(circuit), from, to });
 }
 
 export function filterText(timing: Timing, words: Words): string {

@@ -4,7 +4,7 @@ import type { Obstacle } from '../../types/solve';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
 import { worstMiss } from '../search/ranking';
-import { kindOf } from '../timer/capacitors';
+import { tolerancePctOf } from '../timer/capacitors';
 import { refOf } from '../timer/parts';
 import { inTermsOf, phasesOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
@@ -66,6 +66,6 @@ export function suspectText(
     part: refOf(part, circuit.topology),
     value: partText(part, Number(value.toPrecision(3)), words),
     marked: partText(part, circuit[part], words),
-    pct: kindOf(circuit).tolerancePct,
+    pct: tolerancePctOf(circuit),
   });
 }

@@ -3,7 +3,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Diagnosis, Suspect } from '../../types/measuring';
 import type { Target } from '../../types/target';
 import { crossing } from '../solving/roots';
-import { kindOf } from '../timer/capacitors';
+import { tolerancePctOf } from '../timer/capacitors';
 import { controlTooLow } from '../timer/levels';
 import { MAX_FARADS, MIN_FARADS } from '../timer/parts';
 import { realModel } from '../timer/realParts';
@@ -45,12 +45,12 @@ export function diagnose(designed: Circuit, reading: Target): Diagnosis {
   const { topology, trigger } = designed;
   const circuit = { ...designed, measuredC: undefined, trigger: undefined };
   const cycle = cycleOf(reading);
-  const tolerance = kindOf(circuit).tolerancePct / 100;
+  const tolerance = tolerancePctOf(circuit) / 100;
   const impliedC = capacitanceFor(circuit, cycle);
   const nominal = cycleTime(topology, realModel(circuit).times(circuit));
   const sound = fits(fitOf(circuit, tolerance, reading));
 
-  const couldHold = topology.heldTriggerCure !== undefined && cycle > nominal;
+  const couldHold = topology.triggerHolds && cycle > nominal;
   if (couldHold && trigger !== undefined && Math.abs(cycle / trigger - 1) < TRIGGER_MATCH)
     return { objection: 'trigger', suspects: [{ name: 'trigger' }] };
 

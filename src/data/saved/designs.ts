@@ -2,11 +2,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Circuit } from '../../types/circuit';
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Design } from '../../types/saved';
-import { FIRST_CIRCUITS } from '../circuits/table';
+import type { Answer } from '../../types/timer';
 import { withCircuit } from '../forms/edits';
-import { toleranceOverrides, toleranceFormOf } from '../forms/tolerance';
+import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
+import { toleranceFormOf, toleranceOverrides } from '../forms/tolerance';
 import { CHIPS } from '../timer/chips';
-import { topologyIn } from './schemas';
+import { recordOf } from '../values/recordOf';
+import { IMPLIED_CIRCUITS, topologyIn } from './schemas';
 
 export const FREE_DESIGNS = 5;
 
@@ -14,7 +16,10 @@ export const FREE_DESIGNS = 5;
 export const roomFor = (designs: readonly Design[], isPro: boolean): number =>
   isPro ? Infinity : Math.max(FREE_DESIGNS - designs.length, 0);
 
-type CircuitFields = Omit<Design, 'id' | 'name' | 'createdAt' | 'updatedAt' | 'series' | 'tolerances'>;
+type CircuitFields = Omit<
+  Design,
+  'id' | 'name' | 'createdAt' | 'updatedAt' | 'series' | 'tolerances' | 'lead'
+>;
 
 function fieldsOf(circuit: Circuit): CircuitFields {
   const { topology, chip, pot } = circuit;
@@ -26,12 +31,13 @@ function fieldsOf(circuit: Circuit): CircuitFields {
     r1: circuit.r1,
     r2: circuit.r2 || undefined,
     c: circuit.c,
-    pwmControl: circuit.vctl,
-    circuit: topology.id === FIRST_CIRCUITS[topology.mode] ? undefined : topology.id,
+    ...Object.fromEntries(
+      OPTIONAL_INPUT_NAMES.map((name) => [OPTIONAL_INPUTS[name].storedAs, circuit[name]]),
+    ),
+    circuit: topology.id === IMPLIED_CIRCUITS[topology.mode] ? undefined : topology.id,
     pot: pot || undefined,
     potOn: pot && !topology.ownPot ? circuit.potOn : undefined,
     wiper: pot ? Number(circuit.wiper.toPrecision(12)) : undefined,
-    trigger: circuit.trigger,
     dielectric: circuit.dielectric,
     measuredC: circuit.measuredC,
   };
@@ -41,10 +47,11 @@ function fieldsOf(circuit: Circuit): CircuitFields {
 export const contentsOf = (
   circuit: Circuit,
   own: CircuitForm,
-): CircuitFields & Pick<Design, 'series' | 'tolerances'> => ({
+): CircuitFields & Pick<Design, 'series' | 'tolerances' | 'lead'> => ({
   ...fieldsOf(circuit),
   series: own.series,
   tolerances: toleranceOverrides(own.tolerances),
+  lead: own.lead === 'real' ? own.lead : undefined,
 });
 
 export function circuitOf(design: Design): Circuit {
@@ -54,8 +61,7 @@ export function circuitOf(design: Design): Circuit {
     chip: CHIPS[design.chipId],
     half: design.half ?? 'A',
     vcc: design.vcc,
-    vctl: design.pwmControl,
-    trigger: design.trigger,
+    ...recordOf(OPTIONAL_INPUT_NAMES, (name) => design[OPTIONAL_INPUTS[name].storedAs] as number | undefined),
     r1: design.r1,
     r2: topology.resistors.includes('r2') ? (design.r2 ?? 0) : 0,
     c: design.c,
@@ -64,15 +70,23 @@ export function circuitOf(design: Design): Circuit {
     potOn: design.potOn ?? topology.defaults.potOn,
     dielectric: design.dielectric,
     measuredC: design.measuredC,
+    cTolPct: design.tolerances?.cTolPct,
   };
 }
+
+export const leadIn = (design: Design): Answer => design.lead ?? 'formula';
 
 export const withDesign = (form: DesignerForm, design: Design): DesignerForm =>
   withCircuit(form, circuitOf(design), {
     series: design.series,
     tolerances: toleranceFormOf(design.tolerances),
     designId: design.id,
+    lead: leadIn(design),
   });
+
+/** A link to a design that is gone is no link. */
+export const linkedDesign = (designs: readonly Design[], id?: string): Design | undefined =>
+  id === undefined ? undefined : designs.find((design) => design.id === id);
 
 export const isSameCircuit = (design: Design, circuit: Circuit): boolean =>
   shallow(fieldsOf(circuitOf(design)), fieldsOf(circuit));
@@ -80,4 +94,5 @@ export const isSameCircuit = (design: Design, circuit: Circuit): boolean =>
 export const isUnchanged = (design: Design, circuit: Circuit, own: CircuitForm): boolean =>
   isSameCircuit(design, circuit) &&
   design.series === own.series &&
+  leadIn(design) === own.lead &&
   shallow(toleranceOverrides(toleranceFormOf(design.tolerances)), toleranceOverrides(own.tolerances));

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import type { Work } from '../../types/forms';
-import type { Design, JunkCap, Settings, RecordSet } from '../../types/saved';
+import type { Design, JunkCap, RecordSet, Settings, StoredWork } from '../../types/saved';
 import { designSchema, type Fields, junkCapSchema, type Schema, settingsFields } from './schemas';
 import { workFields } from './workSchema';
 
@@ -50,7 +49,7 @@ function fieldsOf<Value>(key: string, fields: Fields<Value>, empty: Value): Form
 
 export const DESIGNS = listOf<Design>('designs', designSchema);
 export const JUNKBOX = listOf<JunkCap>('junkcaps', junkCapSchema);
-export const WORK = fieldsOf<Partial<Work>>('work', workFields, {});
+export const WORK = fieldsOf<StoredWork>('work', workFields, {});
 export const SETTINGS = fieldsOf<Settings>('settings', settingsFields, {
   language: 'system',
   defaultSeries: 'none',

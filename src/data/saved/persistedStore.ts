@@ -17,10 +17,10 @@ export interface PersistedStore<Value> {
   readonly update: (change: Change<Value>) => boolean;
   /** Waits for the writes under way, and tells whether all that is in memory is now stored. */
   readonly stored: () => Promise<boolean>;
+  /** Calls back once all that is now in memory has been stored, which after a failed write may be much later. */
+  readonly whenStored: (then: () => void) => void;
   /** False while a failed read leaves only the newest changes in memory. */
-  readonly wasRead: () => boolean;
-  /** Settles once a read has succeeded. */
-  readonly firstRead: Promise<void>;
+  readonly isRead: StoreApi<boolean>;
   /** Tries a failed read or write again. */
   readonly retry: () => void;
 }
@@ -32,6 +32,7 @@ export function createPersistedStore<Value>(
   { key, empty, salvage, toJson }: Format<Value>,
   { storage, now }: Pick<Services, 'storage' | 'now'>,
   report: (trouble: StorageTrouble) => void,
+  recovered?: (trouble: StorageTrouble) => void,
 ): PersistedStore<Value> {
   const store = createStore<Value>(() => empty);
   /** Changes made before a read has succeeded. They are replayed on top of what it finds. */
@@ -41,9 +42,11 @@ export function createPersistedStore<Value>(
   /** What is in memory and not yet stored. */
   let unwritten: string | undefined;
   let queue = Promise.resolve();
-  let markRead: () => void;
-  const firstRead = new Promise<void>((resolve) => (markRead = resolve));
+  const isRead = createStore(() => false);
+  const waiting: (() => void)[] = [];
   const textOf = (value: Value): string => JSON.stringify(toJson(value));
+
+  const isStored = (): boolean => !unmerged && unwritten === undefined;
 
   async function setAside(): Promise<void> {
     if (damagedText === undefined) return;
@@ -62,7 +65,7 @@ export function createPersistedStore<Value>(
     );
     unwritten = changes.length > 0 ? textOf(store.getState()) : undefined;
     unmerged = undefined;
-    markRead();
+    isRead.setState(true, true);
     if (!isNews) return;
     damagedText = text!;
     report('damaged');
@@ -78,11 +81,25 @@ export function createPersistedStore<Value>(
     if (replayed && byteLength(text) > MAX_BYTES) return report('full');
     await setAside();
     await storage.setItem(key, text);
-    if (unwritten === text) unwritten = undefined;
+    if (unwritten !== text) return;
+    unwritten = undefined;
+    waiting.splice(0).forEach((then) => then());
   }
 
-  const enqueue = (job: () => Promise<void>): Promise<void> =>
-    (queue = queue.then(job).catch(() => report(unmerged ? 'unreadable' : 'writeFailed')));
+  let failure: StorageTrouble | undefined;
+
+  async function attempt(job: () => Promise<void>): Promise<void> {
+    try {
+      await job();
+      if (failure) recovered?.(failure);
+      failure = undefined;
+    } catch {
+      failure = unmerged ? 'unreadable' : 'writeFailed';
+      report(failure);
+    }
+  }
+
+  const enqueue = (job: () => Promise<void>): Promise<void> => (queue = queue.then(() => attempt(job)));
 
   function update(change: Change<Value>): boolean {
     const next = change(store.getState());
@@ -102,10 +119,10 @@ export function createPersistedStore<Value>(
   return {
     store,
     update,
-    firstRead,
+    isRead,
     load: () => enqueue(read),
-    stored: () => queue.then(() => !unmerged && unwritten === undefined),
-    wasRead: () => !unmerged,
+    stored: () => queue.then(isStored),
+    whenStored: (then) => (isStored() ? then() : void waiting.push(then)),
     retry: () => void enqueue(write),
   };
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import type { Topology } from '../../types/circuit';
+import type { CircuitId, Mode, Topology } from '../../types/circuit';
 import type { Design, JunkCap, Settings } from '../../types/saved';
 import type { Tolerances } from '../../types/tolerance';
-import { CIRCUIT_IDS, FIRST_CIRCUITS, MODES, TOPOLOGIES } from '../circuits/table';
+import { CIRCUIT_IDS, MODES, TOPOLOGIES } from '../circuits/table';
 import { DIELECTRICS } from '../timer/capacitors';
 import { CHIP_IDS, HALVES } from '../timer/chips';
 import { optionalResistors } from '../timer/parts';
@@ -33,6 +33,7 @@ export const positive = v.pipe(finite, v.gtValue(0));
 const ohms = v.pipe(finite, v.minValue(0));
 /** Milliseconds since 1970, within what a Date can hold. */
 const timestamp = v.pipe(v.number(), v.minValue(0), v.maxValue(8.64e15));
+export const answer = v.picklist(['formula', 'real']);
 export const resistorName = v.picklist(['r1', 'r2']);
 
 const tolerances = objectOf<Partial<Tolerances>>({
@@ -47,8 +48,15 @@ const tolerances = objectOf<Partial<Tolerances>>({
   runs: maybe(finite),
 });
 
+/** What a design with no `circuit` means. Stored designs rest on this, so it never changes. */
+export const IMPLIED_CIRCUITS: Readonly<Record<Mode, CircuitId>> = {
+  astable: 'classic',
+  mono: 'mono',
+  pwm: 'diode',
+};
+
 export const topologyIn = (design: Design): Topology =>
-  TOPOLOGIES[design.circuit ?? FIRST_CIRCUITS[design.mode]];
+  TOPOLOGIES[design.circuit ?? IMPLIED_CIRCUITS[design.mode]];
 
 /** Its circuit is on its tab, and has every resistor that no pot stands in for. */
 function isWhole(design: Design): boolean {
@@ -85,6 +93,7 @@ export const designSchema: Schema<Design> = v.pipe(
     dielectric: maybe(v.picklist(DIELECTRICS)),
     measuredC: maybe(positive),
     tolerances: maybe(tolerances),
+    lead: maybe(answer),
     createdAt: timestamp,
     updatedAt: timestamp,
   }),

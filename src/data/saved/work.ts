@@ -1,40 +1,38 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Work } from '../../types/forms';
-import type { Settings } from '../../types/saved';
-import { startingForm } from '../forms/edits';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { ReverseForm, Work } from '../../types/forms';
+import type { StoredWork } from '../../types/saved';
+import { forEachCircuit } from '../circuits/table';
+import { createDesignerStore, type DesignerStore } from '../forms/designerStore';
+import { type Defaults, startingForm } from '../forms/edits';
+import { reconciled } from '../forms/lifetimes';
 import { STARTING_REVERSE } from '../forms/reverse';
-import { NO_SIGNAL } from '../forms/signal';
-import { STARTING_SOLVE } from '../forms/solve';
 import { SETTINGS } from './formats';
+import { storedWith, workFrom } from './migration';
 import type { PersistedStore } from './persistedStore';
 
 /** An edit only sets a timer. The write comes this long after, or as the app leaves the screen. */
 const WRITE_AFTER_MS = 400;
 
-export type Forms = { readonly [Name in keyof Work]: StoreApi<Work[Name]> };
-
-export const startingWork = (settings: Settings): Work => ({
-  designer: startingForm(settings),
-  reverse: STARTING_REVERSE,
-  solve: STARTING_SOLVE,
-  reading: NO_SIGNAL,
-});
-
-const byName = <Value>(
-  source: Partial<Record<keyof Work, unknown>>,
-  pick: (name: keyof Work) => unknown,
-): Value =>
-  Object.fromEntries((Object.keys(source) as (keyof Work)[]).map((name) => [name, pick(name)])) as Value;
-
-export function createForms(): Forms {
-  const work = startingWork(SETTINGS.empty);
-  return byName(work, (name) => createStore(() => work[name]));
+export interface Forms {
+  readonly designer: DesignerStore;
+  readonly reverse: StoreApi<ReverseForm>;
 }
 
-export const workIn = (forms: Forms): Work => byName(forms, (name) => forms[name].getState());
+export const createForms = (): Forms => ({
+  designer: createDesignerStore(startingForm(SETTINGS.empty)),
+  reverse: createStore(() => STARTING_REVERSE),
+});
 
-export const setWork = (forms: Forms, work: Work): void =>
-  void byName(forms, (name) => (forms[name] as StoreApi<unknown>).setState(work[name], true));
+const workIn = ({ designer, reverse }: Forms): Work => ({
+  designer: designer.getState(),
+  reverse: reverse.getState(),
+});
+
+function setWork({ designer, reverse }: Forms, work: Work): void {
+  designer.open(work.designer);
+  reverse.setState(work.reverse, true);
+}
 
 /** What is stored, with whatever has been changed since `started` laid over it. */
 function withEdits<Value extends object>(stored: Value, started: Value, now: Value): Value {
@@ -42,37 +40,50 @@ function withEdits<Value extends object>(stored: Value, started: Value, now: Val
   return { ...stored, ...Object.fromEntries(edits) };
 }
 
-/** Takes in work that could not be read at launch. A circuit edited meanwhile stays as it is shown. */
-export async function takeLateWork(forms: Forms, persisted: PersistedStore<Partial<Work>>): Promise<void> {
-  const started = workIn(forms);
-  await persisted.firstRead;
-  const [stored, now] = [{ ...started, ...persisted.store.getState() }, workIn(forms)];
-  const circuits = withEdits(stored.designer.circuits, started.designer.circuits, now.designer.circuits);
+/** For work that could not be read at launch. A circuit edited meanwhile stays as it is shown. */
+function merged(stored: Work, started: Work, now: Work): Work {
+  const circuits = forEachCircuit((id) => {
+    const [first, own] = [started.designer.circuits[id], now.designer.circuits[id]];
+    // A new default series reaches circuits that the user has not seen.
+    return shallow(first, { ...own, series: first.series }) ? stored.designer.circuits[id] : own;
+  });
   const designer = { ...withEdits(stored.designer, started.designer, now.designer), circuits };
-  setWork(forms, { ...withEdits(stored, started, now), designer });
+  return {
+    ...withEdits(stored, started, now),
+    designer: reconciled({ ...stored.designer, circuits }, designer),
+  };
 }
 
-/** Writes each form that changes from now on. Returns the way to write at once. */
-export function keepWork(forms: Forms, persisted: PersistedStore<Partial<Work>>): () => void {
-  let changed: Partial<Work> | undefined;
+/** Opens the stored work, and writes it whenever it changes from now on. Returns the way to write at once. */
+export function keepWork(
+  forms: Forms,
+  persisted: PersistedStore<StoredWork>,
+  defaults: Defaults,
+): () => void {
+  const starting = { designer: startingForm(defaults), reverse: STARTING_REVERSE };
+  const stored = (): Work => workFrom(persisted.store.getState(), starting);
+  setWork(forms, stored());
+  const started = workIn(forms);
+  persisted.isRead.subscribe(() => setWork(forms, merged(stored(), started, workIn(forms))));
+
+  let changed = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function flush(): void {
     clearTimeout(timer);
     timer = undefined;
-    const changes = changed;
-    if (!changes) return;
+    if (!changed) return;
     // The changes wait until they can be merged with what is stored.
-    if (!persisted.wasRead()) return persisted.retry();
-    changed = undefined;
-    persisted.update((old) => ({ ...old, ...changes }));
+    if (!persisted.isRead.getState()) return persisted.retry();
+    changed = false;
+    persisted.update((old) => storedWith(old, workIn(forms)));
   }
 
-  byName(forms, (name) =>
-    forms[name].subscribe((form: unknown) => {
+  for (const form of [forms.designer, forms.reverse]) {
+    form.subscribe(() => {
       timer ??= setTimeout(flush, WRITE_AFTER_MS);
-      changed = { ...changed, [name]: form };
-    }),
-  );
+      changed = true;
+    });
+  }
   return flush;
 }

@@ -2,21 +2,26 @@ import * as v from 'valibot';
 import type {
   CircuitForm,
   DesignerForm,
+  GoalForm,
   ReverseForm,
   SignalForm,
   SolveForm,
   ToleranceForm,
-  Work,
 } from '../../types/forms';
+import type { StoredWork } from '../../types/saved';
 import type { Entry } from '../../types/values';
-import { CIRCUIT_IDS, circuitsOn, MODES } from '../circuits/table';
+import { circuitsOn, forEachCircuit, MODES } from '../circuits/table';
 import { startingForm } from '../forms/edits';
+import { OPTIONAL_INPUT_NAMES } from '../forms/optionalInputs';
+import { NO_SIGNAL, STARTING_SOLVE } from '../forms/signal';
 import { TOLERANCE_FIELDS } from '../forms/tolerance';
 import { DIELECTRICS } from '../timer/capacitors';
 import { CHIP_IDS, HALVES } from '../timer/chips';
 import { PART_NAMES } from '../timer/parts';
+import { EMPTY } from '../values/entry';
+import { recordOf } from '../values/recordOf';
 import { SERIES_CHOICES } from '../values/series';
-import { type Fields, maybe, objectOf, positive, resistorName, type Schema } from './schemas';
+import { answer, type Fields, maybe, objectOf, positive, resistorName, type Schema } from './schemas';
 
 /** Nobody is typing after a restart, so `draft` is dropped. */
 const entry: Schema<Entry> = v.object({
@@ -24,47 +29,50 @@ const entry: Schema<Entry> = v.object({
   mark: v.picklist(['.', ',']),
   marking: maybe(v.string()),
 });
-const answer = v.picklist(['formula', 'real']);
 
-const fieldsFor = <Shape>(
-  names: readonly (keyof Shape)[],
-  schema: (name: keyof Shape) => Schema<unknown>,
-): Fields<Shape> => Object.fromEntries(names.map((name) => [name, schema(name)])) as Fields<Shape>;
+const signal: Fields<SignalForm> = { rate: entry, pulse: entry, duty: entry };
+const goalKind = v.picklist(['value', 'range']);
+const solve = {
+  ...signal,
+  end: entry,
+  part: maybe(v.picklist(PART_NAMES)),
+  changesC: v.boolean(),
+  aim: answer,
+};
 
+/** What was added after format 1.1 has a default, so that work stored without it opens. */
 const circuit = objectOf<CircuitForm>({
-  r1: entry,
-  r2: entry,
-  pot: entry,
-  c: entry,
+  ...recordOf(PART_NAMES, () => entry),
+  ...recordOf(OPTIONAL_INPUT_NAMES, () => v.optional(entry, EMPTY)),
   wiper: entry,
-  vctl: entry,
-  trigger: entry,
   potOn: resistorName,
   series: v.picklist(SERIES_CHOICES),
-  tolerances: objectOf(fieldsFor<ToleranceForm>(TOLERANCE_FIELDS, () => v.exactOptional(entry))),
+  tolerances: objectOf<ToleranceForm>(recordOf(TOLERANCE_FIELDS, () => v.exactOptional(entry))),
   dielectric: maybe(v.picklist(DIELECTRICS)),
   measuredC: maybe(positive),
+  formerC: maybe(positive),
   designId: maybe(v.string()),
+  lead: v.optional(answer, 'formula'),
+  solve: v.optional(objectOf<SolveForm>({ ...solve, kind: goalKind }), STARTING_SOLVE),
+  goal: maybe(objectOf<GoalForm>({ ...signal, end: entry, kind: goalKind })),
+  reading: v.optional(objectOf<SignalForm>(signal), NO_SIGNAL),
+  generation: v.optional(v.number(), 0),
 });
 
 /** A circuit that the stored work does not have starts on its defaults. */
 const { circuits } = startingForm({ defaultChipId: 'NE555', defaultSeries: 'none' });
 
-const signal: Fields<SignalForm> = { rate: entry, pulse: entry, duty: entry };
-
-export const workFields: Fields<Work> = {
-  designer: objectOf<DesignerForm>({
+export const workFields: Fields<StoredWork> = {
+  designer: objectOf<NonNullable<StoredWork['designer']>>({
     mode: v.picklist(MODES),
     chipId: v.picklist(CHIP_IDS),
     half: v.picklist(HALVES),
     vcc: entry,
-    lead: answer,
-    tabs: objectOf(
-      fieldsFor<DesignerForm['tabs']>(MODES, (mode) => v.picklist(circuitsOn(mode).map(({ id }) => id))),
+    lead: maybe(answer),
+    tabs: objectOf<DesignerForm['tabs']>(
+      recordOf(MODES, (mode) => v.picklist(circuitsOn(mode).map(({ id }) => id))),
     ),
-    circuits: objectOf(
-      fieldsFor<DesignerForm['circuits']>(CIRCUIT_IDS, (id) => v.optional(circuit, circuits[id])),
-    ),
+    circuits: objectOf<DesignerForm['circuits']>(forEachCircuit((id) => v.optional(circuit, circuits[id]))),
   }),
   reverse: objectOf<ReverseForm>({
     ...signal,
@@ -73,13 +81,6 @@ export const workFields: Fields<Work> = {
     aim: answer,
     junkboxOnly: v.boolean(),
   }),
-  solve: objectOf<SolveForm>({
-    ...signal,
-    goal: v.picklist(['value', 'range']),
-    end: entry,
-    part: maybe(v.picklist(PART_NAMES)),
-    changesC: v.boolean(),
-    aim: answer,
-  }),
+  solve: objectOf<NonNullable<StoredWork['solve']>>({ ...solve, goal: goalKind }),
   reading: objectOf<SignalForm>(signal),
 };

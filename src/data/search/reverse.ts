@@ -1,4 +1,5 @@
 import FlatQueue from 'flatqueue';
+import type { CircuitId, Mode } from '../../types/circuit';
 import type { Capacitor, ReverseQuery, ReverseResult, ReverseRow } from '../../types/reverse';
 import { TOPOLOGIES } from '../circuits/table';
 import { leakageWarnings } from '../timer/leakage';
@@ -9,6 +10,12 @@ import { type Box, halvesOf, isSingle, largestParts, rootBoxes, smallestCircuit 
 import { bestRows, ERROR_RESOLUTION } from './ranking';
 
 export const STANDARD_CAPACITORS: readonly Capacitor[] = standardValues('E6', 1e-9, 1e-3).map((c) => ({ c }));
+/** The circuit that is searched for each tab. */
+export const SEARCHED_CIRCUITS: Readonly<Record<Mode, CircuitId>> = {
+  astable: 'classic',
+  mono: 'mono',
+  pwm: 'diode',
+};
 const MAX_ROWS = 10;
 const CLOSEST_ROWS = 3;
 

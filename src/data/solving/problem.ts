@@ -50,7 +50,7 @@ export function problemOf(circuit: Circuit, aim: Answer, series: ResistorSeries)
     blocked(cycle) {
       if (aim !== 'real') return undefined;
       if (controlTooLow(circuit)) return { reason: 'control' };
-      return topology.heldTriggerCure && trigger >= cycle ? { reason: 'trigger' } : undefined;
+      return topology.triggerHolds && trigger >= cycle ? { reason: 'trigger' } : undefined;
     },
     offer(changes, acrossPot) {
       const changed = withParts(circuit, changes);

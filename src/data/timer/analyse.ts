@@ -1,6 +1,6 @@
 import type { Circuit } from '../../types/circuit';
 import type { Analysis, Times } from '../../types/timer';
-import { kindOf } from './capacitors';
+import { tolerancePctOf } from './capacitors';
 import { departureOf } from './departure';
 import { formulaModel } from './formula';
 import { controlTooLow } from './levels';
@@ -32,9 +32,9 @@ export function analyse(circuit: Circuit): Analysis {
   };
 }
 
-/** Real parts with C at each end of its usual tolerance, the smaller first. */
+/** Real parts with C at each end of its tolerance, the smaller first. */
 export function timesAcrossTolerance(circuit: Circuit): Times[] {
   const { times } = realModel(circuit);
-  const share = kindOf(circuit).tolerancePct / 100;
+  const share = tolerancePctOf(circuit) / 100;
   return [1 - share, 1 + share].map((scale) => times({ ...circuit, c: circuit.c * scale }));
 }

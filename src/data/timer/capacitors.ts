@@ -8,15 +8,18 @@ interface CapacitorKind {
   /** Set for a polarised kind: the least that its leakage limit can be. */
   readonly leakFloorAmps?: number;
   readonly losesValueUnderBias?: boolean;
+  /** The values in which it is usually sold. */
+  readonly minFarads?: number;
+  readonly maxFarads?: number;
 }
 
 /** The tolerances and a tantalum's leakage floor are assumptions. Ceramic is X7R. */
 const CAPACITOR_KINDS: Readonly<Record<Dielectric, CapacitorKind>> = {
-  ceramic: { tolerancePct: 20, tempco: 1500, losesValueUnderBias: true },
-  c0g: { tolerancePct: 5, tempco: 30, tempcoBothWays: true },
-  film: { tolerancePct: 10, tempco: 600 },
-  electrolytic: { tolerancePct: 20, tempco: 1000, leakFloorAmps: 3e-6 },
-  tantalum: { tolerancePct: 20, tempco: 1000, leakFloorAmps: 0.5e-6 },
+  ceramic: { tolerancePct: 20, tempco: 1500, losesValueUnderBias: true, maxFarads: 100e-6 },
+  c0g: { tolerancePct: 5, tempco: 30, tempcoBothWays: true, maxFarads: 100e-9 },
+  film: { tolerancePct: 10, tempco: 600, maxFarads: 10e-6 },
+  electrolytic: { tolerancePct: 20, tempco: 1000, leakFloorAmps: 3e-6, minFarads: 0.47e-6 },
+  tantalum: { tolerancePct: 20, tempco: 1000, leakFloorAmps: 0.5e-6, minFarads: 0.47e-6 },
   other: { tolerancePct: 20, tempco: 200 },
 };
 
@@ -28,6 +31,27 @@ export const dielectricOf = ({ c, dielectric }: Capacitor): Dielectric =>
   dielectric ?? (c > 1e-6 ? 'electrolytic' : 'ceramic');
 
 export const kindOf = (capacitor: Capacitor): CapacitorKind => CAPACITOR_KINDS[dielectricOf(capacitor)];
+
+export const tolerancePctOf = (capacitor: Capacitor & Pick<Circuit, 'cTolPct'>): number =>
+  capacitor.cTolPct ?? kindOf(capacitor).tolerancePct;
+
+interface Succession {
+  /** A chosen kind lasts while the value stays in its usual range. */
+  readonly dielectric?: Dielectric;
+  /** A tolerance and a tempco belong to one kind, and a measurement to one part. */
+  readonly sameKind: boolean;
+  readonly samePart: boolean;
+}
+
+/** What carries over when a capacitor's value or kind is changed. */
+export function successionOf(old: Capacitor, next: Capacitor): Succession {
+  const { c } = next;
+  const { minFarads = 0, maxFarads = Infinity } = kindOf(next);
+  const outgrown = c !== old.c && next.dielectric === old.dielectric && (c < minFarads || c > maxFarads);
+  const dielectric = outgrown ? undefined : next.dielectric;
+  const sameKind = dielectricOf({ c, dielectric }) === dielectricOf(old);
+  return { dielectric, sameKind, samePart: sameKind && c === old.c };
+}
 
 export const isPolarised = (capacitor: Capacitor): boolean => kindOf(capacitor).leakFloorAmps !== undefined;
 

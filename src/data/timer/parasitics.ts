@@ -36,7 +36,7 @@ export const parasiticsOf = ({ topology, chip, vcc, trigger = 0 }: Setup): Paras
   outputHighOhms: chip.outputHighOhms ? transistorOhms(chip.outputHighOhms, vcc) : 0,
   outputLowOhms: transistorOhms(chip.outputLowOhms, vcc),
   diode: REAL_DIODE,
-  heldFor: topology.heldTriggerCure ? trigger : 0,
+  heldFor: topology.triggerHolds ? trigger : 0,
 });
 
 /** The leakage of the chip and the diode, with nothing else. */

@@ -1,5 +1,6 @@
 import type { Circuit, PartName, Parts, ResistorName, Topology } from '../../types/circuit';
 import type { Ref } from '../../types/wiring';
+import { successionOf } from './capacitors';
 
 export const MIN_OHMS = 1;
 export const MIN_USUAL_OHMS = 1e3;
@@ -14,6 +15,8 @@ export const withPot = (parts: Parts, resistor: ResistorName): number =>
   parts.potOn === resistor ? parts[resistor] + parts.wiper * parts.pot : parts[resistor];
 
 export const PART_NAMES: readonly PartName[] = ['r1', 'r2', 'pot', 'c'];
+
+export const isPart = (name: string): name is PartName => PART_NAMES.some((part) => part === name);
 
 export const fittedParts = (parts: Parts): PartName[] => PART_NAMES.filter((part) => parts[part] > 0);
 
@@ -37,9 +40,10 @@ export const asBuilt = (circuit: Circuit): Circuit =>
 export const potEnds = (circuit: Circuit): Circuit[] =>
   circuit.pot > 0 ? [0, 1].map((wiper) => ({ ...circuit, wiper })) : [];
 
-/** A measurement belongs to one capacitor, so changing C ends it. */
-export const withParts = (circuit: Circuit, changes: Partial<Parts>): Circuit => ({
-  ...circuit,
-  ...changes,
-  measuredC: (changes.c ?? circuit.c) === circuit.c ? circuit.measuredC : undefined,
-});
+export function withParts(circuit: Circuit, changes: Partial<Parts>): Circuit {
+  const changed = { ...circuit, ...changes };
+  const { dielectric, sameKind, samePart } = successionOf(circuit, changed);
+  return samePart
+    ? changed
+    : { ...changed, dielectric, measuredC: undefined, cTolPct: sameKind ? circuit.cTolPct : undefined };
+}

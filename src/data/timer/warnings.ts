@@ -65,7 +65,7 @@ function headroomWarning(setup: Setup): Warning | false {
 
 function triggerWarning(circuit: Circuit): Warning | false {
   const { topology, trigger } = circuit;
-  if (!topology.heldTriggerCure || trigger === undefined) return false;
+  if (!topology.triggerHolds || trigger === undefined) return false;
   return (
     trigger > realModel({ ...circuit, trigger: 0 }).times(asBuilt(circuit)).high && { code: 'trigger-held' }
   );

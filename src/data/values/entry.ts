@@ -1,7 +1,8 @@
-import type { DecimalMark, Entry, FieldRule, Quantity, ParseResult, Unit } from '../../types/values';
+import type { DecimalMark, Entry, FieldRule, ParseResult, Quantity, Series, Unit } from '../../types/values';
 import { formatInUnit, unitFor } from './format';
 import { otherMark } from './numeral';
 import { parseEntry } from './parse';
+import { snap } from './series';
 
 export const EMPTY: Entry = { text: '', mark: '.' };
 
@@ -70,12 +71,12 @@ export const everydayUnit = (parsed: ParseResult): Unit | undefined =>
   parsed.kind === 'value' && (parsed.unit.factor ?? parsed.unit.divisor) ? parsed.unit : undefined;
 
 /** The entry once the user has left it. It keeps an everyday unit, and a tempco keeps its ±. */
-export function settledEntry(entry: Entry, rule: FieldRule, adjust: (value: number) => number): Entry {
+export function settledEntry(entry: Entry, rule: FieldRule, series: Series = 'none'): Entry {
   const parsed = readField(entry, rule);
   if (parsed.kind !== 'value') return { text: entry.text, mark: entry.mark };
-  const { value, marking, bothWays } = parsed;
+  const { value, marking = entry.marking, bothWays } = parsed;
   const { quantity } = ruleFor(entry, rule);
-  const { text, mark } = entryOf(adjust(value), quantity, everydayUnit(parsed));
+  const { text, mark } = entryOf(snap(value, series), quantity, everydayUnit(parsed));
   return { text: bothWays && quantity === 'tempco' ? `±${text}` : text, mark, marking };
 }
 

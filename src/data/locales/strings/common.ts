@@ -13,6 +13,7 @@ export const en = {
     retry: 'Try again',
     done: 'Done',
     newDesign: 'New design',
+    redo: 'Redo',
   },
   screen: {
     waveform: 'Waveform',
@@ -49,6 +50,7 @@ export const en = {
     tantalum: 'Tantalum',
     other: 'Other',
     c0g: 'C0G',
+    choose: 'Capacitor: {{kind}}. Change',
   },
   menu: {
     design: 'Design',
@@ -74,6 +76,7 @@ export const es: Translated<typeof en> = {
     retry: 'Reintentar',
     done: 'Listo',
     newDesign: 'Nuevo diseño',
+    redo: 'Rehacer',
   },
   screen: {
     waveform: 'Forma de onda',
@@ -113,6 +116,7 @@ export const es: Translated<typeof en> = {
     tantalum: 'Tantalio',
     other: 'Otro',
     c0g: 'C0G',
+    choose: 'Condensador: {{kind}}. Cambiar',
   },
   menu: {
     design: 'Diseñar',

@@ -48,6 +48,7 @@ export const en = {
       frequency: 'Freq.',
     },
     moreWithoutPot: 'Control voltage and more',
+    inUse: 'In use: {{parts}}',
   },
   verdict: {
     neverOscillates: 'Will not oscillate',
@@ -204,6 +205,7 @@ export const es: Translated<typeof en> = {
       frequency: 'Frec.',
     },
     moreWithoutPot: 'Tensión de control y más',
+    inUse: 'En uso: {{parts}}',
   },
   verdict: {
     neverOscillates: 'No oscilará',

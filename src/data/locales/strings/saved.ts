@@ -20,16 +20,20 @@ export const en = {
     saveTitle: 'Save design',
     rename: 'Rename',
     more: 'Rename or delete {{name}}',
-    update: 'Update',
+    update: 'Update “{{name}}”',
     saveAsNew: 'Save as new',
     foreign: 'Records that this version cannot read: {{total}}. They are kept as they are.',
+    overLimit:
+      'You have {{used}} designs, and all are kept. The free version saves a new one while you have fewer than {{limit}}.',
+    unread: 'This list could not be read. Nothing in it is lost.',
   },
   settings: {
     language: 'Language',
     system: 'System',
     defaultSeries: 'Default series',
     defaultChip: 'Default chip',
-    defaults: 'These apply now, and to each new design.',
+    defaults:
+      'These apply to each new design, and now unless a saved design is open. The chip changes only if it runs at your supply.',
     units: 'Units',
     prefixed: 'Prefixes',
     base: 'Base units',
@@ -37,7 +41,7 @@ export const en = {
     backup: 'Back up',
     restore: 'Restore',
     backupHint:
-      'Your phone’s own backup leaves this app out. Keep the file somewhere safe. Restoring adds to what is here, and replaces nothing.',
+      'Your phone’s own backup leaves this app out. Keep the file somewhere safe. Restoring adds to what is here, and asks before it replaces anything.',
   },
   notice: {
     saved: 'Saved “{{name}}”.',
@@ -61,12 +65,30 @@ export const en = {
     measuredEnded: 'Stopped using the measured {{name}}.',
     newDesign: 'Started a new design.',
     storeSilent: 'The store has not answered. If a purchase goes through, Pro unlocks by itself.',
-    restored: 'Restored. Designs added: {{designs}}. Capacitors added: {{capacitors}}.',
-    restoredInPart:
-      'Designs added: {{designs}}. Capacitors added: {{capacitors}}. Designs left in the file at the free limit: {{left}}. With Pro, restore again to add them.',
+    restored: '{{text}}',
+    restoredInPart: '{{text}}',
     notBackup: 'That file is not a backup from this app. Nothing was changed.',
     tooLarge: 'That file is over {{limit}} MB, too large for a backup. Nothing was changed.',
     unreadableFile: 'That file could not be read. Save it on this device and try again.',
+    notRestored: 'Could not write to this device, so nothing was restored. Free some space and try again.',
+  },
+  restore: {
+    whole: 'Restored.',
+    added: 'Designs added: {{designs}}. Capacitors added: {{capacitors}}.',
+    replaced: 'Replaced from the file: {{total}}.',
+    left: {
+      kept: 'Kept as they are here: {{total}}.',
+      limit: 'Designs left in the file at the free limit: {{total}}. With Pro, restore again to add them.',
+      full: 'Left out because their list is full: {{total}}.',
+      foreign: 'Records that this version cannot read: {{total}}.',
+      settings: 'The file’s settings were left out, since you have chosen your own here.',
+    },
+    differs: 'These differ in the file',
+    here: 'Here: {{text}}',
+    inFile: 'File: {{text}}',
+    others: 'And {{total}} more.',
+    take: 'Take the file’s',
+    keep: 'Keep this device’s',
   },
 } as const;
 
@@ -89,16 +111,20 @@ export const es: Translated<typeof en> = {
     saveTitle: 'Guardar diseño',
     rename: 'Renombrar',
     more: 'Renombrar o eliminar {{name}}',
-    update: 'Actualizar',
+    update: 'Actualizar «{{name}}»',
     saveAsNew: 'Guardar como nuevo',
     foreign: 'Registros que esta versión no puede leer: {{total}}. Se conservan tal cual.',
+    overLimit:
+      'Tienes {{used}} diseños y se conservan todos. La versión gratuita guarda uno nuevo mientras tengas menos de {{limit}}.',
+    unread: 'No se pudo leer esta lista. No se ha perdido nada.',
   },
   settings: {
     language: 'Idioma',
     system: 'Sistema',
     defaultSeries: 'Serie predeterminada',
     defaultChip: 'Chip predeterminado',
-    defaults: 'Se aplican ahora y a cada diseño nuevo.',
+    defaults:
+      'Se aplican a cada diseño nuevo, y ahora si no hay un diseño guardado abierto. El chip solo cambia si funciona con tu alimentación.',
     units: 'Unidades',
     prefixed: 'Prefijos',
     base: 'Unidades base',
@@ -106,7 +132,7 @@ export const es: Translated<typeof en> = {
     backup: 'Hacer una copia',
     restore: 'Restaurar',
     backupHint:
-      'La copia del teléfono no incluye esta app. Guarda el archivo en un lugar seguro. Restaurar añade a lo que hay y no sustituye nada.',
+      'La copia del teléfono no incluye esta app. Guarda el archivo en un lugar seguro. Restaurar añade a lo que hay y pregunta antes de sustituir algo.',
   },
   notice: {
     saved: '«{{name}}» guardado.',
@@ -132,11 +158,31 @@ export const es: Translated<typeof en> = {
     measuredEnded: 'Ya no se usa el valor medido, {{name}}.',
     newDesign: 'Diseño nuevo empezado.',
     storeSilent: 'La tienda no ha respondido. Si la compra se completa, Pro se activará solo.',
-    restored: 'Copia restaurada. Diseños añadidos: {{designs}}. Condensadores añadidos: {{capacitors}}.',
-    restoredInPart:
-      'Diseños añadidos: {{designs}}. Condensadores añadidos: {{capacitors}}. Diseños que quedan en el archivo por el límite gratuito: {{left}}. Con Pro, restaura de nuevo para añadirlos.',
+    restored: '{{text}}',
+    restoredInPart: '{{text}}',
     notBackup: 'Ese archivo no es una copia de esta app. No se ha cambiado nada.',
     tooLarge: 'Ese archivo supera los {{limit}} MB, demasiado para una copia. No se ha cambiado nada.',
     unreadableFile: 'No se pudo leer ese archivo. Guárdalo en este dispositivo e inténtalo de nuevo.',
+    notRestored:
+      'No se pudo escribir en el dispositivo y no se ha restaurado nada. Libera espacio y reinténtalo.',
+  },
+  restore: {
+    whole: 'Copia restaurada.',
+    added: 'Diseños añadidos: {{designs}}. Condensadores añadidos: {{capacitors}}.',
+    replaced: 'Sustituidos por los del archivo: {{total}}.',
+    left: {
+      kept: 'Conservados como están aquí: {{total}}.',
+      limit:
+        'Diseños que quedan en el archivo por el límite gratuito: {{total}}. Con Pro, restaura de nuevo para añadirlos.',
+      full: 'Omitidos porque su lista está llena: {{total}}.',
+      foreign: 'Registros que esta versión no puede leer: {{total}}.',
+      settings: 'Se han omitido los ajustes del archivo, porque aquí ya elegiste los tuyos.',
+    },
+    differs: 'Estos difieren en el archivo',
+    here: 'Aquí: {{text}}',
+    inFile: 'Archivo: {{text}}',
+    others: 'Y {{total}} más.',
+    take: 'Usar los del archivo',
+    keep: 'Conservar los de aquí',
   },
 };

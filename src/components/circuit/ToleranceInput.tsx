@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { circuitFormOf } from '../../data/forms/designer';
+import { withTolerance } from '../../data/forms/edits';
+import type { ToleranceField } from '../../types/forms';
+import type { Entry, FieldRule } from '../../types/values';
+import { NumberField } from '../controls/NumberField';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+
+interface ToleranceInputProps {
+  readonly field: ToleranceField;
+  readonly id: string;
+  readonly entry: Entry;
+  readonly rule: FieldRule;
+}
+
+export function ToleranceInput({ field, id, entry, rule }: ToleranceInputProps): ReactNode {
+  const { t } = useWords();
+  const { designer } = useAppState().forms;
+
+  function onChange(changed: Entry, visit: object): void {
+    // A field settles as it leaves the screen, when another kind of capacitor may have ended its value.
+    if (changed.draft || circuitFormOf(designer.getState()).tolerances[field] === entry)
+      designer.edit((form) => withTolerance(form, field, changed), visit);
+  }
+
+  return (
+    <NumberField
+      id={`tolerance-${id}`}
+      testID={`tolerance-${id}`}
+      label={t(`tolerance.${field}`)}
+      entry={entry}
+      rule={rule}
+      onChange={onChange}
+      required
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard, Pressable } from 'react-native';
+import { capacitorOf, circuitFormOf } from '../../data/forms/designer';
+import { withOwn } from '../../data/forms/edits';
+import { C_TOLERANCE } from '../../data/forms/tolerance';
+import { partText } from '../../data/locales/names';
+import { dielectricOf, kindOf, tolerancePctOf } from '../../data/timer/capacitors';
+import { entryOf } from '../../data/values/entry';
+import { formatPart } from '../../data/values/format';
+import { ToleranceInput } from '../circuit/ToleranceInput';
+import { DielectricChoice } from '../controls/DielectricChoice';
+import { Icon } from '../controls/Icon';
+import { Sheet } from '../controls/Sheet';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+
+const useCapacitor = <Picked,>(pick: (capacitor: ReturnType<typeof capacitorOf>) => Picked): Picked =>
+  useDesigner((form) => pick(capacitorOf(circuitFormOf(form))));
+
+function KindSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
+  const { t } = useWords();
+  const { designer } = useAppState().forms;
+  const typed = useDesigner((form) => circuitFormOf(form).tolerances.cTolPct);
+  const usual = entryOf(useCapacitor(kindOf).tolerancePct, 'percent');
+  return (
+    <Sheet title={t('graph.capacitor')} onClose={onClose} holds="numbers" live>
+      <DielectricChoice
+        id="kind"
+        value={useCapacitor(dielectricOf)}
+        onChange={(dielectric) => {
+          designer.edit((form) => withOwn(form, { dielectric }));
+          onClose();
+        }}
+      />
+      <ToleranceInput field="cTolPct" id="c" entry={typed ?? usual} rule={C_TOLERANCE} />
+    </Sheet>
+  );
+}
+
+/** C's kind, with its tolerance or its measured value. A tap changes them. */
+export function KindPicker(): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  const [open, setOpen] = useState(false);
+  const measuredC = useDesigner((form) => circuitFormOf(form).measuredC);
+  const [kind, pct] = [t(`dielectric.${useCapacitor(dielectricOf)}`), useCapacitor(tolerancePctOf)];
+  const text = measuredC
+    ? `${kind} · ${t('designer.measuredC', { value: partText('c', measuredC, words) })}`
+    : `${kind} ±${formatPart(pct, 'percent', style)}`;
+  return (
+    <>
+      <Pressable
+        testID="kind-picker"
+        role="button"
+        aria-label={t('dielectric.choose', { kind: text })}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
+        className="ml-auto min-h-11 shrink flex-row items-end gap-0.5 pb-0.5 pl-2 active:opacity-60"
+      >
+        <Txt
+          testID="capacitor-note"
+          size="caption"
+          ink={measuredC ? 'real' : 'accent'}
+          className="shrink text-right"
+        >
+          {text}
+        </Txt>
+        <Icon name="open" ink="accent" size={16} />
+      </Pressable>
+      {open && <KindSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { conflictTexts } from '../../data/locales/restoreText';
+import type { Restore } from '../../data/saved/restore';
+import { Button } from '../controls/Button';
+import { Sheet } from '../controls/Sheet';
+import { Hint, Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+
+const MOST_NAMED = 20;
+
+interface ConflictSheetProps {
+  readonly restore: Restore;
+  readonly onChoose: (conflicts: 'take' | 'keep') => void;
+  readonly onClose: () => void;
+}
+
+export function ConflictSheet({ restore, onChoose, onClose }: ConflictSheetProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const named = conflictTexts(restore, MOST_NAMED, words);
+  const others = restore.designs.length + restore.capacitors.length - named.length;
+  return (
+    <Sheet title={t('restore.differs')} onClose={onClose}>
+      <View className="gap-3 px-4 py-3">
+        {named.map(({ name, here, inFile }, index) => (
+          <View key={index} testID="restore-conflict" accessible>
+            <Txt bold>{name}</Txt>
+            <Hint>{t('restore.here', { text: here })}</Hint>
+            <Hint>{t('restore.inFile', { text: inFile })}</Hint>
+          </View>
+        ))}
+        {others > 0 && <Txt>{t('restore.others', { total: others })}</Txt>}
+        {(['take', 'keep'] as const).map((choice) => (
+          <Button
+            key={choice}
+            testID={`restore-${choice}`}
+            label={t(`restore.${choice}`)}
+            onPress={() => onChoose(choice)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

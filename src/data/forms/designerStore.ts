@@ -1,0 +1,115 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Mode } from '../../types/circuit';
+import type { DesignerForm } from '../../types/forms';
+import { withDraftsSettled } from './edits';
+import { reconciled, restored } from './lifetimes';
+
+const UNDO_DEPTH = 50;
+
+type Change = (form: DesignerForm) => DesignerForm;
+type Readable<State> = Omit<StoreApi<State>, 'setState'>;
+
+interface Step {
+  readonly form: DesignerForm;
+  /** The tab that it changed. The chip and the supply belong to none. */
+  readonly tab?: Mode;
+}
+
+/** In both, the nearest step comes last. */
+type UndoHistory = Readonly<Record<'past' | 'future', readonly Step[]>>;
+
+/** It has no `setState`, so that no change can get round the lifetimes or the history. */
+export interface DesignerStore extends Readable<DesignerForm> {
+  readonly history: Readable<UndoHistory>;
+  /**
+   * One step that can be undone. Edits in a row with the same `gesture` are one step, and each starts again from
+   * the state before the first, so a value that is only passed on the way ends nothing.
+   */
+  readonly edit: (change: Change, gesture?: object) => void;
+  /** A change that is no step: the tab, a link to a saved design, or text on another screen. */
+  readonly amend: (change: Change) => void;
+  readonly undo: () => void;
+  readonly redo: () => void;
+  /** Starts from stored work, with nothing to undo. */
+  readonly open: (form: DesignerForm) => void;
+}
+
+interface Edit {
+  readonly gesture?: object;
+  /** The state and the history that it started from. */
+  readonly form: DesignerForm;
+  readonly steps: UndoHistory;
+  readonly changed: DesignerForm;
+}
+
+const NO_HISTORY: UndoHistory = { past: [], future: [] };
+
+const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** Deep equality in which a field that has ended equals one that was never set. */
+const isSame = (one: unknown, other: unknown): boolean =>
+  one === other ||
+  (isRecord(one) &&
+    isRecord(other) &&
+    Object.keys({ ...one, ...other }).every((key) => isSame(one[key], other[key])));
+
+export function createDesignerStore(first: DesignerForm): DesignerStore {
+  const { setState, ...store } = createStore(() => first);
+  const history = createStore(() => NO_HISTORY);
+  let underWay: Edit | undefined;
+
+  function apply(edit: Edit): void {
+    underWay = edit;
+    const { form, steps, changed } = edit;
+    const next = reconciled(form, changed);
+    const tab = changed.circuits === form.circuits && changed.tabs === form.tabs ? undefined : next.mode;
+    history.setState(
+      isSame(form, next) ? steps : { past: [...steps.past, { form, tab }].slice(-UNDO_DEPTH), future: [] },
+    );
+    setState(next, true);
+  }
+
+  /** Ends the step under way, and gives the state that it leaves. */
+  function atRest(): DesignerForm {
+    const changed = underWay && withDraftsSettled(underWay.changed);
+    if (changed !== underWay?.changed) apply({ ...underWay!, changed: changed! });
+    underWay = undefined;
+    return store.getState();
+  }
+
+  function edit(change: Change, gesture?: object): void {
+    const { form, steps } =
+      gesture && underWay?.gesture === gesture ? underWay : { form: atRest(), steps: history.getState() };
+    apply({ gesture, form, steps, changed: change(form) });
+  }
+
+  function amend(change: Change): void {
+    const form = atRest();
+    setState(reconciled(form, change(form)), true);
+  }
+
+  function travel(from: keyof UndoHistory, to: keyof UndoHistory): void {
+    const form = atRest();
+    const steps = history.getState();
+    const step = steps[from].at(-1);
+    if (!step) return;
+    history.setState({ [from]: steps[from].slice(0, -1), [to]: [...steps[to], { ...step, form }] });
+    setState({ ...restored(form, step.form), mode: step.tab ?? form.mode }, true);
+  }
+
+  return {
+    ...store,
+    history,
+    edit,
+    amend,
+    undo: () => travel('past', 'future'),
+    redo: () => travel('future', 'past'),
+    open(form) {
+      underWay = undefined;
+      history.setState(NO_HISTORY);
+      // This settles a C that was being typed.
+      setState(reconciled(form, form), true);
+    },
+  };
+}

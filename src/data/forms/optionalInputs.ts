@@ -1,0 +1,33 @@
+import type { Chip } from '../../types/chip';
+import type { OptionalInput, Topology } from '../../types/circuit';
+import type { Design } from '../../types/saved';
+import type { FieldRule, Quantity } from '../../types/values';
+import { thresholdVolts } from '../timer/levels';
+import { controlRule, TRIGGER } from './rules';
+
+interface OptionalInputSpec {
+  readonly quantity: Quantity;
+  /** Its name in a stored design. */
+  readonly storedAs: keyof Design;
+  readonly rule: (chip: Chip, vcc: number | undefined) => FieldRule;
+  /** Absent where every circuit takes it. */
+  readonly suits?: (topology: Topology) => boolean;
+  /** Set where it has a slider: where that rests while the field is empty. */
+  readonly restsAt?: (vcc: number) => number;
+}
+
+/** Forms, stored designs, the Designer and the report all read this. Each also has `field.<name>` and `field.<name>Empty` strings. */
+export const OPTIONAL_INPUTS: Readonly<Record<OptionalInput, OptionalInputSpec>> = {
+  vctl: {
+    quantity: 'voltage',
+    storedAs: 'pwmControl',
+    rule: controlRule,
+    restsAt: (vcc) => thresholdVolts({ vcc }),
+  },
+  trigger: { quantity: 'time', storedAs: 'trigger', rule: () => TRIGGER, suits: ({ oneShot }) => oneShot },
+};
+
+export const OPTIONAL_INPUT_NAMES = Object.keys(OPTIONAL_INPUTS) as OptionalInput[];
+
+export const optionalInputsOf = (topology: Topology): OptionalInput[] =>
+  OPTIONAL_INPUT_NAMES.filter((name) => OPTIONAL_INPUTS[name].suits?.(topology) ?? true);

@@ -1,0 +1,75 @@
+import type { Topology } from '../../types/circuit';
+import type { DesignerForm, Work } from '../../types/forms';
+import type { StoredWork } from '../../types/saved';
+import type { Target } from '../../types/target';
+import { forEachCircuit, TOPOLOGIES } from '../circuits/table';
+import { circuitIdOf, hasPot, topologyOf } from '../forms/designer';
+import { showing, withOwn } from '../forms/edits';
+import { withAsked } from '../forms/goal';
+import { readyValue } from '../forms/outcome';
+import { resultsOf } from '../forms/results';
+import { mainField, readMain, readSignal } from '../forms/signal';
+import { leadTimes } from '../timer/scope';
+import { cycleOf } from '../timer/target';
+import { cycleTime } from '../timer/times';
+
+/** Release 1.1 took Solve's target as the goal while the circuit was within this share of it. */
+const STILL_THE_GOAL = 0.15;
+
+/**
+ * Gives a form of format 1.1 to the circuit shown if it is valid there, or else to `classic`. It held a pulse beside
+ * its frequency, so the other kind of circuit gets it too where it is valid.
+ */
+function handedOut(
+  form: DesignerForm,
+  suits: (topology: Topology) => boolean,
+  give: (owner: DesignerForm) => DesignerForm,
+): DesignerForm {
+  const owners = new Set([suits(topologyOf(form)) ? circuitIdOf(form) : 'classic']);
+  if (suits(TOPOLOGIES[form.tabs.mono])) owners.add(form.tabs.mono);
+  if (form.mode === 'mono' && suits(TOPOLOGIES.classic)) owners.add('classic');
+  return [...owners].reduce((given, id) => ({ ...given, circuits: give(showing(given, id)).circuits }), form);
+}
+
+function withSolve(
+  form: DesignerForm,
+  { goal: kind, ...rest }: NonNullable<StoredWork['solve']>,
+): DesignerForm {
+  const solve = { ...rest, kind };
+  const targetOn = (topology: Topology): Target | undefined =>
+    readyValue(readMain(solve[mainField(topology)], topology));
+  const suits = (topology: Topology): boolean =>
+    targetOn(topology) !== undefined &&
+    (kind === 'value' || (!topology.ownPot && readMain(solve.end, topology).kind === 'ready'));
+
+  return handedOut(form, suits, (owner) => {
+    const topology = topologyOf(owner);
+    const [target, { scope }] = [targetOn(topology), resultsOf(owner)];
+    const isGoal =
+      kind === 'range'
+        ? hasPot(owner)
+        : target &&
+          scope &&
+          Math.abs(cycleTime(topology, leadTimes(scope)) / cycleOf(target) - 1) < STILL_THE_GOAL;
+    return isGoal ? withAsked(owner, solve) : withOwn(owner, { solve });
+  });
+}
+
+/** Stored work of any format, over the work to start from. */
+export function workFrom({ designer, reverse, solve, reading }: StoredWork, starting: Work): Work {
+  const { lead, ...stored }: NonNullable<StoredWork['designer']> = designer ?? starting.designer;
+  let form: DesignerForm = stored;
+  if (lead) form = { ...form, circuits: forEachCircuit((id) => ({ ...stored.circuits[id], lead })) };
+  if (solve) form = withSolve(form, solve);
+  if (reading) {
+    const suits = (topology: Topology): boolean => readSignal(reading, topology).kind === 'ready';
+    form = handedOut(form, suits, (owner) => withOwn(owner, { reading }));
+  }
+  return { designer: form, reverse: reverse ?? starting.reverse };
+}
+
+/** Fields that this release does not know stay. */
+export const storedWith = ({ solve: _, reading: __, ...unknown }: StoredWork, work: Work): StoredWork => ({
+  ...unknown,
+  ...work,
+});

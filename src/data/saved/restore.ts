@@ -1,0 +1,136 @@
+import * as v from 'valibot';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Design, JunkCap, RecordSet } from '../../types/saved';
+import type { KeyValueStorage, PickedFile } from '../../types/services';
+import { recordOf } from '../values/recordOf';
+import { backupSchema, preferences, type UserData } from './backup';
+import { roomFor } from './designs';
+import { DESIGNS, type Format, JUNKBOX, SETTINGS } from './formats';
+import type { PersistedStore } from './persistedStore';
+import type { Identified } from './records';
+import { parseJson, textSetAside } from './setAside';
+
+export const MAX_BACKUP_MEGABYTES = 5;
+
+type Backup = v.InferOutput<typeof backupSchema>;
+
+/** One record, as the device and the file have it. */
+export interface Conflict<Item> {
+  readonly here: Item;
+  readonly inFile: Item;
+}
+
+export interface Restore {
+  readonly backup: Backup;
+  readonly designs: readonly Conflict<Design>[];
+  readonly capacitors: readonly Conflict<JunkCap>[];
+}
+
+export interface Restored {
+  readonly designs: number;
+  readonly capacitors: number;
+  readonly replaced: number;
+  /** How much of the file was left out, by the reason. */
+  readonly left: Readonly<Record<'kept' | 'limit' | 'full' | 'foreign' | 'settings', number>>;
+}
+
+/** A schema gives every record's fields in one order. Saving a design again unchanged moves only its date. */
+const contentsIn = <Item>(format: Format<RecordSet<Item>>, item: Item): string =>
+  JSON.stringify({ ...format.salvage([item]).value.records[0], updatedAt: undefined });
+
+function conflictsOf<Item extends Identified>(
+  format: Format<RecordSet<Item>>,
+  list: PersistedStore<RecordSet<Item>>,
+  json: unknown,
+): Conflict<Item>[] {
+  const byId = new Map(format.salvage(json).value.records.map((item) => [item.id, item]));
+  return list.store.getState().records.flatMap((here) => {
+    const inFile = byId.get(here.id);
+    return inFile && contentsIn(format, inFile) !== contentsIn(format, here) ? [{ here, inFile }] : [];
+  });
+}
+
+/** Reads a backup, and finds the records in which it differs from the device. It changes nothing. */
+export async function openBackup(
+  file: PickedFile,
+  data: UserData,
+): Promise<Restore | 'tooLarge' | 'notBackup'> {
+  if (file.bytes > MAX_BACKUP_MEGABYTES * 1e6) return 'tooLarge';
+  const read = v.safeParse(backupSchema, parseJson(await file.text()));
+  if (!read.success) return 'notBackup';
+  const backup = read.output;
+  return {
+    backup,
+    designs: conflictsOf(DESIGNS, data.designs, backup.designs),
+    capacitors: conflictsOf(JUNKBOX, data.junkbox, backup.junkcaps),
+  };
+}
+
+/** Adds what a list lacks, the newest first while there is `room`, and takes the file's side of `taken`. */
+function merge<Item extends Identified>(
+  list: PersistedStore<RecordSet<Item>>,
+  file: RecordSet<Item>,
+  taken: readonly Conflict<Item>[],
+  room = Infinity,
+): Record<'added' | 'replaced' | 'limit' | 'full' | 'foreign', number> {
+  const { records, foreign } = list.store.getState();
+  const known = new Set([...records.map(({ id }) => id), ...foreign.map((item) => JSON.stringify(item))]);
+  const isNew = (key: string): boolean => known.size < known.add(key).size;
+  const missing = file.records.filter(({ id }) => isNew(id));
+  const added = missing.slice(Math.max(missing.length - room, 0));
+  const replacements = new Map(taken.map(({ inFile }) => [inFile.id, inFile]));
+  const merged = {
+    records: [...records.map((item) => replacements.get(item.id) ?? item), ...added],
+    foreign: [...foreign, ...file.foreign.filter((item) => isNew(JSON.stringify(item)))],
+  };
+  const left = { limit: missing.length - added.length, foreign: file.foreign.length };
+  return list.update(() => merged)
+    ? { ...left, added: added.length, replaced: taken.length, full: 0 }
+    : { ...left, added: 0, replaced: 0, full: added.length + taken.length };
+}
+
+/** Settings are taken only where none has been changed here. Gives whether any of the file's were left out. */
+function mergeSettings({ store, update }: UserData['settings'], json: unknown): boolean {
+  const [here, inFile, untouched] = [store.getState(), SETTINGS.salvage(json).value, SETTINGS.empty].map(
+    preferences,
+  );
+  if (!shallow(here, untouched)) return !shallow(inFile, here) && !shallow(inFile, untouched);
+  update((old) => ({ ...old, ...inFile }));
+  return false;
+}
+
+export async function restoreBackup(
+  restore: Restore,
+  conflicts: 'take' | 'keep',
+  data: UserData,
+  storage: KeyValueStorage,
+): Promise<Restored> {
+  const { backup } = restore;
+  const setAside = await textSetAside(storage);
+  for (const [key, text] of Object.entries(backup.damaged))
+    if (!(key in setAside)) await storage.setItem(key, text);
+
+  const take = conflicts === 'take';
+  const room = roomFor(data.designs.store.getState().records, data.settings.store.getState().isPro);
+  const designs = merge(
+    data.designs,
+    DESIGNS.salvage(backup.designs).value,
+    take ? restore.designs : [],
+    room,
+  );
+  const capacitors = merge(
+    data.junkbox,
+    JUNKBOX.salvage(backup.junkcaps).value,
+    take ? restore.capacitors : [],
+  );
+  return {
+    designs: designs.added,
+    capacitors: capacitors.added,
+    replaced: designs.replaced + capacitors.replaced,
+    left: {
+      kept: take ? 0 : restore.designs.length + restore.capacitors.length,
+      ...recordOf(['limit', 'full', 'foreign'] as const, (reason) => designs[reason] + capacitors[reason]),
+      settings: Number(mergeSettings(data.settings, backup.settings)),
+    },
+  };
+}

@@ -1,0 +1,137 @@
+import { range } from 'd3-array';
+import { randomLcg } from 'd3-random';
+import { CIRCUIT_IDS, circuitsOn, MODES } from '../../src/data/circuits/table';
+import { circuitFormOf, circuitIdOf, readDesigner, rulesOf } from '../../src/data/forms/designer';
+import { withEntry, withNewDesign, withOwn, withTolerance, withTopology } from '../../src/data/forms/edits';
+import { withAsked, withMeasuredC, withReading, withSolved } from '../../src/data/forms/goal';
+import { readyValue } from '../../src/data/forms/outcome';
+import { NO_SIGNAL } from '../../src/data/forms/signal';
+import { solveForm } from '../../src/data/forms/solve';
+import { contentsOf, withDesign } from '../../src/data/saved/designs';
+import { SETTINGS } from '../../src/data/saved/formats';
+import { DIELECTRICS } from '../../src/data/timer/capacitors';
+import { CHIP_IDS } from '../../src/data/timer/chips';
+import { entryOf, typedEntry } from '../../src/data/values/entry';
+import { pickFrom } from '../support/circuits';
+import { memoryStorage } from '../support/memoryStorage';
+import { openWork } from '../support/work';
+
+const TEXTS = {
+  r1: ['1k', '4k7', '220k', '', '4x'],
+  r2: ['10k', '68k', '1M', ''],
+  c: ['10', '470', '100n', '1n', ''],
+  pot: ['100k', '', ''],
+  wiper: ['10', '90'],
+  vctl: ['3', '', ''],
+  vcc: ['5', '9', '12'],
+};
+
+const json = JSON.stringify;
+
+/** What an undo must bring back. The rest is no step of its own. */
+const partsOf = ({ solve, goal, reading, designId, ...parts }) => parts;
+const stateOf = ({ chipId, vcc, tabs, circuits }) =>
+  json([chipId, vcc, tabs, Object.values(circuits).map(partsOf)]);
+
+/** Each acts on the circuit that is shown afterwards. */
+function actionsOn(designer, saved, random) {
+  const pick = (list) => pickFrom(random, list);
+  const circuit = () => readyValue(readDesigner(designer.getState()));
+  const own = () => circuitFormOf(designer.getState());
+  const signal = () => ({
+    rate: entryOf(pick([2, 440, 9000]), 'frequency'),
+    pulse: entryOf(pick([0.02, 3]), 'time'),
+  });
+  const set = (changes) => designer.edit((form) => withOwn(form, changes));
+  return {
+    type() {
+      const [field, visit] = [pick(Object.keys(TEXTS)), {}];
+      const [rule, text] = [rulesOf(designer.getState())[field], pick(TEXTS[field])];
+      if (!rule) return;
+      for (const length of range(text.length + 1))
+        designer.edit((form) => withEntry(form, field, typedEntry(text.slice(0, length), '.', rule)), visit);
+      designer.amend((form) => form);
+    },
+    kind: () => set({ dielectric: pick(DIELECTRICS) }),
+    tolerance: () =>
+      designer.edit((form) => withTolerance(form, 'cTolPct', entryOf(pick([2, 5]), 'percent'))),
+    lead: () => set({ lead: pick(['formula', 'real']) }),
+    chip: () => designer.edit((form) => ({ ...form, chipId: pick(CHIP_IDS) })),
+    tab: () => designer.amend((form) => ({ ...form, mode: pick(MODES) })),
+    circuit: () => designer.edit((form) => withTopology(form, pick(circuitsOn(form.mode)).id)),
+    fresh: () => designer.edit((form) => withNewDesign(form, SETTINGS.empty)),
+    solve() {
+      designer.amend((form) => withAsked(form, signal()));
+      const offer = circuit() && solveForm(own().solve, circuit(), 'E24').value?.solution.standard?.[0];
+      if (offer) designer.edit((form) => withSolved(form, offer.circuit));
+    },
+    read: () => designer.amend((form) => withReading(form, signal())),
+    use: () => circuit() && designer.edit((form) => withMeasuredC(form, 1.1 * circuit().c)),
+    save() {
+      if (!circuit()) return;
+      const id = `design-${saved.length}`;
+      saved.push({ id, ...contentsOf(circuit(), own()) });
+      designer.amend((form) => withOwn(form, { designId: id }));
+    },
+    load: () => saved.length > 0 && designer.edit((form) => withDesign(form, pick(saved))),
+  };
+}
+
+function expectOwnership(name, before, after) {
+  const sameSetup = json([before.chipId, before.vcc]) === json([after.chipId, after.vcc]);
+  for (const id of CIRCUIT_IDS.filter((other) => other !== circuitIdOf(after))) {
+    const old = before.circuits[id];
+    expect(json(after.circuits[id])).toBe(json(sameSetup ? old : { ...old, reading: NO_SIGNAL }));
+  }
+  if (['load', 'fresh', 'circuit'].includes(name)) return;
+  const [old, own] = [before.circuits[circuitIdOf(after)], circuitFormOf(after)];
+  const changed = (...fields) => fields.some((field) => old[field].text !== own[field].text);
+  if (changed('c')) expect(own.measuredC).toBeUndefined();
+  if (changed('r1', 'r2', 'c', 'pot', 'wiper', 'vctl') || !sameSetup) expect(own.reading).toEqual(NO_SIGNAL);
+  if (name === 'solve') expect(own.goal.rate).toEqual(own.solve.rate);
+  else if (changed('r1', 'r2', 'c', 'pot')) expect(own.goal).toBeUndefined();
+  else if (old.goal?.rate.text || old.goal?.pulse.text) expect(own.goal).toEqual(old.goal);
+}
+
+test.each([1, 2, 3])(
+  '2,000 random actions keep each circuit’s things apart, and undo exactly (seed %p)',
+  async (seed) => {
+    const [random, storage, saved] = [randomLcg(seed / 7), memoryStorage(), []];
+    let work = await openWork(storage);
+    // The model: the states that undo and redo must lead to.
+    let [past, future, deepest] = [[], [], 0];
+
+    for (let step = 0; step < 2000; step += 1) {
+      const { designer } = work;
+      const [before, roll] = [designer.getState(), random()];
+      if (roll < 0.005) {
+        await work.close();
+        work = await openWork(storage);
+        expect(work.designer.getState()).toEqual(before);
+        [past, future] = [[], []];
+      } else if (roll < 0.15 && past.length > 0) {
+        designer.undo();
+        designer.redo();
+        expect({ ...designer.getState(), mode: before.mode }).toEqual(before);
+        designer.undo();
+        expect(stateOf(designer.getState())).toBe(past.pop());
+        future.push(stateOf(before));
+      } else if (roll < 0.3 && future.length > 0) {
+        designer.redo();
+        expect(stateOf(designer.getState())).toBe(future.pop());
+        past.push(stateOf(before));
+      } else {
+        const [name, act] = pickFrom(random, Object.entries(actionsOn(designer, saved, random)));
+        act();
+        expectOwnership(name, before, designer.getState());
+        if (stateOf(designer.getState()) !== stateOf(before))
+          [past, future] = [[...past, stateOf(before)].slice(-50), []];
+      }
+      const steps = work.designer.history.getState();
+      expect([steps.past.length, steps.future.length]).toEqual([past.length, future.length]);
+      deepest = Math.max(deepest, past.length);
+    }
+    await work.close();
+    expect(deepest).toBe(50);
+  },
+);
