@@ -64,8 +64,9 @@ export function createDesignerStore(first: DesignerForm): DesignerStore {
     const { form, steps, changed } = edit;
     const next = reconciled(form, changed);
     const tab = changed.circuits === form.circuits && changed.tabs === form.tabs ? undefined : next.mode;
+    const undoesNothing = isSame(restored(next, form), next);
     history.setState(
-      isSame(form, next) ? steps : { past: [...steps.past, { form, tab }].slice(-UNDO_DEPTH), future: [] },
+      undoesNothing ? steps : { past: [...steps.past, { form, tab }].slice(-UNDO_DEPTH), future: [] },
     );
     setState(next, true);
   }
