@@ -19,6 +19,7 @@ import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Save from 'lucide-react-native/icons/save';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -46,6 +47,7 @@ const ICONS = {
   new: FilePlus,
   solve: Crosshair,
   measured: Gauge,
+  save: Save,
   minus: Minus,
   plus: Plus,
   warning: TriangleAlert,

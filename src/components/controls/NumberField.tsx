@@ -77,7 +77,7 @@ export function NumberField({
     const number = numberForKey({ ...entry, text, mark }, unit, rule, visit.current.lastKey);
     if (!number) return;
     const keyed = settledEntry({ text: `${number} ${unit.symbol}`, mark }, rule, series);
-    visit.current.lastKey = { number, text: textUnder(keyed, mark) };
+    visit.current.lastKey = { number, symbol: unit.symbol, text: textUnder(keyed, mark) };
     change(keyed);
   });
   const onText = (typed: string): void => {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { capacitorOf, circuitFormOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
+import { withKind } from '../../data/forms/edits';
 import { C_TOLERANCE } from '../../data/forms/tolerance';
 import { partText } from '../../data/locales/names';
 import { dielectricOf, kindOf, tolerancePctOf } from '../../data/timer/capacitors';
@@ -30,7 +30,7 @@ function KindSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
         id="kind"
         value={useCapacitor(dielectricOf)}
         onChange={(dielectric) => {
-          designer.edit((form) => withOwn(form, { dielectric }));
+          designer.edit((form) => withKind(form, dielectric));
           onClose();
         }}
       />
@@ -46,9 +46,15 @@ export function KindPicker(): ReactNode {
   const [open, setOpen] = useState(false);
   const measuredC = useDesigner((form) => circuitFormOf(form).measuredC);
   const [kind, pct] = [t(`dielectric.${useCapacitor(dielectricOf)}`), useCapacitor(tolerancePctOf)];
-  const text = measuredC
-    ? `${kind} · ${t('designer.measuredC', { value: partText('c', measuredC, words) })}`
-    : `${kind} ±${formatPart(pct, 'percent', style)}`;
+  const wrong = useDesigner((form) => {
+    const own = circuitFormOf(form);
+    return own.tolerances.cTolPct !== undefined && capacitorOf(own).cTolPct === undefined;
+  });
+  const text = wrong
+    ? t('designer.fixTolerance')
+    : measuredC
+      ? `${kind} · ${t('designer.measuredC', { value: partText('c', measuredC, words) })}`
+      : `${kind} ±${formatPart(pct, 'percent', style)}`;
   return (
     <>
       <Pressable
@@ -64,7 +70,7 @@ export function KindPicker(): ReactNode {
         <Txt
           testID="capacitor-note"
           size="caption"
-          ink={measuredC ? 'real' : 'accent'}
+          ink={wrong ? 'danger' : measuredC ? 'real' : 'accent'}
           className="shrink text-right"
         >
           {text}

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { resultsOf } from '../../data/forms/results';
 import { chipText } from '../../data/locales/names';
@@ -32,7 +32,11 @@ interface PickerProps {
   readonly onPress: () => void;
 }
 
+/** Under these widths, Save is an icon and the pickers lose their arrows. */
+const [NARROW, NARROWEST] = [375, 350];
+
 function Picker({ label, text, ...props }: PickerProps): ReactNode {
+  const withArrow = useWindowDimensions().width >= NARROWEST;
   return (
     <Pressable
       {...props}
@@ -40,10 +44,17 @@ function Picker({ label, text, ...props }: PickerProps): ReactNode {
       aria-label={label}
       className="min-h-11 shrink flex-row items-center rounded px-1.5 active:bg-tint"
     >
-      <Txt size="custom" bold numberOfLines={1} maxFontSizeMultiplier={1.1} className="shrink text-[15px]">
+      <Txt
+        size="custom"
+        ink={withArrow ? 'text' : 'accent'}
+        bold
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        className="shrink text-[15px]"
+      >
         {text}
       </Txt>
-      <Icon name="open" ink="accent" size={16} />
+      {withArrow && <Icon name="open" ink="accent" size={16} />}
     </Pressable>
   );
 }
@@ -83,6 +94,7 @@ export function Toolbar({
   const chip = useDesigner((form) => chipText({ chip: CHIPS[form.chipId], half: form.half }));
   const circuit = t(`circuit.${topology.id}.name`);
   const [sheet, setSheet] = useState<OpenSheet>();
+  const narrow = useWindowDimensions().width < NARROW;
   const close = (): void => setSheet(undefined);
   const open = (kind: 'chip' | 'circuit' | 'menu'): void => {
     Keyboard.dismiss();
@@ -117,22 +129,26 @@ export function Toolbar({
           />
           <View className="flex-1" />
           <UndoKey />
-          <Pressable
-            testID="save"
-            role="button"
-            onPress={askToSave}
-            className="min-h-11 min-w-11 justify-center rounded px-1 active:bg-tint"
-          >
-            <Txt
-              size="custom"
-              bold
-              ink="accent"
-              maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
-              className="text-[15px]"
+          {narrow ? (
+            <IconButton testID="save" icon="save" ink="accent" label={t('action.save')} onPress={askToSave} />
+          ) : (
+            <Pressable
+              testID="save"
+              role="button"
+              onPress={askToSave}
+              className="min-h-11 min-w-11 justify-center rounded px-1 active:bg-tint"
             >
-              {t('action.save')}
-            </Txt>
-          </Pressable>
+              <Txt
+                size="custom"
+                bold
+                ink="accent"
+                maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
+                className="text-[15px]"
+              >
+                {t('action.save')}
+              </Txt>
+            </Pressable>
+          )}
           <IconButton testID="open-menu" icon="menu" label={t('action.menu')} onPress={() => open('menu')} />
         </View>
       )}

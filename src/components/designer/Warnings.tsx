@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withTopology } from '../../data/forms/edits';
+import { movedTo } from '../../data/forms/edits';
 import { warningText } from '../../data/locales/warningText';
 import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
@@ -29,7 +29,7 @@ export function Warnings(): ReactNode {
               <Button
                 testID="use-cure"
                 label={t('designer.useCure', { circuit: t(`circuit.${cure}.name`) })}
-                onPress={() => designer.edit((form) => withTopology(form, cure))}
+                onPress={() => designer.edit((form) => movedTo(form, cure))}
               />
             )}
           </Caution>

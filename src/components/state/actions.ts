@@ -51,8 +51,11 @@ export function deleteRecord<Item extends Identified>(
   item: Item,
   name: string,
 ): void {
+  // A backup may have brought the record back meanwhile.
+  const bringBack = (): void =>
+    void list.update((now) => (now.records.some(({ id }) => id === item.id) ? now : withRecord(item)(now)));
   list.update(withoutRecord(item));
-  list.whenStored(() => notices.offerUndo('deleted', name, () => list.update(withRecord(item))));
+  list.whenStored(() => notices.offerUndo('deleted', name, bringBack));
 }
 
 /** Replaces a record, in a way that can be undone. */

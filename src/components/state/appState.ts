@@ -52,6 +52,10 @@ export function createAppState(services: Services): AppState {
   const view = createDesignerView(forms.designer);
 
   applyChangedDefaults(data, forms.designer);
+  forms.designer.history.subscribe(({ future }, before) => {
+    const { notice } = notices.store.getState();
+    if (notice?.brief && future.length > before.future.length) notices.withdraw(notice.name);
+  });
 
   return {
     ...data,

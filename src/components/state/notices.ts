@@ -33,7 +33,12 @@ export function createNotices(): Notices {
   const store = createStore<Shown>(() => ({ undoable: [] }));
   return {
     store,
-    show: (name, values, retry) => store.setState({ notice: { name, values, retry } }),
+    show: (name, values, retry) =>
+      store.setState(({ undoable }) => ({
+        notice: { name, values, retry },
+        // An earlier success would read as the outcome of what has just failed.
+        undoable: name === 'writeFailed' ? undoable.filter((each) => each.name !== 'updated') : undoable,
+      })),
     confirm: (name, subject) => store.setState({ notice: { name, values: { name: subject }, brief: true } }),
     withdraw: (name) =>
       store.setState((shown) => (shown.notice?.name === name ? { notice: undefined } : shown)),

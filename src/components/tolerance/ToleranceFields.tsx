@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
+import { withKind } from '../../data/forms/edits';
 import { toleranceEntries, toleranceRules } from '../../data/forms/tolerance';
 import { dielectricOf } from '../../data/timer/capacitors';
 import type { Circuit } from '../../types/circuit';
@@ -34,7 +34,7 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
       <DielectricChoice
         id="kind"
         value={dielectricOf(circuit)}
-        onChange={(dielectric) => designer.edit((form) => withOwn(form, { dielectric }))}
+        onChange={(dielectric) => designer.edit((form) => withKind(form, dielectric))}
       />
       <Pair>
         {field('tcRppm', 'tempco-r')}

@@ -1,13 +1,14 @@
 import type { ChipId } from '../../types/chip';
-import type { Circuit, CircuitId, Parts } from '../../types/circuit';
+import type { Circuit, CircuitId, Dielectric, Parts } from '../../types/circuit';
 import type { CircuitForm, DesignerField, DesignerForm, ToleranceField } from '../../types/forms';
 import type { Settings } from '../../types/saved';
 import type { Entry, FieldRule, Series } from '../../types/values';
 import { FIRST_CIRCUITS, forEachCircuit, TOPOLOGIES } from '../circuits/table';
+import { dielectricOf } from '../timer/capacitors';
 import { PART_NAMES, quantityOf } from '../timer/parts';
 import { entryOf, settledEntry } from '../values/entry';
 import { recordOf } from '../values/recordOf';
-import { circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyOf, topologyOf } from './designer';
+import { capacitorOf, circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyOf, topologyOf } from './designer';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
 import { NO_SIGNAL, STARTING_SOLVE } from './signal';
 import { snappingFor } from './stops';
@@ -54,6 +55,10 @@ export const withEntry = (form: DesignerForm, field: DesignerField, entry: Entry
 export const withTolerance = (form: DesignerForm, field: ToleranceField, entry: Entry): DesignerForm =>
   withOwn(form, { tolerances: { ...circuitFormOf(form).tolerances, [field]: entry } });
 
+/** Choosing the kind that was guessed changes nothing. */
+export const withKind = (form: DesignerForm, dielectric: Dielectric): DesignerForm =>
+  dielectric === dielectricOf(capacitorOf(circuitFormOf(form))) ? form : withOwn(form, { dielectric });
+
 /** Other timing parts in the same design. */
 export const withTimingParts = (form: DesignerForm, parts: Parts): DesignerForm =>
   withOwn(form, partEntries(parts));
@@ -85,12 +90,21 @@ const replaced = (form: DesignerForm, id: CircuitId, own: CircuitForm): Designer
 
 /** The present design, wired another way. A reading stays with the wiring that it was taken from. */
 export const movedTo = (form: DesignerForm, id: CircuitId): DesignerForm =>
-  id === circuitIdOf(form) ? form : replaced(form, id, { ...circuitFormOf(form), reading: NO_SIGNAL });
+  id === circuitIdOf(form)
+    ? form
+    : replaced(form, id, { ...circuitFormOf(form), reading: NO_SIGNAL, designId: undefined });
 
-/** Switches circuit within a tab. */
+function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
+  const first = partEntries(TOPOLOGIES[id].defaults);
+  return !circuits[id].designId && PART_NAMES.every((part) => circuits[id][part].text === first[part].text);
+}
+
+/** Switches circuit within a tab. The design comes along to one of its family that has none of its own. */
 export function withTopology(form: DesignerForm, id: CircuitId): DesignerForm {
   const { family } = topologyOf(form);
-  return family && family === TOPOLOGIES[id].family ? movedTo(form, id) : showing(form, id);
+  return family && family === TOPOLOGIES[id].family && isUnused(form, id)
+    ? movedTo(form, id)
+    : showing(form, id);
 }
 
 /** Opens a whole circuit on its tab. The other circuits keep their parts. */
@@ -120,9 +134,8 @@ export function withDefaults(
   const shared = defaultChipId ? withChipIfItRuns(form, defaultChipId) : form;
   if (!defaultSeries) return shared;
   const circuits = forEachCircuit((id) => {
-    const [own, first] = [form.circuits[id], partEntries(TOPOLOGIES[id].defaults)];
-    const unused = !own.designId && PART_NAMES.every((part) => own[part].text === first[part].text);
-    return unused || id === circuitIdOf(form) ? { ...own, series: defaultSeries } : own;
+    const own = form.circuits[id];
+    return isUnused(form, id) || id === circuitIdOf(form) ? { ...own, series: defaultSeries } : own;
   });
   return { ...shared, circuits };
 }

@@ -2,9 +2,10 @@ import type { Entry, FieldRule, Unit } from '../../types/values';
 import { readField } from './entry';
 import { numberIn } from './parse';
 
-/** The last press of a unit key: the number that it was given, and the text that it left. */
+/** The last press of a unit key: the number and unit keyed, and the text that they left. */
 export interface KeyPress {
   readonly number: string;
+  readonly symbol: string;
   readonly text: string;
 }
 
@@ -16,8 +17,15 @@ export function numberForKey(entry: Entry, { symbol }: Unit, rule: FieldRule, la
   return numberIn(entry) || (inParts ? entry.text : '');
 }
 
-/** Digits after a unit key carry its value on where they can, as in 4k7. Otherwise they start a new one. */
+/** Digits after a unit key carry its value on where a part could be printed so, as 4k7, 49k9 or 0µ047. Otherwise they start a new one. */
 export function typedAfterKey({ text, mark }: Entry, rule: FieldRule, last?: KeyPress): string {
-  const added = last && text.startsWith(last.text) ? text.slice(last.text.length) : '';
-  return /^[\d.,]+$/.test(added) && readField({ text, mark }, rule).kind !== 'value' ? added : text;
+  if (!last) return text;
+  const keyed = `${last.number} ${last.symbol}`;
+  const before = [keyed, last.text].find((start) => text.startsWith(start));
+  const added = before ? text.slice(before.length) : '';
+  if (!/^[\d.,]+$/.test(added)) return text;
+  const carried = keyed + added;
+  return last.number.length <= 2 && readField({ text: carried, mark }, rule).kind !== 'problem'
+    ? carried
+    : added;
 }

@@ -40,6 +40,7 @@ export const en = {
     showGraph: 'Show the graph',
     showSchematic: 'Show the schematic',
     edit: 'Edit {{field}}',
+    fixTolerance: 'Fix C’s tolerance',
     short: {
       duty: 'Duty',
       high: 'High',
@@ -197,6 +198,7 @@ export const es: Translated<typeof en> = {
     showGraph: 'Ver la gráfica',
     showSchematic: 'Ver el esquema',
     edit: 'Editar {{field}}',
+    fixTolerance: 'Corrige la tolerancia de C',
     short: {
       duty: 'Ciclo',
       high: 'Alto',
