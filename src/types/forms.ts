@@ -1,5 +1,6 @@
 import type { ChipId, Half } from './chip';
 import type { CircuitId, Dielectric, Mode, OptionalInput, PartName, ResistorName } from './circuit';
+import type { Check } from './measuring';
 import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
 import type { Entry, ResistorSeries, Series } from './values';
@@ -16,8 +17,11 @@ export type ToleranceField = Exclude<keyof Tolerances, 'tcCBothWays'>;
 /** Only the fields that the user set. The rest follow the capacitor's kind, or a fixed default. */
 export type ToleranceForm = Readonly<Partial<Record<ToleranceField, Entry>>>;
 
+/** What the user has checked on the bench. */
+export type Ticks = Readonly<Partial<Record<`${Check}Checked`, boolean>>>;
+
 /** All that one circuit owns. `data/forms/lifetimes.ts` says when each thing ends. */
-export interface CircuitForm extends Readonly<Record<CircuitField, Entry>> {
+export interface CircuitForm extends Readonly<Record<CircuitField, Entry>>, Ticks {
   readonly potOn: ResistorName;
   readonly series: Series;
   readonly tolerances: ToleranceForm;
@@ -70,7 +74,7 @@ export interface GoalForm extends SignalForm {
 }
 
 export interface SolveForm extends GoalForm {
-  /** Until one is chosen, the circuit's usual one. */
+  /** Until one is chosen, any may change. */
   readonly part?: PartName;
   readonly changesC: boolean;
   readonly aim: Answer;

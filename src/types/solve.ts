@@ -1,29 +1,49 @@
 import type { Circuit, PartName } from './circuit';
 import type { Times, Warning } from './timer';
 
+export type Tunable = PartName | 'wiper';
+
 export interface Offer {
   readonly circuit: Circuit;
-  /** The parts to show: those that the user let change. */
-  readonly changed: readonly PartName[];
-  /** What it gives: one entry, or one for each end of a pot. */
-  readonly times: readonly Times[];
+  /** All that differs from what is fitted. A new capacitor counts, even with the marking of a measured one. */
+  readonly changed: readonly Tunable[];
+  readonly times: Times;
+  /** With a pot: the times at 0 and at 100 % of its travel. */
+  readonly ends: readonly Times[];
+  /** Without those that stand whatever the parts. */
   readonly warnings: readonly Warning[];
   /** Of a range: the share of the pot's travel that lies outside it. */
   readonly wastedPct?: number;
 }
 
-export type Obstacle =
-  /** `nearest` is the closest that the chosen parts can come. */
-  | { readonly reason: 'tooFast' | 'tooSlow' | 'dutyTooLow' | 'dutyTooHigh'; readonly nearest: Times }
-  | { readonly reason: 'stalls' | 'control' | 'trigger' | 'noPot' };
+export interface Obstacle {
+  readonly reason:
+    | 'tooFast'
+    | 'tooSlow'
+    | 'dutyTooLow'
+    | 'dutyTooHigh'
+    | 'beyondTravel'
+    | 'outOfReach'
+    | 'stalls'
+    | 'control'
+    | 'trigger'
+    | 'noPot';
+  /** A period, pulse or duty near the limit, which has been solved for and so can be reached. */
+  readonly cycle?: number;
+  readonly duty?: number;
+}
 
-export type Solution =
-  /** `remedy` changes C too, where that clears a warning that every standard offer has. */
-  | {
-      readonly kind: 'solved';
-      readonly exact?: Offer;
-      readonly standard: readonly Offer[];
-      readonly remedy?: Offer;
-    }
-  /** `remedy` reaches the target by changing more than the user chose. */
-  | { readonly kind: 'unreachable'; readonly obstacle: Obstacle; readonly remedy?: Offer };
+/** What the parts that the user chose can do. */
+export interface Chosen {
+  readonly exact?: Offer;
+  readonly standard: readonly Offer[];
+  readonly obstacle?: Obstacle;
+}
+
+export interface Solution extends Chosen {
+  /** What the fitted parts give, if that already meets the target. */
+  readonly already?: Offer;
+  readonly standing: readonly Warning[];
+  /** With any part free to change. They stand above the chosen parts' rows. */
+  readonly rows: readonly Offer[];
+}

@@ -1,3 +1,4 @@
+import { advising } from './advising';
 import { designing } from './designing';
 import { finding } from './finding';
 import { owning } from './owning';
@@ -7,4 +8,7 @@ import { undoing } from './undoing';
 
 /** Behaviour beyond the acceptance checks, on the same three platforms. */
 export const flows = (expect) =>
-  Object.assign({}, ...[designing, finding, owning, undoing, saving, pro].map((group) => group(expect)));
+  Object.assign(
+    {},
+    ...[designing, finding, advising, owning, undoing, saving, pro].map((group) => group(expect)),
+  );

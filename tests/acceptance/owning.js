@@ -1,10 +1,5 @@
 import { PRO } from '../support/records';
-import { chooseChip, chooseKind, enter, figure, fill, keyIn, open } from './steps';
-
-async function solveFor(app, target) {
-  await app.tap('open-solve');
-  await enter(app, 'solve-target', target);
-}
+import { chooseChip, chooseKind, enter, figure, fill, keyIn, open, solveFor } from './steps';
 
 async function takeReading(app, value) {
   await app.tap('open-measured');
@@ -47,11 +42,11 @@ export const owning = (expect) => ({
     await solveFor(app, '40 bpm');
     await app.tap('solve-goal-range');
     await enter(app, 'solve-end', '200 bpm');
-    await app.tap('solve-standard');
+    await app.tap('solve-row');
     await fill(app, { wiper: '30' });
     await takeReading(app, (0.88 * (await figure(app, 'real-frequency'))).toFixed(3));
     expect([await app.value('solve-target'), await app.value('solve-end')]).toEqual(['40 bpm', '200 bpm']);
-    await app.tap('solve-standard');
+    await app.tap('solve-row');
     expect(await app.text('capacitor-note')).toContain('measured');
   },
 
@@ -76,7 +71,7 @@ export const owning = (expect) => ({
     const app = await launch();
     await chooseKind(app, 'electrolytic');
     await solveFor(app, '38k');
-    await app.tap('solve-remedy');
+    await app.tap('solve-row');
     await open(app, 'export');
     expect((await app.share('share-bom-text')).contents).toMatch(/^C {2}1 × [\d.]+ [np]F.*ceramic/im);
   },

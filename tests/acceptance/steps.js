@@ -27,6 +27,12 @@ export async function fill(app, fields) {
   for (const [field, text] of Object.entries(fields)) await enter(app, `input-${field}`, text);
 }
 
+export async function solveFor(app, target, duty) {
+  await app.tap('open-solve');
+  await enter(app, 'solve-target', target);
+  if (duty) await enter(app, 'solve-duty', duty);
+}
+
 export const appears = (app, id) =>
   app.until(async () => {
     if (!(await app.has(id))) throw new Error(`${id} has not appeared`);
@@ -79,7 +85,11 @@ async function tourTools(app, look) {
   await app.tap('back', 'open-measured');
   await enter(app, 'measured-value', '300');
   await look('measured');
-  await app.tap('back');
+  await enter(app, 'measured-value', '2500');
+  await look('check');
+  await app.tap('not-running');
+  await look('not running');
+  await app.tap('back', 'back');
 }
 
 /** Shows every screen and sheet to `look`. It needs Pro, and a saved design and capacitor. */

@@ -1,20 +1,28 @@
+import { range } from 'd3-array';
+import { randomLcg } from 'd3-random';
+import { readSignal } from '../../src/data/forms/signal';
 import { diagnose } from '../../src/data/measuring/diagnose';
 import { analyse } from '../../src/data/timer/analyse';
 import { answersOf } from '../../src/data/timer/figures';
 import builds from '../fixtures/measured.json';
-import { circuit, errorPct } from '../support/circuits';
+import { circuit, errorPct, randomCircuit } from '../support/circuits';
 
 const readingOf = ({ frequency, high, dutyPct }) => ({
   quantity: frequency ? 'frequency' : 'time',
   value: frequency ?? high,
   duty: dutyPct && { quantity: 'percent', value: dutyPct },
 });
+const typed = ({ topology }, rate, duty) =>
+  readSignal({ rate: { text: rate, mark: '.' }, duty: { text: duty, mark: '.' } }, topology).value;
 const names = ({ suspects }) => suspects.map(({ name }) => name);
 
 test.each(builds)('$circuit with $r1 Ω and $c F ($source)', (build) => {
   const { circuit: id, chip, vcc, r1, r2 = 0, c, kind: dielectric } = build;
   const tried = circuit({ circuit: id, chip, vcc, r1, r2, c, dielectric });
-  const found = diagnose(tried, readingOf(build));
+  const found = diagnose(tried, build.typed ? typed(tried, ...build.typed) : readingOf(build));
+  if (build.finding) expect(found.finding).toBe(build.finding);
+  if ('use' in build) expect(found.finding !== 'check').toBe(build.use);
+  if (build.names) expect(found.suspects[0].parts.map(({ part }) => part)).toEqual(build.names);
 
   if (build.impliedC) expect(errorPct(found.impliedC, build.impliedC)).toBeLessThan(3);
   if (build.first) expect(names(found)[0]).toBe(build.first);
@@ -39,11 +47,11 @@ test.each([
   ['trigger', { circuit: 'mono', trigger: 3 }, { high: 3.05 }],
 ])('%s stops %j from taking a C from %j', (objection, changes, reading) => {
   const found = diagnose(circuit(changes), readingOf(reading));
-  expect([found.objection, found.impliedC]).toEqual([objection, undefined]);
+  expect([found.objection, found.finding]).toEqual([objection, 'check']);
 });
 
-test('a reading that no one mistake explains lists nothing', () => {
-  expect(names(diagnose(circuit(), readingOf({ frequency: 300, dutyPct: 8 })))).toEqual([]);
+test('a reading that no one mistake explains lists only the load', () => {
+  expect(names(diagnose(circuit(), readingOf({ frequency: 300, dutyPct: 8 })))).toEqual(['load']);
 });
 
 test('a held trigger is suspected only where it can hold the output', () => {
@@ -59,4 +67,52 @@ test('a held trigger is suspected only where it can hold the output', () => {
 test('a second reading is judged against the marking, and not against the first', () => {
   const reading = readingOf({ frequency: 6 });
   expect(diagnose(circuit({ measuredC: 47e-6 }), reading)).toEqual(diagnose(circuit(), reading));
+});
+
+test.each([11, 11.5])(
+  'a pulse of %p s names both R and C as perhaps tenfold, and a held trigger after them',
+  (high) => {
+    const found = diagnose(circuit({ circuit: 'mono' }), readingOf({ high }));
+    expect(found.suspects[0]).toEqual({
+      name: 'decade',
+      parts: [
+        { part: 'r1', value: 1e6 },
+        { part: 'c', value: 1e-4 },
+      ],
+    });
+    expect(names(found).slice(-2)).toEqual(['trigger', 'load']);
+  },
+);
+
+test('a reading that equals real parts matches, and lists no mistake', () => {
+  const random = randomLcg(0.4);
+  for (let run = 0; run < 300; run += 1) {
+    const marked = randomCircuit(random, { ohms: [1e3, 1e6], changes: { vctl: undefined } });
+    const tried = { ...marked, measuredC: run % 2 ? 2 * marked.c : undefined };
+    const { real } = answersOf(analyse(tried));
+    if (real)
+      expect(
+        diagnose(tried, readingOf({ frequency: real.frequency ?? undefined, high: real.high })),
+      ).toMatchObject({ within: 'match', suspects: [{ name: 'tolerance' }], notes: [] });
+  }
+});
+
+test('the square circuit puts no more on tolerance than C and R can give', () => {
+  const tried = circuit({ circuit: 'square', vcc: 5 });
+  const sound = range(200, 1000, 7)
+    .map((frequency) => diagnose(tried, readingOf({ frequency })))
+    .filter(({ finding }) => finding === 'sound');
+  expect(sound.length).toBeGreaterThan(10);
+  expect(Math.max(...sound.map(({ impliedC }) => errorPct(impliedC, tried.c)))).toBeLessThan(30);
+});
+
+test('each tick drops its suspects, and all of them leave C', () => {
+  const after = (...checked) =>
+    diagnose(circuit({ r2: 47e3, c: 100e-9 }), readingOf({ frequency: 1360 }), checked);
+  expect([after().finding, after('r1', 'wiring').finding, after('r2').finding]).toEqual([
+    'check',
+    'check',
+    'capacitor',
+  ]);
+  expect(after('r1', 'r2', 'wiring').notes).toMatchObject([{ name: 'load' }]);
 });

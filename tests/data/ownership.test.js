@@ -6,9 +6,10 @@ import { withEntry, withNewDesign, withOwn, withTolerance, withTopology } from '
 import { withAsked, withMeasuredC, withReading, withSolved } from '../../src/data/forms/goal';
 import { readyValue } from '../../src/data/forms/outcome';
 import { NO_SIGNAL } from '../../src/data/forms/signal';
-import { solveForm } from '../../src/data/forms/solve';
+import { solveForm, startOf } from '../../src/data/forms/solve';
 import { contentsOf, withDesign } from '../../src/data/saved/designs';
 import { SETTINGS } from '../../src/data/saved/formats';
+import { problemOf } from '../../src/data/solving/problem';
 import { DIELECTRICS } from '../../src/data/timer/capacitors';
 import { CHIP_IDS } from '../../src/data/timer/chips';
 import { entryOf, typedEntry } from '../../src/data/values/entry';
@@ -62,7 +63,10 @@ function actionsOn(designer, saved, random) {
     fresh: () => designer.edit((form) => withNewDesign(form, SETTINGS.empty)),
     solve() {
       designer.amend((form) => withAsked(form, signal()));
-      const offer = circuit() && solveForm(own().solve, circuit(), 'E24').value?.solution.standard?.[0];
+      const offer =
+        circuit() &&
+        solveForm(own().solve, problemOf(startOf(designer.getState()), 'real', 'E24')).value?.solution
+          .rows[0];
       if (offer) designer.edit((form) => withSolved(form, offer.circuit));
     },
     read: () => designer.amend((form) => withReading(form, signal())),

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
-import { partText } from '../../data/locales/names';
-import { refOf } from '../../data/timer/parts';
-import type { Circuit, PartName } from '../../types/circuit';
+import { fieldLabel, settingText } from '../../data/locales/names';
+import { drawsText } from '../../data/locales/targetText';
+import type { Circuit } from '../../types/circuit';
+import type { Tunable } from '../../types/solve';
 import type { Answer, Warning } from '../../types/timer';
 import { Row } from '../controls/Row';
 import { Hint, Txt } from '../controls/Txt';
@@ -12,12 +13,12 @@ import { useWords } from '../controls/words';
 interface PartsRowProps {
   readonly testID: string;
   readonly circuit: Circuit;
-  readonly parts: readonly PartName[];
+  readonly parts: readonly Tunable[];
   /** What the parts give on the answer aimed at, and how that misses the target. */
   readonly aim: Answer;
   readonly gives: string;
   readonly miss?: string;
-  readonly notes?: readonly string[];
+  readonly notes: readonly (string | false | undefined)[];
   readonly caution?: string;
   readonly warnings: readonly Warning[];
   readonly onPress: () => void;
@@ -53,8 +54,8 @@ export function PartsRow({
               numberOfLines={1}
               className="min-w-[33%] pr-1 text-[15px] leading-6"
             >
-              <Hint>{`${refOf(part, circuit.topology)} `}</Hint>
-              {`${partText(part, circuit[part], words)} `}
+              <Hint>{`${fieldLabel(part, circuit.topology, words)} `}</Hint>
+              {`${settingText(circuit, part, words)} `}
             </Txt>
           ))}
         </View>
@@ -62,7 +63,10 @@ export function PartsRow({
           <Txt size="small" ink={ANSWER_INKS[aim]} bold figures>{`${gives} `}</Txt>
           {miss && <Txt size="small" figures>{`${miss} `}</Txt>}
         </View>
-        {notes && <Txt size="caption" ink="muted">{`${notes.join(' · ')} `}</Txt>}
+        <Txt
+          size="caption"
+          ink="muted"
+        >{`${[...notes, drawsText(circuit, words)].filter(Boolean).join('. ')}. `}</Txt>
         {cautions.length > 0 && (
           <Txt size="small" ink="caution" bold>
             {cautions.join(' · ')}

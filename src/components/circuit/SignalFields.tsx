@@ -44,7 +44,7 @@ export function DutyField({ form, onChange, ...field }: SignalFieldProps): React
       placeholder={t('signal.optional')}
       {...field}
       testID={field.id}
-      label={t('signal.duty')}
+      label={field.label ?? t('signal.duty')}
       entry={form.duty}
       rule={dutyRule(form)}
       onChange={(duty) => onChange({ duty })}

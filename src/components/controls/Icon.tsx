@@ -5,6 +5,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
 import Cpu from 'lucide-react-native/icons/cpu';
@@ -42,6 +43,7 @@ const ICONS = {
   menu: Menu,
   close: X,
   open: ChevronDown,
+  next: ChevronRight,
   fold: ChevronUp,
   fit: MoveHorizontal,
   new: FilePlus,

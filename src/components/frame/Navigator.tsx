@@ -8,6 +8,7 @@ import { Guide } from '../screens/Guide';
 import { History } from '../screens/History';
 import { Junkbox } from '../screens/Junkbox';
 import { Measured } from '../screens/Measured';
+import { NotRunning } from '../screens/NotRunning';
 import { Privacy } from '../screens/Privacy';
 import { Reverse } from '../screens/Reverse';
 import { Schematic } from '../screens/Schematic';
@@ -27,6 +28,7 @@ const SCREENS: Readonly<Record<keyof Routes, ReactNode>> = {
   schematic: <Schematic />,
   solve: <Solve />,
   measured: <Measured />,
+  notRunning: <NotRunning />,
   privacy: <Privacy />,
   reverse: <Reverse />,
   tolerance: <Tolerance />,

@@ -1,27 +1,31 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withMeasuredC } from '../../data/forms/goal';
+import { useShallow } from 'zustand/react/shallow';
+import { circuitFormOf } from '../../data/forms/designer';
+import { checkedIn, withMeasuredC } from '../../data/forms/goal';
+import { offText, suspectText } from '../../data/locales/findingText';
 import { partText } from '../../data/locales/names';
-import { suspectText } from '../../data/locales/targetText';
 import { diagnose } from '../../data/measuring/diagnose';
-import { formatChange, formatRough } from '../../data/values/format';
+import { formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
+import type { Diagnosis } from '../../types/measuring';
 import type { Target } from '../../types/target';
 import { Headline } from '../circuit/Headline';
 import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
-import { Heading, Hint, Txt } from '../controls/Txt';
+import { Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
 import { goHome, useRoutes } from '../state/routes';
+import { Ticks } from './Ticks';
 
 function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly farads: number }): ReactNode {
   const words = useWords();
-  const { t, style } = words;
+  const { t } = words;
   const routes = useRoutes();
   const app = useAppState();
-  const [factor, marked] = [farads / circuit.c, partText('c', circuit.c, words)];
 
   function takeIt(): void {
     replaceCircuit(app, 'measuredUsed', partText('c', farads, words), (form) => withMeasuredC(form, farads));
@@ -33,12 +37,7 @@ function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly fara
     <View className="gap-2 rounded border border-line bg-panel p-3">
       <Headline testID="measured-c" label={t('measured.implied')} figure={partText('c', farads, words)}>
         <Txt testID="measured-off" size="small">
-          {factor < 2
-            ? t('measured.off', {
-                change: formatChange(Number((100 * (factor - 1)).toFixed(1)), style),
-                marked,
-              })
-            : t('measured.times', { factor: formatRough(factor, 'count', style), marked })}
+          {offText(farads, circuit, words)}
         </Txt>
       </Headline>
       <Button testID="measured-use" look="primary" label={t('measured.use')} onPress={takeIt} />
@@ -47,7 +46,59 @@ function Implied({ circuit, farads }: { readonly circuit: Circuit; readonly fara
   );
 }
 
-/** What a reading says. A reason not to blame C comes first, and then nothing is offered for use. */
+interface DiagnosisProps {
+  readonly circuit: Circuit;
+  readonly diagnosis: Diagnosis;
+}
+
+function Sound({ circuit, diagnosis: { within, suspects, notes } }: DiagnosisProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const cause = notes.length > 1 ? 'both' : notes[0]?.name === 'diode' ? 'diode' : 'swapped';
+  return (
+    <>
+      <Txt testID="suspect-tolerance">
+        {within === 'marked' ? suspectText(suspects[0]!, circuit, words) : t(`measured.${within!}`)}
+      </Txt>
+      {notes.length > 0 && (
+        <Caution testID="measured-also" text={t('measured.alsoFits', { causes: t(`measured.${cause}`) })} />
+      )}
+    </>
+  );
+}
+
+function Causes({
+  circuit,
+  diagnosis: { finding, objection, expectedDuty, suspects },
+}: DiagnosisProps): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  return (
+    <>
+      {objection && (
+        <Caution
+          testID={`measured-objection-${objection}`}
+          text={t(`measured.objection.${objection}`, { duty: formatRough(expectedDuty, 'percent', style) })}
+        />
+      )}
+      {finding === 'check' && !objection && suspects[0]?.name === 'load' && (
+        <Txt testID="no-suspect" size="small">
+          {t('measured.none')}
+        </Txt>
+      )}
+      {suspects.map((suspect, index) => (
+        <View key={suspect.name} testID={`suspect-${suspect.name}`} accessible className="flex-row gap-1">
+          <Txt size="small" bold ink="muted" figures>{`${index + 1}. `}</Txt>
+          <Txt size="small" className="flex-1">
+            {suspectText(suspect, circuit, words)}
+          </Txt>
+        </View>
+      ))}
+    </>
+  );
+}
+
+/** What a reading says. The capacitance is offered for use only where nothing else is in doubt. */
 export function Findings({
   circuit,
   reading,
@@ -56,34 +107,38 @@ export function Findings({
   readonly reading: Target;
 }): ReactNode {
   const words = useWords();
-  const { t, style } = words;
-  const { impliedC, objection, expectedDuty, suspects } = diagnose(circuit, reading);
+  const { t } = words;
+  const checked = useDesigner(useShallow((form) => checkedIn(circuitFormOf(form))));
+  const diagnosis = diagnose(circuit, reading, checked);
+  const { finding, impliedC, objection, notes } = diagnosis;
+  const open = finding !== 'sound' && objection !== 'control' && objection !== 'trigger';
   return (
-    <View className="gap-3">
-      {objection ? (
-        <Caution
-          testID={`measured-objection-${objection}`}
-          text={t(`measured.objection.${objection}`, { duty: formatRough(expectedDuty, 'percent', style) })}
-        />
+    <View testID={`finding-${finding}`} className="gap-2">
+      <Txt role="heading" aria-level={2} size="title" bold>
+        {t(`measured.${finding}`)}
+      </Txt>
+      {finding === 'sound' ? (
+        <Sound circuit={circuit} diagnosis={diagnosis} />
       ) : (
-        <Implied circuit={circuit} farads={impliedC!} />
+        <Causes circuit={circuit} diagnosis={diagnosis} />
       )}
-      {objection !== 'control' && <Heading>{t('measured.suspects')}</Heading>}
-      {objection !== 'control' && suspects.length === 0 && (
-        <Hint testID="no-suspect">{t('measured.none')}</Hint>
-      )}
-      {suspects.map((suspect, index) => (
-        <View key={suspect.name} testID={`suspect-${suspect.name}`} accessible className="flex-row gap-2">
-          <Txt bold ink="muted" figures>{`${index + 1}. `}</Txt>
-          <Txt className="flex-1">{suspectText(suspect, circuit, words)}</Txt>
-        </View>
-      ))}
-      {objection && impliedC !== undefined && (
-        <Hint>
-          {`${t('measured.otherwise')} `}
-          <Hint testID="measured-c">{partText('c', impliedC, words)}</Hint>.
-        </Hint>
-      )}
+      {open && <Ticks circuit={circuit} checked={checked} />}
+      {open && !reading.duty && circuit.topology.resistors.length > 1 && <Hint>{t('measured.addDuty')}</Hint>}
+      {impliedC !== undefined &&
+        (finding === 'check' ? (
+          <Hint>
+            {`${t('measured.otherwise')} `}
+            <Hint testID="measured-c">{partText('c', impliedC, words)}</Hint>.
+          </Hint>
+        ) : (
+          <Implied circuit={circuit} farads={impliedC} />
+        ))}
+      {open &&
+        notes.map((note) => (
+          <Hint key={note.name} testID={`note-${note.name}`}>
+            {suspectText(note, circuit, words)}
+          </Hint>
+        ))}
     </View>
   );
 }

@@ -4,13 +4,9 @@ import { withReverseRow } from '../../data/forms/goal';
 import { namedPartsText } from '../../data/locales/names';
 import { achievedText, missText } from '../../data/locales/targetText';
 import { reverseSearch } from '../../data/search/reverse';
-import { figuresOf } from '../../data/timer/figures';
 import { fittedParts } from '../../data/timer/parts';
-import { realModel } from '../../data/timer/realParts';
-import { formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
 import type { ReverseQuery } from '../../types/reverse';
-import type { Timing } from '../../types/timer';
 import { PartsRow } from '../circuit/PartsRow';
 import { Caution } from '../controls/Caution';
 import { Hint } from '../controls/Txt';
@@ -21,7 +17,7 @@ import { goHome, useRoutes } from '../state/routes';
 
 export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactNode {
   const words = useWords();
-  const { t, style } = words;
+  const { t } = words;
   const routes = useRoutes();
   const app = useAppState();
   const { target, aim, series, setup } = query;
@@ -34,17 +30,6 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
       withReverseRow(form, circuit, series, app.forms.reverse.getState()),
     );
     goHome(routes);
-  }
-
-  function notesOn(circuit: Circuit): string[] {
-    const { supplyAverage } = figuresOf(circuit, realModel(circuit).timing(circuit) as Timing);
-    return [
-      t(circuit.topology.oneShot ? 'reverse.drawsInPulse' : 'reverse.draws', {
-        current: formatRough(supplyAverage, 'current', style),
-      }),
-      ...(circuit.dielectric ? [t(`dielectric.${circuit.dielectric}`)] : []),
-      ...(addsDiode(circuit) && !allAddDiode ? [t('reverse.diode')] : []),
-    ];
   }
 
   if (rows.length === 0) return <Caution testID="reverse-none" text={t('reverse.noDuty')} />;
@@ -61,7 +46,10 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
           aim={aim}
           gives={achievedText(target, circuit.topology, times, words)}
           miss={missText(target, circuit.topology, times, words)}
-          notes={notesOn(circuit)}
+          notes={[
+            circuit.dielectric && t(`dielectric.${circuit.dielectric}`),
+            addsDiode(circuit) && !allAddDiode && t('reverse.diode'),
+          ]}
           caution={inWindow ? undefined : t('reverse.outOfTolerance')}
           warnings={warnings}
           onPress={() => load(circuit)}

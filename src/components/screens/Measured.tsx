@@ -1,26 +1,29 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
 import { withReading } from '../../data/forms/goal';
-import { mainField, readSignal } from '../../data/forms/signal';
-import { partText, timesText } from '../../data/locales/names';
-import { analyse } from '../../data/timer/analyse';
-import { timesOf } from '../../data/timer/times';
+import { mainField, mainRule, readSignal } from '../../data/forms/signal';
+import { partText } from '../../data/locales/names';
+import { ruleFor, valueOf } from '../../data/values/entry';
 import { formatRough } from '../../data/values/format';
-import type { Circuit } from '../../types/circuit';
+import { parseEntry } from '../../data/values/parse';
 import type { SignalForm } from '../../types/forms';
+import type { Analysis } from '../../types/timer';
 import { DutyField, MainField } from '../circuit/SignalFields';
 import { Button } from '../controls/Button';
 import { FormScroll } from '../controls/FormScroll';
+import { Link } from '../controls/Link';
 import { Pair } from '../controls/Pair';
-import { Hint, Txt } from '../controls/Txt';
+import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { CircuitPage } from '../frame/CircuitPage';
 import { Findings } from '../measured/Findings';
+import { GoalField } from '../measured/GoalField';
 import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
+import { useRoutes } from '../state/routes';
 
 function InUse({ farads }: { readonly farads: number }): ReactNode {
   const words = useWords();
@@ -42,7 +45,9 @@ function InUse({ farads }: { readonly farads: number }): ReactNode {
   );
 }
 
-function Bench({ circuit }: { readonly circuit: Circuit }): ReactNode {
+function Bench({ analysis }: { readonly analysis: Analysis }): ReactNode {
+  const { circuit } = analysis;
+  const routes = useRoutes();
   const words = useWords();
   const { t } = words;
   const { designer } = useAppState().forms;
@@ -50,27 +55,32 @@ function Bench({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const onChange = (changes: Partial<SignalForm>): void =>
     designer.amend((state) => withReading(state, changes));
   const { topology, measuredC } = circuit;
-  const { text } = form[mainField(topology)];
+  const main = form[mainField(topology)];
+  const { text } = main;
+  const isZero = valueOf(parseEntry(main, ruleFor(main, mainRule(topology)).quantity)) === 0;
   const [startsEmpty] = useState(text === '');
   const outcome = readSignal(form, topology);
-  const { real } = useMemo(() => analyse({ ...circuit, measuredC: undefined }), [circuit]);
+  const toChecklist = {
+    testID: 'not-running',
+    label: t('screen.notRunning'),
+    onPress: () => routes.navigate('notRunning'),
+  };
 
   return (
-    <FormScroll className="gap-3 px-3 pt-2">
+    <FormScroll className="gap-2 px-3 pt-2">
       <Pair>
         <MainField
           id="measured-value"
           form={form}
           topology={topology}
           autoFocus={startsEmpty}
-          required={text !== ''}
+          label={t('measured.reading')}
+          required={text !== '' && !isZero}
           onChange={onChange}
         />
         {!topology.oneShot && <DutyField id="measured-duty" form={form} onChange={onChange} />}
       </Pair>
-      {real.kind === 'running' && (
-        <Hint>{t('measured.expected', { times: timesText(topology, timesOf(real), words) })}</Hint>
-      )}
+      <GoalField analysis={analysis} />
       {circuit.pot > 0 && (
         <Txt testID="measured-wiper" size="small" bold>
           {t('measured.wiper', { wiper: formatRough(100 * circuit.wiper, 'percent', words.style) })}
@@ -79,13 +89,14 @@ function Bench({ circuit }: { readonly circuit: Circuit }): ReactNode {
       {outcome.kind === 'ready' ? (
         <Findings circuit={circuit} reading={outcome.value} />
       ) : (
-        <Txt>{t(topology.oneShot ? 'measured.emptyPulse' : 'measured.empty')}</Txt>
+        <Txt>{t(isZero ? 'measured.zero' : topology.oneShot ? 'measured.emptyPulse' : 'measured.empty')}</Txt>
       )}
+      {isZero ? <Button {...toChecklist} look="primary" /> : <Link {...toChecklist} />}
       {measuredC !== undefined && <InUse farads={measuredC} />}
     </FormScroll>
   );
 }
 
 export function Measured(): ReactNode {
-  return <CircuitPage name="measured">{({ circuit }) => <Bench circuit={circuit} />}</CircuitPage>;
+  return <CircuitPage name="measured">{(analysis) => <Bench analysis={analysis} />}</CircuitPage>;
 }

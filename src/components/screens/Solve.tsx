@@ -1,100 +1,73 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf } from '../../data/forms/designer';
+import { circuitFormOf, topologyOf } from '../../data/forms/designer';
+import { showing } from '../../data/forms/edits';
 import { withAsked } from '../../data/forms/goal';
-import { mainField, mainRule } from '../../data/forms/signal';
-import {
-  chosenPart,
-  circuitToSolve,
-  kindOfGoal,
-  partChoices,
-  solveForm,
-  takesDuty,
-} from '../../data/forms/solve';
+import { chosenParts, partChoices, solveForm, startOf } from '../../data/forms/solve';
 import { partText, setupText } from '../../data/locales/names';
+import { problemOf, type Start } from '../../data/solving/problem';
 import { refOf } from '../../data/timer/parts';
-import type { Circuit, PartName } from '../../types/circuit';
+import { orE24 } from '../../data/values/series';
+import type { PartName } from '../../types/circuit';
 import type { SolveForm } from '../../types/forms';
-import { AimChoice, DutyField, MainField } from '../circuit/SignalFields';
+import { AimChoice } from '../circuit/SignalFields';
 import { Choice } from '../controls/Choice';
 import { FormScroll } from '../controls/FormScroll';
-import { NumberField } from '../controls/NumberField';
-import { Pair } from '../controls/Pair';
+import { Link } from '../controls/Link';
 import { Toggle } from '../controls/Toggle';
 import { Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { ToDesigner } from '../frame/CircuitPage';
 import { Page } from '../frame/Page';
 import { Offers } from '../solve/Offers';
+import { TargetFields } from '../solve/TargetFields';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
 
 const GOALS = ['value', 'range'] as const;
 
-/** `blank` is a part that the Designer has no value for, which is then the one to find. */
-function Solver({ circuit, blank }: { readonly circuit: Circuit; readonly blank?: PartName }): ReactNode {
+function Solver({ start }: { readonly start: Start }): ReactNode {
   const words = useWords();
   const { t } = words;
   const { designer } = useAppState().forms;
-  const typed = useDesigner((state) => circuitFormOf(state).solve);
-  const ask = (changes: Partial<SolveForm>): void => designer.amend((state) => withAsked(state, changes));
-  const form = blank ? { ...typed, part: blank } : typed;
-  const series = useDesigner((state) => circuitFormOf(state).series);
-  const { topology, measuredC } = circuit;
-  const [startsEmpty] = useState(form[mainField(topology)].text === '');
-  const isRange = kindOfGoal(form, circuit) === 'range';
-  const bothResistors = takesDuty(form, circuit) && form.duty.text.trim() !== '';
-  const outcome = solveForm(form, circuit, series);
+  const { solve: form, series } = useDesigner(circuitFormOf);
+  const { topology, measuredC } = start.circuit;
+  // A field settles as it leaves the screen, by when a row may have moved the design to another circuit.
+  const ask = (changes: Partial<SolveForm>): void =>
+    designer.amend((state) => (topologyOf(state) === topology ? withAsked(state, changes) : state));
+  const problem = problemOf(start, form.aim, orE24(series));
+  const isRange = form.kind === 'range';
+  const choices = [...(isRange ? [] : (['any'] as const)), ...partChoices(form, start).flat()];
+  const outcome = solveForm(form, problem);
 
   return (
     <FormScroll className="gap-2 px-3 pt-2">
-      {!topology.ownPot && (
-        <Choice
-          id="solve-goal"
-          label={t('solve.goal')}
-          hideLabel
-          options={GOALS}
-          value={form.kind}
-          name={(goal) => t(`solve.${goal}`)}
-          onChange={(kind) => ask({ kind })}
-        />
-      )}
-      <Pair>
-        <MainField
-          id="solve-target"
-          form={form}
-          topology={topology}
-          label={isRange ? t('solve.from') : undefined}
-          autoFocus={startsEmpty}
-          onChange={ask}
-        />
-        {takesDuty(form, circuit) && <DutyField id="solve-duty" form={form} onChange={ask} />}
-        {isRange && (
-          <NumberField
-            id="solve-end"
-            testID="solve-end"
-            label={t('solve.to')}
-            entry={form.end}
-            rule={mainRule(topology)}
-            onChange={(end) => ask({ end })}
-          />
-        )}
-      </Pair>
-      {isRange && !topology.oneShot && <Hint>{t('solve.ends')}</Hint>}
+      <Choice
+        id="solve-goal"
+        label={t('solve.goal')}
+        hideLabel
+        options={GOALS}
+        value={form.kind}
+        name={(goal) => t(`solve.${goal}`)}
+        onChange={(kind) => ask({ kind })}
+      />
+      <TargetFields form={form} problem={problem} ask={ask} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        <View className="grow">
-          <Choice<PartName>
-            id="solve"
-            label={t(isRange ? 'designer.potOn' : 'solve.change')}
-            options={bothResistors ? topology.resistors : blank ? [blank] : partChoices(form, circuit)}
-            value={bothResistors ? topology.resistors : chosenPart(form, circuit)}
-            name={(part) => refOf(part, topology)}
-            onChange={(part) => ask({ part })}
-          />
-        </View>
+        {choices.length > Number(isRange) && (
+          <View className="grow">
+            <Choice<PartName | 'any'>
+              id="solve"
+              label={t(isRange ? 'designer.potOn' : 'solve.change')}
+              options={choices}
+              value={chosenParts(form, start) ?? 'any'}
+              name={(part) => (part === 'any' ? t('solve.any') : refOf(part, topology))}
+              onChange={(part) => ask({ part: part === 'any' ? undefined : part })}
+            />
+          </View>
+        )}
         <AimChoice id="solve-aim" value={form.aim} onChange={(aim) => ask({ aim })} />
       </View>
-      {isRange && (
+      {isRange && !topology.ownPot && (
         <Toggle
           testID="solve-c"
           label={t('solve.changesC')}
@@ -102,28 +75,35 @@ function Solver({ circuit, blank }: { readonly circuit: Circuit; readonly blank?
           onChange={(changesC) => ask({ changesC })}
         />
       )}
-      {measuredC !== undefined && form.aim === 'real' && (
+      {problem.measured && (
         <Txt testID="solve-measured" size="small" ink="real">
-          {t('measured.inUse', { value: partText('c', measuredC, words) })}
+          {t('measured.inUse', { value: partText('c', measuredC!, words) })}
         </Txt>
       )}
       <View className="pt-1">
         {outcome.kind === 'ready' ? (
-          <Offers {...outcome.value} circuit={circuit} aim={form.aim} />
+          <Offers {...outcome.value} problem={problem} isRange={isRange} />
         ) : (
           <Hint>{t('solve.empty')}</Hint>
         )}
       </View>
+      {isRange && !topology.ownPot && (
+        <Link
+          testID="solve-dimmer"
+          label={t('solve.toDimmer')}
+          onPress={() => designer.edit((state) => withAsked(showing(state, 'dimmer'), { kind: 'range' }))}
+        />
+      )}
     </FormScroll>
   );
 }
 
 export function Solve(): ReactNode {
   const words = useWords();
-  const start = circuitToSolve(useDesigner((form) => form));
+  const start = startOf(useDesigner((form) => form));
   return (
     <Page name="solve" subtitle={start && setupText(start.circuit, words)}>
-      {start ? <Solver {...start} /> : <ToDesigner />}
+      {start ? <Solver key={start.circuit.topology.id} start={start} /> : <ToDesigner />}
     </Page>
   );
 }

@@ -1,15 +1,23 @@
+import { least } from 'd3-array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { withSolved } from '../../data/forms/goal';
-import { namedPartsText, partStyle, partText } from '../../data/locales/names';
-import { achievedText, diodeAdvice, mainText, missText, obstacleText } from '../../data/locales/targetText';
-import { closestOffer } from '../../data/solving/remedy';
+import { namedPartsText } from '../../data/locales/names';
+import {
+  achievedText,
+  adviceText,
+  endsText,
+  inSeriesTexts,
+  missText,
+  obstacleText,
+} from '../../data/locales/targetText';
+import { warningText } from '../../data/locales/warningText';
+import { missPct } from '../../data/solving/anyPart';
+import type { Problem } from '../../data/solving/problem';
 import { refOf } from '../../data/timer/parts';
-import { formatRough, formatRounded } from '../../data/values/format';
-import type { Circuit } from '../../types/circuit';
+import { formatRough } from '../../data/values/format';
 import type { Offer, Solution } from '../../types/solve';
 import type { Target } from '../../types/target';
-import type { Answer } from '../../types/timer';
 import { PartsRow } from '../circuit/PartsRow';
 import { Caution } from '../controls/Caution';
 import { Heading, Hint, Txt } from '../controls/Txt';
@@ -20,21 +28,20 @@ import { goHome, useRoutes } from '../state/routes';
 
 interface Asked {
   readonly target: Target;
-  readonly aim: Answer;
+  readonly problem: Problem;
 }
 
 function OfferRow({
-  testID,
   offer,
-  withMiss,
+  isExact,
   target,
-  aim,
-}: Asked & { readonly testID: string; readonly offer: Offer; readonly withMiss?: boolean }): ReactNode {
+  problem,
+}: Asked & { readonly offer: Offer; readonly isExact?: boolean }): ReactNode {
   const words = useWords();
   const { t, style } = words;
   const routes = useRoutes();
   const app = useAppState();
-  const { circuit, changed, times, warnings, wastedPct } = offer;
+  const { circuit, changed, times, ends, warnings, wastedPct } = offer;
   const { topology } = circuit;
 
   function apply(): void {
@@ -44,96 +51,104 @@ function OfferRow({
     goHome(routes);
   }
 
-  const [from = '', to = ''] = times.map((each) => mainText(target, topology, each, words));
-  const told =
-    wastedPct === undefined
-      ? {
-          gives: achievedText(target, topology, times[0]!, words),
-          miss: withMiss ? missText(target, topology, times[0]!, words) : undefined,
-        }
-      : {
-          gives: t('solve.span', { from, to }),
-          notes: [t('solve.wasted', { pct: formatRough(Math.round(wastedPct), 'percent', style) })],
-        };
+  const isRange = wastedPct !== undefined;
   return (
     <PartsRow
-      {...told}
-      testID={testID}
+      testID={isExact ? 'solve-exact' : 'solve-row'}
       circuit={circuit}
       parts={changed}
-      aim={aim}
+      aim={problem.aim}
+      gives={isRange ? endsText(target, offer, words) : achievedText(target, topology, times, words)}
+      miss={isRange || isExact ? undefined : missText(target, topology, times, words)}
+      notes={[
+        topology !== problem.circuit.topology && t('solve.toDiode'),
+        problem.measured && changed.includes('c') && t('solve.newC'),
+        ...inSeriesTexts(offer, problem.series, words),
+        isRange &&
+          circuit.potOn !== problem.circuit.potOn &&
+          t('solve.potOn', { part: refOf(circuit.potOn, topology) }),
+        isRange
+          ? t('solve.wasted', { pct: formatRough(Math.round(wastedPct), 'percent', style) })
+          : ends.length > 0 && `P: ${endsText(target, offer, words)}`,
+      ]}
       warnings={warnings}
       onPress={apply}
     />
   );
 }
 
-/** The nearest standard value of a single part, in a sentence. */
+/** Says that nothing needs to change, or else the one change that does it. */
 function Advice({
-  standard,
+  solution: { already, rows, standard, obstacle },
   target,
-}: {
-  readonly standard: readonly Offer[];
-  readonly target: Target;
-}): ReactNode {
+  problem,
+  isRange,
+}: OffersProps): ReactNode {
   const words = useWords();
-  const best = closestOffer(standard, target);
-  if (best?.changed.length !== 1) return null;
-  const [{ circuit }, part] = [best, best.changed[0]!];
+  if (already) {
+    const gives = isRange
+      ? endsText(target, already, words)
+      : achievedText(target, already.circuit.topology, already.times, words);
+    return (
+      <Txt testID="solve-already">
+        {words.t(isRange ? 'solve.alreadyCovers' : 'solve.already', { gives })}
+      </Txt>
+    );
+  }
+  const best = rows[0] ?? least(standard, (offer) => missPct(target, offer));
+  // The nearest standard value may be the fitted one, and then the next is no advice.
+  const helps =
+    best && (problem.empty.length > 0 || missPct(target, best) < missPct(target, problem.offer({})));
   return (
-    <Txt testID="solve-advice">
-      {words.t('solve.advice', {
-        target: formatRounded(target.value, target.quantity, partStyle(words.style), target.unit),
-        part: refOf(part, circuit.topology),
-        value: partText(part, circuit[part], words),
-      })}
-    </Txt>
+    helps &&
+    !isRange &&
+    !obstacle &&
+    best.changed.length === 1 && (
+      <Txt testID="solve-advice">{adviceText(target, best, problem.circuit, words)}</Txt>
+    )
   );
 }
 
-export function Offers({
-  solution,
-  circuit,
-  ...asked
-}: Asked & { readonly solution: Solution; readonly circuit: Circuit }): ReactNode {
+interface OffersProps extends Asked {
+  readonly solution: Solution;
+  readonly isRange: boolean;
+}
+
+export function Offers(props: OffersProps): ReactNode {
   const words = useWords();
   const { t } = words;
-  const diode = diodeAdvice(asked.target, circuit, words);
-  const remedy = solution.remedy && (
-    <>
-      <Heading>{t(solution.kind === 'solved' ? 'solve.clean' : 'solve.remedy')}</Heading>
-      <OfferRow {...asked} testID="solve-remedy" offer={solution.remedy} />
-    </>
-  );
-  if (solution.kind === 'unreachable') {
-    const { obstacle } = solution;
-    const next = diode ?? (!remedy && 'nearest' in obstacle ? t('solve.obstacle.noRemedy') : '');
-    return (
-      <View className="gap-2">
-        <Caution
-          testID="solve-unreachable"
-          text={`${obstacleText(obstacle, asked.target, circuit, words)} ${next}`.trim()}
-        />
-        {remedy}
-      </View>
-    );
-  }
-  const { exact, standard } = solution;
+  const { solution, target, problem } = props;
+  const { standing, obstacle, rows, exact, standard } = solution;
+  const asked = { target, problem };
+  const chosen = exact !== undefined || standard.length > 0;
   return (
     <View className="gap-2">
-      {diode && exact?.warnings[0] && <Caution testID="solve-diode" text={diode} />}
-      {remedy ?? <Advice standard={standard} target={asked.target} />}
+      <Advice {...props} />
+      {standing.map((warning) => (
+        <Caution
+          key={warning.code}
+          testID="solve-standing"
+          text={warningText(warning, problem.circuit, words)}
+        />
+      ))}
+      {obstacle && <Caution testID="solve-unreachable" text={obstacleText(obstacle, target, words)} />}
+      {chosen && rows.length > 0 && <Heading>{t('solve.remedy')}</Heading>}
+      {rows.map((offer, index) => (
+        <OfferRow key={index} {...asked} offer={offer} />
+      ))}
       {exact && (
         <>
           <Heading>{t('solve.exact')}</Heading>
-          <OfferRow {...asked} testID="solve-exact" offer={exact} />
+          <OfferRow {...asked} offer={exact} isExact />
         </>
       )}
       {standard.length > 0 && <Heading>{t('solve.standard')}</Heading>}
       {standard.map((offer, index) => (
-        <OfferRow key={index} {...asked} testID="solve-standard" offer={offer} withMiss />
+        <View key={index} testID="solve-standard">
+          <OfferRow {...asked} offer={offer} />
+        </View>
       ))}
-      <Hint>{t('solve.hint')}</Hint>
+      {(chosen || rows.length > 0) && <Hint>{t('solve.hint')}</Hint>}
     </View>
   );
 }

@@ -6,6 +6,7 @@ export type PageName =
   | 'schematic'
   | 'solve'
   | 'measured'
+  | 'notRunning'
   | 'reverse'
   | 'tolerance'
   | 'export'

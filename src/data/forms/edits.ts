@@ -9,6 +9,7 @@ import { PART_NAMES, quantityOf } from '../timer/parts';
 import { entryOf, settledEntry } from '../values/entry';
 import { recordOf } from '../values/recordOf';
 import { capacitorOf, circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyOf, topologyOf } from './designer';
+import { TICKS } from './lifetimes';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
 import { NO_SIGNAL, STARTING_SOLVE } from './signal';
 import { snappingFor } from './stops';
@@ -88,11 +89,16 @@ const replaced = (form: DesignerForm, id: CircuitId, own: CircuitForm): Designer
   circuits: { ...form.circuits, [id]: { ...own, generation: form.circuits[id].generation + 1 } },
 });
 
-/** The present design, wired another way. A reading stays with the wiring that it was taken from. */
+/** The present design, wired another way. What was read, ticked or saved belongs to the old wiring. */
 export const movedTo = (form: DesignerForm, id: CircuitId): DesignerForm =>
   id === circuitIdOf(form)
     ? form
-    : replaced(form, id, { ...circuitFormOf(form), reading: NO_SIGNAL, designId: undefined });
+    : replaced(form, id, {
+        ...circuitFormOf(form),
+        ...recordOf(TICKS, () => undefined),
+        reading: NO_SIGNAL,
+        designId: undefined,
+      });
 
 function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
   const first = partEntries(TOPOLOGIES[id].defaults);

@@ -1,12 +1,21 @@
 import type { Circuit } from '../../types/circuit';
-import type { DesignerForm, GoalForm, ReverseForm, SignalForm, SolveForm } from '../../types/forms';
+import type {
+  CircuitForm,
+  DesignerForm,
+  GoalForm,
+  ReverseForm,
+  SignalForm,
+  SolveForm,
+} from '../../types/forms';
+import type { Check } from '../../types/measuring';
 import type { Series } from '../../types/values';
+import { CHECKS } from '../measuring/checks';
 import { leadTimes } from '../timer/scope';
 import { snap } from '../values/series';
 import { circuitFormOf, topologyOf } from './designer';
 import { movedTo, withCircuit, withOwn, withTimingParts } from './edits';
 import { resultsOf } from './results';
-import { mainField, signalOf, STARTING_SOLVE } from './signal';
+import { mainField, NO_SIGNAL, signalOf, STARTING_SOLVE } from './signal';
 
 const goalIn = ({ kind, rate, pulse, duty, end }: GoalForm): GoalForm => ({ kind, rate, pulse, duty, end });
 
@@ -32,7 +41,15 @@ export function withSolved(form: DesignerForm, circuit: Circuit): DesignerForm {
   // A series would snap an exact resistor away again.
   const onSeries = [circuit.r1, circuit.r2].every((ohms) => ohms === 0 || snap(ohms, series) === ohms);
   const solved = withTimingParts(movedTo(form, circuit.topology.id), circuit);
-  return withAsked(withOwn(solved, { series: onSeries ? series : 'none', lead: solve.aim }));
+  return withAsked(
+    withOwn(solved, {
+      series: onSeries ? series : 'none',
+      lead: solve.aim,
+      // A new capacitor may have the old one's marking, which the fields cannot show.
+      measuredC: circuit.measuredC,
+      reading: NO_SIGNAL,
+    }),
+  );
 }
 
 export function withReverseRow(
@@ -50,11 +67,14 @@ export const withReading = (form: DesignerForm, changes: Partial<SignalForm>): D
 
 /** Real parts take the measured C and lead, and Solve is asked for the goal on that capacitor. */
 export function withMeasuredC(form: DesignerForm, measuredC: number): DesignerForm {
-  const { part } = circuitFormOf(form).solve;
   return withAsked(withOwn(form, { measuredC, lead: 'real' }), {
     ...goalOf(form),
     aim: 'real',
-    part: part === 'c' ? undefined : part,
-    changesC: false,
+    part: undefined,
   });
 }
+
+export const withGoal = (form: DesignerForm, changes: Partial<SignalForm>): DesignerForm =>
+  withOwn(form, { goal: { ...goalOf(form), ...changes } });
+
+export const checkedIn = (own: CircuitForm): Check[] => CHECKS.filter((check) => own[`${check}Checked`]);

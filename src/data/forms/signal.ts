@@ -15,7 +15,7 @@ export const STARTING_SOLVE: SolveForm = {
   ...NO_SIGNAL,
   kind: 'value',
   end: EMPTY,
-  changesC: false,
+  changesC: true,
   aim: 'real',
 };
 

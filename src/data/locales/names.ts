@@ -1,5 +1,6 @@
 import type { Circuit, PartName, Setup, Topology } from '../../types/circuit';
 import type { DesignerField } from '../../types/forms';
+import type { Tunable } from '../../types/solve';
 import type { Analysis, Answer, Figures, Times } from '../../types/timer';
 import type { ColourCode, NumberStyle, Series } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
@@ -26,11 +27,18 @@ export const partStyle = ({ mark }: NumberStyle): NumberStyle => ({ mark, units:
 export const partText = (part: PartName, value: number, { style }: Words): string =>
   formatPart(value, quantityOf(part), partStyle(style));
 
-/** "R2 5.6 kΩ" */
-export const namedPartText = (circuit: Circuit, part: PartName, words: Words): string =>
-  `${refOf(part, circuit.topology)}\u00a0${partText(part, circuit[part], words)}`;
+export const settingText = (circuit: Circuit, part: Tunable, words: Words): string =>
+  part === 'wiper'
+    ? formatPart(100 * circuit.wiper, 'percent', words.style)
+    : circuit[part] === 0
+      ? words.t('field.none')
+      : partText(part, circuit[part], words);
 
-export const namedPartsText = (circuit: Circuit, parts: readonly PartName[], words: Words): string =>
+/** "R2 5.6 kΩ" */
+export const namedPartText = (circuit: Circuit, part: Tunable, words: Words): string =>
+  `${fieldLabel(part, circuit.topology, words)}\u00a0${settingText(circuit, part, words)}`;
+
+export const namedPartsText = (circuit: Circuit, parts: readonly Tunable[], words: Words): string =>
   parts.map((part) => namedPartText(circuit, part, words)).join(', ');
 
 export const partValue = (part: WiredPart, style: NumberStyle, format = formatPart): string =>

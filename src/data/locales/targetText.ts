@@ -1,15 +1,17 @@
 import type { Circuit, Topology } from '../../types/circuit';
-import type { Suspect } from '../../types/measuring';
-import type { Obstacle } from '../../types/solve';
+import type { Obstacle, Offer } from '../../types/solve';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
+import type { ResistorSeries } from '../../types/values';
 import { worstMiss } from '../search/ranking';
-import { tolerancePctOf } from '../timer/capacitors';
-import { refOf } from '../timer/parts';
-import { inTermsOf, phasesOf } from '../timer/target';
+import { figuresOf } from '../timer/figures';
+import { asBuilt, refOf } from '../timer/parts';
+import { realModel } from '../timer/realParts';
+import { inTermsOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
-import { formatChange, formatResult, formatRough } from '../values/format';
-import { partText } from './names';
+import { formatChange, formatResult, formatRough, formatRounded } from '../values/format';
+import { snap, twoInSeries } from '../values/series';
+import { fieldLabel, partStyle, partText, settingText } from './names';
 import type { Words } from './words';
 
 /** A frequency, period or pulse, in the target's own terms. */
@@ -33,39 +35,65 @@ export function missText(target: Target, topology: Topology, times: Times, { t, 
   return `${t(`miss.${figure === 'main' ? main : figure}`)} ${formatChange(Number(pct.toFixed(2)), style)}`;
 }
 
-export function obstacleText(
-  obstacle: Obstacle,
-  target: Target,
-  { topology }: Circuit,
-  words: Words,
-): string {
+/** A pot's two ends. A circuit's own pot moves the duty, and may move the frequency too. */
+export function endsText(target: Target, { circuit: { topology }, ends }: Offer, words: Words): string {
   const { t, style } = words;
-  if (!('nearest' in obstacle)) return t(`solve.obstacle.${obstacle.reason}`);
-  const { reason, nearest } = obstacle;
-  const inSpeed = reason === 'tooFast' || reason === 'tooSlow';
-  return t(`solve.obstacle.${reason}`, {
-    nearest: inSpeed
-      ? mainText(target, topology, nearest, words)
-      : formatRough(dutyPct(nearest), 'percent', style),
+  const span = (text: (times: Times) => string): string =>
+    t('solve.span', { from: text(ends[0]!), to: text(ends[1]!) });
+  const main = span((times) => mainText(target, topology, times, words));
+  if (!topology.ownPot) return main;
+  const duty = span((times) =>
+    target.duty?.quantity === 'time'
+      ? formatRough(times.high, 'time', style)
+      : formatRough(dutyPct(times), 'percent', style),
+  );
+  return `${duty} · ${main}`;
+}
+
+/** The supply current of some parts, if they run. */
+export function drawsText(circuit: Circuit, { t, style }: Words): string | undefined {
+  const built = asBuilt(circuit);
+  const timing = realModel(built).timing(built);
+  if (timing.kind !== 'running') return undefined;
+  return t(circuit.topology.oneShot ? 'reverse.drawsAtRest' : 'reverse.draws', {
+    current: formatRough(
+      figuresOf(built, timing)[circuit.topology.oneShot ? 'supplyDischarging' : 'supplyAverage'],
+      'current',
+      style,
+    ),
   });
 }
 
-/** For a duty that this circuit gives only by abusing its discharge pin. */
-export function diodeAdvice(target: Target, { topology }: Circuit, { t }: Words): string | undefined {
-  const phases = phasesOf(target);
-  return topology.lowDutyCure && phases && dutyPct(phases) < 50.1 ? t('solve.obstacle.useDiode') : undefined;
+export function obstacleText({ reason, cycle, duty }: Obstacle, target: Target, { t, style }: Words): string {
+  const nearest = cycle
+    ? formatResult(inTermsOf(target, cycle), target.quantity, style, target.unit)
+    : duty && formatRough(duty, 'percent', style);
+  return t(`solve.obstacle.${reason}`) + (nearest ? ` ${t('solve.nearest', { nearest })}` : '');
 }
 
-/** What the mistake would be, and how to check it. */
-export function suspectText(
-  { name, part = 'c', value = 0 }: Suspect,
-  circuit: Circuit,
+/** "R2 = 10 kΩ + 240 Ω", for each resistor of an offer that is not standard. */
+export const inSeriesTexts = ({ circuit, changed }: Offer, series: ResistorSeries, words: Words): string[] =>
+  circuit.topology.resistors.flatMap((part) => {
+    const ohms = circuit[part];
+    const pair =
+      changed.includes(part) && ohms > 0 && snap(ohms, series) !== ohms && twoInSeries(ohms, series);
+    if (!pair) return [];
+    const [first = '', second = ''] = pair.map((value) => partText(part, value, words));
+    return words.t('solve.inSeries', { part: refOf(part, circuit.topology), first, second });
+  });
+
+/** An offer that changes one thing, in a sentence. */
+export function adviceText(
+  target: Target,
+  { circuit, changed }: Offer,
+  fitted: Circuit,
   words: Words,
 ): string {
-  return words.t(`suspect.${name}`, {
-    part: refOf(part, circuit.topology),
-    value: partText(part, Number(value.toPrecision(3)), words),
-    marked: partText(part, circuit[part], words),
-    pct: tolerancePctOf(circuit),
+  const part = changed[0]!;
+  const kind = part === 'wiper' ? 'adviceWiper' : part === 'c' && fitted.measuredC ? 'adviceNewC' : 'advice';
+  return words.t(`solve.${kind}`, {
+    target: formatRounded(target.value, target.quantity, partStyle(words.style), target.unit),
+    part: fieldLabel(part, circuit.topology, words),
+    value: settingText(circuit, part, words),
   });
 }

@@ -1,20 +1,30 @@
-import { cross, extent } from 'd3-array';
+import { cross, extent, max, min } from 'd3-array';
 import type { Circuit, Parts } from '../../types/circuit';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
+import type { Quantity, Unit } from '../../types/values';
 import { parasiticsOf } from '../timer/parasitics';
 import { realModel } from '../timer/realParts';
 import { cycleOf, phasesOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
+import { entryOf } from '../values/entry';
 
 const RESISTOR_TOLERANCE = 0.05;
 const POT_TOLERANCE = 0.2;
 /** For the meter and the chip's own error. */
 const READING_SLACK = 0.02;
-/** In points: for the model, and a hundredth of the duty for the meter. */
-const dutySlack = (duty: number): number => 0.6 + duty / 100;
-/** Assumed: a bipolar output sits 0.7 to 1.6 V under the supply, as builds of the square circuit show. */
-const OUTPUT_DROP_SCALES = [0.5, 1.15];
+/** Published builds miss the model's ratio of high to low by up to this, and a meter's duty is good to half a point. */
+const [RATIO_SLACK, DUTY_SLACK] = [1.15, 0.5];
+const MOST_COARSE = 0.03;
+
+/** Half of a figure's last digit, as its field shows it, and as a share of it. */
+function coarseness({ value, quantity, unit }: { value: number; quantity: Quantity; unit?: Unit }): number {
+  const digits = entryOf(value, quantity, unit).text.replace(/\D/g, '');
+  return Math.min(0.5 / Number(digits), MOST_COARSE);
+}
+
+const withRatio = ({ high, low }: Times, scale: number): number =>
+  high === Infinity ? 100 : dutyPct({ high: high * scale, low });
 
 /** How far off a reading is, where 1 is as far as the parts' tolerances reach. */
 export interface Fit {
@@ -39,8 +49,8 @@ function resistorCorners(circuit: Circuit): Parts[] {
 }
 
 /** Where `value` lies between `middle`, at 0, and the end of the range on its side, at 1. */
-const reach = (value: number, middle: number, min: number, max: number): number =>
-  value > middle ? (value - middle) / (Math.min(max, 1e9) - middle) : (middle - value) / (middle - min);
+const reach = (value: number, middle: number, low: number, high: number): number =>
+  value > middle ? (value - middle) / (Math.min(high, 1e9) - middle) : (middle - value) / (middle - low);
 
 /** Runs the timing model on a circuit across its tolerances; nothing if it stalls or is far from the reading. */
 export function fitOf(
@@ -50,37 +60,34 @@ export function fitOf(
   leakSiemens = 0,
 ): Fit | undefined {
   const { topology } = circuit;
-  const parasitics = { ...parasiticsOf(circuit), leakSiemens };
-  const model = realModel(circuit, parasitics);
+  const model = realModel(circuit, { ...parasiticsOf(circuit), leakSiemens });
   const logCycle = (times: Times): number => Math.log(cycleTime(topology, times));
   const nominal = model.times(circuit);
   const read = Math.log(cycleOf(reading));
   if (!(Math.abs(read - logCycle(nominal)) < 1)) return undefined;
 
-  const models =
-    topology.fedFromOutput && parasitics.outputDrop > 0
-      ? OUTPUT_DROP_SCALES.map((scale) =>
-          realModel(circuit, { ...parasitics, outputDrop: scale * parasitics.outputDrop }),
-        )
-      : [model];
-  const corners = [nominal, ...cross(models, resistorCorners(circuit), ({ times }, parts) => times(parts))];
+  const corners = [nominal, ...resistorCorners(circuit).map((parts) => model.times(parts))];
+  const slack = READING_SLACK + coarseness(reading);
   const [fastest, slowest] = extent(corners, logCycle) as [number, number];
   const shift = (scale: number): number =>
     logCycle(model.times({ ...circuit, c: circuit.c * scale })) - logCycle(nominal);
   const cycle = reach(
     read,
     logCycle(nominal),
-    fastest + shift(1 - cTolerance) - READING_SLACK,
-    slowest + shift(1 + cTolerance) + READING_SLACK,
+    fastest + shift(1 - cTolerance) - slack,
+    slowest + shift(1 + cTolerance) + slack,
   );
 
   const phases = phasesOf(reading);
   if (!phases) return { cycle, duty: 0 };
-  const [least, most] = extent(corners, (times) => (times.high === Infinity ? 100 : dutyPct(times))) as [
-    number,
-    number,
-  ];
-  const duty = reach(dutyPct(phases), dutyPct(nominal), least - dutySlack(least), most + dutySlack(most));
+  const coarse = coarseness(reading.duty!) + (reading.duty!.quantity === 'time' ? coarseness(reading) : 0);
+  const points = Math.max(coarse * dutyPct(phases), DUTY_SLACK);
+  const duty = reach(
+    dutyPct(phases),
+    dutyPct(nominal),
+    min(corners, (times) => withRatio(times, 1 / RATIO_SLACK))! - points,
+    max(corners, (times) => withRatio(times, RATIO_SLACK))! + points,
+  );
   return { cycle, duty };
 }
 

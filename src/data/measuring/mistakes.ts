@@ -1,20 +1,35 @@
 import { cross, sort } from 'd3-array';
-import type { Circuit } from '../../types/circuit';
-import type { Suspect } from '../../types/measuring';
+import type { Circuit, PartName } from '../../types/circuit';
+import type { OffPart, SuspectName } from '../../types/measuring';
+import type { Target } from '../../types/target';
+import { resistanceGiving } from '../solving/roots';
 import { kindOf, leakageLimit } from '../timer/capacitors';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
-import { fittedParts } from '../timer/parts';
-import { neighbours } from '../values/series';
+import { fittedParts, MAX_FARADS, MAX_OHMS, MIN_OHMS } from '../timer/parts';
+import { realModel } from '../timer/realParts';
+import { cycleOf } from '../timer/target';
+import { cycleTime } from '../timer/times';
+import { neighbours, POTS } from '../values/series';
 
-/** The circuit as it would be with one mistake. */
-export interface Mistake extends Suspect {
+/** The circuit as it would be with one mistake. One with no part is in the wiring. */
+export interface Mistake extends Partial<OffPart> {
+  readonly name: SuspectName;
   readonly circuit: Circuit;
   readonly leakSiemens?: number;
   /** Ranks it against others that fit as well: 0 for the commonest, and 1 for each step down. */
   readonly rarity: number;
 }
 
+/** Up to a thousand, since a missed prefix is common. */
 const DECADES = [-3, -2, -1, 1, 2, 3];
+/** The least and the most that each part is sold in. */
+const SOLD: Readonly<Record<PartName, readonly [number, number]>> = {
+  r1: [MIN_OHMS, MAX_OHMS],
+  r2: [MIN_OHMS, MAX_OHMS],
+  pot: [POTS[0]!, POTS.at(-1)!],
+  c: [1e-12, MAX_FARADS],
+};
+const isSold = ({ part, value = 0 }: Mistake): boolean => value >= SOLD[part!][0] && value <= SOLD[part!][1];
 /** Assumed: a small high-value ceramic may keep this little of its value under bias. */
 const LEAST_UNDER_BIAS = 0.15;
 /** Assumed: a breadboard and a probe add tens of picofarads, and a long lead up to this. */
@@ -34,7 +49,7 @@ const decades = (circuit: Circuit): Mistake[] =>
       circuit: { ...circuit, [part]: value },
       rarity: Math.abs(power) / 2,
     };
-  });
+  }).filter(isSold);
 
 function wiring(circuit: Circuit): Mistake[] {
   const { topology, r1, r2 } = circuit;
@@ -54,7 +69,30 @@ function leaks(circuit: Circuit): Mistake[] {
   const most = (MAX_LEAKAGE_LIMITS * leakageLimit(circuit)) / triggerVolts(circuit);
   return LEAK_SHARES.map((share) => share * stalling)
     .filter((leakSiemens) => leakSiemens < most)
-    .map((leakSiemens) => ({ name: 'leakage', circuit, leakSiemens, rarity: 1 }));
+    .map((leakSiemens) => ({ name: 'leakage', part: 'c', circuit, leakSiemens, rarity: 1 }));
+}
+
+const isOtherValue = (value: number, marked: number): boolean =>
+  value !== marked && Math.abs(Math.log10(value / marked)) < 0.999;
+
+/** Each resistor at the standard values that would explain a period or pulse by themselves. */
+function resistances(circuit: Circuit, cycle: number): Mistake[] {
+  const { times } = realModel(circuit);
+  return fittedParts(circuit)
+    .filter((part) => part !== 'c')
+    .flatMap((part) => {
+      const curve = (value: number): number =>
+        cycleTime(circuit.topology, times({ ...circuit, [part]: value }));
+      return neighbours(resistanceGiving(curve, cycle), part === 'pot' ? 'pots' : 'E12', ...SOLD[part])
+        .filter((value) => isOtherValue(value, circuit[part]))
+        .map((value): Mistake => ({
+          name: 'other-value',
+          part,
+          value,
+          circuit: { ...circuit, [part]: value },
+          rarity: 2.5,
+        }));
+    });
 }
 
 /** The mistakes that only change C, each at the value nearest to what the reading implies. */
@@ -67,14 +105,15 @@ function capacitances(circuit: Circuit, impliedC: number): Mistake[] {
     circuit: { ...circuit, c: farads },
     rarity,
   });
-  const isDecade = (farads: number): boolean => Math.abs(Math.log10(farads / c) % 1) % 0.999 < 0.001;
+
   const others = (['E6', 'E12'] as const).flatMap((series, rarity) =>
-    neighbours(impliedC, series, 0, 1)
-      .filter((farads) => !isDecade(farads))
+    neighbours(impliedC, series, ...SOLD.c)
+      .filter((farads) => isOtherValue(farads, c))
       .map((farads) => withC('other-value', farads, 1 + 1.5 * rarity)),
   );
   const stray = Math.min(impliedC - c, MAX_STRAY_FARADS);
-  const biased = kindOf(circuit).losesValueUnderBias && impliedC < 0.95 * c;
+  const { losesValueUnderBias, maxFarads = 0 } = kindOf({ c, dielectric: circuit.dielectric ?? 'ceramic' });
+  const biased = losesValueUnderBias && c <= maxFarads && impliedC < 0.95 * c;
   return [
     ...others,
     ...(biased ? [withC('ceramic', Math.max(impliedC, LEAST_UNDER_BIAS * c), 0.8)] : []),
@@ -82,13 +121,14 @@ function capacitances(circuit: Circuit, impliedC: number): Mistake[] {
   ];
 }
 
-/** Every mistake worth trying on a circuit, the commonest first. */
-export const mistakesOf = (circuit: Circuit, impliedC?: number): Mistake[] =>
+/** Every mistake worth trying on a circuit, the commonest first. Without a duty, any wrong resistor reads like a wrong C. */
+export const mistakesOf = (circuit: Circuit, reading: Target, impliedC?: number): Mistake[] =>
   sort(
     [
       ...wiring(circuit),
       ...decades(circuit),
       ...leaks(circuit),
+      ...(reading.duty ? [] : resistances(circuit, cycleOf(reading))),
       ...(impliedC ? capacitances(circuit, impliedC) : []),
     ],
     ({ rarity }) => rarity,

@@ -12,6 +12,7 @@ import type { StoredWork } from '../../types/saved';
 import type { Entry } from '../../types/values';
 import { circuitsOn, forEachCircuit, MODES } from '../circuits/table';
 import { startingForm } from '../forms/edits';
+import { TICKS } from '../forms/lifetimes';
 import { OPTIONAL_INPUT_NAMES } from '../forms/optionalInputs';
 import { NO_SIGNAL, STARTING_SOLVE } from '../forms/signal';
 import { TOLERANCE_FIELDS } from '../forms/tolerance';
@@ -44,6 +45,7 @@ const solve = {
 const circuit = objectOf<CircuitForm>({
   ...recordOf(PART_NAMES, () => entry),
   ...recordOf(OPTIONAL_INPUT_NAMES, () => v.optional(entry, EMPTY)),
+  ...recordOf(TICKS, () => maybe(v.boolean())),
   wiper: entry,
   potOn: resistorName,
   series: v.picklist(SERIES_CHOICES),

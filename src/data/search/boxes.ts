@@ -2,7 +2,7 @@ import type { Circuit, Parts, Setup, Topology } from '../../types/circuit';
 import type { Capacitor, ReverseQuery, ReverseRow } from '../../types/reverse';
 import type { Times, TimingModel } from '../../types/timer';
 import { formulaModel } from '../timer/formula';
-import { MAX_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
+import { MAX_OHMS, MIN_USUAL_OHMS, NO_PARTS } from '../timer/parts';
 import { realModel } from '../timer/realParts';
 import { standardValues } from '../values/series';
 import { errorBound } from './ranking';
@@ -10,6 +10,9 @@ import { errorBound } from './ranking';
 /** Every resistor pair of one circuit, with the model that the search aims at. */
 interface Space {
   readonly setup: Setup;
+  readonly parts: (r1: number, r2: number, c: number) => Parts;
+  /** The capacitance that the answer aimed at uses. */
+  readonly farads: (capacitor: Capacitor) => number;
   readonly formula: TimingModel;
   readonly real: TimingModel;
   readonly times: TimingModel['times'];
@@ -39,38 +42,17 @@ export interface Box {
   row?: ReverseRow;
 }
 
-const partsOf = (r1: number, r2: number, c: number): Parts => ({
-  r1,
-  r2,
-  c,
-  pot: 0,
-  wiper: 0.5,
-  potOn: 'r1',
-});
-
 export const isSingle = (box: Box): boolean => box.first1 === box.last1 && box.first2 === box.last2;
 
-export function smallestCircuit({ space, capacitor, first1, first2 }: Box): Circuit {
-  const { topology, chip, half, vcc } = space.setup;
-  const { c, dielectric } = capacitor;
-  const { pot, wiper, potOn } = topology.defaults;
-  return {
-    topology,
-    chip,
-    half,
-    vcc,
-    r1: space.r1[first1]!,
-    r2: space.r2[first2]!,
-    c,
-    dielectric,
-    pot,
-    wiper,
-    potOn,
-  };
-}
+export const smallestCircuit = ({ space, capacitor, first1, first2 }: Box): Circuit => ({
+  ...space.setup,
+  ...space.parts(space.r1[first1]!, space.r2[first2]!, capacitor.c),
+  dielectric: capacitor.dielectric,
+  measuredC: capacitor.measuredC,
+});
 
 export const largestParts = ({ space, capacitor, last1, last2 }: Box): Parts =>
-  partsOf(space.r1[last1]!, space.r2[last2]!, capacitor.c);
+  space.parts(space.r1[last1]!, space.r2[last2]!, capacitor.c);
 
 /**
  * Charging is fastest with both resistors small. Discharging is fastest with R2 small but R1 large, since R1
@@ -87,8 +69,8 @@ function boxOf(
   knownLeast?: Times,
   knownMost?: Times,
 ): Box {
-  const { r1, r2, times } = space;
-  const { c } = capacitor;
+  const { r1, r2, times, parts: partsOf } = space;
+  const c = space.farads(capacitor);
   const oneR2 = first2 === last2;
   const leastDuty =
     knownLeast ??
@@ -128,16 +110,25 @@ export function halvesOf(box: Box): readonly Box[] {
 export function rootBoxes(query: ReverseQuery, topology: Topology): Box[] {
   const setup = { ...query.setup, topology };
   const models = { formula: formulaModel(setup), real: realModel(setup) };
-  const r1 = standardValues(query.series, MIN_USUAL_OHMS, MAX_OHMS);
-  const r2 = topology.resistors.includes('r2') ? r1 : [0];
+  const { pot, wiper, potOn } = query.pot ?? topology.defaults;
+  // The bounds take only the second list to slow the discharge, so a lone resistor that does so goes there.
+  const inBothPaths = topology.ohms({ ...NO_PARTS, r1: 1 }).discharge > 0;
+  const parts: Space['parts'] = inBothPaths
+    ? (r2, r1, c) => ({ r1, r2, c, pot, wiper, potOn })
+    : (r1, r2, c) => ({ r1, r2, c, pot, wiper, potOn });
+  const all = standardValues(query.series, MIN_USUAL_OHMS, MAX_OHMS);
+  const lists = query.resistors ?? { r1: all, r2: topology.resistors.includes('r2') ? all : [0] };
+  const [r1, r2] = inBothPaths ? [lists.r2, lists.r1] : [lists.r1, lists.r2];
   const space: Space = {
     ...models,
     setup,
     times: models[query.aim].times,
-    leastError: errorBound(query.target, topology),
+    parts,
+    farads: ({ c, measuredC }) => (query.aim === 'real' && measuredC) || c,
+    leastError: errorBound(query.target, topology, query.duties),
     r1,
     r2,
-    r2Charges: topology.ohms(partsOf(0, 1, 0)).charge,
+    r2Charges: topology.ohms({ ...NO_PARTS, r2: 1 }).charge,
   };
   return query.capacitors.map((capacitor) => boxOf(space, capacitor, 0, r1.length - 1, 0, r2.length - 1));
 }

@@ -1,19 +1,25 @@
-import { greatest, groups } from 'd3-array';
-import type { Topology } from '../../types/circuit';
+import { greatest, groups, mean } from 'd3-array';
+import type { Parts, Topology } from '../../types/circuit';
 import type { ReverseRow } from '../../types/reverse';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
+import type { Range } from '../../types/tolerance';
 import { inTermsOf, phasesOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
 
-/** The duties that will do where the target gives none. Both ends count, whatever the rounding. */
-const OPEN_DUTY = { min: 45 - 1e-9, max: 70 + 1e-9 };
+/** The duties that will do where the target gives none. */
+export const OPEN_DUTY: Range = { min: 45, max: 70 };
+/** Both ends of a range of duties count, whatever the rounding. */
+const DUTY_RESOLUTION = 1e-9;
 
 /** Errors this close are equal: they differ only by rounding. */
 export const ERROR_RESOLUTION = 1e-7;
 
 /** Mid-range resistors draw little current and are little affected by leakage. */
-const COMFORTABLE_OHMS = 33e3;
+export const COMFORTABLE_OHMS = 33e3;
+
+export const discomfort = ({ r1, r2, pot }: Parts): number =>
+  Math.abs(mean([r1, r2, pot].filter(Boolean), Math.log)! - Math.log(COMFORTABLE_OHMS));
 
 const gap = (min: number, max: number, wanted: number): number =>
   Math.max(0, min / wanted - 1, 1 - max / wanted);
@@ -25,6 +31,7 @@ const gap = (min: number, max: number, wanted: number): number =>
 export function errorBound(
   target: Target,
   { oneShot }: Topology,
+  duties: readonly Range[] = [OPEN_DUTY],
 ): (leastDuty: Times, mostDuty: Times) => number {
   const phases = phasesOf(target);
   const { value } = target;
@@ -38,8 +45,10 @@ export function errorBound(
       const high = gap(leastDuty.high, mostDuty.high, phases.high);
       return 100 * Math.max(main, high, gap(mostDuty.low, leastDuty.low, phases.low));
     }
-    const unsuited = !oneShot && (dutyPct(leastDuty) > OPEN_DUTY.max || dutyPct(mostDuty) < OPEN_DUTY.min);
-    return unsuited ? Infinity : 100 * main;
+    if (oneShot) return 100 * main;
+    const least = dutyPct(leastDuty) - DUTY_RESOLUTION;
+    const most = dutyPct(mostDuty) + DUTY_RESOLUTION;
+    return duties.every((range) => least > range.max || most < range.min) ? Infinity : 100 * main;
   };
 }
 
@@ -63,11 +72,11 @@ export function worstMiss(target: Target, topology: Topology, times: Times): Mis
 }
 
 function sortKey({ circuit, errorPct }: ReverseRow): number[] {
-  const { topology, r1, r2, c } = circuit;
+  const { topology, r1, c } = circuit;
   return [
     Math.round(errorPct / ERROR_RESOLUTION),
     topology.network(circuit).parts.length,
-    Math.abs(Math.log(Math.sqrt(r1 * (r2 || r1)) / COMFORTABLE_OHMS)),
+    discomfort(circuit),
     c,
     r1,
   ];

@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 import type { CircuitId, Mode } from '../../types/circuit';
 import type { Capacitor, ReverseQuery, ReverseResult, ReverseRow } from '../../types/reverse';
+import type { Warning } from '../../types/timer';
 import { TOPOLOGIES } from '../circuits/table';
 import { leakageWarnings } from '../timer/leakage';
 import { phasesOf } from '../timer/target';
@@ -25,10 +26,10 @@ interface Pass {
   readonly withoutWarnings: boolean;
 }
 
-const allWarn = (box: Box): boolean =>
+const allWarn = (box: Box, counts: (warning: Warning | false) => boolean): boolean =>
   (box.allWarn ??=
-    speedWarning(box.space.setup, box.space.formula.times(largestParts(box))) !== false ||
-    leakageWarnings(smallestCircuit(box)).length > 0);
+    counts(speedWarning(box.space.setup, box.space.formula.times(largestParts(box)))) ||
+    leakageWarnings(smallestCircuit(box)).some(counts));
 
 function rowAt(box: Box): ReverseRow {
   if (box.row) return box.row;
@@ -51,7 +52,10 @@ interface Hand {
  * for every capacitor, or for as many as the list still has room for.
  */
 function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass): ReverseRow[] {
-  const wanted = inWindow ? MAX_ROWS : CLOSEST_ROWS;
+  const { mostRows = MAX_ROWS, tolerated = [] } = query;
+  const counts = (warning: Warning | false): boolean =>
+    warning && (warning.code === 'stalls' || (withoutWarnings && !tolerated.includes(warning.code)));
+  const wanted = inWindow ? mostRows : CLOSEST_ROWS;
   let cutoff = inWindow ? query.windowPct + ERROR_RESOLUTION : Number.MAX_VALUE;
   const hands = new Map(
     query.capacitors.map((capacitor): [Capacitor, Hand] => [capacitor, { errors: [], waiting: [] }]),
@@ -68,9 +72,9 @@ function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass)
       const box = queue.pop()!;
       const { errors, waiting } = hands.get(box.capacitor)!;
       if (errors.length >= depth && box.bound > tiedWith(errors[depth - 1]!)) waiting.push(box);
-      else if (withoutWarnings && allWarn(box)) continue;
+      else if (withoutWarnings && allWarn(box, counts)) continue;
       else if (!isSingle(box)) halvesOf(box).forEach(enqueue);
-      else if (!rowAt(box).warnings.some(({ code }) => withoutWarnings || code === 'stalls')) {
+      else if (!rowAt(box).warnings.some(counts)) {
         rows.push(rowAt(box));
         // A row that tied in an earlier round takes no room here, which can only make the search look further.
         if (errors.push(box.bound) === depth && (room -= 1) === 0)
@@ -82,22 +86,34 @@ function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass)
   return bestRows(rows, wanted);
 }
 
-/** The first list that is not empty, from the most useful kind of answer to the least. */
-export function reverseSearch(query: ReverseQuery): ReverseResult {
+/** From the most useful kind of answer to the least. */
+function passesOf(query: ReverseQuery): Pass[] {
   const { topology } = query.setup;
   const phases = phasesOf(query.target);
   const cure = phases && phases.high < phases.low ? topology.lowDutyCure : undefined;
   const own = rootBoxes(query, topology);
   const cured = cure ? rootBoxes(query, TOPOLOGIES[cure]) : [];
-  const passes: Pass[] = [
+  return [
     { roots: own, inWindow: true, withoutWarnings: true },
     { roots: cured, inWindow: true, withoutWarnings: true },
     { roots: [...own, ...cured], inWindow: true, withoutWarnings: false },
     { roots: [...own, ...cured], inWindow: false, withoutWarnings: false },
   ];
+}
+
+function firstFound(query: ReverseQuery, passes: readonly Pass[]): ReverseResult {
   for (const pass of passes) {
     const rows = search(query, pass);
     if (rows.length > 0) return { rows, inWindow: pass.inWindow };
   }
   return { rows: [], inWindow: false };
 }
+
+export const reverseSearch = (query: ReverseQuery): ReverseResult => firstFound(query, passesOf(query));
+
+/** Only rows inside the window and with no warning. */
+export const cleanSearch = (query: ReverseQuery): ReverseResult =>
+  firstFound(
+    query,
+    passesOf(query).filter((pass) => pass.withoutWarnings),
+  );

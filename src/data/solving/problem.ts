@@ -7,7 +7,7 @@ import { controlTooLow } from '../timer/levels';
 import { MAX_FARADS, MAX_OHMS, MIN_FARADS, MIN_OHMS, PART_NAMES, potEnds, withParts } from '../timer/parts';
 import { realModel } from '../timer/realParts';
 import { cycleTime } from '../timer/times';
-import { warningsOf } from '../timer/warnings';
+import { STANDING_WARNINGS, warningsOf } from '../timer/warnings';
 
 /** A target counts as met within this share of it. */
 const MET = 5e-4;
@@ -15,54 +15,80 @@ const MET = 5e-4;
 export const limitsOf = (part: PartName): [min: number, max: number] =>
   part === 'c' ? [MIN_FARADS, MAX_FARADS] : [MIN_OHMS, MAX_OHMS];
 
-/** A circuit to change, with the answer to aim at. */
-export interface Problem {
+/** Standard parts this near a target are as good as exact. */
+export const CLOSE_PCT = 3;
+export const MOST_ROWS = 5;
+
+/** Where solving starts. A usual value stands in for each `empty` part, and every row must find it. */
+export interface Start {
   readonly circuit: Circuit;
+  readonly empty: readonly PartName[];
+}
+
+/** A circuit to change, with the answer to aim at. A `c` among the changes is a new capacitor, at its marked value. */
+export interface Problem extends Start {
+  readonly aim: Answer;
   readonly series: ResistorSeries;
+  /** The answer aimed at uses a measured C. */
+  readonly measured: boolean;
   /** Why no target can be met, or none as short as `cycle`. */
   readonly blocked: (cycle: number) => Obstacle | undefined;
   readonly times: (changes: Partial<Parts>) => Times;
   readonly cycle: (changes: Partial<Parts>) => number;
-  readonly offer: (changes: Partial<Parts>, acrossPot?: boolean) => Offer;
+  readonly offer: (changes: Partial<Parts>) => Offer;
 }
 
-export function problemOf(circuit: Circuit, aim: Answer, series: ResistorSeries): Problem {
+export function problemOf({ circuit, empty }: Start, aim: Answer, series: ResistorSeries): Problem {
   const { topology, r1, r2, c, pot, wiper, potOn, trigger = 0 } = circuit;
   const real = realModel(circuit);
   const model = aim === 'real' ? real : formulaModel(circuit);
-  const builtC = (aim === 'real' && circuit.measuredC) || c;
-
+  const measured = aim === 'real' && circuit.measuredC !== undefined;
+  const builtC = measured ? circuit.measuredC! : c;
   const times = (changes: Partial<Parts>): Times =>
     model.times({
       r1: changes.r1 ?? r1,
       r2: changes.r2 ?? r2,
-      c: (changes.c ?? c) === c ? builtC : changes.c!,
+      c: changes.c ?? builtC,
       pot: changes.pot ?? pot,
       wiper: changes.wiper ?? wiper,
       potOn: changes.potOn ?? potOn,
     });
 
+  function offer(changes: Partial<Parts>): Offer {
+    const replacesMeasured = measured && changes.c !== undefined;
+    const next = withParts(replacesMeasured ? { ...circuit, measuredC: undefined } : circuit, changes);
+    const differs = (part: PartName): boolean =>
+      next[part] !== circuit[part] ||
+      empty.includes(part) ||
+      (part === 'c' && replacesMeasured) ||
+      (part === 'pot' && next.pot > 0 && next.potOn !== potOn);
+    return {
+      circuit: next,
+      changed: [...PART_NAMES.filter(differs), ...(next.wiper === wiper ? [] : (['wiper'] as const))],
+      times: times(changes),
+      ends: potEnds(next).map((end) => times({ ...changes, wiper: end.wiper })),
+      warnings: warningsOf(next, real).filter(({ code }) => !STANDING_WARNINGS.includes(code)),
+    };
+  }
+
   return {
     circuit,
+    empty,
+    aim,
     series,
+    measured,
     times,
+    offer,
     cycle: (changes) => cycleTime(topology, times(changes)),
     blocked(cycle) {
       if (aim !== 'real') return undefined;
       if (controlTooLow(circuit)) return { reason: 'control' };
       return topology.triggerHolds && trigger >= cycle ? { reason: 'trigger' } : undefined;
     },
-    offer(changes, acrossPot) {
-      const changed = withParts(circuit, changes);
-      return {
-        circuit: changed,
-        changed: PART_NAMES.filter((part) => part in changes),
-        times: (acrossPot ? potEnds(changed) : [changed]).map(times),
-        warnings: warningsOf(changed, real),
-      };
-    },
   };
 }
+
+export const changesSomething = ({ changed }: Offer): boolean => changed.length > 0;
 
 /** The fewest digits, from four up, at which the values still meet the target. */
 export function tidied(
@@ -78,10 +104,5 @@ export function tidied(
 
 export const isNear = (actual: number, wanted: number): boolean => Math.abs(actual / wanted - 1) < MET;
 
-/** Why the nearest that some parts can come is not near enough. */
-export function speedObstacle({ circuit }: Problem, nearest: Times, wanted: number): Obstacle {
-  const cycle = cycleTime(circuit.topology, nearest);
-  return cycle === Infinity
-    ? { reason: 'stalls' }
-    : { reason: cycle > wanted ? 'tooFast' : 'tooSlow', nearest };
-}
+/** How far inside a limit to try, as factors, until a target there can be met. The first outlasts rounding. */
+export const MARGINS: readonly number[] = [1.002, 1.03, 1.3];

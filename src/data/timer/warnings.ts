@@ -107,3 +107,6 @@ export function warningsOf(circuit: Circuit, real?: TimingModel): Warning[] {
     .filter(({ code }, index) => found.findIndex((other) => other.code === code) === index)
     .sort((a, b) => ORDER.indexOf(a.code) - ORDER.indexOf(b.code));
 }
+
+/** No timing part can clear these. */
+export const STANDING_WARNINGS: readonly Warning['code'][] = ['control-range', 'headroom'];

@@ -1,4 +1,4 @@
-import { bisectLeft, bisectRight, range } from 'd3-array';
+import { bisectLeft, bisectRight, least, range } from 'd3-array';
 import type { ResistorSeries, Series, StandardSeries } from '../../types/values';
 import { fromDigits } from './units';
 
@@ -58,4 +58,12 @@ export function neighbours(
   return TABLES[series]
     .slice(Math.max(above - count, 0), above + count)
     .filter((near) => near >= min && near <= max);
+}
+
+/** The two standard resistors whose sum is nearest to a value, the larger first. */
+export function twoInSeries(ohms: number, series: ResistorSeries): [number, number] | undefined {
+  const pairs = standardValues(series, ohms / 2, ohms - 1)
+    .reverse()
+    .map((first): [number, number] => [first, snap(ohms - first, series)]);
+  return least(pairs, ([first, second]) => Math.abs(first + second - ohms));
 }

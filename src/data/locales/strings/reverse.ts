@@ -16,7 +16,7 @@ export const en = {
     fix: 'Fill in or fix the fields above to see results.',
     noDuty: 'No parts give a duty of 45 to 70 % here. Type a duty.',
     draws: 'Draws {{current}} on average',
-    drawsInPulse: 'Draws {{current}} in the pulse',
+    drawsAtRest: 'Draws {{current}} at rest',
   },
 } as const;
 
@@ -36,6 +36,6 @@ export const es: Translated<typeof en> = {
     fix: 'Completa o corrige los campos de arriba para ver resultados.',
     noDuty: 'Ninguna combinación da aquí un ciclo del 45 al 70 %. Escribe un ciclo.',
     draws: 'Consumo medio: {{current}}',
-    drawsInPulse: 'Consumo en el pulso: {{current}}',
+    drawsAtRest: 'Consumo en reposo: {{current}}',
   },
 };

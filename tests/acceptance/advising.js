@@ -1,0 +1,126 @@
+import { chooseCircuit, enter, figure, fill, solveFor } from './steps';
+
+/** Advice that can be followed. */
+export function advising(expect) {
+  async function expectBuilt(app, id, wanted) {
+    await app.tap('solve-row');
+    expect(Math.abs((await figure(app, id)) / wanted - 1)).toBeLessThan(0.03);
+    expect(await app.has('gravest')).toBe(false);
+  }
+  return {
+    async 'the first row is standard parts with no warning'(launch) {
+      const app = await launch();
+      for (const [target, duty, id, wanted] of [
+        ['1k', '50', 'real-duty', 50],
+        ['440', '', 'real-frequency', 440],
+        ['2 s', '50 ms', 'real-high', 0.05],
+      ]) {
+        await app.tap('open-menu', 'new-design');
+        await solveFor(app, target, duty);
+        await expectBuilt(app, id, wanted);
+        expect(await app.label('bands-r2')).not.toContain('non-standard');
+      }
+      expect(await app.text('circuit-picker')).toBe('Diode');
+      await app.tap('tab-mono');
+      await solveFor(app, '20 ms');
+      expect(await app.text('solve-row')).toMatch(/^C 180 nF/);
+    },
+
+    async 'a pot that reaches the target is only turned'(launch) {
+      const app = await launch();
+      await app.tap('more');
+      await fill(app, { r2: '21k', pot: '100k' });
+      await solveFor(app, '120 bpm');
+      expect(await app.text('solve-advice')).toMatch(/set the wiper to 14(\.\d)? %/);
+      await expectBuilt(app, 'real-period', 0.5);
+      await app.tap('open-solve');
+      expect([await app.has('solve-already'), await app.has('solve-advice')]).toEqual([true, false]);
+    },
+
+    async 'a range leads to the dimmer, which covers a servo’s pulses'(launch) {
+      const app = await launch();
+      await fill(app, { vcc: '5' });
+      await app.tap('open-solve', 'solve-goal-range', 'solve-dimmer');
+      await enter(app, 'solve-target', '50');
+      await enter(app, 'solve-duty', '1 ms');
+      await enter(app, 'solve-end', '2 ms');
+      await app.tap('solve-row');
+      for (const [wiper, high] of [
+        ['0', 0.94e-3],
+        ['100', 2.06e-3],
+      ]) {
+        await fill(app, { wiper });
+        expect(Math.abs((await figure(app, 'real-high')) - high)).toBeLessThanOrEqual(0.06e-3);
+        expect(Math.abs((await figure(app, 'real-frequency')) - 50)).toBeLessThanOrEqual(2.5);
+      }
+    },
+
+    async 'one duty on the dimmer keeps its range, and the row gives both ends'(launch) {
+      const app = await launch();
+      await app.tap('tab-pwm');
+      await chooseCircuit(app, 'dimmer');
+      await solveFor(app, '1k', '50');
+      for (const row of await app.texts('solve-row'))
+        expect(row).toMatch(/P: [0-5]\.\d+ % to (9[5-9]|100).*Hz to .*Hz/);
+      await expectBuilt(app, 'real-frequency', 1000);
+    },
+
+    async 'empty parts are found, and a range leaves a whole circuit'(launch) {
+      const app = await launch();
+      await fill(app, { c: '', r2: '' });
+      await solveFor(app, '10', '60');
+      for (const row of await app.texts('solve-row')) expect(row).toMatch(/R2 .* C /);
+      await expectBuilt(app, 'real-duty', 60);
+      await app.tap('more');
+      await fill(app, { pot: '100k', r2: '' });
+      await app.tap('open-solve', 'solve-goal-range', 'solve-r1');
+      await enter(app, 'solve-end', '2');
+      await app.tap('solve-row');
+      expect(await figure(app, 'real-end-0')).toBeGreaterThanOrEqual(10);
+    },
+
+    async 'the duty that a limit quotes can be solved'(launch) {
+      const app = await launch();
+      await app.tap('tab-pwm');
+      await solveFor(app, '1', '10');
+      await app.tap('solve-r1');
+      await enter(app, 'solve-duty', /nearest is ([\d.]+)/.exec(await app.text('solve-unreachable'))[1]);
+      expect([await app.has('solve-unreachable'), await app.has('solve-exact')]).toEqual([false, true]);
+    },
+
+    async 'a resistor in doubt keeps C back until it is ticked, and a tick ends with its part'(launch) {
+      const app = await launch();
+      await fill(app, { r2: '47k', c: '100n' });
+      const offered = async (value) => {
+        await app.tap('open-measured');
+        await enter(app, 'measured-value', value);
+        return app.has('measured-use');
+      };
+      expect([await offered('1360'), await app.text('suspect-decade')]).toEqual([
+        false,
+        expect.stringContaining('R2 or C may be ten times too small'),
+      ]);
+      await app.tap('checked-r2', 'back', 'up-r1');
+      await app.restart();
+      expect([await offered('1360'), await app.has('finding-capacitor')]).toEqual([true, true]);
+      await app.tap('back', 'up-r2');
+      expect([await offered('1300'), await app.has('finding-check')]).toEqual([false, true]);
+    },
+
+    async 'a new capacitor is never taken for the measured one, and the goal can be edited'(launch) {
+      const app = await launch();
+      await fill(app, { c: '100n' });
+      await app.tap('open-measured');
+      await enter(app, 'measured-value', '890');
+      await enter(app, 'measured-goal', '680');
+      await app.tap('measured-use', 'solve-c');
+      expect(await app.text('solve-advice')).toBe('For the 680 Hz that you want, fit a new 100 nF as C.');
+      await enter(app, 'solve-target', '670');
+      await expectBuilt(app, 'real-frequency', 680);
+      expect([await app.value('input-c'), await app.text('capacitor-note')]).toEqual([
+        '100 nF',
+        'Ceramic ±20 %',
+      ]);
+    },
+  };
+}
