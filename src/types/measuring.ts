@@ -5,6 +5,7 @@ export type SuspectName =
   | 'decade'
   | 'other-value'
   | 'swapped'
+  | 'both-resistors'
   | 'diode'
   | 'ceramic'
   | 'leakage'

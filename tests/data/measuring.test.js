@@ -64,9 +64,19 @@ test('a held trigger is suspected only where it can hold the output', () => {
   ]);
 });
 
-test('a second reading is judged against the marking, and not against the first', () => {
-  const reading = readingOf({ frequency: 6 });
-  expect(diagnose(circuit({ measuredC: 47e-6 }), reading)).toEqual(diagnose(circuit(), reading));
+test('a second reading is judged against the measured C', () => {
+  const tried = circuit({ circuit: 'edge', measuredC: 1e-6 });
+  const reading = readingOf({ high: 1.1 });
+  expect(diagnose(tried, reading).suspects[0]).toEqual({
+    name: 'decade',
+    parts: [{ part: 'r1', value: 1e6 }],
+  });
+  expect(diagnose(tried, reading, ['r1', 'wiring']).finding).toBe('capacitor');
+});
+
+test('two equal resistors may both be wrong, whatever the duty', () => {
+  const found = diagnose(circuit({ circuit: 'diode' }), readingOf({ frequency: 6401, dutyPct: 52.9 }));
+  expect([found.finding, names(found)]).toEqual(['check', expect.arrayContaining(['both-resistors'])]);
 });
 
 test.each([11, 11.5])(

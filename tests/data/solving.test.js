@@ -135,7 +135,7 @@ test.each([
   ['control', { vctl: 1 }, 'r2', timeOf(1), false],
   ['trigger', { circuit: 'mono', trigger: 2 }, 'r1', timeOf(1), false],
   ['tooFast', {}, 'r1', timeOf(26e-6, 50), true],
-  ['beyondTravel', { circuit: 'dimmer', r2: 1e6 }, undefined, timeOf(1e-3, 50), true],
+  ['beyondTravel', { circuit: 'dimmer', r2: 1e6 }, undefined, timeOf(1e-3, 50), false],
   ['outOfReach', {}, undefined, timeOf(1e-7, 60), true],
 ])('out of reach: %s', (reason, changes, part, target, hasRows) => {
   const { obstacle, rows } = solveValue(problem(changes), target, part);

@@ -58,7 +58,9 @@ function Sound({ circuit, diagnosis: { within, suspects, notes } }: DiagnosisPro
   return (
     <>
       <Txt testID="suspect-tolerance">
-        {within === 'marked' ? suspectText(suspects[0]!, circuit, words) : t(`measured.${within!}`)}
+        {within === 'marked'
+          ? suspectText(suspects[0]!, circuit, words)
+          : t(within === 'match' && circuit.measuredC ? 'measured.matchMeasured' : `measured.${within!}`)}
       </Txt>
       {notes.length > 0 && (
         <Caution testID="measured-also" text={t('measured.alsoFits', { causes: t(`measured.${cause}`) })} />
@@ -81,7 +83,7 @@ function Causes({
           text={t(`measured.objection.${objection}`, { duty: formatRough(expectedDuty, 'percent', style) })}
         />
       )}
-      {finding === 'check' && !objection && suspects[0]?.name === 'load' && (
+      {finding === 'check' && objection !== 'noCapacitor' && suspects[0]?.name === 'load' && (
         <Txt testID="no-suspect" size="small">
           {t('measured.none')}
         </Txt>

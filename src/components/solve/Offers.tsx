@@ -14,6 +14,7 @@ import {
 import { warningText } from '../../data/locales/warningText';
 import { missPct } from '../../data/solving/anyPart';
 import type { Problem } from '../../data/solving/problem';
+import { keepsRange } from '../../data/solving/scaled';
 import { refOf } from '../../data/timer/parts';
 import { formatRough } from '../../data/values/format';
 import type { Offer, Solution } from '../../types/solve';
@@ -71,6 +72,11 @@ function OfferRow({
           ? t('solve.wasted', { pct: formatRough(Math.round(wastedPct), 'percent', style) })
           : ends.length > 0 && `P: ${endsText(target, offer, words)}`,
       ]}
+      caution={
+        topology.ownPot && !isRange && !keepsRange(problem.circuit, circuit)
+          ? t('solve.movesRange')
+          : undefined
+      }
       warnings={warnings}
       onPress={apply}
     />

@@ -75,6 +75,6 @@ export function withMeasuredC(form: DesignerForm, measuredC: number): DesignerFo
 }
 
 export const withGoal = (form: DesignerForm, changes: Partial<SignalForm>): DesignerForm =>
-  withOwn(form, { goal: { ...goalOf(form), ...changes } });
+  withAsked(form, { ...goalOf(form), ...changes });
 
 export const checkedIn = (own: CircuitForm): Check[] => CHECKS.filter((check) => own[`${check}Checked`]);

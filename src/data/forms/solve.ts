@@ -69,6 +69,7 @@ export function solveForm(form: SolveForm, problem: Problem): Outcome<Solved> {
     shortest: Math.min(...ends),
     longest: Math.max(...ends),
     period: ownPot && cycleOf(target),
+    inPercent: target.duty?.quantity === 'percent',
   };
   return {
     kind: 'ready',

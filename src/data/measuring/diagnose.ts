@@ -87,18 +87,19 @@ function soundness(built: Circuit, reading: Target, impliedC: number, onChip: bo
   const shown = cycleTime(built.topology, realModel(built).times(asShown));
   const nearShown = fits(fitOf(asShown, 0, reading));
   if (nearShown && Math.abs(reading.value / inTermsOf(reading, shown) - 1) <= MATCH) return 'match';
+  if (built.measuredC) return nearShown ? 'measured' : undefined;
   const tolerance = tolerancePctOf(built) / 100;
   // Where the chip sets much of the period, a small miss takes a large change in C.
   const plausible = !onChip || Math.abs(impliedC / built.c - 1) <= tolerance + OTHER_TOLERANCE;
-  if (plausible && fits(fitOf(built, tolerance, reading))) return 'marked';
-  return nearShown && built.measuredC ? 'measured' : undefined;
+  return plausible && fits(fitOf(built, tolerance, reading)) ? 'marked' : undefined;
 }
 
 /** What a bench reading says about a build, given what has been `checked` on it. */
 export function diagnose(designed: Circuit, reading: Target, checked: readonly Check[] = []): Diagnosis {
   if (controlTooLow(designed)) return { finding: 'check', objection: 'control', suspects: [], notes: [] };
   const { topology, trigger, measuredC } = designed;
-  const circuit = { ...designed, measuredC: undefined, trigger: undefined };
+  // A capacitor that has been measured is no longer in doubt until all else has been checked.
+  const circuit = { ...asBuilt(designed), trigger: undefined, ...(measuredC && { cTolPct: 0 }) };
   const cycle = cycleOf(reading);
   const impliedC = capacitanceFor(circuit, cycle);
   const couldHold = topology.triggerHolds === true && cycle > realModel(circuit).times(circuit).high;
@@ -106,9 +107,13 @@ export function diagnose(designed: Circuit, reading: Target, checked: readonly C
     return { finding: 'check', objection: 'trigger', impliedC, suspects: named('trigger'), notes: [] };
 
   const onChip = restsOnChip(circuit);
-  const mistakes = fittingMistakes(circuit, reading, checked, impliedC);
+  const mistakes = fittingMistakes(circuit, reading, checked, impliedC).filter(
+    ({ part }) => !measuredC || part !== 'c',
+  );
   const within =
-    impliedC === undefined ? undefined : soundness({ ...circuit, measuredC }, reading, impliedC, onChip);
+    impliedC === undefined
+      ? undefined
+      : soundness({ ...designed, trigger: undefined }, reading, impliedC, onChip);
   if (within) {
     const unsettled = within === 'match' || reading.duty ? [] : mistakes.filter(({ part }) => !part);
     return {

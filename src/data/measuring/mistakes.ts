@@ -51,6 +51,21 @@ const decades = (circuit: Circuit): Mistake[] =>
     };
   }).filter(isSold);
 
+/** Equal resistors come from one bag, so one mistake makes both wrong and leaves the duty alone. */
+function wrongBag(circuit: Circuit, impliedC: number): Mistake[] {
+  const { r1, r2, c } = circuit;
+  const values = r1 === r2 ? neighbours((r1 * impliedC) / c, 'E12', ...SOLD.r1) : [];
+  return values
+    .filter((value) => value !== r1)
+    .map((value) => ({
+      name: 'both-resistors',
+      part: 'r1',
+      value,
+      circuit: { ...circuit, r1: value, r2: value },
+      rarity: 2.5,
+    }));
+}
+
 function wiring(circuit: Circuit): Mistake[] {
   const { topology, r1, r2 } = circuit;
   const swapped: Mistake = { name: 'swapped', circuit: { ...circuit, r1: r2, r2: r1 }, rarity: 0 };
@@ -129,7 +144,7 @@ export const mistakesOf = (circuit: Circuit, reading: Target, impliedC?: number)
       ...decades(circuit),
       ...leaks(circuit),
       ...(reading.duty ? [] : resistances(circuit, cycleOf(reading))),
-      ...(impliedC ? capacitances(circuit, impliedC) : []),
+      ...(impliedC ? [...capacitances(circuit, impliedC), ...wrongBag(circuit, impliedC)] : []),
     ],
     ({ rarity }) => rarity,
   );

@@ -4,7 +4,7 @@ import type { Offer } from '../../types/solve';
 import type { Times } from '../../types/timer';
 import { formulaModel } from '../timer/formula';
 import { MAX_FARADS, MAX_OHMS, MIN_FARADS, MIN_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
-import { cycleTime } from '../timer/times';
+import { cycleTime, dutyPct } from '../timer/times';
 import { recordOf } from '../values/recordOf';
 import { neighbours, POTS, standardValues } from '../values/series';
 import type { Problem } from './problem';
@@ -23,13 +23,17 @@ export interface Span {
   readonly longest: number;
   /** Set for a circuit's own pot, which holds it. */
   readonly period?: number;
+  /** The ends were asked for as duties, and so are shares of whatever period the parts give. */
+  readonly inPercent?: boolean;
 }
 
 const figureOf = ({ period }: Span, topology: Topology, times: Times): number =>
   period ? times.high : cycleTime(topology, times);
 
 export function covers(span: Span, { circuit, ends }: Offer): boolean {
-  const [from = Infinity, to = 0] = ends.map((times) => figureOf(span, circuit.topology, times));
+  const [from = Infinity, to = 0] = ends.map((times) =>
+    span.inPercent ? (span.period! * dutyPct(times)) / 100 : figureOf(span, circuit.topology, times),
+  );
   const { shortest, longest, period } = span;
   return (
     from <= shortest &&

@@ -14,19 +14,18 @@ const KEPT_SHARE = 0.04;
 const sharesOf = ({ r1, r2, pot }: Pick<Parts, 'r1' | 'r2' | 'pot'>): number[] =>
   [r1, r2].map((ohms) => ohms / (r1 + r2 + pot));
 
+export const keepsRange = (old: Parts, next: Pick<Parts, 'r1' | 'r2' | 'pot'>): boolean =>
+  sharesOf(next).every((share, index) => Math.abs(share - sharesOf(old)[index]!) < KEPT_SHARE);
+
 /** For a circuit with its own pot: C alone, and each pot with the resistors in proportion, so that the range stays. */
 export function scaledChanges(problem: Problem, target: Target): Partial<Parts>[] {
   const { circuit, series } = problem;
-  const shares = sharesOf(circuit);
+
   const scaled = POTS.map((pot) => {
     const inStep = (ohms: number): number =>
       ohms && snap(clamp((ohms * pot) / circuit.pot, MIN_USUAL_OHMS, MAX_OHMS), series);
     return { pot, r1: inStep(circuit.r1), r2: inStep(circuit.r2) };
-  }).filter(
-    (parts) =>
-      parts.pot !== circuit.pot &&
-      sharesOf(parts).every((share, index) => Math.abs(share - shares[index]!) < KEPT_SHARE),
-  );
+  }).filter((parts) => parts.pot !== circuit.pot && keepsRange(circuit, parts));
   const turned = wiperChange(problem, target);
   return [{}, ...scaled].map((resistors) => {
     const farads = crossing(

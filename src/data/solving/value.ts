@@ -47,7 +47,14 @@ export function solveValue(problem: Problem, target: Target, part?: PartName): S
   const already = problem.empty.length === 0 && missPct(target, fitted) <= CLOSE_PCT ? fitted : undefined;
   if (!part) {
     const rows = solveAny(problem, target);
-    return { standing, already, rows, standard: [], obstacle: obstacleFor(target, already ?? rows[0]) };
+    const obstacle = obstacleFor(target, already ?? rows[0]);
+    return {
+      standing,
+      already,
+      rows: obstacle?.reason === 'beyondTravel' ? [] : rows,
+      standard: [],
+      obstacle,
+    };
   }
 
   const { exact, standard, obstacle } = solveChosen(problem, target, part);

@@ -34,6 +34,7 @@ export const en = {
     anyDuty: 'Any',
     dutyFrom: 'Duty or high, from',
     toDimmer: 'For a servo or a range of duty, use the Dimmer',
+    movesRange: 'Changes the pot’s range',
     obstacle: {
       tooFast: 'Too fast for these parts.',
       tooSlow: 'Too slow for these parts.',
@@ -85,6 +86,7 @@ export const en = {
     wiring: 'Wiring',
     wiringAndTrigger: 'Wiring and trigger',
     zero: 'A reading of 0 means that it does not run.',
+    matchMeasured: 'Your build is fine: the reading matches real parts with the measured C.',
     objection: {
       duty: 'The duty rules out a wrong C: that would leave it near {{duty}}. Look at the resistors and the wiring first.',
       noCapacitor: 'No capacitor would give this reading. Check the number and its unit.',
@@ -108,6 +110,7 @@ export const en = {
     toleranceWithPot: 'Ordinary tolerance: C may be {{pct}} off, the pot 20 % and each resistor 5 %.',
     chip: 'The {{chip}}’s own delays or output level set much of this timing, and differ from chip to chip. Try another chip in its place.',
     load: 'A speaker, relay or motor can pull the supply about. Measure again with the load off and 100 µF across the supply.',
+    'both-resistors': 'R1 and R2 may both be {{values}}. Check their bands, or use a meter.',
   },
   notRunning: {
     highTitle: 'The output stays high',
@@ -165,6 +168,7 @@ export const es: Translated<typeof en> = {
     anyDuty: 'Cualquiera',
     dutyFrom: 'Ciclo o alto, desde',
     toDimmer: 'Para un servo o un rango de ciclo, usa el Atenuador',
+    movesRange: 'Cambia el rango del potenciómetro',
     obstacle: {
       tooFast: 'Demasiado rápido para estas piezas.',
       tooSlow: 'Demasiado lento para estas piezas.',
@@ -218,6 +222,7 @@ export const es: Translated<typeof en> = {
     wiring: 'Cableado',
     wiringAndTrigger: 'Cableado y disparo',
     zero: 'Una medida de 0 significa que no funciona.',
+    matchMeasured: 'Tu montaje está bien: la medida coincide con las piezas reales y el C medido.',
     objection: {
       duty: 'El ciclo descarta un C equivocado: con él seguiría cerca del {{duty}}. Revisa antes las resistencias y el cableado.',
       noCapacitor: 'Ningún condensador daría esta medida. Revisa el número y su unidad.',
@@ -245,6 +250,7 @@ export const es: Translated<typeof en> = {
       'Tolerancia normal: C puede desviarse un {{pct}}, el potenciómetro un 20 % y cada resistencia un 5 %.',
     chip: 'Los retardos o el nivel de salida del {{chip}} fijan buena parte de estos tiempos y varían de un chip a otro. Prueba con otro chip.',
     load: 'Un altavoz, un relé o un motor pueden alterar la alimentación. Mide otra vez sin la carga y con 100 µF en la alimentación.',
+    'both-resistors': 'R1 y R2 pueden ser ambas de {{values}}. Revisa sus bandas o usa el multímetro.',
   },
   notRunning: {
     highTitle: 'La salida se queda en alto',
