@@ -4,6 +4,9 @@ export type Half = 'A' | 'B';
 /** A datasheet figure against supply voltage, as `[volts, figure]` in rising order of volts. */
 export type SupplyCurve = readonly (readonly [number, number])[];
 
+/** A current against a voltage, as `[volts, amps]` in rising order. Straight lines join the points. */
+export type CurrentCurve = readonly (readonly [number, number])[];
+
 export interface Chip {
   readonly id: ChipId;
   readonly name: string;
@@ -17,7 +20,9 @@ export interface Chip {
   readonly maxFreqHz: number;
   readonly minPulseS?: number;
   readonly maxChargingOhms?: SupplyCurve;
+  /** Into a pin, and out of the output. */
   readonly maxPinA: number;
+  readonly maxSourceA: number;
   /** Under this control voltage the threshold input cannot sense its level. */
   readonly minControlV?: number;
   /** The highest control voltage that the datasheet allows, as a share of the supply. */
@@ -28,11 +33,10 @@ export interface Chip {
   readonly triggerDelayS: SupplyCurve;
   readonly thresholdDelayS: SupplyCurve;
   readonly inputF: number;
-  /** How far a lightly loaded high output sits below the supply. */
+  /** How far the high output sits below the supply at 1 mA, where that is a level and not a resistance. */
   readonly outputDropV: number;
-  /** Absent where the high output is a level, not a resistance. */
-  readonly outputHighOhms?: SupplyCurve;
-  readonly outputLowOhms: SupplyCurve;
+  /** The output's current against its distance from the rail, at one supply. */
+  readonly output: Readonly<Record<'high' | 'low', (vcc: number) => CurrentCurve>>;
   readonly resetV: number;
   readonly dividerLegOhms: number;
   readonly initialErrorPct: { readonly oneShot: number; readonly oscillator: number };

@@ -4,7 +4,7 @@ import type { Network } from './wiring';
 
 /** A tab of the Designer. */
 export type Mode = 'astable' | 'mono' | 'pwm';
-export type CircuitId = 'classic' | 'square' | 'mono' | 'edge' | 'diode' | 'dimmer';
+export type CircuitId = 'classic' | 'square' | 'mono' | 'edge' | 'button' | 'diode' | 'twin' | 'dimmer';
 export type Dielectric = 'ceramic' | 'c0g' | 'film' | 'electrolytic' | 'tantalum' | 'other';
 export type ResistorName = 'r1' | 'r2';
 export type PartName = ResistorName | 'pot' | 'c';
@@ -46,14 +46,13 @@ export interface Topology {
   readonly paths: Paths;
   /** C is fed from the output, so the output's level and resistance set the timing. */
   readonly fedFromOutput?: boolean;
-  /** C may empty straight into the discharge pin, too briefly to harm it. */
-  readonly dumpsCharge?: boolean;
+
   /** The output is meant to be averaged. */
   readonly filtered?: boolean;
   /** A long trigger holds the output high. */
   readonly triggerHolds?: boolean;
-  /** The circuit to offer when it does. */
-  readonly heldTriggerCure?: CircuitId;
+  /** The circuits to offer when it does. */
+  readonly heldTriggerCures?: readonly CircuitId[];
   /** The time constant with which TRIG recovers while the trigger is still low. */
   readonly triggerRecovery?: (circuit: Circuit) => number;
   /** The paths with a diode left out or turned round. */
@@ -63,8 +62,11 @@ export interface Topology {
   readonly network: (circuit: Circuit) => Network;
 }
 
-/** The control voltage, and how long a monostable's trigger lasts. */
-export type OptionalInput = 'vctl' | 'trigger';
+/** The control voltage, how long a monostable's trigger lasts, and the resistance on the output. */
+export type OptionalInput = 'vctl' | 'trigger' | 'load';
+
+export type LoadEnd = 'ground' | 'supply';
+export type LedColour = 'red' | 'green' | 'white';
 
 /** Everything about a circuit but its timing parts. */
 export interface Setup extends Readonly<Partial<Record<OptionalInput, number>>> {
@@ -72,6 +74,9 @@ export interface Setup extends Readonly<Partial<Record<OptionalInput, number>>> 
   readonly chip: Chip;
   readonly half: Half;
   readonly vcc: number;
+  /** Where the load goes from the output, and the LED in series with it. */
+  readonly loadTo?: LoadEnd;
+  readonly led?: LedColour;
 }
 
 export interface Circuit extends Setup, Parts {

@@ -1,5 +1,14 @@
 import type { ChipId, Half } from './chip';
-import type { CircuitId, Dielectric, Mode, OptionalInput, PartName, ResistorName } from './circuit';
+import type {
+  CircuitId,
+  Dielectric,
+  LedColour,
+  LoadEnd,
+  Mode,
+  OptionalInput,
+  PartName,
+  ResistorName,
+} from './circuit';
 import type { Check } from './measuring';
 import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
@@ -23,6 +32,9 @@ export type Ticks = Readonly<Partial<Record<`${Check}Checked`, boolean>>>;
 /** All that one circuit owns. `data/forms/lifetimes.ts` says when each thing ends. */
 export interface CircuitForm extends Readonly<Record<CircuitField, Entry>>, Ticks {
   readonly potOn: ResistorName;
+  readonly loadKind: 'none' | 'led' | 'resistor';
+  readonly loadTo: LoadEnd;
+  readonly led: LedColour;
   readonly series: Series;
   readonly tolerances: ToleranceForm;
   readonly dielectric?: Dielectric;

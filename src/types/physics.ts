@@ -13,6 +13,9 @@ export interface Diode {
   readonly leakAmps: number;
 }
 
+/** The output with its load, as C would see it: a path from the supply when high, and from ground when low. */
+export type OutputStage = Readonly<Record<'high' | 'low', readonly Segment[]>>;
+
 /** All that sets real parts apart from the formula, at one supply voltage. */
 export interface Parasitics {
   readonly dischargeOhms: number;
@@ -20,12 +23,13 @@ export interface Parasitics {
   readonly thresholdDelay: number;
   readonly inputFarads: number;
   readonly thresholdAmps: number;
+  /** How far under the threshold that current starts to flow. */
+  readonly thresholdReach: number;
   readonly dischargeLeakAmps: number;
   /** The capacitor's own leakage. It is zero in the estimate, and is tried when a bench reading misses. */
   readonly leakSiemens: number;
-  readonly outputDrop: number;
-  readonly outputHighOhms: number;
-  readonly outputLowOhms: number;
+  /** Absent for an output that holds each rail under any load. */
+  readonly output?: OutputStage;
   readonly diode: Diode;
   /** How long the trigger pin stays low. */
   readonly heldFor: number;
@@ -39,6 +43,9 @@ export interface ChargePath {
   readonly diode: readonly Segment[];
   readonly farads: number;
   readonly leakAmps: number;
+  /** A further leak, while C is above `senseVolts`. */
+  readonly senseAmps: number;
+  readonly senseVolts: number;
   readonly leakSiemens: number;
 }
 

@@ -1,5 +1,5 @@
 import type { ChipId, Half } from './chip';
-import type { CircuitId, Dielectric, Mode, ResistorName } from './circuit';
+import type { CircuitId, Dielectric, LedColour, LoadEnd, Mode, ResistorName } from './circuit';
 import type { DesignerForm, ReverseForm, SignalForm, SolveForm } from './forms';
 import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
@@ -25,6 +25,9 @@ export interface Design {
   /** A share of the travel, from 0 to 1. */
   readonly wiper?: number;
   readonly trigger?: number;
+  readonly load?: number;
+  readonly loadTo?: LoadEnd;
+  readonly led?: LedColour;
   readonly dielectric?: Dielectric;
   readonly measuredC?: number;
   /** Only those that the user set. */

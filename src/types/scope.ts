@@ -1,5 +1,5 @@
 import type { Circuit } from './circuit';
-import type { Answer, Phase } from './timer';
+import type { Answer, Levels, Phase } from './timer';
 
 export interface Interval extends Phase {
   readonly isHigh: boolean;
@@ -9,7 +9,7 @@ export interface Interval extends Phase {
 export interface Timeline {
   readonly opening: readonly Interval[];
   readonly cycle: readonly Interval[];
-  readonly highVolts: number;
+  readonly volts: Levels;
 }
 
 export interface Trace extends Timeline {

@@ -14,6 +14,9 @@ export interface Phase {
   readonly arcs: readonly Arc[];
 }
 
+/** A figure while the output is high, and while it is low. */
+export type Levels = Readonly<Record<'high' | 'low', number>>;
+
 /** The formula's answer and the real-parts answer both have this shape. */
 export interface Timing {
   readonly kind: 'running';
@@ -21,7 +24,9 @@ export interface Timing {
   readonly low: Phase;
   /** The high phase after power-on, when C starts at 0 V. */
   readonly firstHigh: Phase;
-  readonly outputVolts: number;
+  readonly outputVolts: Levels;
+  /** Absent with no load, and from the formula. */
+  readonly loadAmps?: Levels;
   /** The current from the supply into the discharge pin while it conducts. */
   readonly dischargeAmps: number;
 }
@@ -58,6 +63,11 @@ export interface Figures {
   readonly supplyDischarging: number;
   readonly supplyAverage: number;
   readonly outputAverage: number | null;
+  /** On 1000 mAh; for a monostable, at rest. */
+  readonly batteryLife: number;
+  readonly outputHigh: number;
+  readonly outputLow: number;
+  readonly loadCurrent: number | null;
 }
 
 /** Real parts are absent when they give no figure. */
@@ -90,7 +100,15 @@ export type Warning =
   | { readonly code: 'chip-leakage'; readonly reason: 'shift' }
   | { readonly code: 'capacitor-leakage'; readonly leakage: number; readonly least: number }
   | { readonly code: 'control-range'; readonly reason: 'low' | 'high'; readonly limit: number }
-  | { readonly code: 'headroom' }
+  | { readonly code: 'headroom'; readonly drop: number }
+  | {
+      readonly code: 'load';
+      readonly reason: 'chip' | 'led' | 'resistor' | 'dim' | 'weak';
+      readonly actual: number;
+      readonly limit: number;
+      /** A resistance that clears it, if there is one. */
+      readonly ohms?: number;
+    }
   | { readonly code: 'trigger-held' }
   | { readonly code: 'stalls'; readonly reason: Stall['reason']; readonly atPotEnd: boolean };
 

@@ -1,5 +1,7 @@
+import type { LedColour } from './circuit';
+
 export type Net =
-  'vcc' | 'gnd' | 'out' | 'cap' | 'disch' | 'ctl' | 'trig' | 'in' | 'pot' | 'pota' | 'potb' | 'back';
+  'vcc' | 'gnd' | 'out' | 'cap' | 'disch' | 'ctl' | 'trig' | 'in' | 'pot' | 'pota' | 'potb' | 'back' | 'load';
 
 export type PinName = 'GND' | 'TRIG' | 'OUT' | 'RESET' | 'CONT' | 'THRES' | 'DISCH' | 'VCC';
 
@@ -10,7 +12,8 @@ export interface ChipPin {
 }
 
 /** A part has this name on every screen and in every file. */
-export type Ref = 'R' | 'R1' | 'R2' | 'R3' | 'P' | 'C' | 'C2' | 'C3' | 'C4' | 'D1' | 'D2';
+export type Ref =
+  'R' | 'R1' | 'R2' | 'R3' | 'R4' | 'RL' | 'P' | 'C' | 'C2' | 'C3' | 'C4' | 'C5' | 'D1' | 'D2' | 'D3' | 'S1';
 
 export type PartRole =
   | 'timingResistor'
@@ -21,7 +24,13 @@ export type PartRole =
   | 'pullUp'
   | 'coupling'
   | 'control'
-  | 'decoupling';
+  | 'decoupling'
+  | 'button'
+  | 'buttonPullUp'
+  | 'debounce'
+  | 'led'
+  | 'ledResistor'
+  | 'load';
 
 /**
  * `nets[0]` is the anode of a diode, the positive lead of a capacitor, and the end of a pot that its wiper
@@ -36,6 +45,8 @@ export type WiredPart = {
   | { readonly kind: 'pot'; readonly value: number; readonly wiperNet: Net }
   | { readonly kind: 'capacitor'; readonly value: number; readonly polarised: boolean }
   | { readonly kind: 'diode'; readonly model: string }
+  | { readonly kind: 'led'; readonly colour: LedColour }
+  | { readonly kind: 'button' }
 );
 
 /** What one circuit adds to the wiring that they all share. */
@@ -43,7 +54,7 @@ export interface Network {
   readonly triggerPin: Net;
   readonly dischargePin: Net;
   readonly parts: readonly WiredPart[];
-  /** Where a monostable's trigger comes in. */
+  /** Where a monostable's trigger comes in, unless it has its own button. */
   readonly input?: Net;
 }
 

@@ -1,5 +1,6 @@
 import { advising } from './advising';
 import { designing } from './designing';
+import { driving } from './driving';
 import { finding } from './finding';
 import { owning } from './owning';
 import { pro } from './pro';
@@ -10,5 +11,5 @@ import { undoing } from './undoing';
 export const flows = (expect) =>
   Object.assign(
     {},
-    ...[designing, finding, advising, owning, undoing, saving, pro].map((group) => group(expect)),
+    ...[designing, finding, advising, driving, owning, undoing, saving, pro].map((group) => group(expect)),
   );

@@ -75,6 +75,7 @@ async function tourTools(app, look) {
   await chooseCircuit(app, 'diode');
   await app.tap('more');
   await fill(app, { pot: '50k', vctl: '4' });
+  await app.tap('load-led');
   await look('more');
   await app.tap('open-solve');
   await app.type('solve-target', '200');

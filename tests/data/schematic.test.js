@@ -21,7 +21,7 @@ test.each(VARIANTS)('the drawn wires of %j join exactly the nets of the circuit'
     ]),
     ...wiring.ports.map((net) => [layout.ports[net], net]),
     ...layout.grounds.map((point) => [point, 'gnd']),
-    [SUPPLY, 'vcc'],
+    ...[SUPPLY, ...layout.supplies].map((point) => [point, 'vcc']),
   ];
 
   const parents = new Map();
@@ -33,6 +33,8 @@ test.each(VARIANTS)('the drawn wires of %j join exactly the nets of the circuit'
     for (const segment of segments) if (onSegment(point, segment)) join(point, segment[0]);
   }
   for (const point of layout.grounds) join(point, 'ground');
+  for (const point of layout.supplies) join(point, SUPPLY);
+  for (const point of layout.links) join(point, 'in');
 
   expect(segments.filter(([a, b]) => a[0] !== b[0] && a[1] !== b[1])).toEqual([]);
   const wrong = cross(terminals, terminals).filter(

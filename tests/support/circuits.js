@@ -8,11 +8,17 @@ export function circuit({ chip = 'NE555', circuit: id = 'classic', ...changes } 
   return { topology, chip: CHIPS[chip], half: 'A', vcc: 9, ...topology.defaults, ...changes };
 }
 
+export const LOADS = ['ground', 'supply'].flatMap((loadTo) => [
+  { load: 470, loadTo },
+  { load: 470, loadTo, led: 'red' },
+]);
+
 /** Every way in which each circuit can be drawn. */
 export const VARIANTS = Object.values(TOPOLOGIES).flatMap(({ id, resistors, ownPot }) =>
   [
     {},
     { vctl: 4 },
+    ...LOADS.map((load, index) => ({ ...load, vctl: index % 2 ? 4 : undefined })),
     ...(ownPot
       ? [{ r2: 1e3 }]
       : resistors.flatMap((potOn) => [

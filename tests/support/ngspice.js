@@ -16,5 +16,5 @@ export function simulate(netlist) {
   rmSync(folder, { recursive: true });
   if (error) throw error;
   const measured = (name) => Number(new RegExp(`^${name}\\s*=\\s*(\\S+)`, 'm').exec(stdout)?.[1]);
-  return { period: measured('period'), high: measured('high') };
+  return { period: measured('period'), high: measured('high'), measured };
 }

@@ -1,14 +1,56 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { topologyOf } from '../../data/forms/designer';
+import { resultsOf } from '../../data/forms/results';
+import { figureText } from '../../data/locales/names';
 import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
+import { clamp } from '../../data/values/clamp';
+import { valueOf } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
-import type { ChipId } from '../../types/chip';
+import { parseEntry } from '../../data/values/parse';
+import type { Chip, ChipId } from '../../types/chip';
 import { Icon } from '../controls/Icon';
 import { Row } from '../controls/Row';
 import { Sheet } from '../controls/Sheet';
 import { Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+
+/** What the present circuit does on a chip, or why it cannot run there. */
+function OnChip({ chip }: { readonly chip: Chip }): ReactNode {
+  const words = useWords();
+  const { t, style } = words;
+  const form = useDesigner((state) => state);
+  const { analysis, answers } = resultsOf({ ...form, chipId: chip.id });
+  const vcc = valueOf(parseEntry(form.vcc, 'voltage')) ?? chip.vccMin;
+  const limit = clamp(vcc, chip.vccMin, chip.vccMax);
+  const names = topologyOf(form).oneShot
+    ? (['high', 'supplyDischarging', 'batteryLife'] as const)
+    : (['frequency', 'supplyAverage', 'batteryLife'] as const);
+  const real = answers?.real;
+  const trouble =
+    limit !== vcc
+      ? t(vcc < limit ? 'chip.tooLow' : 'chip.tooHigh', { limit: formatPart(limit, 'voltage', style) })
+      : analysis?.warnings[0] && t(`warningName.${analysis.warnings[0].code}`);
+  return (
+    <>
+      {real && (
+        <Txt
+          size="small"
+          ink="real"
+          bold
+          figures
+        >{`${names.map((name) => figureText(name, real[name], style)).join(' · ')} `}</Txt>
+      )}
+      {trouble && (
+        <Txt size="small" ink="caution">
+          {trouble}
+        </Txt>
+      )}
+    </>
+  );
+}
 
 export function ChipSheet({
   chosen,
@@ -46,11 +88,13 @@ export function ChipSheet({
                   frequency: formatPart(chip.maxFreqHz, 'frequency', style),
                 })}
               </Hint>
+              <OnChip chip={chip} />
             </View>
             {chip.id === chosen && <Icon name="check" ink="accent" />}
           </Row>
         ))}
       </View>
+      <Hint className="px-4 py-2">{t('chip.hint')}</Hint>
     </Sheet>
   );
 }

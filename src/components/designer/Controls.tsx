@@ -10,6 +10,7 @@ import { Choice } from '../controls/Choice';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
+import { ChipOffer } from './ChipOffer';
 import { CircuitField } from './CircuitField';
 import { MoreParts } from './MoreParts';
 import { CapacitorField, PotField, ResistorField, WiperField } from './PartFields';
@@ -54,6 +55,7 @@ export function Controls({ topology }: { readonly topology: Topology }): ReactNo
           <SeriesChoice />
         </View>
       </View>
+      <ChipOffer />
       <HalfChoice />
       <MoreParts topology={topology} withWiper={!wiperFirst} />
     </View>

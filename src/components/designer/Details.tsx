@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { circuitFormOf } from '../../data/forms/designer';
 import { figureLabel } from '../../data/locales/names';
 import { figureNames } from '../../data/timer/figures';
 import type { Topology } from '../../types/circuit';
 import { CELL, TableHead, TableRow } from '../controls/TableRow';
 import { useWords } from '../controls/words';
-import { useResults } from '../state/hooks';
+import { useDesigner, useResults } from '../state/hooks';
 import { Figure } from './Figure';
 import { type Density, figuresOnDisplay } from './room';
 
@@ -19,11 +20,12 @@ export function Details({
 }): ReactNode {
   const words = useWords();
   const { t } = words;
+  const loaded = useDesigner((form) => circuitFormOf(form).loadKind !== 'none');
   if (useResults(({ outcome }) => outcome.kind === 'invalid')) return null;
   return (
     <View>
       <TableHead titles={[t('answer.formula'), t('answer.real')]} />
-      {figureNames(topology)
+      {figureNames(topology, loaded)
         .slice(figuresOnDisplay(topology, density).length)
         .map((name) => (
           <TableRow key={name} label={figureLabel(name, topology, words)}>

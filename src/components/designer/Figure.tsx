@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { FIGURE_QUANTITIES } from '../../data/timer/figures';
-import { formatResult } from '../../data/values/format';
+import { figureText } from '../../data/locales/names';
 import type { Answer, Figures } from '../../types/timer';
 import { Txt, type TxtProps } from '../controls/Txt';
 import { useWords } from '../controls/words';
@@ -8,9 +7,9 @@ import { useResults } from '../state/hooks';
 
 export function useFigureText(answer: Answer, name: keyof Figures): string {
   const { style } = useWords();
-  return formatResult(
+  return figureText(
+    name,
     useResults(({ answers }) => answers?.[answer]?.[name]),
-    FIGURE_QUANTITIES[name],
     style,
   );
 }

@@ -9,6 +9,7 @@ import type { Words } from '../../data/locales/words';
 import { refOf } from '../../data/timer/parts';
 import type { OptionalInput, Topology } from '../../types/circuit';
 import type { DesignerForm } from '../../types/forms';
+import type { Warning } from '../../types/timer';
 import { Choice } from '../controls/Choice';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';
@@ -17,6 +18,7 @@ import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
 import { optionalFields } from './askFor';
 import { CircuitField } from './CircuitField';
+import { LoadFields } from './LoadFields';
 import { PotField, WiperField } from './PartFields';
 import { LevelTuner } from './Tuners';
 import { Warnings } from './Warnings';
@@ -51,6 +53,7 @@ function SeriesPot({ topology, withWiper }: MorePartsProps): ReactNode {
 
 function OptionalField({ name }: { readonly name: OptionalInput }): ReactNode {
   const { t } = useWords();
+  if (name === 'load') return null;
   const { restsAt } = OPTIONAL_INPUTS[name];
   return (
     <CircuitField
@@ -60,6 +63,8 @@ function OptionalField({ name }: { readonly name: OptionalInput }): ReactNode {
     />
   );
 }
+
+const isOfLoad = ({ code }: Warning): boolean => code === 'load';
 
 const namesInUse = (form: DesignerForm, topology: Topology, words: Words): string =>
   optionalFields(topology)
@@ -71,7 +76,7 @@ const namesInUse = (form: DesignerForm, topology: Topology, words: Words): strin
 
 /**
  * The optional parts, behind one row. It stays open through clearing the last of them.
- * The warnings come as high as they can while staying under every field, so that none moves as they come and go.
+ * The warnings come as high as they can while staying under the fields that raise them, so that none moves as they come and go.
  */
 export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
   const words = useWords();
@@ -101,11 +106,13 @@ export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
       </Pressable>
       {open && (
         <>
+          <LoadFields />
+          <Warnings which={isOfLoad} />
           {!topology.ownPot && <SeriesPot topology={topology} withWiper={withWiper} />}
           {optionalInputsOf(topology).map((name) => (
             <OptionalField key={name} name={name} />
           ))}
-          <Warnings />
+          <Warnings which={(warning) => !isOfLoad(warning)} />
         </>
       )}
     </View>

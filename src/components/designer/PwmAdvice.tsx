@@ -13,13 +13,13 @@ import { useRoutes } from '../state/routes';
 
 function Filter(): ReactNode {
   const words = useWords();
-  const real = useResults(({ analysis }) => analysis?.real);
+  const analysis = useResults((results) => results.analysis);
   return (
-    real?.kind === 'running' && (
+    analysis?.real.kind === 'running' && (
       <>
         <Heading>{words.t('designer.filterTitle')}</Heading>
         <Txt testID="pwm-filter" size="small">
-          {filterText(real, words)}
+          {filterText(analysis.circuit, analysis.real, words)}
         </Txt>
       </>
     )

@@ -51,7 +51,7 @@ function useTuning(field: DesignerField, unset: number): Tuning {
 }
 
 /** Steps a part through its standard values: by one with the keys, and by many with the wheel between them. */
-export function PartTuner({ part }: { readonly part: PartName }): ReactNode {
+export function PartTuner({ part }: { readonly part: PartName | 'load' }): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState().forms;
   const usual = part === 'c' ? 100e-9 : 10e3;

@@ -2,36 +2,43 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { movedTo } from '../../data/forms/edits';
 import { warningText } from '../../data/locales/warningText';
+import type { Warning } from '../../types/timer';
 import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useResults } from '../state/hooks';
 
-export function Warnings(): ReactNode {
+export function Warnings({
+  which = () => true,
+}: {
+  readonly which?: (warning: Warning) => boolean;
+}): ReactNode {
   const words = useWords();
   const { t } = words;
   const { designer } = useAppState().forms;
   const analysis = useResults((results) =>
-    results.analysis?.warnings.length ? results.analysis : undefined,
+    results.analysis?.warnings.some(which) ? results.analysis : undefined,
   );
-  const cure = analysis?.circuit.topology.heldTriggerCure;
+
   return (
     analysis && (
       <View className="gap-1 pt-1.5">
-        {analysis.warnings.map((warning) => (
+        {analysis.warnings.filter(which).map((warning) => (
           <Caution
             key={warning.code}
             testID={`warning-${warning.code}`}
             text={warningText(warning, analysis.circuit, words)}
           >
-            {warning.code === 'trigger-held' && cure && (
-              <Button
-                testID="use-cure"
-                label={t('designer.useCure', { circuit: t(`circuit.${cure}.name`) })}
-                onPress={() => designer.edit((form) => movedTo(form, cure))}
-              />
-            )}
+            {warning.code === 'trigger-held' &&
+              analysis.circuit.topology.heldTriggerCures?.map((cure, index) => (
+                <Button
+                  key={cure}
+                  testID={index === 0 ? 'use-cure' : `use-${cure}`}
+                  label={t('designer.useCure', { circuit: t(`circuit.${cure}.name`) })}
+                  onPress={() => designer.edit((form) => movedTo(form, cure))}
+                />
+              ))}
           </Caution>
         ))}
       </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { wiringOf } from '../../data/circuits/wiring';
+import { LAYOUTS } from '../../data/drawings/layouts/table';
 import { drawSchematic } from '../../data/drawings/schematic';
 import { partValue, setupText } from '../../data/locales/names';
 import { buildNotes } from '../../data/locales/resultText';
@@ -12,12 +13,12 @@ import { Hint } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { CircuitPage } from '../frame/CircuitPage';
 
-const HEIGHT = 340;
+const STRETCH = 1.45;
 
 function Diagram({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const words = useWords();
   const parts = wiringOf(circuit)
-    .parts.map((part) => `${part.ref} ${partValue(part, words.style)}`)
+    .parts.map((part) => `${part.ref} ${partValue(part, words)}`)
     .join(', ');
   return (
     <FormScroll typed={false} className="gap-3 pb-4">
@@ -25,7 +26,13 @@ function Diagram({ circuit }: { readonly circuit: Circuit }): ReactNode {
         <Plate
           testID="schematic"
           label={words.t('schematic.label', { setup: setupText(circuit, words), parts })}
-          draw={(width) => drawSchematic(circuit, { width: Math.min(width, 440), height: HEIGHT }, words)}
+          draw={(width) =>
+            drawSchematic(
+              circuit,
+              { width: Math.min(width, 440), height: STRETCH * LAYOUTS[circuit.topology.id](circuit).height },
+              words,
+            )
+          }
           maxWidth={620}
         />
       </View>

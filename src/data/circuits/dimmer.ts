@@ -1,35 +1,13 @@
-import type { Parts, Paths, Topology } from '../../types/circuit';
-import { OPEN_OHMS } from '../timer/drive';
+import type { Paths, Topology } from '../../types/circuit';
 import { NO_PARTS } from '../timer/parts';
 import { diode, pot, resistor } from './components';
+import { type Branch, steered } from './steered';
 
-type Branch = (parts: Parts) => number;
+const pullUp: Branch = (parts) => parts.r1;
 
 const towardsD1: Branch = (parts) => parts.wiper * parts.pot;
 const towardsD2: Branch = (parts) => parts.r2 + (1 - parts.wiper) * parts.pot;
 const both: Branch = (parts) => 1 / (1 / towardsD1(parts) + 1 / towardsD2(parts));
-
-/** The diode that blocks still leaks, and that current goes the same way as the other's. */
-const steered = (up: Branch, down: Branch): Paths => ({
-  charge: (parts, { dischargeOff, parasitics }) =>
-    dischargeOff(
-      parts.c,
-      parts.r1,
-      up(parts),
-      parasitics.diode.forward,
-      OPEN_OHMS,
-      -parasitics.diode.leakAmps,
-    ),
-  discharge: (parts, { dischargeOn, parasitics }) =>
-    dischargeOn(
-      parts.c,
-      parts.r1,
-      down(parts),
-      parasitics.diode.backward,
-      OPEN_OHMS,
-      parasitics.diode.leakAmps,
-    ),
-});
 
 const WIRES_FOR_DIODES: Paths = {
   charge: (parts, drive) => drive.dischargeOff(parts.c, parts.r1, both(parts)),
@@ -45,10 +23,10 @@ export const dimmer: Topology = {
   ownPot: { optional: ['r2'] },
   defaults: { ...NO_PARTS, r1: 1e3, pot: 100e3, c: 10e-9 },
   filtered: true,
-  dumpsCharge: true,
+
   ohms: (parts) => ({ charge: parts.r1 + towardsD1(parts), discharge: towardsD2(parts), pullUp: parts.r1 }),
-  paths: steered(towardsD1, towardsD2),
-  diodeMistakes: [WIRES_FOR_DIODES, steered(towardsD2, towardsD1)],
+  paths: steered(pullUp, towardsD1, towardsD2),
+  diodeMistakes: [WIRES_FOR_DIODES, steered(pullUp, towardsD2, towardsD1)],
   network: (circuit) => ({
     triggerPin: 'cap',
     dischargePin: 'disch',

@@ -18,6 +18,7 @@ export const diode: Topology = {
   resistors: ['r1', 'r2'],
   defaults: { ...NO_PARTS, r1: 10e3, r2: 10e3, c: 100e-9, potOn: 'r2' },
   filtered: true,
+  family: 'diode',
   ohms(parts) {
     const pullUp = withPot(parts, 'r1');
     return { charge: pullUp, discharge: withPot(parts, 'r2'), pullUp };

@@ -11,10 +11,10 @@ export const mono: Topology = {
   oneShot: true,
   resistors: ['r1'],
   defaults: { ...NO_PARTS, r1: 100e3, c: 10e-6 },
-  dumpsCharge: true,
+
   family: 'mono',
   triggerHolds: true,
-  heldTriggerCure: 'edge',
+  heldTriggerCures: ['button', 'edge'],
   ohms: (parts) => ({ charge: withPot(parts, 'r1'), discharge: 0, pullUp: withPot(parts, 'r1') }),
   paths: {
     charge: (parts, drive) => drive.dischargeOff(parts.c, withPot(parts, 'r1'), 0),

@@ -1,18 +1,22 @@
 import type { CircuitId, Mode, Topology } from '../../types/circuit';
 import { recordOf } from '../values/recordOf';
+import { button } from './button';
 import { classic } from './classic';
 import { dimmer } from './dimmer';
 import { diode } from './diode';
 import { edge } from './edge';
 import { mono } from './mono';
 import { square } from './square';
+import { twin } from './twin';
 
 export const TOPOLOGIES: Readonly<Record<CircuitId, Topology>> = {
   classic,
   square,
   mono,
   edge,
+  button,
   diode,
+  twin,
   dimmer,
 };
 export const CIRCUIT_IDS = Object.keys(TOPOLOGIES) as CircuitId[];

@@ -1,8 +1,8 @@
 import type { Half } from '../../types/chip';
 import type { Circuit } from '../../types/circuit';
-import type { ChipPin, Net, PinName, Wiring } from '../../types/wiring';
+import type { ChipPin, Net, PinName, WiredPart, Wiring } from '../../types/wiring';
 import { isPolarised } from '../timer/capacitors';
-import { capacitor } from './components';
+import { capacitor, resistor } from './components';
 
 /** In DIP-8 order, so that pin 1 is first. */
 export const PIN_NAMES: readonly PinName[] = ['GND', 'TRIG', 'OUT', 'RESET', 'CONT', 'THRES', 'DISCH', 'VCC'];
@@ -20,6 +20,16 @@ const pinsOn = (nets: Partial<Record<PinName, Net>>, numbers?: readonly number[]
     const net = nets[name];
     return net ? [{ name, number: numbers?.[index] ?? index + 1, net }] : [];
   });
+
+function loadParts({ load, loadTo, led }: Circuit): WiredPart[] {
+  if (load === undefined) return [];
+  const toSupply = loadTo === 'supply';
+  if (!led) return [resistor('RL', 'load', load, 'out', toSupply ? 'vcc' : 'gnd')];
+  return [
+    resistor('RL', 'ledResistor', load, 'out', 'load'),
+    { kind: 'led', ref: 'D3', role: 'led', colour: led, nets: toSupply ? ['vcc', 'load'] : ['load', 'gnd'] },
+  ];
+}
 
 /** The one list of parts and nets behind the schematic, the bill of materials and the netlist. */
 export function wiringOf(circuit: Circuit): Wiring {
@@ -44,6 +54,7 @@ export function wiringOf(circuit: Circuit): Wiring {
       capacitor('C', 'timingCapacitor', c, ['cap', 'gnd'], isPolarised(circuit)),
       capacitor('C2', 'decoupling', 100e-9, ['vcc', 'gnd']),
       ...(driven ? [] : [capacitor('C3', 'control', 10e-9, ['ctl', 'gnd'])]),
+      ...loadParts(circuit),
     ],
     input,
     ports: ['out', ...(input ? [input] : []), ...(driven ? (['ctl'] as const) : [])],

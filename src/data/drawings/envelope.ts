@@ -31,7 +31,7 @@ export function envelopeBand(units: readonly [Timeline, Timeline], window: TimeW
     ...curvePoints([{ start, interval }], window, capacitor.y),
     [x(start + interval.duration), capacitor.y(capacitorVolts(interval, interval.duration))],
   ];
-  const top = output.y(units[0].highVolts);
+  const top = output.y(units[0].volts.high);
 
   return matchedPhases(units, window.to)
     .map(([fast, slow]) => {

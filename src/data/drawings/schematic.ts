@@ -9,7 +9,7 @@ import { clamp } from '../values/clamp';
 import { formatRounded } from '../values/format';
 import { CHIP_BODY, GRID, type Place, SUPPLY } from './layouts/layout';
 import { LAYOUTS } from './layouts/table';
-import { circle, labelStyle, polyline, rectangle } from './shapes';
+import { circle, labelStyle, polyline, rectangle, textWidth } from './shapes';
 import { groundSymbol, middleOf, partSymbol, supplySymbol } from './symbols';
 
 const reference = labelStyle(12, 'text', true);
@@ -45,12 +45,17 @@ function pinLabels({ name, number }: ChipPin, end: Point, [x, y]: Point): Label[
   ];
 }
 
-function partLabels(part: WiredPart, place: Place, { style }: Words): Label[] {
+function partLabels(part: WiredPart, place: Place, words: Words): Label[] {
   const [x, y] = middleOf(place);
-  const text = partValue(part, style, formatRounded);
+  const text = partValue(part, words, formatRounded);
+  if (part.kind === 'button') return [reference(part.ref, x + 7, y + 11)];
+  if (place.label === 'inline') {
+    const split = x + (textWidth(part.ref, 12) - textWidth(text, 12)) / 2;
+    return [reference(part.ref, split - 2, y - 11, 'end'), value(text, split + 2, y - 11)];
+  }
   if (place.label === 'above')
     return [reference(part.ref, x, y - 23, 'middle'), value(text, x, y - 10, 'middle')];
-  const reach = part.kind === 'capacitor' ? 13 : 9;
+  const reach = part.kind === 'capacitor' ? 13 : part.kind === 'pot' && place.label === 'right' ? 18 : 9;
   const [at, anchor] =
     place.label === 'left' ? ([x - reach, 'end'] as const) : ([x + reach, 'start'] as const);
   return [reference(part.ref, at, y - 2, anchor), value(text, at, y + 11, anchor)];
@@ -73,11 +78,11 @@ function junctions(lines: readonly (readonly Point[])[]): Point[] {
 export function drawSchematic(circuit: Circuit, room: Size, words: Words, active?: Ref): Schematic {
   const wiring = wiringOf(circuit);
   const layout = LAYOUTS[circuit.topology.id](circuit);
-  const shrink = Math.min(1, room.width / GRID.width, room.height / GRID.height);
+  const shrink = Math.min(1, room.width / GRID.width, room.height / layout.height);
   const [width, height] = [room.width / shrink, room.height / shrink];
   const at = ([x, y]: Point): Point => [
     Math.round((x * width) / GRID.width),
-    Math.round((y * height) / GRID.height),
+    Math.round((y * height) / layout.height),
   ];
   const volts = (figure: number | undefined): string => formatRounded(figure, 'voltage', words.style);
 
@@ -110,7 +115,7 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
     ...pins.map(({ end, root }) => polyline([end, root])),
     ...placed.map(({ part, place }) => partSymbol(part, place)),
     ...layout.grounds.map(at).map(groundSymbol),
-    supplySymbol(supply),
+    ...[SUPPLY, ...layout.supplies].map(at).map(supplySymbol),
   ];
   const joints = junctions([...wires, ...placed.map(({ place }) => [place.from, place.to])]);
   const chipAt = (top + bottom) / 2 - 12;
@@ -125,7 +130,9 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
       { id: 'wires', d: lines.join(''), stroke: 'text', width: 1.5 },
       { d: joints.map((point) => circle(point, 2.5)).join(''), fill: 'text' },
       {
-        d: wiring.ports.map((net) => circle(at(layout.ports[net]!), 3.5)).join(''),
+        d: [...wiring.ports.map((net) => layout.ports[net]!), ...layout.links]
+          .map((point) => circle(at(point), 3.5))
+          .join(''),
         stroke: 'text',
         fill: 'glass',
         width: 1.5,
@@ -142,6 +149,8 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
       ...pins.flatMap(({ pin, end, root }) => pinLabels(pin, end, root)),
       ...placed.flatMap(({ part, place }) => partLabels(part, place, words)),
       ...wiring.ports.flatMap(portLabels),
+      ...layout.links.map(at).map(([x, y]) => reference('IN', x - 7, y + 4, 'end')),
+      ...layout.supplies.map(at).map(([x, y]) => value('Vcc', x, y + 14, 'middle')),
     ],
   };
 }

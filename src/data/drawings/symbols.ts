@@ -1,6 +1,6 @@
 import type { Point } from '../../types/drawing';
 import type { WiredPart } from '../../types/wiring';
-import type { Place } from './layouts/layout';
+import { type Place, wire } from './layouts/layout';
 import { polyline } from './shapes';
 
 /** Points as `[along, across]` from a part's middle, with `along` running from its first lead to its second. */
@@ -23,6 +23,19 @@ const PLUS: Shape = [
 const CURVED_PLATE: Point[] = [-10, -5, 0, 5, 10].map((across) => [3 + across ** 2 / 30, across]);
 const ARROW: Point[] = [-3, 0, 3].map((along) => [along, along === 0 ? 6 : 10]);
 
+const DIODE_BODY: Shape = [[...bar(-6, 7), [6, 0], [-6, -7]], bar(6, 7)];
+const RAYS: Shape = [-2, 4].flatMap((along) => [
+  wire(along, 10, along + 5, 15),
+  wire(along + 2, 15, along + 5, 15, along + 5, 12),
+]);
+const PLUNGER: Shape = [
+  bar(-6, 1),
+  bar(6, 1),
+  wire(-8, -5, 8, -5),
+  wire(0, -5, 0, -11),
+  wire(-3, -11, 3, -11),
+];
+
 /** Half the length of the body, and its lines. */
 function bodyOf(part: WiredPart): [half: number, Shape] {
   switch (part.kind) {
@@ -31,7 +44,11 @@ function bodyOf(part: WiredPart): [half: number, Shape] {
     case 'pot':
       return [12, [ZIGZAG, ARROW]];
     case 'diode':
-      return [6, [[...bar(-6, 7), [6, 0], [-6, -7]], bar(6, 7)]];
+      return [6, DIODE_BODY];
+    case 'led':
+      return [6, [...DIODE_BODY, ...RAYS]];
+    case 'button':
+      return [6, PLUNGER];
     case 'capacitor':
       return [3, part.polarised ? [bar(-3, 10), CURVED_PLATE, ...PLUS] : [bar(-3, 10), bar(3, 10)]];
   }
@@ -44,7 +61,10 @@ export function partSymbol(part: WiredPart, place: Place): string {
   const { from, to, wiper } = place;
   const [x, y] = middleOf(place);
   const [dx, dy] = [Math.sign(to[0] - from[0]), Math.sign(to[1] - from[1])];
-  const at = ([along, across]: Point): Point => [x + along * dx + across * dy, y + along * dy + across * dx];
+  const at = ([along, across]: Point): Point => [
+    x + along * dx + across * dy,
+    y + along * dy + across * Math.abs(dx),
+  ];
   const [half, body] = bodyOf(part);
   const lines = [[from, at([-half, 0])], [at([half, 0]), to], ...body.map((points) => points.map(at))];
   if (wiper) {

@@ -1,10 +1,12 @@
+import { sort } from 'd3-array';
 import type { Drawing, Label, Point, Size, Stroke } from '../../types/drawing';
 import type { Scope, Timeline, Trace } from '../../types/scope';
+import type { NumberStyle } from '../../types/values';
 import type { Words } from '../locales/words';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
-import { periodOf, type PlacedInterval, intervalsBetween, voltsAt } from '../timer/timeline';
+import { intervalsBetween, periodOf, type PlacedInterval, voltsAt } from '../timer/timeline';
 import { clamp } from '../values/clamp';
-import { formatRough, formatRounded } from '../values/format';
+import { formatRough } from '../values/format';
 import { AXIS_TEXT, axisTicks, fitsAcross, horizontalTicks } from './axis';
 import { envelopeBand } from './envelope';
 import { type Lanes, lanesOf } from './lanes';
@@ -44,6 +46,23 @@ function levelsOf({ circuit }: Scope, { t, style }: Words): { volts: number[]; t
   return circuit.topology.oneShot
     ? { volts: [upper], text: `${driven ? 'Vctl' : '⅔ Vcc'} = ${to}` }
     : { volts: [upper, lower], text: t(driven ? 'graph.controlLevels' : 'graph.levels', { from, to }) };
+}
+
+/** Each level of the output in its trace's colour. Where two would collide, real parts has the place. */
+function outputLabels(traces: readonly Trace[], { output }: Lanes, style: NumberStyle): Label[] {
+  const labels: Label[] = [];
+  for (const { answer, volts } of sort(traces, (trace) => trace.answer !== 'real')) {
+    for (const level of [volts.high, volts.low]) {
+      const label = labelStyle(AXIS_TEXT, ANSWER_INKS[answer])(
+        formatRough(Math.round(100 * level) / 100, 'voltage', style),
+        LEFT - 5,
+        output.y(level) + 4,
+        'end',
+      );
+      if (labels.every(({ y }) => Math.abs(y - label.y) > AXIS_TEXT)) labels.push(label);
+    }
+  }
+  return labels;
 }
 
 function cursorMarks(
@@ -100,8 +119,8 @@ export function drawWaveform(scope: Scope, frame: WaveformFrame, words: Words): 
     const intervals = visible(trace);
     const [look, suffix] = [traceStyle(trace.answer, index === 0), index === 0 ? '' : `-${trace.answer}`];
     const square = [
-      ...edgeFrom(output.bottom),
-      ...squarePoints(intervals, window, output.y(trace.highVolts), output.bottom),
+      ...edgeFrom(output.y(trace.volts.low)),
+      ...squarePoints(intervals, window, output.y(trace.volts.high), output.y(trace.volts.low)),
     ];
     return [
       { ...look, id: `trace-output${suffix}`, d: polyline(square) },
@@ -135,7 +154,7 @@ export function drawWaveform(scope: Scope, frame: WaveformFrame, words: Words): 
     title(t('graph.output'), LEFT, markRow.y - 5),
     title(t('graph.capacitor'), LEFT, capacitor.top - 4),
     note(levels.text, right, capacitor.top - 4, 'end'),
-    note(formatRounded(scope.circuit.vcc, 'voltage', style), LEFT - 5, output.top + 4, 'end'),
+    ...outputLabels(traces, lanes, style),
     ...(trigger ? [title(t('graph.trigger'), LEFT, trigger.top - 4)] : []),
     ...volts.map(({ value, text }) =>
       note(text, LEFT - 5, Math.min(capacitor.y(value) + 4, capacitor.bottom + 2), 'end'),

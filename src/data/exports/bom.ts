@@ -10,6 +10,7 @@ import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
 import { dielectricOf } from '../timer/capacitors';
 import { USUAL_WATTS, wattsIn } from '../timer/dissipation';
+import { loadWatts } from '../timer/loadWarning';
 import { fittedParts, potEnds, refOf } from '../timer/parts';
 import { formatPart } from '../values/format';
 import { oneLine } from '../values/name';
@@ -33,12 +34,15 @@ const VOLTAGE_RATINGS = [6.3, 10, 16, 25];
 const POWER_RATINGS = [0.5, 1, 2, 3, 5, 10, 25, 50, 100, 250, 500];
 const MARGIN = 1.25;
 
+const ratingFor = (watts: number): number | undefined =>
+  watts > USUAL_WATTS ? POWER_RATINGS.find((rating) => rating >= MARGIN * watts) : undefined;
+
 function wattage(circuit: Circuit, part: PartName, { warnings }: Analysis): number | undefined {
   const staysLow = warnings.some(
     (warning) => warning.code === 'stalls' && warning.reason === 'cannotDischarge',
   );
   const watts = max([circuit, ...potEnds(circuit)], (at) => wattsIn(at, part, staysLow || undefined))!;
-  return watts > USUAL_WATTS ? POWER_RATINGS.find((rating) => rating >= MARGIN * watts) : undefined;
+  return ratingFor(watts);
 }
 
 function details(
@@ -56,13 +60,17 @@ function details(
 
   switch (part.kind) {
     case 'diode':
+    case 'button':
       return [];
+    case 'led':
+      return [t(`load.${part.colour}`).toLowerCase()];
     case 'pot':
       return [t('part.linear'), within(tolerances.potTolPct), power];
     case 'resistor':
+      if (part.role === 'load') return [];
       return [
         within(tolerances.rTolPct),
-        power,
+        part.role === 'ledResistor' ? rated(ratingFor(loadWatts(circuit)), 'power') : power,
         snap(part.value, 'E24') !== part.value && t('field.nonStandard'),
       ];
     case 'capacitor':
@@ -83,7 +91,7 @@ function details(
 
 /** One line a part, with all that is known of what to order. */
 export function bomOf(design: Exported, words: Words): BomLine[] {
-  const { t, style } = words;
+  const { t } = words;
   const { circuit } = design.analysis;
   return [
     {
@@ -93,7 +101,7 @@ export function bomOf(design: Exported, words: Words): BomLine[] {
     },
     ...wiringOf(circuit).parts.map((part) => ({
       ref: part.ref,
-      value: partValue(part, style),
+      value: partValue(part, words),
       description: [t(`part.${part.role}`), ...details(part, design, words)].filter(Boolean).join(', '),
     })),
   ];

@@ -2,10 +2,12 @@ import { range } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Analysis, Timing } from '../../types/timer';
 import type { Net, WiredPart } from '../../types/wiring';
+import { DEBOUNCE } from '../circuits/button';
 import { wiringOf } from '../circuits/wiring';
-import { DIODE } from '../timer/diode';
+import { DIODE, type DiodeModel } from '../timer/diode';
 import { formulaModel } from '../timer/formula';
 import { thresholdVolts } from '../timer/levels';
+import { LEDS } from '../timer/load';
 import { parasiticsOf } from '../timer/parasitics';
 import { asBuilt, MIN_OHMS } from '../timer/parts';
 import { timingOf } from '../timer/times';
@@ -50,6 +52,9 @@ function faradsOf(
     : [value];
 }
 
+const diodeModel = (name: string, { saturationAmps, ideality, seriesOhms }: DiodeModel): string =>
+  `.model D${name} D(is=${n(saturationAmps)} n=${n(ideality, 4)} rs=${seriesOhms})`;
+
 function partLines(part: WiredPart, circuit: Circuit, edge: number): string[] {
   const start = `${part.ref} ${part.nets.map(node).join(' ')}`;
   switch (part.kind) {
@@ -59,9 +64,21 @@ function partLines(part: WiredPart, circuit: Circuit, edge: number): string[] {
       return potLines(part, circuit);
     case 'diode':
       return [`${start} D${part.model}`];
+    case 'led':
+      return [`${start} DLED`, diodeModel('LED', LEDS[part.colour])];
+    case 'button':
+      return [
+        `* ${part.ref} is pressed while Vtrig is low`,
+        `${start} vcc press button`,
+        `.model button sw(vt=${n(circuit.vcc / 2)} ron=1e-2 roff=1e12)`,
+      ];
     case 'capacitor': {
       // An uncharged control-pin capacitor would hold the thresholds low for many periods.
-      const volts: Partial<Record<Net, number>> = { vcc: circuit.vcc, ctl: thresholdVolts(circuit) };
+      const volts: Partial<Record<Net, number>> = {
+        vcc: circuit.vcc,
+        in: circuit.vcc,
+        ctl: thresholdVolts(circuit),
+      };
       const [farads, reason] = faradsOf(part, circuit, edge);
       return [
         ...(reason ? [`* ${part.ref} is marked ${n(part.value)}, and is ${reason}`] : []),
@@ -71,9 +88,13 @@ function partLines(part: WiredPart, circuit: Circuit, edge: number): string[] {
   }
 }
 
-/** The rest between pulses: long enough for the chip to react and for C to empty again, to within e⁻⁸. */
+/** The rest between pulses: long enough for the chip to react, for C to empty again and for a button's capacitor to fill. */
 const idleTime = (circuit: Circuit, { high, low }: Timing): number =>
-  Math.max(high.duration / 2, 8 * low.arcs[0]!.tau) + parasiticsOf(circuit).triggerDelay;
+  Math.max(
+    high.duration / 2,
+    8 * low.arcs[0]!.tau,
+    wiringOf(circuit).input ? 0 : 4 * DEBOUNCE.ohms * DEBOUNCE.farads,
+  ) + parasiticsOf(circuit).triggerDelay;
 
 interface Pacing {
   /** From one cycle or trigger to the next, and the simulator's largest step. */
@@ -101,7 +122,7 @@ function pacingOf(circuit: Circuit, timing: Timing): Pacing {
 }
 
 /** Every corner is listed, since ngspice can step over the edges of a PULSE source late in a long run. */
-function triggerLines(input: Net, vcc: number, { period, idle, width, edge }: Pacing): string[] {
+function triggerLines(input: string, vcc: number, { period, idle, width, edge }: Pacing): string[] {
   const corners = range(PERIODS).map((count) =>
     [0, edge, edge + width, 2 * edge + width]
       .map((after, corner) => `${n(count * period + idle + after, 14)} ${n(corner % 3 === 0 ? vcc : 0)}`)
@@ -120,8 +141,8 @@ export function netlistOf(analysis: Analysis, name: string): string {
     formulaModel(circuit).timing({ ...asBuilt(circuit), r1: circuit.r1 || MIN_OHMS });
   const pacing = pacingOf(circuit, timing);
   const { period, step, edge } = pacing;
-  const level = `v(out) val=${n(timing.outputVolts / 2)}`;
-  const { saturationAmps, ideality, seriesOhms } = DIODE;
+  const level = `v(out) val=${n((timing.outputVolts.high + timing.outputVolts.low) / 2)}`;
+
   const hasDiode = parts.some(({ kind }) => kind === 'diode');
 
   return [
@@ -136,15 +157,15 @@ export function netlistOf(analysis: Analysis, name: string): string {
     '',
     `Vcc vcc 0 ${n(vcc)}`,
     ...(vctl === undefined ? [] : [`Vctl ctl 0 ${n(vctl)}`]),
-    ...(input ? triggerLines(input, vcc, pacing) : []),
+    ...(topology.oneShot ? triggerLines(input ?? 'press', vcc, pacing) : []),
     `XU1 ${pins.map((pin) => node(pin.net)).join(' ')} ${chip.id}`,
     ...parts.flatMap((part) => partLines(part, circuit, edge)),
-    ...(hasDiode ? [`.model D${DIODE.name} D(is=${n(saturationAmps)} n=${ideality} rs=${seriesOhms})`] : []),
+    ...(hasDiode ? [diodeModel(DIODE.name, DIODE)] : []),
     '',
     '.options method=gear',
     `.tran ${n(step)} ${n(PERIODS * period)} 0 ${n(step)} uic`,
-    ...(input ? [] : [`.meas tran period trig ${level} rise=2 targ ${level} rise=3`]),
-    `.meas tran high trig ${level} rise=${input ? 3 : 2} targ ${level} fall=3`,
+    ...(topology.oneShot ? [] : [`.meas tran period trig ${level} rise=2 targ ${level} rise=3`]),
+    `.meas tran high trig ${level} rise=${topology.oneShot ? 3 : 2} targ ${level} fall=3`,
     '.end',
     '',
   ].join('\n');

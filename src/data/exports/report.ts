@@ -9,17 +9,25 @@ import { drawSchematic } from '../drawings/schematic';
 import { BAND_KEY, drawTraceKey } from '../drawings/traceKey';
 import { drawnTraces, drawWaveform } from '../drawings/waveform';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
-import { chipText, fieldLabel, figureLabel, partStyle, setupText, timesText } from '../locales/names';
+import {
+  chipText,
+  fieldLabel,
+  figureLabel,
+  figureText,
+  partStyle,
+  setupText,
+  timesText,
+} from '../locales/names';
 import { buildNotes, filterText, spreadText, verdictText } from '../locales/resultText';
 import { envelopeText, toleranceSummary, variableLabel } from '../locales/toleranceSummary';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
-import { answersOf, FIGURE_QUANTITIES, figureNames } from '../timer/figures';
+import { answersOf, figureNames } from '../timer/figures';
 import { fittedParts, quantityOf } from '../timer/parts';
 import { scopeOf } from '../timer/scope';
 import { mainQuantity } from '../timer/times';
 import { envelopeOf } from '../tolerance/corners';
-import { DASH, formatPart, formatResult } from '../values/format';
+import { DASH, formatPart } from '../values/format';
 import { oneLine } from '../values/name';
 import { bomOf } from './bom';
 import { type Markup, markup, svgOf } from './markup';
@@ -80,9 +88,9 @@ function results(analysis: Analysis, words: Words): Markup {
   const { t, style } = words;
   const { topology } = analysis.circuit;
   const { formula, real } = answersOf(analysis);
-  const rows = figureNames(topology).map((name) => [
+  const rows = figureNames(topology, analysis.circuit.load !== undefined).map((name) => [
     figureLabel(name, topology, words),
-    ...[formula, real].map((figures) => formatResult(figures?.[name], FIGURE_QUANTITIES[name], style)),
+    ...[formula, real].map((figures) => figureText(name, figures?.[name], style)),
   ]);
   const ends = (analysis.ends ?? []).map((end, index) => [
     t('designer.potAt', { pct: 100 * index }),
@@ -169,7 +177,7 @@ export function reportOf(
     waveform(analysis, lead, run, words),
     circuit.topology.filtered &&
       real.kind === 'running' &&
-      section(t('designer.filterTitle'), paragraphs(filterText(real, words))),
+      section(t('designer.filterTitle'), paragraphs(filterText(circuit, real, words))),
     section(
       t('screen.schematic'),
       svgOf(drawSchematic(circuit, { width: 440, height: 310 }, words)),

@@ -1,6 +1,8 @@
+import type { CurrentCurve } from '../../types/chip';
 import type { Setup } from '../../types/circuit';
 import { PIN_NAMES } from '../circuits/wiring';
 import { quiescentAmps } from '../timer/chipCurves';
+import { METER_OHMS } from '../timer/output';
 import { parasiticsOf } from '../timer/parasitics';
 
 /** Plain ASCII with an exponent, because SPICE reads 1M as a thousandth and 10µF as ten farads. */
@@ -19,8 +21,17 @@ const GAIN = 1000;
  */
 export const MIN_DELAY_STEPS = 1e-4;
 
-/** A switch needs some resistance, even where the output is a plain level. */
-const LEVEL_OHMS = 0.01;
+/**
+ * The output's drop against the current in `probe`. ngspice converges on this way round, and not on the other.
+ * The currents must rise, so a stretch with none starts a nanoamp under it.
+ */
+function dropOf(curve: CurrentCurve, probe: string): string {
+  const points = curve.flatMap(([volts, amps], index) => [
+    amps === curve[index + 1]?.[1] ? amps - 1e-9 : amps,
+    volts,
+  ]);
+  return `pwl(I(${probe}),${points.map((figure) => spiceNumber(figure, 5)).join()})`;
+}
 
 const switchModel = (name: string, ohms: number): string =>
   `.model ${name} sw(vt=0 vh=${GAIN} ron=${spiceNumber(ohms)} roff=1e12)`;
@@ -54,7 +65,9 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     `Iq vcc vss ${n(Math.max(0, quiescentAmps(chip, vcc) - dividerAmps))}`,
     `Ctrig trig vss ${n(parasitics.inputFarads)}`,
     `Cthres thres vss ${n(parasitics.inputFarads)}`,
-    `Ithres thres vss ${n(parasitics.thresholdAmps)}`,
+    parasitics.thresholdReach < Infinity
+      ? `Bthres thres vss I=${n(parasitics.thresholdAmps)}*min(max((V(thres,cont)+${parasitics.thresholdReach})*50+0.5,0),1)`
+      : `Ithres thres vss ${n(parasitics.thresholdAmps)}`,
     '* Comparators and latch: reset overrides trigger, and trigger overrides threshold',
     `Bcmp cmp 0 V=${GAIN}*(${set}-${clear}-10*u(${chip.resetV}-V(reset,vss)))`,
     'Vone one 0 1',
@@ -70,13 +83,16 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     `Cramp ramp 0 ${n(rampFarads)} ic=${setup.topology.oneShot ? -0.001 : 1.001}`,
     `Blate late 0 V=${GAIN}*(2*V(ramp)-1)`,
     '* Output and discharge transistor',
-    `Vdrop vcc high ${n(parasitics.outputDrop)}`,
-    'Shigh high out late 0 source',
-    'Slow out vss 0 late drain',
+    'Vsource vcc source 0',
+    `Bsource source high V=${dropOf(chip.output.high(vcc), 'Vsource')}`,
+    'Shigh high out late 0 latch',
+    'Vsink drain vss 0',
+    `Bsink low drain V=${dropOf(chip.output.low(vcc), 'Vsink')}`,
+    'Slow low out 0 late latch',
+    `Rmeter out vss ${n(METER_OHMS)}`,
     'Sdisch disch vss 0 late sink',
     `Idisch disch vss ${n(parasitics.dischargeLeakAmps)}`,
-    switchModel('source', parasitics.outputHighOhms || LEVEL_OHMS),
-    switchModel('drain', parasitics.outputLowOhms),
+
     switchModel('sink', parasitics.dischargeOhms),
     `.ends ${chip.id}`,
   ];

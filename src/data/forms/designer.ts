@@ -63,12 +63,19 @@ export function rulesOf(form: DesignerForm): Rules {
       pot: ownPot ? RESISTOR : OPTIONAL_RESISTOR,
       wiper: pot ? WIPER : undefined,
       ...recordOf(optionalInputsOf(topologyOf(form)), (name) =>
-        OPTIONAL_INPUTS[name].rule(chip, supplyOf(form)),
+        OPTIONAL_INPUTS[name].chosen?.(circuitFormOf(form)) === false
+          ? undefined
+          : OPTIONAL_INPUTS[name].rule(chip, supplyOf(form)),
       ),
     });
   }
   return rulesByForm.get(form)!;
 }
+
+export const loadChoices = ({ loadKind, loadTo, led }: CircuitForm): Pick<Setup, 'loadTo' | 'led'> => ({
+  loadTo: loadKind === 'none' ? undefined : loadTo,
+  led: loadKind === 'led' ? led : undefined,
+});
 
 export function readDesigner(form: DesignerForm): Outcome<Circuit, DesignerField> {
   const topology = topologyOf(form);
@@ -80,6 +87,7 @@ export function readDesigner(form: DesignerForm): Outcome<Circuit, DesignerField
     half: form.half,
     vcc: values.vcc,
     ...recordOf(OPTIONAL_INPUT_NAMES, (name) => values[name]),
+    ...loadChoices(own),
     r1: snapped(values.r1),
     r2: snapped(values.r2),
     c: values.c,

@@ -25,6 +25,9 @@ const partEntries = (parts: Parts): Pick<CircuitForm, keyof Parts> => ({
 const formOf = (circuit: Parts & Partial<Circuit>, series: Series): CircuitForm => ({
   ...partEntries(circuit),
   ...recordOf(OPTIONAL_INPUT_NAMES, (name) => entryOf(circuit[name], OPTIONAL_INPUTS[name].quantity)),
+  loadKind: circuit.load === undefined ? 'none' : circuit.led ? 'led' : 'resistor',
+  loadTo: circuit.loadTo ?? 'ground',
+  led: circuit.led ?? 'red',
   dielectric: circuit.dielectric,
   measuredC: circuit.measuredC,
   series,

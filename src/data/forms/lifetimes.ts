@@ -10,7 +10,7 @@ import { PART_NAMES, quantityOf } from '../timer/parts';
 import { valueOf } from '../values/entry';
 import { parseEntry } from '../values/parse';
 import { snap } from '../values/series';
-import { capacitorOf, faradsOf } from './designer';
+import { capacitorOf, faradsOf, loadChoices } from './designer';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
 import { NO_SIGNAL } from './signal';
 import { snappingFor } from './stops';
@@ -36,6 +36,7 @@ const build: Basis = (own, form) => [
   ...timingParts(own, form),
   ...OPTIONAL_INPUT_NAMES.map((name) => valueIn(own[name], OPTIONAL_INPUTS[name].quantity)),
   valueIn(own.wiper, 'percent'),
+  ...Object.values(loadChoices(own)),
   dielectricOf(capacitorOf(own)),
   valueIn(form.vcc, 'voltage'),
   form.chipId,
@@ -55,6 +56,8 @@ const wiring: Basis = (own, form) => [
   ...[...PART_NAMES, ...OPTIONAL_INPUT_NAMES].map((field) => own[field].text === ''),
   own.pot.text && own.potOn,
   CHIPS[form.chipId].dual && form.half,
+  own.loadKind,
+  own.loadTo,
 ];
 
 export const TICKS = CHECKS.map((check) => `${check}Checked` as const);

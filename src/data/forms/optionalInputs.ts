@@ -1,9 +1,10 @@
 import type { Chip } from '../../types/chip';
 import type { OptionalInput, Topology } from '../../types/circuit';
+import type { CircuitForm } from '../../types/forms';
 import type { Design } from '../../types/saved';
 import type { FieldRule, Quantity } from '../../types/values';
 import { thresholdVolts } from '../timer/levels';
-import { controlRule, TRIGGER } from './rules';
+import { controlRule, RESISTOR, TRIGGER } from './rules';
 
 interface OptionalInputSpec {
   readonly quantity: Quantity;
@@ -12,11 +13,13 @@ interface OptionalInputSpec {
   readonly rule: (chip: Chip, vcc: number | undefined) => FieldRule;
   /** Absent where every circuit takes it. */
   readonly suits?: (topology: Topology) => boolean;
+  /** Set where keys of its own bring it in, and says whether they have. */
+  readonly chosen?: (own: CircuitForm) => boolean;
   /** Set where it has a slider: where that rests while the field is empty. */
   readonly restsAt?: (vcc: number) => number;
 }
 
-/** Forms, stored designs, the Designer and the report all read this. Each also has `field.<name>` and `field.<name>Empty` strings. */
+/** Forms, stored designs, the Designer and the report all read this. Each also has `field.<name>`  among the strings. */
 export const OPTIONAL_INPUTS: Readonly<Record<OptionalInput, OptionalInputSpec>> = {
   vctl: {
     quantity: 'voltage',
@@ -25,6 +28,12 @@ export const OPTIONAL_INPUTS: Readonly<Record<OptionalInput, OptionalInputSpec>>
     restsAt: (vcc) => thresholdVolts({ vcc }),
   },
   trigger: { quantity: 'time', storedAs: 'trigger', rule: () => TRIGGER, suits: ({ oneShot }) => oneShot },
+  load: {
+    quantity: 'resistance',
+    storedAs: 'load',
+    rule: () => RESISTOR,
+    chosen: ({ loadKind }) => loadKind !== 'none',
+  },
 };
 
 export const OPTIONAL_INPUT_NAMES = Object.keys(OPTIONAL_INPUTS) as OptionalInput[];

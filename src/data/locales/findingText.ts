@@ -70,8 +70,8 @@ export function pinText({ net }: ChipPin, analysis: Analysis, { t, style }: Word
       return volts(thresholdVolts(circuit));
     case 'out':
       return oneShot
-        ? t('notRunning.pulses', { from: volts(0), to: volts(outputVolts) })
-        : swings(0, outputVolts);
+        ? t('notRunning.pulses', { from: volts(outputVolts.low), to: volts(outputVolts.high) })
+        : swings(outputVolts.low, outputVolts.high);
     case 'cap':
       return oneShot
         ? t('notRunning.pulses', { from: volts(0), to: volts(thresholdVolts(circuit)) })

@@ -5,14 +5,17 @@ import type { Analysis, Answer, Figures, Times } from '../../types/timer';
 import type { ColourCode, NumberStyle, Series } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { CIRCUIT_IDS } from '../circuits/table';
+import { FIGURE_QUANTITIES } from '../timer/figures';
 import { isPart, quantityOf, refOf } from '../timer/parts';
 import { dutyPct, leadOf, mainFigure, mainQuantity, timesOf, timingOf } from '../timer/times';
 import { formatPart, formatResult, formatRounded } from '../values/format';
+import { HOUR } from '../values/units';
 import { en, es } from './languages';
 import type { Words } from './words';
 
 export function figureLabel(name: keyof Figures, { oneShot }: Topology, { t }: Words): string {
-  const differs = name === 'high' || name === 'supplyDischarging' || name === 'supplyAverage';
+  const differs =
+    name === 'high' || name === 'batteryLife' || name === 'supplyDischarging' || name === 'supplyAverage';
   return oneShot && differs ? t(`monoFigure.${name}`) : t(`figure.${name}`);
 }
 
@@ -41,10 +44,23 @@ export const namedPartText = (circuit: Circuit, part: Tunable, words: Words): st
 export const namedPartsText = (circuit: Circuit, parts: readonly Tunable[], words: Words): string =>
   parts.map((part) => namedPartText(circuit, part, words)).join(', ');
 
-export const partValue = (part: WiredPart, style: NumberStyle, format = formatPart): string =>
-  part.kind === 'diode'
-    ? part.model
-    : format(part.value, part.kind === 'capacitor' ? 'capacitance' : 'resistance', partStyle(style));
+export function partValue(part: WiredPart, { t, style }: Words, format = formatPart): string {
+  if (part.kind === 'diode') return part.model;
+  if (part.kind === 'led') return 'LED';
+  if (part.kind === 'button') return t('part.normallyOpen');
+  return format(part.value, part.kind === 'capacitor' ? 'capacitance' : 'resistance', partStyle(style));
+}
+
+/** One result, with its unit. */
+export const figureText = (
+  name: keyof Figures,
+  value: number | null | undefined,
+  style: NumberStyle,
+): string => formatResult(value, FIGURE_QUANTITIES[name], style, name === 'batteryLife' ? HOUR : undefined);
+
+/** "Red LED, to ground" */
+export const loadText = ({ led, loadTo = 'ground' }: Setup, { t }: Words): string =>
+  `${t(led ? `load.${led}Led` : 'load.resistor')}, ${t(`load.${loadTo}`).toLowerCase()}`;
 
 export const chipText = ({ chip, half }: Pick<Setup, 'chip' | 'half'>): string =>
   chip.dual ? `${chip.name} ${half}` : chip.name;

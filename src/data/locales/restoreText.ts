@@ -7,7 +7,7 @@ import { dielectricOf } from '../timer/capacitors';
 import { fittedParts } from '../timer/parts';
 import { textUnder } from '../values/entry';
 import { formatPart } from '../values/format';
-import { namedPartsText, partText, setupText } from './names';
+import { loadText, namedPartsText, partText, setupText } from './names';
 import type { Words } from './words';
 
 /** What a restore brought in, and what it left out and why. */
@@ -45,6 +45,7 @@ export function conflictTexts({ designs, capacitors }: Restore, most: number, wo
           circuit[name] !== undefined &&
           `${t(`field.${name}`)} ${formatPart(circuit[name], OPTIONAL_INPUTS[name].quantity, style)}`,
       ),
+      circuit.load !== undefined && loadText(circuit, words),
       t(`dielectric.${dielectricOf(circuit)}`),
       design.measuredC !== undefined &&
         t('designer.measuredC', { value: partText('c', design.measuredC, words) }),

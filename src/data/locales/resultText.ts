@@ -4,7 +4,7 @@ import type { Analysis, Timing } from '../../types/timer';
 import { wiringOf } from '../circuits/wiring';
 import { timesAcrossTolerance } from '../timer/analyse';
 import { tolerancePctOf } from '../timer/capacitors';
-import { pwmFilter } from '../timer/pwmFilter';
+import { filteredVolts, pwmFilter } from '../timer/pwmFilter';
 import { mainFigure, mainQuantity, timesOf } from '../timer/times';
 import { formatResult, formatRough, formatRounded } from '../values/format';
 import { partText } from './names';
@@ -34,7 +34,7 @@ export function verdictText({ circuit, real, departure }: Analysis, words: Words
 }
 
 /** What the capacitor's tolerance does to real parts, or the measurement that has replaced it. */
-export function spreadText({ circuit, real }: Analysis, words: Words): string {
+function rangeText({ circuit, real }: Analysis, words: Words): string {
   const { t, style } = words;
   const { topology, measuredC } = circuit;
   if (measuredC) return t('verdict.measured', { c: partText('c', measuredC, words) });
@@ -46,7 +46,15 @@ export function spreadText({ circuit, real }: Analysis, words: Words): string {
   return t('verdict.spread', { pct: tolerancePctOf(circuit), from, to });
 }
 
-export function filterText(timing: Timing, words: Words): string {
+/** How far a build may be from real parts. */
+export function spreadText(analysis: Analysis, words: Words): string {
+  const range = rangeText(analysis, words);
+  return range && analysis.warnings.some(({ code }) => code === 'capacitor-leakage')
+    ? `${range}. ${words.t('verdict.leaks')}`
+    : range;
+}
+
+export function filterText(circuit: Circuit, timing: Timing, words: Words): string {
   const { t, style } = words;
   const filter = pwmFilter(timesOf(timing));
   if (!filter) return t('designer.noFilter');
@@ -54,6 +62,7 @@ export function filterText(timing: Timing, words: Words): string {
     r: partText('r1', filter.ohms, words),
     c: partText('c', filter.farads, words),
     settling: formatResult(filter.settling, 'time', style),
+    average: formatRough(filteredVolts(circuit, timesOf(timing), filter), 'voltage', style),
   });
 }
 
@@ -71,6 +80,7 @@ export function buildNotes(circuit: Circuit, { t }: Words): string[] {
     chip.dual && t('schematic.spareHalf', { ground: tied('gnd'), supply: tied('vcc') }),
     pot > 0 && !topology.ownPot && t('schematic.pot'),
     vctl !== undefined && t('schematic.control'),
+    circuit.load !== undefined && t(circuit.led ? 'schematic.led' : 'load.coil'),
     t('schematic.decoupling'),
   ].filter((note) => note !== false);
 }

@@ -18,7 +18,9 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
   const rough = (value: number, quantity: Quantity): string => formatRough(value, quantity, partStyle(style));
   switch (warning.code) {
     case 'low-resistance':
-      return t('warning.lowResistance', { r: refOf(warning.part, topology) });
+      return t(circuit[warning.part] > 0 ? 'warning.lowResistance' : 'warning.potAlone', {
+        r: refOf(warning.part, topology),
+      });
     case 'power': {
       const { part } = warning;
       const quantity = part ? 'power' : 'current';
@@ -41,11 +43,29 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
     case 'control-range':
       return t(`warning.control.${warning.reason}`, { chip, limit: rough(warning.limit, 'voltage') });
     case 'headroom':
-      return t('warning.headroom', { chip, drop: rough(circuit.chip.outputDropV, 'voltage') });
+      return t(warning.drop > circuit.chip.outputDropV ? 'warning.loadedHeadroom' : 'warning.headroom', {
+        chip,
+        drop: rough(warning.drop, 'voltage'),
+      });
+    case 'load': {
+      const { reason, actual, limit, ohms } = warning;
+      const quantity = reason === 'resistor' ? 'power' : reason === 'weak' ? 'voltage' : 'current';
+      const cure =
+        ohms === undefined
+          ? t('loadWarning.raiseSupply')
+          : t(circuit.led ? 'loadWarning.changeResistor' : 'loadWarning.addResistor', {
+              ohms: rough(ohms, 'resistance'),
+            });
+      return `${t(`loadWarning.${reason}`, { chip, actual: rough(actual, quantity), limit: rough(limit, quantity) })} ${cure}`;
+    }
     case 'trigger-held':
       return t('warning.triggerHeld');
     case 'stalls': {
-      const reason = topology.fedFromOutput ? 'outputTooLow' : warning.reason;
+      const reason = topology.fedFromOutput
+        ? circuit.load === undefined
+          ? 'outputTooLow'
+          : 'outputLoaded'
+        : warning.reason;
       const where = warning.atPotEnd ? t('warning.stallsAtEnd') : stallText(circuit, words);
       return `${where}. ${t(`warning.${reason}`, { r: refOf('r1', topology) })}`;
     }

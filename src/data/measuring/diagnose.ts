@@ -47,9 +47,7 @@ function restsOnChip(circuit: Circuit): boolean {
     ...typical,
     triggerDelay: 0,
     thresholdDelay: 0,
-    outputDrop: 0,
-    outputHighOhms: 0,
-    outputLowOhms: 0,
+    output: undefined,
   };
   return cycleWith(typical) / cycleWith(ideal) > 1 + CHIP_SHARE;
 }

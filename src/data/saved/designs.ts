@@ -38,6 +38,8 @@ function fieldsOf(circuit: Circuit): CircuitFields {
     pot: pot || undefined,
     potOn: pot && !topology.ownPot ? circuit.potOn : undefined,
     wiper: pot ? Number(circuit.wiper.toPrecision(12)) : undefined,
+    loadTo: circuit.loadTo,
+    led: circuit.led,
     dielectric: circuit.dielectric,
     measuredC: circuit.measuredC,
   };
@@ -68,6 +70,8 @@ export function circuitOf(design: Design): Circuit {
     pot: design.pot ?? 0,
     wiper: design.wiper ?? topology.defaults.wiper,
     potOn: design.potOn ?? topology.defaults.potOn,
+    loadTo: design.loadTo,
+    led: design.led,
     dielectric: design.dielectric,
     measuredC: design.measuredC,
     cTolPct: design.tolerances?.cTolPct,

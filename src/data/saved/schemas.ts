@@ -5,6 +5,7 @@ import type { Tolerances } from '../../types/tolerance';
 import { CIRCUIT_IDS, MODES, TOPOLOGIES } from '../circuits/table';
 import { DIELECTRICS } from '../timer/capacitors';
 import { CHIP_IDS, HALVES } from '../timer/chips';
+import { LED_COLOURS, LOAD_ENDS } from '../timer/load';
 import { optionalResistors } from '../timer/parts';
 import { SERIES_CHOICES } from '../values/series';
 
@@ -90,6 +91,9 @@ export const designSchema: Schema<Design> = v.pipe(
     potOn: maybe(resistorName),
     wiper: maybe(v.pipe(finite, v.minValue(0), v.maxValue(1))),
     trigger: maybe(positive),
+    load: maybe(positive),
+    loadTo: maybe(v.picklist(LOAD_ENDS)),
+    led: maybe(v.picklist(LED_COLOURS)),
     dielectric: maybe(v.picklist(DIELECTRICS)),
     measuredC: maybe(positive),
     tolerances: maybe(tolerances),

@@ -13,11 +13,13 @@ import type { Entry } from '../../types/values';
 import { circuitsOn, forEachCircuit, MODES } from '../circuits/table';
 import { startingForm } from '../forms/edits';
 import { TICKS } from '../forms/lifetimes';
+import { LOAD_KINDS } from '../forms/load';
 import { OPTIONAL_INPUT_NAMES } from '../forms/optionalInputs';
 import { NO_SIGNAL, STARTING_SOLVE } from '../forms/signal';
 import { TOLERANCE_FIELDS } from '../forms/tolerance';
 import { DIELECTRICS } from '../timer/capacitors';
 import { CHIP_IDS, HALVES } from '../timer/chips';
+import { LED_COLOURS, LOAD_ENDS } from '../timer/load';
 import { PART_NAMES } from '../timer/parts';
 import { EMPTY } from '../values/entry';
 import { recordOf } from '../values/recordOf';
@@ -47,6 +49,9 @@ const circuit = objectOf<CircuitForm>({
   ...recordOf(OPTIONAL_INPUT_NAMES, () => v.optional(entry, EMPTY)),
   ...recordOf(TICKS, () => maybe(v.boolean())),
   wiper: entry,
+  loadKind: v.optional(v.picklist(LOAD_KINDS), 'none'),
+  loadTo: v.optional(v.picklist(LOAD_ENDS), 'ground'),
+  led: v.optional(v.picklist(LED_COLOURS), 'red'),
   potOn: resistorName,
   series: v.picklist(SERIES_CHOICES),
   tolerances: objectOf<ToleranceForm>(recordOf(TOLERANCE_FIELDS, () => v.exactOptional(entry))),

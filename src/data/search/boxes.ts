@@ -39,17 +39,38 @@ export interface Box {
   /** These are kept, so that a later pass over the same boxes costs almost nothing. */
   halves?: readonly Box[];
   allWarn?: boolean;
+  /** Its smallest circuit is known to raise no leakage warning that counts. */
+  tight?: boolean;
   row?: ReverseRow;
 }
 
 export const isSingle = (box: Box): boolean => box.first1 === box.last1 && box.first2 === box.last2;
 
-export const smallestCircuit = ({ space, capacitor, first1, first2 }: Box): Circuit => ({
-  ...space.setup,
-  ...space.parts(space.r1[first1]!, space.r2[first2]!, capacitor.c),
-  dielectric: capacitor.dielectric,
-  measuredC: capacitor.measuredC,
-});
+export function smallestCircuit({ space, capacitor, first1, first2 }: Box): Circuit {
+  const { c, dielectric, measuredC } = capacitor;
+  const { r1, r2, pot, wiper, potOn } = space.parts(space.r1[first1]!, space.r2[first2]!, c);
+  // Spreading takes a third of a whole search without a JIT.
+  const { topology, chip, half, vcc, vctl, trigger, load, loadTo, led } = space.setup;
+  return {
+    topology,
+    chip,
+    half,
+    vcc,
+    vctl,
+    trigger,
+    load,
+    loadTo,
+    led,
+    r1,
+    r2,
+    c,
+    pot,
+    wiper,
+    potOn,
+    dielectric,
+    measuredC,
+  } satisfies Record<Exclude<keyof Circuit, 'cTolPct'>, unknown>;
+}
 
 export const largestParts = ({ space, capacitor, last1, last2 }: Box): Parts =>
   space.parts(space.r1[last1]!, space.r2[last2]!, capacitor.c);

@@ -1,4 +1,4 @@
-import { greatest, groups, mean } from 'd3-array';
+import { greatest, groups } from 'd3-array';
 import type { Parts, Topology } from '../../types/circuit';
 import type { ReverseRow } from '../../types/reverse';
 import type { Target } from '../../types/target';
@@ -19,10 +19,13 @@ export const ERROR_RESOLUTION = 1e-7;
 export const COMFORTABLE_OHMS = 33e3;
 
 export const discomfort = ({ r1, r2, pot }: Parts): number =>
-  Math.abs(mean([r1, r2, pot].filter(Boolean), Math.log)! - Math.log(COMFORTABLE_OHMS));
+  Math.abs(
+    Math.log((r1 || 1) * (r2 || 1) * (pot || 1)) / (Math.sign(r1) + Math.sign(r2) + Math.sign(pot)) -
+      Math.log(COMFORTABLE_OHMS),
+  );
 
 const gap = (min: number, max: number, wanted: number): number =>
-  Math.max(0, min / wanted - 1, 1 - max / wanted);
+  min > wanted ? min / wanted - 1 : max < wanted ? 1 - max / wanted : 0;
 
 /**
  * Gives the least error, in percent, of any circuit whose high and low times lie between two pairs. With both the
@@ -48,7 +51,8 @@ export function errorBound(
     if (oneShot) return 100 * main;
     const least = dutyPct(leastDuty) - DUTY_RESOLUTION;
     const most = dutyPct(mostDuty) + DUTY_RESOLUTION;
-    return duties.every((range) => least > range.max || most < range.min) ? Infinity : 100 * main;
+    for (const range of duties) if (!(least > range.max || most < range.min)) return 100 * main;
+    return Infinity;
   };
 }
 
@@ -82,8 +86,11 @@ function sortKey({ circuit, errorPct }: ReverseRow): number[] {
   ];
 }
 
-const byKey = (a: { key: number[] }, b: { key: number[] }): number =>
-  a.key.reduce((order, term, index) => order || term - b.key[index]!, 0);
+function byKey(a: { key: number[] }, b: { key: number[] }): number {
+  let order = 0;
+  for (let index = 0; order === 0 && index < a.key.length; index += 1) order = a.key[index]! - b.key[index]!;
+  return order;
+}
 
 /** Takes every capacitor's best row before any one's second, then orders by error, parts and comfort. */
 export function bestRows(rows: readonly ReverseRow[], wanted: number): ReverseRow[] {

@@ -29,7 +29,7 @@ interface Pass {
 const allWarn = (box: Box, counts: (warning: Warning | false) => boolean): boolean =>
   (box.allWarn ??=
     counts(speedWarning(box.space.setup, box.space.formula.times(largestParts(box)))) ||
-    leakageWarnings(smallestCircuit(box)).some(counts));
+    (!box.tight && leakageWarnings(smallestCircuit(box)).some(counts)));
 
 function rowAt(box: Box): ReverseRow {
   if (box.row) return box.row;
@@ -73,8 +73,12 @@ function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass)
       const { errors, waiting } = hands.get(box.capacitor)!;
       if (errors.length >= depth && box.bound > tiedWith(errors[depth - 1]!)) waiting.push(box);
       else if (withoutWarnings && allWarn(box, counts)) continue;
-      else if (!isSingle(box)) halvesOf(box).forEach(enqueue);
-      else if (!rowAt(box).warnings.some(counts)) {
+      else if (!isSingle(box)) {
+        const halves = halvesOf(box);
+        // The first half has the same smallest circuit.
+        if (withoutWarnings) halves[0]!.tight = true;
+        halves.forEach(enqueue);
+      } else if (!rowAt(box).warnings.some(counts)) {
         rows.push(rowAt(box));
         // A row that tied in an earlier round takes no room here, which can only make the search look further.
         if (errors.push(box.bound) === depth && (room -= 1) === 0)

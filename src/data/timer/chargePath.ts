@@ -42,19 +42,24 @@ export function integrate(
   arcs?: Arc[],
   segment = segmentAt(path, from),
 ): Arrival {
-  const { source, seriesOhms, shuntOhms, diode, farads, leakAmps, leakSiemens } = path;
+  const { source, seriesOhms, shuntOhms, diode, farads, leakAmps, senseAmps, senseVolts, leakSiemens } = path;
   const rising = limit > from;
+  const sensing = rising ? from >= senseVolts : from > senseVolts;
+  const curved = diode.length > 1;
+  let leak = sensing ? leakAmps + senseAmps : leakAmps;
+  let goal = sensing !== rising && senseVolts < limit === rising ? senseVolts : limit;
   let volts = from;
   let time = 0;
-  for (let index = segment; ; index += rising ? -1 : 1) {
+  for (let index = segment; ;) {
     const { siemens, offset } = diode[index]!;
     const linkOhms = shuntOhms / (1 + siemens * shuntOhms);
     const ohms = seriesOhms + linkOhms;
     const loading = 1 + ohms * leakSiemens;
     const tau = (ohms * farads) / loading;
-    const target = (source + offset * linkOhms - ohms * leakAmps) / loading;
-    const knee = diode.length > 1 ? kneeVolts(path, rising ? index : index + 1) : limit;
-    const stop = knee < limit === rising ? knee : limit;
+
+    const target = (source + offset * linkOhms - ohms * leak) / loading;
+    const knee = curved ? kneeVolts(path, rising ? index : index + 1) : goal;
+    const stop = knee < goal === rising ? knee : goal;
     const reaches = rising ? target > stop : target < stop;
     const needed = reaches ? tau * Math.log((target - volts) / (target - stop)) : Infinity;
     const left = maxTime - time;
@@ -67,5 +72,9 @@ export function integrate(
     time += needed;
     volts = stop;
     if (stop === limit) return { time, volts, segment: index };
+    if (stop === goal) {
+      goal = limit;
+      leak += rising ? senseAmps : -senseAmps;
+    } else index += rising ? -1 : 1;
   }
 }

@@ -1,8 +1,9 @@
 import type { Chip, ChipId, SupplyCurve } from '../../types/chip';
+import { bipolarOutput, cmosOutput } from './chipCurves';
 
 // Typical values at 25 °C. Sources: TI SLFS022I (NE555), SLFS023 (NE556), SNAS558M (LMC555),
 // SLFS043F and I (TLC555), Intersil FN2867.10 (ICM7555). "Graph" figures are read to about 3 % of scale.
-// Output resistances are derived from printed levels. Initial error is the maximum where a sheet gives one.
+// Output curves are fitted to tables and graphs. Initial error is the maximum where a sheet gives one.
 
 export const CHIP_IDS = [
   'NE555',
@@ -36,6 +37,7 @@ const NE555: Chip = {
   maxChargingOhms: curve([5, 15], [3.4e6, 10e6]),
   // Assumed: the output's rating, since the sheet gives none for the discharge pin.
   maxPinA: 0.2,
+  maxSourceA: 0.2,
   // The threshold input is a Darlington pair. A transistor-level model never trips under 1.48 V.
   minControlV: 1.5,
   thresholdLeakageA: 30e-9,
@@ -49,7 +51,20 @@ const NE555: Chip = {
   thresholdDelayS: flat(500e-9),
   inputF: INPUT_F,
   outputDropV: 1.37,
-  outputLowOhms: curve([5, 15], [20, 10]),
+  output: {
+    // Under 1 mA, from transistor-level models.
+    high: bipolarOutput([
+      5,
+      [0, 0.5, 0.6, 1.02, 1.24, 1.37, 1.5, 1.71, 2.5],
+      [0, 0, 0.01, 0.1, 0.2, 1, 20, 100, 200],
+    ]),
+    // The last point is assumed at 5 and 10 V.
+    low: bipolarOutput(
+      [5, [0, 0.3, 1.35, 2.2, 2.5], [0, 13, 18, 100, 200]],
+      [10, [0, 0.5, 1.6, 2.1, 2.5], [0, 41, 46, 100, 200]],
+      [15, [0, 0.68, 1.9, 2, 2.5], [0, 76, 92, 100, 200]],
+    ),
+  },
   resetV: 0.7,
   // From circuit models.
   dividerLegOhms: 5e3,
@@ -81,6 +96,7 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     iqCurve: milliamps([1.5, 5, 12], [0.05, 0.1, 0.15]),
     maxFreqHz: 3e6,
     maxPinA: 0.1,
+    maxSourceA: 0.1,
     thresholdLeakageA: 10e-12,
     dischargeLeakageA: 1e-9,
     // Derived from the discharge pin's on-state voltage.
@@ -88,8 +104,10 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     triggerDelayS: flat(100e-9),
     // Assumed equal to the trigger delay; the sheet gives none.
     thresholdDelayS: flat(100e-9),
-    outputHighOhms: curve([1.5, 5, 12], [1000, 150, 70]),
-    outputLowOhms: curve([1.5, 5, 12], [200, 38, 20]),
+    output: {
+      high: cmosOutput(curve([1.5, 5, 12], [740, 140, 66])),
+      low: cmosOutput(curve([1.5, 5, 12], [155, 35, 18])),
+    },
     resetV: 0.7,
     // The sheet gives 1.0 to 1.2 ms for a nominal 1.1 ms.
     initialErrorPct: { oneShot: 9, oscillator: 9 },
@@ -104,6 +122,7 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     maxFreqHz: 2.1e6,
     minPulseS: 1e-6,
     maxPinA: 0.15,
+    maxSourceA: 0.015,
     maxControlShare: 0.8,
     thresholdLeakageA: 10e-12,
     dischargeLeakageA: 0.1e-9,
@@ -111,8 +130,10 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     dischargeOhms: curve([2, 5, 15], [34, 15, 7.8]),
     triggerDelayS: curve(TLC555_DELAY_VOLTS, [290, 157, 123, 115, 111, 107, 103, 99], 1e-9),
     thresholdDelayS: curve(TLC555_DELAY_VOLTS, [600, 330, 265, 235, 213, 195, 187, 177], 1e-9),
-    outputHighOhms: curve([5, 15], [200, 80]),
-    outputLowOhms: curve([5, 15], [26, 13]),
+    output: {
+      high: cmosOutput(curve([2, 3, 5, 15], [320, 204, 138, 73])),
+      low: cmosOutput(curve([2, 3, 5, 15], [57, 36, 23, 11])),
+    },
     resetV: 1.1,
     initialErrorPct: { oneShot: 3, oscillator: 3 },
   },
@@ -129,6 +150,7 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     ),
     maxFreqHz: 1e6,
     maxPinA: 0.1,
+    maxSourceA: 0.1,
     thresholdLeakageA: 20e-12,
     // Assumed: the LMC555's typical figure. The sheet gives only a 10 nA maximum.
     dischargeLeakageA: 1e-9,
@@ -138,8 +160,11 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     triggerDelayS: flat(400e-9),
     // Assumed equal to the trigger delay; the sheet gives none.
     thresholdDelayS: flat(400e-9),
-    outputHighOhms: curve([5, 15], [875, 500]),
-    outputLowOhms: curve([5, 15], [62, 20]),
+    // From the graphs. The sheet's table gives over twice their high drop.
+    output: {
+      high: cmosOutput(curve([2, 5, 18], [650, 350, 200]), curve([2, 5, 18], [1.2, 4.2, 40])),
+      low: cmosOutput(curve([2, 5, 18], [85, 43, 19]), curve([2, 5, 18], [0.6, 2.5, 3.5])),
+    },
     // The middle of the sheet's 0.4 to 1.0 V.
     resetV: 0.7,
     initialErrorPct: { oneShot: 2, oscillator: 2 },

@@ -18,14 +18,14 @@ const FIGURES: Readonly<Record<Departure['figure'], (times: Times) => number>> =
 
 /** The times with each cause as the only one. */
 function timesByCause(circuit: Circuit, parasitics: Parasitics): [Cause, Times][] {
-  const { triggerDelay, thresholdDelay, outputDrop, outputHighOhms, outputLowOhms } = parasitics;
+  const { triggerDelay, thresholdDelay, output } = parasitics;
   const alone: [Cause, Partial<Parasitics>][] = [
     ['leakage', leakageAlone(circuit)],
     ['diode', { diode: parasitics.diode }],
     ['delay', { triggerDelay, thresholdDelay }],
     ['discharge', { dischargeOhms: parasitics.dischargeOhms }],
     ['capacitance', { inputFarads: parasitics.inputFarads }],
-    ['output', { outputDrop, outputHighOhms, outputLowOhms }],
+    ['output', { output }],
     ['trigger', { heldFor: parasitics.heldFor }],
   ];
   const tried = alone.map(([cause, only]): [Cause, Times] => [

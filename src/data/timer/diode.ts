@@ -1,7 +1,8 @@
 import { pairs } from 'd3-array';
+import type { CurrentCurve } from '../../types/chip';
 import type { Diode, Segment } from '../../types/physics';
 
-interface DiodeModel {
+export interface DiodeModel {
   readonly saturationAmps: number;
   readonly ideality: number;
   readonly seriesOhms: number;
@@ -16,7 +17,7 @@ export const DIODE: DiodeModel & { readonly name: string } = {
 };
 
 /** kT/q at 27 °C, the temperature at which SPICE diode figures are stated. */
-const THERMAL_VOLTS = 0.025865;
+export const THERMAL_VOLTS = 0.025865;
 
 /** A chord a quarter of N·Vt long overstates the current by 0.5 %, which is 0.2 mV of forward voltage. */
 const STEP = 0.25;
@@ -29,23 +30,20 @@ const level = (amps: number): Segment => ({ fromVolts: -Infinity, fromAmps: amps
 
 export const NO_DIODE: readonly Segment[] = [level(0)];
 
+export const chordsOf = (curve: CurrentCurve): Segment[] =>
+  pairs(curve, ([fromVolts, fromAmps], [volts, amps]) => {
+    const siemens = (amps - fromAmps) / (volts - fromVolts);
+    return { fromVolts, fromAmps, offset: fromAmps - siemens * fromVolts, siemens };
+  });
+
 /** The Shockley equation as chords. On each chord the circuit is linear, so C follows an exact exponential. */
 function diodeCurve({ saturationAmps, ideality, seriesOhms }: DiodeModel): readonly Segment[] {
-  const points: { volts: number; amps: number }[] = [];
+  const points: [number, number][] = [];
   for (let exponent = REVERSE_LIMIT, amps = 0; amps < MAX_AMPS; exponent += STEP) {
     amps = saturationAmps * Math.expm1(exponent);
-    points.push({ volts: exponent * ideality * THERMAL_VOLTS + amps * seriesOhms, amps });
+    points.push([exponent * ideality * THERMAL_VOLTS + amps * seriesOhms, amps]);
   }
-  const chords = pairs(points, (start, end): Segment => {
-    const siemens = (end.amps - start.amps) / (end.volts - start.volts);
-    return {
-      fromVolts: start.volts,
-      fromAmps: start.amps,
-      offset: start.amps - siemens * start.volts,
-      siemens,
-    };
-  });
-  return [level(points[0]!.amps), ...chords];
+  return [level(points[0]![1]), ...chordsOf(points)];
 }
 
 /** The same curve, seen from the diode's other end. */

@@ -1,6 +1,9 @@
 import type { Circuit, PartName } from '../../types/circuit';
+import { transistorOhms } from './chipCurves';
+import { atLeastContact } from './drive';
 import { formulaTimes } from './formula';
 import { thresholdVolts, triggerVolts } from './levels';
+import { outputLevel } from './output';
 import { MIN_OHMS } from './parts';
 
 /** What a common resistor takes. */
@@ -27,12 +30,27 @@ export function wattsIn(circuit: Circuit, part: PartName, staysLow = circuit.top
   return (lowWatts * low + joules) / (high + low);
 }
 
-/** The most that the pin which empties C carries, apart from a brief dump with no resistor in its way. */
-export function peakPinAmps(circuit: Circuit): number {
-  const { topology, vcc } = circuit;
+/** Assumed: a capacitor up to this empties too briefly to harm the discharge pin. */
+const BRIEF_FARADS = 1e-6;
+
+/** The most that the pin which moves C carries, and its rating. A monostable's dump is the datasheets' own circuit. */
+export function pinStress(circuit: Circuit): { actual: number; limit: number } {
+  const { topology, chip, vcc, c } = circuit;
   const { discharge, pullUp = Infinity } = topology.ohms(circuit);
-  const brief = topology.dumpsCharge || (!topology.fedFromOutput && circuit.r2 === 0);
-  return (
-    vcc / Math.max(pullUp, MIN_OHMS) + (brief ? 0 : thresholdVolts(circuit) / Math.max(discharge, MIN_OHMS))
-  );
+  const [upper, lower, toC] = [thresholdVolts(circuit), triggerVolts(circuit), atLeastContact(discharge)];
+  if (topology.fedFromOutput) {
+    const sourced = (outputLevel(circuit, 'high', toC, lower) - lower) / toC;
+    return sourced > chip.maxSourceA
+      ? { actual: sourced, limit: chip.maxSourceA }
+      : { actual: (upper - outputLevel(circuit, 'low', toC, upper)) / toC, limit: chip.maxPinA };
+  }
+  const [fromSupply, fromC] = [
+    1 / atLeastContact(pullUp),
+    topology.oneShot || c <= BRIEF_FARADS ? 0 : 1 / toC,
+  ];
+  const shorted = vcc * fromSupply + upper * fromC;
+  return {
+    actual: shorted / (1 + transistorOhms(chip.dischargeOhms, vcc) * (fromSupply + fromC)),
+    limit: chip.maxPinA,
+  };
 }

@@ -1,17 +1,20 @@
 import type { Setup } from '../../types/circuit';
 import type { ChargePath, Drive, Parasitics, Segment } from '../../types/physics';
 import { NO_DIODE } from './diode';
+import { thresholdVolts } from './levels';
 import { MIN_OHMS } from './parts';
 
 /** Across a diode that has no resistor beside it. SPICE adds a like conductance for the same reason. */
 export const OPEN_OHMS = 1e14;
 
 /** A pot turned to its end keeps about an ohm at the wiper, so no path is a perfect short. */
-const atLeastContact = (ohms: number): number => (ohms > MIN_OHMS ? ohms : MIN_OHMS);
+export const atLeastContact = (ohms: number): number => (ohms > MIN_OHMS ? ohms : MIN_OHMS);
 
 /** The ways in which a chip at one supply can feed C. */
-export function driveOf({ topology, vcc }: Setup, parasitics: Parasitics): Drive {
-  const { dischargeOhms, dischargeLeakAmps, thresholdAmps, leakSiemens } = parasitics;
+export function driveOf(setup: Setup, parasitics: Parasitics): Drive {
+  const { topology, vcc } = setup;
+  const senseVolts = thresholdVolts(setup) - parasitics.thresholdReach;
+  const { dischargeOhms, dischargeLeakAmps, thresholdAmps, leakSiemens, output } = parasitics;
   // The threshold input is always on C; the trigger input too, unless it is a monostable's.
   const pinFarads = parasitics.inputFarads * (topology.oneShot ? 1 : 2);
 
@@ -28,7 +31,9 @@ export function driveOf({ topology, vcc }: Setup, parasitics: Parasitics): Drive
     shuntOhms,
     diode,
     farads: c + pinFarads,
-    leakAmps: thresholdAmps + leakAmps,
+    leakAmps,
+    senseAmps: thresholdAmps,
+    senseVolts,
     leakSiemens,
   });
 
@@ -42,8 +47,7 @@ export function driveOf({ topology, vcc }: Setup, parasitics: Parasitics): Drive
       const share = dischargeOhms / (upper + dischargeOhms);
       return path(c, vcc * share, upper * share + ohms, diode, shuntOhms, leakAmps);
     },
-    outputHigh: (c, ohms) =>
-      path(c, vcc - parasitics.outputDrop, parasitics.outputHighOhms + atLeastContact(ohms)),
-    outputLow: (c, ohms) => path(c, 0, parasitics.outputLowOhms + atLeastContact(ohms)),
+    outputHigh: (c, ohms) => path(c, vcc, atLeastContact(ohms), output?.high, output && OPEN_OHMS),
+    outputLow: (c, ohms) => path(c, 0, atLeastContact(ohms), output?.low, output && OPEN_OHMS),
   };
 }

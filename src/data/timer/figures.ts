@@ -18,11 +18,24 @@ export const FIGURE_QUANTITIES: Readonly<Record<keyof Figures, Quantity>> = {
   supplyDischarging: 'current',
   supplyAverage: 'current',
   outputAverage: 'voltage',
+  batteryLife: 'time',
+  outputHigh: 'voltage',
+  outputLow: 'voltage',
+  loadCurrent: 'current',
 };
 
 type FigureNames = readonly [main: keyof Figures, ...(keyof Figures)[]];
 
-const ONE_SHOT: FigureNames = ['high', 'tauCharge', 'tauDischarge', 'supplyDischarging', 'supplyAverage'];
+const ONE_SHOT: FigureNames = [
+  'high',
+  'tauCharge',
+  'tauDischarge',
+  'supplyDischarging',
+  'supplyAverage',
+  'batteryLife',
+  'outputHigh',
+  'outputLow',
+];
 const OSCILLATOR: FigureNames = [
   'frequency',
   'duty',
@@ -35,8 +48,13 @@ const OSCILLATOR: FigureNames = [
 const FILTERED: FigureNames = [...OSCILLATOR, 'outputAverage'];
 
 /** The figures that a circuit has, with the most wanted first. */
-export const figureNames = ({ oneShot, filtered }: Topology): FigureNames =>
-  oneShot ? ONE_SHOT : filtered ? FILTERED : OSCILLATOR;
+export function figureNames({ oneShot, filtered }: Topology, loaded = false): FigureNames {
+  const names = oneShot ? ONE_SHOT : filtered ? FILTERED : OSCILLATOR;
+  return loaded ? [...names, 'loadCurrent'] : names;
+}
+
+/** 1000 mAh. */
+const BATTERY_COULOMBS = 3600;
 
 /** With a diode the time constant changes along the curve; this is the one that C spends longest on. */
 const timeConstant = ({ arcs }: Phase): number => greatest(arcs, (arc) => arc.duration)!.tau;
@@ -46,13 +64,15 @@ export function figuresOf({ topology, chip, vcc, c }: Circuit, timing: Timing): 
   const times = timesOf(timing);
   const { high, low } = times;
   const quiescent = quiescentAmps(chip, vcc);
-  const supplyDischarging = quiescent + timing.dischargeAmps;
+  const { outputVolts, loadAmps } = timing;
+  const supplyDischarging = quiescent + timing.dischargeAmps + (loadAmps?.low ?? 0);
   const swing = timing.low.arcs[0]!.from - timing.high.arcs[0]!.from;
-  const supplyCharging = quiescent - chip.highOutputSavingA + (c * swing) / high;
+  const supplyCharging = quiescent - chip.highOutputSavingA + (c * swing) / high + (loadAmps?.high ?? 0);
   const duty = dutyPct(times);
   const share = duty / 100;
   const periodic = (figure: number): number | null => (topology.oneShot ? null : figure);
 
+  const average = periodic(share * supplyCharging + (1 - share) * supplyDischarging);
   return {
     frequency: periodic(1 / (high + low)),
     period: periodic(high + low),
@@ -63,8 +83,12 @@ export function figuresOf({ topology, chip, vcc, c }: Circuit, timing: Timing): 
     tauCharge: timeConstant(timing.high),
     tauDischarge: timeConstant(timing.low) || null,
     supplyDischarging,
-    supplyAverage: periodic(share * supplyCharging + (1 - share) * supplyDischarging) ?? supplyCharging,
-    outputAverage: periodic(share * timing.outputVolts),
+    supplyAverage: average ?? supplyCharging,
+    outputAverage: periodic(share * outputVolts.high + (1 - share) * outputVolts.low),
+    batteryLife: BATTERY_COULOMBS / (average ?? supplyDischarging),
+    outputHigh: outputVolts.high,
+    outputLow: outputVolts.low,
+    loadCurrent: loadAmps ? Math.max(loadAmps.high, loadAmps.low) : null,
   };
 }
 

@@ -38,7 +38,7 @@ export function formulaModel(setup: Setup): FormulaModel {
       high: phase(high, lower, vcc, tau),
       low: phase(low, upper, 0, discharge * parts.c),
       firstHigh: phase(tausToThreshold(0) * tau, 0, vcc, tau),
-      outputVolts: vcc,
+      outputVolts: { high: vcc, low: 0 },
       dischargeAmps: vcc / pullUp,
     };
   }

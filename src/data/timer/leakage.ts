@@ -16,10 +16,13 @@ function leastAmps(circuit: Circuit): number {
   return Math.min((vcc - thresholdVolts(circuit)) / charge, triggerVolts(circuit) / discharge);
 }
 
-/** How far the leakage of the chip and the diode moves the phase that it moves more. */
+/**
+ * How far the leakage of the chip and the diode may move a phase. The threshold current counts as steady here, as a
+ * margin: the datasheet allows eight times the typical figure.
+ */
 function leakageShift(circuit: Circuit): number {
-  const [leaky, tight] = [leakageAlone(circuit), NO_PARASITICS].map((parasitics) =>
-    realModel(circuit, parasitics).times(circuit),
+  const [leaky, tight] = [{ ...leakageAlone(circuit), thresholdReach: Infinity }, NO_PARASITICS].map(
+    (parasitics) => realModel(circuit, parasitics).times(circuit),
   );
   const shift = (phase: 'high' | 'low'): number => Math.abs(leaky![phase] / tight![phase] - 1) || 0;
   return Math.max(shift('high'), shift('low'));

@@ -8,3 +8,5 @@ export const triggerVolts = (setup: Setup): number => thresholdVolts(setup) / 2;
 
 export const controlTooLow = ({ chip, vctl }: Setup): boolean =>
   vctl !== undefined && vctl < (chip.minControlV ?? 0);
+
+export const LEVELS = ['high', 'low'] as const;

@@ -11,8 +11,10 @@ export const MAX_FARADS = 10e-3;
 export const NO_PARTS: Parts = { r1: 0, r2: 0, c: 0, pot: 0, wiper: 0.5, potOn: 'r1' };
 
 /** A resistor with the part of a series pot that is in use. */
-export const withPot = (parts: Parts, resistor: ResistorName): number =>
-  parts.potOn === resistor ? parts[resistor] + parts.wiper * parts.pot : parts[resistor];
+export function withPot(parts: Parts, resistor: ResistorName): number {
+  const fixed = resistor === 'r1' ? parts.r1 : parts.r2;
+  return parts.potOn === resistor ? fixed + parts.wiper * parts.pot : fixed;
+}
 
 export const PART_NAMES: readonly PartName[] = ['r1', 'r2', 'pot', 'c'];
 

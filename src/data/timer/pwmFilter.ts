@@ -1,5 +1,9 @@
+import { range } from 'd3-array';
+import type { Setup } from '../../types/circuit';
 import type { PwmFilter, Times } from '../../types/timer';
 import { standardValues } from '../values/series';
+import { outputLevel } from './output';
+import { dutyPct } from './times';
 
 const RIPPLE = 0.01;
 /** At 10 kΩ or more, even a CMOS output's own resistance hardly moves the average. */
@@ -14,4 +18,13 @@ export function pwmFilter({ high, low }: Times): PwmFilter | undefined {
   const farads = CAPACITORS.findLast((value) => value * PREFERRED_OHMS <= tau) ?? CAPACITORS[0]!;
   const ohms = RESISTORS.find((value) => value * farads >= tau);
   return ohms === undefined ? undefined : { ohms, farads, settling: ohms * farads * Math.log(1 / RIPPLE) };
+}
+
+/** The filter's resistor loads the output, which lowers a bipolar chip's high level. */
+export function filteredVolts(setup: Setup, times: Times, { ohms }: PwmFilter): number {
+  const share = dutyPct(times) / 100;
+  const driven = (volts: number): number =>
+    share * outputLevel(setup, 'high', ohms, volts) + (1 - share) * outputLevel(setup, 'low', ohms, volts);
+  // The output is at least as stiff as the filter, so each round at least halves the error.
+  return range(16).reduce(driven, 0);
 }

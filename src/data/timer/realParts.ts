@@ -1,10 +1,13 @@
 import type { Parts, Setup } from '../../types/circuit';
 import type { Parasitics } from '../../types/physics';
 import type { Arc, Stall, Times, Timing, TimingModel } from '../../types/timer';
+import { recordOf } from '../values/recordOf';
 import { integrate } from './chargePath';
-import { driveOf } from './drive';
-import { thresholdVolts, triggerVolts } from './levels';
+import { atLeastContact, driveOf } from './drive';
+import { LEVELS, thresholdVolts, triggerVolts } from './levels';
+import { loadAmpsAt, outputLevel } from './output';
 import { parasiticsOf } from './parasitics';
+import { capacitorVolts } from './timeline';
 
 interface Traced {
   readonly high: Arc[];
@@ -50,13 +53,28 @@ export function realModel(setup: Setup, parasitics: Parasitics = parasiticsOf(se
     if (high === Infinity && steady.high.length > 0) return { kind: 'stalled', reason: 'cannotCharge' };
     if ((oneShot ? high : low) === Infinity) return { kind: 'stalled', reason: 'cannotDischarge' };
 
-    const { pullUp = Infinity } = topology.ohms(parts);
+    const { pullUp = Infinity, charge } = topology.ohms(parts);
+    const phases = { high: { duration: high, arcs: steady.high }, low: { duration: low, arcs: steady.low } };
+    // An output that feeds C moves a little with it, and is taken halfway through each phase.
+    const outputVolts = recordOf(LEVELS, (level) =>
+      topology.fedFromOutput
+        ? outputLevel(
+            setup,
+            level,
+            atLeastContact(charge),
+            capacitorVolts(phases[level], phases[level].duration / 2),
+          )
+        : outputLevel(setup, level),
+    );
     return {
       kind: 'running',
-      high: { duration: high, arcs: steady.high },
-      low: { duration: low, arcs: steady.low },
+      ...phases,
       firstHigh: { duration: walk(parts, parts, first, 0).high, arcs: first.high },
-      outputVolts: vcc - parasitics.outputDrop,
+      outputVolts,
+      loadAmps:
+        setup.load === undefined
+          ? undefined
+          : recordOf(LEVELS, (level) => loadAmpsAt(setup, outputVolts[level])),
       dischargeAmps: vcc / (pullUp + parasitics.dischargeOhms),
     };
   }

@@ -19,14 +19,14 @@ interface ScopeOptions {
 function oscillating({ high, low, firstHigh, outputVolts }: Timing, fromPowerOn: boolean): Timeline {
   const lowInterval = { ...low, isHigh: false };
   return {
-    highVolts: outputVolts,
+    volts: outputVolts,
     opening: fromPowerOn ? [{ ...firstHigh, isHigh: true }, lowInterval] : [],
     cycle: [{ ...high, isHigh: true }, lowInterval],
   };
 }
 
 const triggered = ({ high, low, outputVolts }: Timing, spacing: number): Timeline => ({
-  highVolts: outputVolts,
+  volts: outputVolts,
   opening: [],
   cycle: [
     { ...high, isHigh: true },
@@ -47,7 +47,11 @@ function triggerOf(circuit: Circuit, pulses: number[]): { timeline: Timeline; sp
   });
   return {
     spacing,
-    timeline: { highVolts: vcc, opening: [], cycle: [level(false, width), level(true, spacing - width)] },
+    timeline: {
+      volts: { high: vcc, low: 0 },
+      opening: [],
+      cycle: [level(false, width), level(true, spacing - width)],
+    },
   };
 }
 
@@ -72,7 +76,7 @@ export function scopeOf(analysis: Analysis, options: ScopeOptions = {}): Scope |
     duration: PERIODS * period + longerStart,
     lead: { ...timelineOf(lead), answer },
     other: other && { ...timelineOf(other), answer: otherAnswer(answer) },
-    standsOut: Math.abs(departure?.pct ?? 0) > STANDS_OUT_PCT,
+    standsOut: circuit.load !== undefined || Math.abs(departure?.pct ?? 0) > STANDS_OUT_PCT,
     envelope: envelope && [timelineOf(envelope[0]), timelineOf(envelope[1])],
     trigger: trigger?.timeline,
   };

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import type { Interval, Timeline } from '../../types/scope';
-import type { Arc } from '../../types/timer';
+import type { Arc, Phase } from '../../types/timer';
 
 export interface PlacedInterval {
   readonly start: number;
@@ -29,7 +29,7 @@ export function intervalsBetween(timeline: Timeline, from: number, to: number): 
   return placed;
 }
 
-export function capacitorVolts(interval: Interval, sinceStart: number): number {
+export function capacitorVolts(interval: Phase, sinceStart: number): number {
   let elapsed = sinceStart;
   let index = 0;
   while (index < interval.arcs.length - 1 && elapsed > interval.arcs[index]!.duration)
@@ -40,7 +40,7 @@ export function capacitorVolts(interval: Interval, sinceStart: number): number {
 export function voltsAt(timeline: Timeline, time: number): { output: number; capacitor: number } {
   const { start, interval } = intervalsBetween(timeline, time, time).at(-1)!;
   return {
-    output: interval.isHigh ? timeline.highVolts : 0,
+    output: timeline.volts[interval.isHigh ? 'high' : 'low'],
     capacitor: capacitorVolts(interval, time - start),
   };
 }

@@ -1,10 +1,12 @@
 import { greatest } from 'd3-array';
 import type { Circuit, Setup } from '../../types/circuit';
 import type { Stall, Times, TimingModel, Warning } from '../../types/timer';
-import { peakPinAmps, USUAL_WATTS, wattsIn } from './dissipation';
+import { pinStress, USUAL_WATTS, wattsIn } from './dissipation';
 import { formulaTimes } from './formula';
 import { leakageWarnings } from './leakage';
 import { controlTooLow, thresholdVolts } from './levels';
+import { loadWarning } from './loadWarning';
+import { outputLevel } from './output';
 import { asBuilt, fittedParts, MIN_USUAL_OHMS, potEnds } from './parts';
 import { realModel } from './realParts';
 import { cycleTime } from './times';
@@ -14,6 +16,7 @@ const ORDER: readonly Warning['code'][] = [
   'stalls',
   'control-range',
   'power',
+  'load',
   'trigger-held',
   'too-fast',
   'headroom',
@@ -37,7 +40,7 @@ function heatWarning(circuit: Circuit, stall?: Stall): Warning | false {
 }
 
 function pinWarning(circuit: Circuit): Warning | false {
-  const [actual, limit] = [peakPinAmps(circuit), circuit.chip.maxPinA];
+  const { actual, limit } = pinStress(circuit);
   return actual > limit && { code: 'power', actual, limit };
 }
 
@@ -58,9 +61,11 @@ function controlWarning(setup: Setup): Warning | false {
 
 function headroomWarning(setup: Setup): Warning | false {
   const { topology, chip, vcc } = setup;
-  const volts = vcc - chip.outputDropV - thresholdVolts(setup);
-  const narrow = topology.fedFromOutput === true && chip.outputDropV > 0 && volts < MIN_HEADROOM_VOLTS;
-  return narrow && { code: 'headroom' };
+  if (!topology.fedFromOutput) return false;
+  const room = vcc - thresholdVolts(setup);
+  const drop = Math.max(chip.outputDropV, vcc - outputLevel(setup, 'high'));
+  // At a low supply there is little room to begin with, which alone does no harm.
+  return room - drop < MIN_HEADROOM_VOLTS && drop > room / 4 && { code: 'headroom', drop };
 }
 
 function triggerWarning(circuit: Circuit): Warning | false {
@@ -94,19 +99,20 @@ function warningsAt(
 
 /** One warning of each kind that holds anywhere on a pot's travel. Without `real`, stalls are not looked for. */
 export function warningsOf(circuit: Circuit, real?: TimingModel): Warning[] {
-  const small = circuit.topology.resistors.find(
-    (part) => circuit[part] > 0 && circuit[part] < MIN_USUAL_OHMS,
-  );
+  const { resistors, ownPot } = circuit.topology;
+  const small = resistors.find((part) => circuit[part] < MIN_USUAL_OHMS && !ownPot?.optional.includes(part));
   const found = [
     ...[circuit, ...potEnds(circuit)].flatMap((at, index) => warningsAt(at, real, index > 0)),
     controlWarning(circuit),
     headroomWarning(circuit),
+    loadWarning(circuit),
     small !== undefined && ({ code: 'low-resistance', part: small } as const),
   ].filter((warning) => warning !== false);
+  if (found.length < 2) return found;
   return found
     .filter(({ code }, index) => found.findIndex((other) => other.code === code) === index)
     .sort((a, b) => ORDER.indexOf(a.code) - ORDER.indexOf(b.code));
 }
 
 /** No timing part can clear these. */
-export const STANDING_WARNINGS: readonly Warning['code'][] = ['control-range', 'headroom'];
+export const STANDING_WARNINGS: readonly Warning['code'][] = ['control-range', 'headroom', 'load'];

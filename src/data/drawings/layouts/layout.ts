@@ -17,18 +17,23 @@ export interface Place {
   readonly to: Point;
   /** Where a pot's wiper is wired. */
   readonly wiper?: Point;
-  readonly label: 'left' | 'right' | 'above';
+  readonly label: 'left' | 'right' | 'above' | 'inline';
 }
 
 export type Places = Readonly<Partial<Record<Ref, Place>>>;
 
 /** Where things go. Wires join only where one has a point on the other. */
 export interface Layout {
+  readonly height: number;
   /** The outer end of each pin. */
   readonly pins: Readonly<Record<PinName, Point>>;
   readonly parts: Places;
   readonly wires: readonly (readonly Point[])[];
   readonly grounds: readonly Point[];
+  /** Supply symbols besides the rail's. */
+  readonly supplies: readonly Point[];
+  /** Places that the name IN joins, where a wire would have to cross others. */
+  readonly links: readonly Point[];
   readonly ports: Readonly<Partial<Record<Net, Point>>>;
 }
 
@@ -43,18 +48,27 @@ export const wire = (...coordinates: number[]): Point[] =>
   coordinates.flatMap((x, index): Point[] => (index % 2 === 0 ? [[x, coordinates[index + 1]!]] : []));
 
 /** A timing resistor in a column, sharing it with its series pot if it has one. */
-export function legAt(circuit: Circuit, name: ResistorName, x: number, top: number, bottom: number): Places {
+export function legAt(
+  circuit: Circuit,
+  name: ResistorName,
+  x: number,
+  top: number,
+  bottom: number,
+  label: Place['label'] = 'left',
+): Places {
   const ref = refOf(name, circuit.topology);
-  if (circuit.pot === 0 || circuit.potOn !== name) return { [ref]: upright(x, top, bottom, 'left') };
+  if (circuit.pot === 0 || circuit.potOn !== name) return { [ref]: upright(x, top, bottom, label) };
   const middle = circuit[name] > 0 ? (top + bottom) / 2 : top;
   return {
-    [ref]: upright(x, top, middle, 'left'),
-    P: { ...upright(x, middle, bottom, 'left'), wiper: [x, bottom] },
+    [ref]: upright(x, top, middle, label),
+    P: { ...upright(x, middle, bottom, label), wiper: [x, bottom] },
   };
 }
 
 export const SUPPLY: Point = [240, RAIL];
-const [OUTER, RESET] = [304, 204];
+const [OUTER, PORTS, RESET] = [304, 296, 204];
+/** A row under the sheet, for the load and a button. */
+export const STRIP = 252;
 export const OUT_PIN: Point = [RIGHT_PINS, UPPER];
 
 /** A circuit's own side of the sheet. Its rail starts at `railFrom`, and C stands at `capacitorAt`. */
@@ -64,8 +78,30 @@ interface Side extends Partial<Omit<Layout, 'pins' | 'grounds'>> {
   readonly capacitorAt: number;
 }
 
-/** Adds what every circuit has: the chip, its supply, C, and the control pin. */
-export function around({ vctl }: Circuit, side: Side): Layout {
+/** The load lies under the sheet, at the end of a wire down the output's side. */
+function loadAt(
+  { load, loadTo, led }: Circuit,
+  [outX]: Point,
+): Pick<Layout, 'height' | 'parts' | 'wires' | 'grounds' | 'supplies'> {
+  if (load === undefined) return { height: GRID.height, parts: {}, wires: [], grounds: [], supplies: [] };
+  const at = (inset: number): Point => [outX < CHIP_BODY.left ? inset : GRID.width - inset, STRIP];
+  const [corner, middle, end] = [at(4), at(led ? 86 : 158), at(158)];
+  const toSupply = loadTo === 'supply';
+  const foot: Point = [end[0], STRIP + 5];
+  return {
+    height: STRIP + 18,
+    parts: {
+      RL: { from: corner, to: middle, label: 'inline' },
+      D3: { from: toSupply ? end : middle, to: toSupply ? middle : end, label: 'inline' },
+    },
+    wires: [wire(outX, UPPER, corner[0], UPPER, ...corner), ...(toSupply ? [] : [[end, foot]])],
+    grounds: toSupply ? [] : [foot],
+    supplies: toSupply ? [end] : [],
+  };
+}
+
+/** Adds what every circuit has: the chip, its supply, C, the control pin and any load. */
+export function around(circuit: Circuit, side: Side): Layout {
   const { top, bottom } = CHIP_BODY;
   const { railFrom = RESET, capacitorAt } = side;
   const pins: Layout['pins'] = {
@@ -79,26 +115,38 @@ export function around({ vctl }: Circuit, side: Side): Layout {
     GND: [SUPPLY[0] - 4, bottom + 8],
     ...side.pins,
   };
-  const driven = vctl !== undefined;
+  const driven = circuit.vctl !== undefined;
+  const load = loadAt(circuit, side.ports?.out ?? [PORTS, UPPER]);
   return {
+    height: Math.max(side.height ?? 0, load.height),
+    supplies: [...(side.supplies ?? []), ...load.supplies],
+    links: side.links ?? [],
     pins,
     parts: {
+      ...load.parts,
       C: upright(capacitorAt, LOWER, FLOOR, 'left'),
       C2: upright(OUTER, RAIL, 50, 'left'),
-      C3: upright(OUTER, 182, FLOOR, 'left'),
+      C3: upright(PORTS, 182, FLOOR, 'left'),
       ...side.parts,
     },
     wires: [
       wire(railFrom, RAIL, OUTER, RAIL),
       wire(RESET, RAIL, ...pins.RESET),
       wire(...SUPPLY, ...pins.VCC),
-      wire(...pins.CONT, OUTER, pins.CONT[1], OUTER, 182),
+      wire(...pins.CONT, PORTS, pins.CONT[1], PORTS, 182),
       wire(...pins.GND, pins.GND[0], FLOOR),
       wire(LEFT_PINS, LOWER, capacitorAt, LOWER),
-      ...(side.ports?.out ? [] : [wire(...OUT_PIN, OUTER, UPPER)]),
+      ...(side.ports?.out ? [] : [wire(...OUT_PIN, PORTS, UPPER)]),
       ...(side.wires ?? []),
+      ...load.wires,
     ],
-    grounds: [[capacitorAt, FLOOR], [pins.GND[0], FLOOR], [OUTER, 50], ...(driven ? [] : wire(OUTER, FLOOR))],
-    ports: { out: [OUTER, UPPER], ctl: [OUTER, 182], ...side.ports },
+    grounds: [
+      [capacitorAt, FLOOR],
+      [pins.GND[0], FLOOR],
+      [OUTER, 50],
+      ...(driven ? [] : wire(PORTS, FLOOR)),
+      ...load.grounds,
+    ],
+    ports: { out: [PORTS, UPPER], ctl: [PORTS, 182], ...side.ports },
   };
 }

@@ -1,4 +1,5 @@
 import type { Circuit, CircuitId } from '../../../types/circuit';
+import type { Point } from '../../../types/drawing';
 import {
   around,
   type Layout,
@@ -9,6 +10,7 @@ import {
   OUT_PIN,
   type Places,
   RAIL,
+  STRIP,
   UPPER,
   upright,
   wire,
@@ -31,21 +33,30 @@ const twoResistors = (circuit: Circuit, extra: Places = {}): Layout =>
     wires: [wire(LEFT_PINS, UPPER, COLUMN, UPPER), toCapacitor(COLUMN)],
   });
 
+type Trigger = Pick<Layout, 'parts' | 'wires'> &
+  Partial<Pick<Layout, 'ports' | 'links' | 'supplies' | 'height'>>;
+
 /** The trigger pin is uppermost, so that its pull-up reaches the supply without a crossing. */
-function oneShot(
-  circuit: Circuit,
-  column: number,
-  trigger: Pick<Layout, 'parts' | 'wires' | 'ports'>,
-): Layout {
+function oneShot(circuit: Circuit, column: number, trigger: Trigger): Layout {
   return around(circuit, {
+    ...trigger,
     railFrom: column,
     capacitorAt: column,
     pins: { TRIG: [LEFT_PINS, UPPER], DISCH: [LEFT_PINS, MIDDLE], THRES: [LEFT_PINS, LOWER] },
     parts: { ...legAt(circuit, 'r1', column, RAIL, MIDDLE), ...trigger.parts },
     wires: [toCapacitor(column), ...trigger.wires],
-    ports: trigger.ports,
   });
 }
+
+const IN: Point = [118, 124];
+const COUPLING: Trigger = {
+  parts: {
+    D1: upright(88, 62, RAIL, 'right'),
+    R3: upright(152, RAIL, 62, 'right'),
+    C4: upright(IN[0], UPPER, IN[1], 'right'),
+  },
+  wires: [wire(LEFT_PINS, UPPER, 88, UPPER, 88, 62), wire(152, 62, 152, UPPER)],
+};
 
 export const LAYOUTS: Readonly<Record<CircuitId, (circuit: Circuit) => Layout>> = {
   classic: twoResistors,
@@ -68,16 +79,41 @@ export const LAYOUTS: Readonly<Record<CircuitId, (circuit: Circuit) => Layout>> 
       ports: { trig: [124, 112] },
     }),
 
-  edge: (circuit) =>
-    oneShot(circuit, 66, {
+  edge: (circuit) => oneShot(circuit, 66, { ...COUPLING, ports: { in: IN } }),
+  button(circuit) {
+    const [left, middle, right, foot] = [14, 92, 124, STRIP + 34];
+    const layout = oneShot(circuit, 66, {
+      height: foot + 10,
       parts: {
-        D1: upright(88, 62, RAIL, 'right'),
-        R3: upright(152, RAIL, 62, 'right'),
-        C4: upright(118, UPPER, 124, 'right'),
+        ...COUPLING.parts,
+        R4: { from: [left + 16, STRIP], to: [middle, STRIP], label: 'inline' },
+        C5: upright(middle, STRIP, foot, 'left'),
+        S1: upright(right, STRIP, foot, 'right'),
       },
-      wires: [wire(LEFT_PINS, UPPER, 88, UPPER, 88, 62), wire(152, 62, 152, UPPER)],
-      ports: { in: [118, 124] },
-    }),
+      wires: [
+        ...COUPLING.wires,
+        wire(left, STRIP, left + 16, STRIP),
+        wire(middle, STRIP, right, STRIP, right, STRIP - 12),
+      ],
+      supplies: [[left, STRIP]],
+      links: [IN, [right, STRIP - 12]],
+    });
+    return { ...layout, grounds: [...layout.grounds, [middle, foot], [right, foot]] };
+  },
+  twin(circuit) {
+    const [left, right] = [66, 116];
+    return around(circuit, {
+      railFrom: right,
+      capacitorAt: left,
+      parts: {
+        ...legAt(circuit, 'r1', right, RAIL, UPPER, 'right'),
+        ...legAt(circuit, 'r2', left, UPPER, MIDDLE),
+        D1: upright(right, UPPER, MIDDLE, 'right'),
+        D2: { from: [left, UPPER], to: [96, UPPER], label: 'above' },
+      },
+      wires: [wire(LEFT_PINS, UPPER, 96, UPPER), toCapacitor(left)],
+    });
+  },
 
   dimmer(circuit) {
     const [left, middle, right, pot, between] = [58, 84, 110, 150, 116];

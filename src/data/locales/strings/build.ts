@@ -8,6 +8,7 @@ export const en = {
     control: 'Drive Vctl from a low-impedance source.',
     decoupling: 'Mount C2 close to the supply pins.',
     pot: 'P’s wiper is tied to its far end. At 0 % it adds nothing.',
+    led: 'D3’s longer lead is its anode, where the symbol is wide.',
   },
   export: {
     bom: 'Bill of materials',
@@ -43,6 +44,13 @@ export const en = {
     clamp: 'Clamp diode',
     coupling: 'Trigger coupling capacitor',
     lowLeakage: 'low leakage',
+    button: 'Push button',
+    normallyOpen: 'Normally open',
+    buttonPullUp: 'Button pull-up resistor',
+    debounce: 'Debounce capacitor',
+    led: 'Indicator',
+    ledResistor: 'LED resistor',
+    load: 'Load',
     kind: {
       ceramic: 'ceramic',
       c0g: 'C0G ceramic',
@@ -62,6 +70,7 @@ export const es: Translated<typeof en> = {
     control: 'Aplica Vctl desde una fuente de baja impedancia.',
     decoupling: 'Monta C2 junto a los pines de alimentación.',
     pot: 'El cursor de P va unido a su otro extremo. Al 0 % no añade nada.',
+    led: 'La patilla larga de D3 es su ánodo, el lado ancho del símbolo.',
   },
   export: {
     bom: 'Lista de materiales',
@@ -97,6 +106,13 @@ export const es: Translated<typeof en> = {
     clamp: 'Diodo de recorte',
     coupling: 'Condensador de acoplo del disparo',
     lowLeakage: 'de baja fuga',
+    button: 'Pulsador',
+    normallyOpen: 'Normalmente abierto',
+    buttonPullUp: 'Resistencia de pull-up del pulsador',
+    debounce: 'Condensador antirrebote',
+    led: 'Indicador',
+    ledResistor: 'Resistencia del LED',
+    load: 'Carga',
     kind: {
       ceramic: 'cerámico',
       c0g: 'cerámico C0G',

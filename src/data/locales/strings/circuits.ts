@@ -38,10 +38,19 @@ export const en = {
       name: 'Edge',
       title: 'Edge monostable',
       about: 'The same pulse, however long the trigger is held.',
-      note: 'Take IN from Vcc to ground to start the pulse. A push button needs its own 10 kΩ from IN to Vcc.',
+      note: 'Take IN from Vcc to ground to start the pulse. For a push button, use the Button circuit.',
       formula: 'T = ln 3 · R · C',
       guide:
         'C4 passes only the trigger’s falling edge, and R3 pulls TRIG up again long before the pulse ends. D1 clamps the spike as the trigger is released.',
+    },
+    button: {
+      name: 'Button',
+      title: 'Button monostable',
+      about: 'One pulse for each press, however long or bouncy.',
+      note: 'Join the two points marked IN. Each press of S1 gives one pulse.',
+      formula: 'T = ln 3 · R · C',
+      guide:
+        'S1 empties C5 at once, and that edge starts the pulse. After a release, R4 refills C5 so slowly that a bounce makes no second edge.',
     },
     diode: {
       name: 'Diode',
@@ -50,6 +59,15 @@ export const en = {
       note: 'The band on D1 points to C.',
       formula: 'tHigh = ln 2 · R1 · C\ntLow = ln 2 · R2 · C',
       guide: 'A diode carries the charging current past R2, so any duty can be set.',
+    },
+    twin: {
+      name: '2 diodes',
+      title: 'Two-diode PWM',
+      about: 'One diode for each phase, with fixed resistors.',
+      note: 'The band on D1 points to C, and the band on D2 to DISCH.',
+      formula: 'tHigh = ln 2 · R1 · C\ntLow = ln 2 · R2 · C',
+      guide:
+        'C charges through R1 and D1, and discharges through R2 and D2. Both phases lose a diode’s drop, so the duty stays near the formula’s.',
     },
     dimmer: {
       name: 'Dimmer',
@@ -97,10 +115,19 @@ export const es: Translated<typeof en> = {
       name: 'Flanco',
       title: 'Monoestable por flanco',
       about: 'El mismo pulso, dure lo que dure el disparo.',
-      note: 'Lleva IN de Vcc a masa para iniciar el pulso. Un pulsador necesita su propia resistencia de 10 kΩ entre IN y Vcc.',
+      note: 'Lleva IN de Vcc a masa para iniciar el pulso. Para un pulsador, usa el circuito Pulsador.',
       formula: 'T = ln 3 · R · C',
       guide:
         'C4 solo deja pasar el flanco de bajada del disparo, y R3 vuelve a subir TRIG mucho antes de que acabe el pulso. D1 recorta el pico que aparece al soltar el disparo.',
+    },
+    button: {
+      name: 'Pulsador',
+      title: 'Monoestable con pulsador',
+      about: 'Un pulso por pulsación, por larga que sea o mucho que rebote.',
+      note: 'Une los dos puntos marcados IN. Cada pulsación de S1 da un pulso.',
+      formula: 'T = ln 3 · R · C',
+      guide:
+        'S1 vacía C5 de golpe y ese flanco inicia el pulso. Al soltarlo, R4 recarga C5 tan despacio que un rebote no crea otro flanco.',
     },
     diode: {
       name: 'Diodo',
@@ -110,6 +137,15 @@ export const es: Translated<typeof en> = {
       formula: 'tAlto = ln 2 · R1 · C\ntBajo = ln 2 · R2 · C',
       guide:
         'Un diodo desvía de R2 la corriente de carga, así que se puede fijar cualquier ciclo de trabajo.',
+    },
+    twin: {
+      name: '2 diodos',
+      title: 'PWM con dos diodos',
+      about: 'Un diodo por fase, con resistencias fijas.',
+      note: 'La franja de D1 apunta hacia C, y la de D2 hacia DISCH.',
+      formula: 'tAlto = ln 2 · R1 · C\ntBajo = ln 2 · R2 · C',
+      guide:
+        'C se carga por R1 y D1, y se descarga por R2 y D2. Ambas fases pierden la caída de un diodo, así que el ciclo queda cerca del de la fórmula.',
     },
     dimmer: {
       name: 'Atenuador',

@@ -41,6 +41,9 @@ export const en = {
     dual: 'Dual bipolar',
     limits: '{{min}} to {{max}} · up to {{frequency}}',
     half: 'Half of the NE556',
+    tooLow: 'Needs at least {{limit}}',
+    tooHigh: 'Takes at most {{limit}}',
+    hint: 'With real parts: what each gives, what it draws, and its life on 1000 mAh.',
   },
   series: { label: 'Resistor series', none: 'None' },
   dielectric: {
@@ -108,6 +111,9 @@ export const es: Translated<typeof en> = {
     dual: 'Bipolar doble',
     limits: 'De {{min}} a {{max}} · hasta {{frequency}}',
     half: 'Mitad del NE556',
+    tooLow: 'Necesita al menos {{limit}}',
+    tooHigh: 'Admite como mucho {{limit}}',
+    hint: 'Con piezas reales: lo que da cada uno, su consumo y su duración con 1000 mAh.',
   },
   series: { label: 'Serie de resistencias', none: 'Ninguna' },
   dielectric: {

@@ -13,23 +13,28 @@ export const en = {
     supplyDischarging: 'Supply current, discharging',
     supplyAverage: 'Supply current, average',
     outputAverage: 'Average output',
+    batteryLife: 'Life on 1000 mAh',
+    outputHigh: 'Output, high',
+    outputLow: 'Output, low',
+    loadCurrent: 'Load current',
   },
   monoFigure: {
     high: 'Pulse length',
     supplyDischarging: 'Supply current, idle',
     supplyAverage: 'Supply current, in the pulse',
+    batteryLife: 'Life on 1000 mAh, idle',
   },
   designer: {
     invalid: 'Fix {{field}} to see results',
     incomplete: 'Enter {{field}} to see results',
     needed: 'The Designer has a value that is missing or out of range. Fix it first.',
     filterTitle: 'Low-pass filter',
-    filter: '{{r}} and {{c}} hold ripple to 1 % of the swing, and settle in {{settling}}.',
+    filter: '{{r}} and {{c}} hold ripple to 1 % of the swing, and settle at {{average}} in {{settling}}.',
     noFilter: 'This signal is too slow to smooth with an RC filter. Raise its frequency.',
     optimise: 'Find parts for this signal',
     circuit: 'Circuit',
     chooseCircuit: 'Circuit: {{circuit}}. Change',
-    more: 'Pot, control voltage and more',
+    more: 'LED, pot and more',
     potAt: 'P at {{pct}} %',
     potOn: 'In series with',
     useCure: 'Use the {{circuit}} circuit',
@@ -41,6 +46,8 @@ export const en = {
     showSchematic: 'Show the schematic',
     edit: 'Edit {{field}}',
     fixTolerance: 'Fix C’s tolerance',
+    moreWithoutPot: 'LED, control voltage and more',
+    chipsThatRun: 'These run at {{vcc}}',
     short: {
       duty: 'Duty',
       high: 'High',
@@ -48,12 +55,12 @@ export const en = {
       pulse: 'Pulse',
       frequency: 'Freq.',
     },
-    moreWithoutPot: 'Control voltage and more',
     inUse: 'In use: {{parts}}',
   },
   verdict: {
     neverOscillates: 'Will not oscillate',
     neverTimesOut: 'Will not time out',
+    leaks: 'C’s leakage may make it far longer, or stop it',
     frequency: {
       up: '{{change}} faster',
       down: '{{change}} slower',
@@ -98,6 +105,7 @@ export const en = {
     'control-range': 'Control voltage out of range',
     headroom: 'The output barely reaches the threshold',
     'trigger-held': 'The trigger holds the output',
+    load: 'Check the load',
   },
   warning: {
     lowResistance:
@@ -105,8 +113,10 @@ export const en = {
     resistor:
       '{{r}} averages {{actual}}, and a common resistor takes {{limit}}. Raise {{r}} or lower the supply.',
     pin: '{{pin}} carries {{actual}}, and the {{chip}} allows {{limit}}. Use larger resistors and a smaller C.',
-    frequency: 'This is over the {{chip}}’s limit of {{limit}}. Raise R or C, or choose a faster chip.',
-    pulse: 'The {{chip}}’s shortest pulse is {{limit}}. Raise R or C, or choose a faster chip.',
+    frequency:
+      'The formula’s frequency is over the {{chip}}’s limit of {{limit}}. Raise R or C, or choose a faster chip.',
+    pulse:
+      'The formula’s pulse is under the {{chip}}’s shortest, {{limit}}. Raise R or C, or choose a faster chip.',
     capacitorLeakage:
       'C may leak {{leakage}}, against a timing current of only {{least}}. Use a film or low-leakage capacitor, or a faster astable with a counter.',
     cannotCharge:
@@ -115,9 +125,14 @@ export const en = {
     chipResistance:
       'The charging resistance is over the {{chip}}’s limit of {{limit}} at this supply. Lower it and raise C, or choose a CMOS chip.',
     bipolarLeakage:
-      'Leakage moves the timing by over 3 %, and differs from chip to chip. Lower the resistors and raise C, or choose a CMOS chip.',
+      'Leakage may move the timing by over 3 %, and differs from chip to chip. Lower the resistors and raise C, or choose a CMOS chip.',
     cmosLeakage:
-      'Leakage moves the timing by over 3 %, and differs from part to part. Lower the resistors and raise C.',
+      'Leakage may move the timing by over 3 %, and differs from part to part. Lower the resistors and raise C.',
+    potAlone: 'P falls to 0 Ω at one end. Fit at least 1 kΩ as {{r}}.',
+    loadedHeadroom:
+      'With this load the {{chip}}’s output stops {{drop}} under the supply, so C charges slowly and the duty is far over 50 %. Use a CMOS chip, with the load to the supply.',
+    outputLoaded:
+      'With this load the output cannot take C past its levels. Lighten the load, or use the Classic circuit.',
     control: {
       low: 'The {{chip}} cannot sense a level under {{limit}}. Raise the control voltage, or choose a CMOS chip.',
       high: 'The {{chip}} allows up to {{limit}} on its control pin at this supply. Lower the control voltage.',
@@ -156,6 +171,35 @@ export const en = {
     band: 'Worst case: {{min}} to {{max}}',
     cursors: 'Cursor to move',
   },
+  loadWarning: {
+    chip: 'The load takes {{actual}}, and the {{chip}} allows {{limit}} this way.',
+    led: 'The LED gets {{actual}}, and is rated for {{limit}}.',
+    resistor: 'RL takes {{actual}}, and a common resistor {{limit}}.',
+    dim: 'The LED gets under {{limit}}, and will hardly light.',
+    weak: 'The {{chip}} can give this load only {{actual}} of the {{limit}}.',
+    changeResistor: 'Change RL to {{ohms}}.',
+    addResistor: 'Drive it through a transistor, or add a resistor to make at least {{ohms}}.',
+    raiseSupply: 'Raise the supply, or use an LED that needs less: red needs the least.',
+  },
+  load: {
+    label: 'Load on the output',
+    none: 'None',
+    led: 'LED',
+    resistor: 'Resistance',
+    to: 'Goes',
+    ground: 'To ground',
+    supply: 'To supply',
+    colour: 'Colour',
+    red: 'Red',
+    green: 'Green',
+    white: 'White',
+    redLed: 'Red LED',
+    greenLed: 'Green LED',
+    whiteLed: 'White LED',
+    ledResistor: 'RL, the LED’s resistor',
+    resistance: 'RL, the load’s resistance',
+    coil: 'A relay or other coil needs a diode across it, with its band on the positive side.',
+  },
 } as const;
 
 export const es: Translated<typeof en> = {
@@ -171,23 +215,29 @@ export const es: Translated<typeof en> = {
     supplyDischarging: 'Consumo en descarga',
     supplyAverage: 'Consumo medio',
     outputAverage: 'Salida media',
+    batteryLife: 'Duración con 1000 mAh',
+    outputHigh: 'Salida en alto',
+    outputLow: 'Salida en bajo',
+    loadCurrent: 'Corriente en la carga',
   },
   monoFigure: {
     high: 'Duración del pulso',
     supplyDischarging: 'Consumo en reposo',
     supplyAverage: 'Consumo en el pulso',
+    batteryLife: 'Duración con 1000 mAh, en reposo',
   },
   designer: {
     invalid: 'Corrige {{field}} para ver los resultados',
     incomplete: 'Escribe {{field}} para ver los resultados',
     needed: 'En el Diseñador falta un valor o hay uno fuera de rango. Corrígelo primero.',
     filterTitle: 'Filtro de paso bajo',
-    filter: '{{r}} y {{c}} limitan el rizado al 1 % de la excursión y se estabilizan en {{settling}}.',
+    filter:
+      '{{r}} y {{c}} limitan el rizado al 1 % de la excursión y se estabilizan en {{average}} tras {{settling}}.',
     noFilter: 'Esta señal es demasiado lenta para alisarla con un filtro RC. Sube su frecuencia.',
     optimise: 'Buscar piezas para esta señal',
     circuit: 'Circuito',
     chooseCircuit: 'Circuito: {{circuit}}. Cambiar',
-    more: 'Potenciómetro, control y más',
+    more: 'LED, potenciómetro y más',
     potAt: 'P al {{pct}} %',
     potOn: 'En serie con',
     useCure: 'Usar el circuito {{circuit}}',
@@ -199,6 +249,8 @@ export const es: Translated<typeof en> = {
     showSchematic: 'Ver el esquema',
     edit: 'Editar {{field}}',
     fixTolerance: 'Corrige la tolerancia de C',
+    moreWithoutPot: 'LED, tensión de control y más',
+    chipsThatRun: 'Estos funcionan con {{vcc}}',
     short: {
       duty: 'Ciclo',
       high: 'Alto',
@@ -206,12 +258,12 @@ export const es: Translated<typeof en> = {
       pulse: 'Pulso',
       frequency: 'Frec.',
     },
-    moreWithoutPot: 'Tensión de control y más',
     inUse: 'En uso: {{parts}}',
   },
   verdict: {
     neverOscillates: 'No oscilará',
     neverTimesOut: 'No temporizará',
+    leaks: 'La fuga de C puede alargarlo mucho o detenerlo',
     frequency: {
       up: '{{change}} más rápido',
       down: '{{change}} más lento',
@@ -256,6 +308,7 @@ export const es: Translated<typeof en> = {
     'control-range': 'Tensión de control fuera de rango',
     headroom: 'La salida apenas llega al umbral',
     'trigger-held': 'El disparo retiene la salida',
+    load: 'Revisa la carga',
   },
   warning: {
     lowResistance:
@@ -263,8 +316,10 @@ export const es: Translated<typeof en> = {
     resistor:
       '{{r}} disipa {{actual}} de media y una resistencia común admite {{limit}}. Sube {{r}} o baja la alimentación.',
     pin: 'Por {{pin}} pasan {{actual}} y el {{chip}} admite {{limit}}. Usa resistencias mayores y un C menor.',
-    frequency: 'Supera el límite de {{limit}} del {{chip}}. Sube R o C, o elige un chip más rápido.',
-    pulse: 'El pulso más corto del {{chip}} es de {{limit}}. Sube R o C, o elige un chip más rápido.',
+    frequency:
+      'La frecuencia de la fórmula supera el límite de {{limit}} del {{chip}}. Sube R o C, o elige un chip más rápido.',
+    pulse:
+      'El pulso de la fórmula es menor que el mínimo del {{chip}}, {{limit}}. Sube R o C, o elige un chip más rápido.',
     capacitorLeakage:
       'C puede tener {{leakage}} de fuga frente a solo {{least}} de corriente útil. Usa uno de película o de baja fuga, o un astable más rápido con un contador.',
     cannotCharge:
@@ -273,9 +328,14 @@ export const es: Translated<typeof en> = {
     chipResistance:
       'La resistencia de carga supera el límite de {{limit}} del {{chip}} con esta alimentación. Bájala y sube C, o elige un chip CMOS.',
     bipolarLeakage:
-      'Las fugas cambian los tiempos más de un 3 % y varían de un chip a otro. Baja las resistencias y sube C, o elige un chip CMOS.',
+      'Las fugas pueden cambiar los tiempos más de un 3 % y varían de un chip a otro. Baja las resistencias y sube C, o elige un chip CMOS.',
     cmosLeakage:
-      'Las fugas cambian los tiempos más de un 3 % y varían de una pieza a otra. Baja las resistencias y sube C.',
+      'Las fugas pueden cambiar los tiempos más de un 3 % y varían de una pieza a otra. Baja las resistencias y sube C.',
+    potAlone: 'P baja a 0 Ω en un extremo. Pon al menos 1 kΩ como {{r}}.',
+    loadedHeadroom:
+      'Con esta carga, la salida del {{chip}} se queda {{drop}} por debajo de la alimentación: C se carga despacio y el ciclo supera con mucho el 50 %. Usa un chip CMOS, con la carga a la alimentación.',
+    outputLoaded:
+      'Con esta carga, la salida no lleva C hasta sus niveles. Aligera la carga o usa el circuito Clásico.',
     control: {
       low: 'El {{chip}} no detecta un nivel por debajo de {{limit}}. Sube la tensión de control o elige un chip CMOS.',
       high: 'El {{chip}} admite hasta {{limit}} en su pin de control con esta alimentación. Baja la tensión de control.',
@@ -313,5 +373,34 @@ export const es: Translated<typeof en> = {
     stalledCorners: 'Algunas unidades extremas se detienen y no se dibujan.',
     band: 'Peor caso: de {{min}} a {{max}}',
     cursors: 'Cursor que se mueve',
+  },
+  loadWarning: {
+    chip: 'La carga consume {{actual}} y el {{chip}} admite {{limit}} en este sentido.',
+    led: 'El LED recibe {{actual}} y admite {{limit}}.',
+    resistor: 'RL disipa {{actual}} y una resistencia común admite {{limit}}.',
+    dim: 'El LED recibe menos de {{limit}} y apenas se encenderá.',
+    weak: 'El {{chip}} solo puede dar a esta carga {{actual}} de los {{limit}}.',
+    changeResistor: 'Cambia RL a {{ohms}}.',
+    addResistor: 'Gobiérnala con un transistor o añade una resistencia hasta sumar al menos {{ohms}}.',
+    raiseSupply: 'Sube la alimentación o usa un LED que necesite menos: el rojo es el que menos pide.',
+  },
+  load: {
+    label: 'Carga en la salida',
+    none: 'Ninguna',
+    led: 'LED',
+    resistor: 'Resistencia',
+    to: 'Va',
+    ground: 'A masa',
+    supply: 'A positivo',
+    colour: 'Color',
+    red: 'Rojo',
+    green: 'Verde',
+    white: 'Blanco',
+    redLed: 'LED rojo',
+    greenLed: 'LED verde',
+    whiteLed: 'LED blanco',
+    ledResistor: 'RL, resistencia del LED',
+    resistance: 'RL, resistencia de la carga',
+    coil: 'Un relé u otra bobina necesita un diodo en paralelo, con la franja hacia el lado positivo.',
   },
 };

@@ -44,7 +44,8 @@ export const en = {
       outOfReach: 'No standard parts come within 5 %. Try another target or another chip.',
       stalls: 'The circuit stalls with any value of this part. Clear the Designer’s warning first.',
       control: 'Real parts give no figure at this control voltage. Raise it, or aim at the formula.',
-      trigger: 'The trigger lasts longer than that, and holds the output high. Use the Edge circuit.',
+      trigger:
+        'The trigger lasts longer than that, and holds the output high. Use the Button or Edge circuit.',
       noPot: 'No standard pot covers this range. Try a narrower one, or another chip.',
     },
   },
@@ -106,7 +107,7 @@ export const en = {
     ceramic: 'A ceramic can fall to {{values}} with voltage across it. Try a film capacitor in its place.',
     leakage: 'C may be leaking. Check its polarity, then try a new or a film capacitor.',
     stray: 'Wiring and the probe may add {{values}} to C. Shorten the leads, and measure at OUT only.',
-    trigger: 'The trigger may be held past the pulse. Try a brief tap, or the Edge circuit.',
+    trigger: 'The trigger may be held past the pulse. Try a brief tap, or the Button or Edge circuit.',
     toleranceWithPot: 'Ordinary tolerance: C may be {{pct}} off, the pot 20 % and each resistor 5 %.',
     chip: 'The {{chip}}’s own delays or output level set much of this timing, and differ from chip to chip. Try another chip in its place.',
     load: 'A speaker, relay or motor can pull the supply about. Measure again with the load off and 100 µF across the supply.',
@@ -180,7 +181,7 @@ export const es: Translated<typeof en> = {
       stalls:
         'El circuito se detiene con cualquier valor de esta pieza. Resuelve antes el aviso del Diseñador.',
       control: 'Las piezas reales no dan cifra con esta tensión de control. Súbela o ajusta a la fórmula.',
-      trigger: 'El disparo dura más que eso y mantiene la salida en alto. Usa el circuito por flanco.',
+      trigger: 'El disparo dura más que eso y mantiene la salida en alto. Usa el circuito Pulsador o Flanco.',
       noPot: 'Ningún potenciómetro estándar cubre este rango. Prueba uno más estrecho u otro chip.',
     },
   },
@@ -245,7 +246,7 @@ export const es: Translated<typeof en> = {
     leakage: 'C puede tener fugas. Revisa su polaridad y prueba con uno nuevo o de película.',
     stray: 'El cableado y la sonda pueden sumar {{values}} a C. Acorta los cables y mide solo en OUT.',
     trigger:
-      'El disparo puede durar más que el pulso. Prueba con un toque breve o con el circuito por flanco.',
+      'El disparo puede durar más que el pulso. Prueba con un toque breve o con el circuito Pulsador o Flanco.',
     toleranceWithPot:
       'Tolerancia normal: C puede desviarse un {{pct}}, el potenciómetro un 20 % y cada resistencia un 5 %.',
     chip: 'Los retardos o el nivel de salida del {{chip}} fijan buena parte de estos tiempos y varían de un chip a otro. Prueba con otro chip.',

@@ -15,6 +15,7 @@ export const en = {
     pot: 'Potentiometer',
     marking: 'Marking {{text}}',
     units: 'Units',
+    load: 'Load',
   },
   problem: {
     range: 'Use {{min}} to {{max}}.',
@@ -61,6 +62,7 @@ export const es: Translated<typeof en> = {
     pot: 'Potenciómetro',
     marking: 'Marcado {{text}}',
     units: 'Unidades',
+    load: 'Carga',
   },
   problem: {
     range: 'Usa de {{min}} a {{max}}.',

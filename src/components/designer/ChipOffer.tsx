@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { supplyOf } from '../../data/forms/designer';
+import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
+import { valueOf } from '../../data/values/entry';
+import { formatPart } from '../../data/values/format';
+import { parseEntry } from '../../data/values/parse';
+import { Button } from '../controls/Button';
+import { FieldLabel } from '../controls/FieldLabel';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+
+/** Where the supply is outside the chip's range, the chips that run there. */
+export function ChipOffer(): ReactNode {
+  const { t, style } = useWords();
+  const { designer } = useAppState().forms;
+  const vcc = useDesigner((form) =>
+    supplyOf(form) === undefined && form.vcc.draft !== 'waiting'
+      ? valueOf(parseEntry(form.vcc, 'voltage'))
+      : undefined,
+  );
+  const chips = CHIP_IDS.filter((id) => vcc && vcc >= CHIPS[id].vccMin && vcc <= CHIPS[id].vccMax);
+  return (
+    chips.length > 0 && (
+      <View>
+        <FieldLabel label={t('designer.chipsThatRun', { vcc: formatPart(vcc, 'voltage', style) })} />
+        <View className="flex-row flex-wrap gap-1">
+          {chips.map((chipId) => (
+            <Button
+              key={chipId}
+              testID={`use-${chipId}`}
+              label={CHIPS[chipId].name}
+              className="grow"
+              onPress={() => designer.edit((form) => ({ ...form, chipId }))}
+            />
+          ))}
+        </View>
+      </View>
+    )
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { circuitFormOf } from '../../data/forms/designer';
+import { LOAD_KINDS, type LoadChange, withLoad } from '../../data/forms/load';
+import { LED_COLOURS, LOAD_ENDS } from '../../data/timer/load';
+import { Choice } from '../controls/Choice';
+import { Hint, Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
+import { CircuitField } from './CircuitField';
+import { useFigureText } from './Figure';
+import { PartTuner } from './Tuners';
+
+function Current(): ReactNode {
+  return (
+    <Txt size="caption" ink="real" figures className="ml-auto">
+      {useFigureText('real', 'loadCurrent')}
+    </Txt>
+  );
+}
+
+/** What the output drives. */
+export function LoadFields(): ReactNode {
+  const { t } = useWords();
+  const { designer } = useAppState().forms;
+  const [kind, to, colour] = useDesigner(
+    useShallow((form) => {
+      const { loadKind, loadTo, led } = circuitFormOf(form);
+      return [loadKind, loadTo, led] as const;
+    }),
+  );
+  const choose = (changes: LoadChange): void => designer.edit((form) => withLoad(form, changes));
+  return (
+    <>
+      <Choice
+        id="load"
+        label={t('load.label')}
+        options={LOAD_KINDS}
+        value={kind}
+        name={(option) => t(`load.${option}`)}
+        onChange={(loadKind) => choose({ loadKind })}
+      />
+      {kind !== 'none' && (
+        <>
+          <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+            {kind === 'led' && (
+              <View className="grow">
+                <Choice
+                  id="led"
+                  label={t('load.colour')}
+                  hideLabel
+                  options={LED_COLOURS}
+                  value={colour}
+                  name={(option) => t(`load.${option}`)}
+                  onChange={(led) => choose({ led })}
+                />
+              </View>
+            )}
+            <View className="grow">
+              <Choice
+                id="load-to"
+                label={t('load.to')}
+                hideLabel
+                options={LOAD_ENDS}
+                value={to}
+                name={(option) => t(`load.${option}`)}
+                onChange={(loadTo) => choose({ loadTo })}
+              />
+            </View>
+          </View>
+          <CircuitField
+            field="load"
+            label={t(kind === 'led' ? 'load.ledResistor' : 'load.resistance')}
+            aside={<Current />}
+            after={<PartTuner part="load" />}
+          />
+          {kind === 'resistor' && <Hint>{t('load.coil')}</Hint>}
+        </>
+      )}
+    </>
+  );
+}

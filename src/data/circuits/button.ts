@@ -1,0 +1,25 @@
+import type { Topology } from '../../types/circuit';
+import { capacitor, resistor } from './components';
+import { edge } from './edge';
+
+/** After a release, IN takes about 10 ms to rise. A bounce finds it still low, and so makes no edge. */
+export const DEBOUNCE = { ohms: 100e3, farads: 100e-9 };
+
+/** The edge monostable behind a push button. */
+export const button: Topology = {
+  ...edge,
+  id: 'button',
+  network(circuit) {
+    const network = edge.network(circuit);
+    return {
+      ...network,
+      input: undefined,
+      parts: [
+        ...network.parts,
+        resistor('R4', 'buttonPullUp', DEBOUNCE.ohms, 'vcc', 'in'),
+        capacitor('C5', 'debounce', DEBOUNCE.farads, ['in', 'gnd']),
+        { kind: 'button', ref: 'S1', role: 'button', nets: ['in', 'gnd'] },
+      ],
+    };
+  },
+};

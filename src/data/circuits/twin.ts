@@ -1,0 +1,27 @@
+import type { Topology } from '../../types/circuit';
+import { withPot } from '../timer/parts';
+import { diode, timingLeg } from './components';
+import { diode as oneDiode } from './diode';
+import { type Branch, steered } from './steered';
+
+const viaR1: Branch = (parts) => withPot(parts, 'r1');
+const viaR2: Branch = (parts) => withPot(parts, 'r2');
+const direct: Branch = () => 0;
+
+/** The diode circuit with a second diode in line with R2, so that each phase has one. */
+export const twin: Topology = {
+  ...oneDiode,
+  id: 'twin',
+  paths: steered(viaR1, direct, viaR2),
+  diodeMistakes: [steered(viaR1, viaR2, direct)],
+  network: (circuit) => ({
+    triggerPin: 'cap',
+    dischargePin: 'disch',
+    parts: [
+      ...timingLeg(circuit, 'r1', 'vcc', 'disch'),
+      ...timingLeg(circuit, 'r2', 'back', 'cap'),
+      diode('D1', 'steering', 'disch', 'cap'),
+      diode('D2', 'steering', 'back', 'disch'),
+    ],
+  }),
+};
