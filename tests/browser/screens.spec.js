@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { CIRCUIT_IDS } from '../../src/data/circuits/table';
 import { chooseChip, fill, open, tour } from '../acceptance/steps';
 import { circuit, VARIANTS } from '../support/circuits';
 import { design } from '../support/records';
@@ -116,40 +117,47 @@ for (const [colorScheme, language] of [
   });
 }
 
-test('every circuit’s schematic is tidy on a small phone, with the longest values', async ({
-  page,
-  launch,
-}) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  const long = (value) => value && 888_800;
-  const stored = VARIANTS.map((changes, index) => {
-    const { topology, r1, r2, pot, potOn, vctl } = circuit(changes);
-    const parts = {
-      r1: long(r1),
-      r2: long(r2),
-      pot: long(pot) || undefined,
-      c: 888.8e-9,
-      potOn,
-      pwmControl: vctl && 4.444,
-    };
-    return design(-index, {
-      mode: topology.mode,
-      circuit: topology.id,
-      chipId: 'NE556',
-      half: 'B',
-      ...parts,
+for (const circuitId of CIRCUIT_IDS)
+  test(`each schematic of ${circuitId} is tidy on a small phone, with the longest values`, async ({
+    page,
+    launch,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    const long = (value) => value && 888_800;
+    const variants = VARIANTS.filter((changes) => changes.circuit === circuitId);
+    const stored = variants.map((changes, index) => {
+      const { topology, r1, r2, pot, potOn, vctl, load, loadTo, led } = circuit(changes);
+      const parts = {
+        r1: long(r1),
+        r2: long(r2),
+        pot: long(pot) || undefined,
+        c: 888.8e-9,
+        load: long(load),
+        loadTo,
+        led,
+        potOn,
+        pwmControl: vctl && 4.444,
+      };
+      return design(-index, {
+        mode: topology.mode,
+        circuit: topology.id,
+        chipId: 'NE556',
+        half: 'B',
+        ...parts,
+      });
     });
+    const app = await launch({ stored: { designs: stored } });
+    for (const [index, { id, name }] of stored.entries()) {
+      await open(app, 'history');
+      await page
+        .getByTestId('history-row')
+        .filter({ has: page.getByText(name, { exact: true }) })
+        .click();
+      await open(app, 'schematic');
+      await expectTidy(page, `${id} ${JSON.stringify(variants[index])}`);
+      await app.tap('back');
+    }
   });
-  const app = await launch({ stored: { designs: stored } });
-  for (const [index, { id }] of stored.entries()) {
-    await page.evaluate((only) => localStorage.setItem('designs', JSON.stringify([only])), stored[index]);
-    await app.restart();
-    await open(app, 'history');
-    await app.tap('history-row');
-    await open(app, 'schematic');
-    await expectTidy(page, `${id} ${JSON.stringify(VARIANTS[index])}`);
-  }
-});
 
 test('in landscape the cause line and the gravest warning stay in view', async ({ page, launch }) => {
   await page.setViewportSize({ width: 640, height: 336 });

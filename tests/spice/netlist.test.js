@@ -81,6 +81,7 @@ test.each([
   ['a 2 µs edge one-shot', { circuit: 'edge', chip: 'LMC555', r1: 10e3, c: 180e-12, trigger: 20e-6 }],
   ['a 10-minute button timer', { circuit: 'button', chip: 'TLC555', r1: 2.49e6, c: 220e-6 }],
   ['a 100 µs pulse from a button', { circuit: 'button', c: 1e-9 }],
+  ['an LED on the step in the NE555’s low level', { load: 150, led: 'red', loadTo: 'supply' }],
   ['a measured capacitor', { measuredC: 13e-6 }],
   ['half B of an NE556', { chip: 'NE556', half: 'B' }],
 ])('%s agrees with ngspice', (_, changes) => expectAgreement(circuit(changes)));

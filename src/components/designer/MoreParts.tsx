@@ -70,7 +70,12 @@ const namesInUse = (form: DesignerForm, topology: Topology, words: Words): strin
   optionalFields(topology)
     .filter((field) => field !== 'wiper' && entryAt(form, field).text !== '')
     .map((field) =>
-      (field === 'pot' ? words.t('field.pot') : fieldLabel(field, topology, words)).toLowerCase(),
+      (field === 'pot'
+        ? words.t('field.pot')
+        : field === 'load'
+          ? words.t('part.load')
+          : fieldLabel(field, topology, words)
+      ).toLowerCase(),
     )
     .join(', ');
 

@@ -1,7 +1,9 @@
 import { type ReactNode, useRef } from 'react';
 import { Keyboard, type ScrollView, View } from 'react-native';
-import type { Circuit } from '../../types/circuit';
+import { warningText } from '../../data/locales/warningText';
+import type { Analysis } from '../../types/timer';
 import { Button } from '../controls/Button';
+import { Caution } from '../controls/Caution';
 import { FormScroll } from '../controls/FormScroll';
 import { useWords } from '../controls/words';
 import { CircuitPage, ToDesigner } from '../frame/CircuitPage';
@@ -11,8 +13,16 @@ import { RunResults } from '../tolerance/RunResults';
 import { ToleranceFields } from '../tolerance/ToleranceFields';
 import { Upgrade } from './Upgrade';
 
-function WorstCase({ circuit }: { readonly circuit: Circuit }): ReactNode {
-  const { t } = useWords();
+function WorstCase({ circuit, warnings }: Pick<Analysis, 'circuit' | 'warnings'>): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const cautions = warnings.map((warning) => (
+    <Caution
+      key={warning.code}
+      testID={`warning-${warning.code}`}
+      text={warningText(warning, circuit, words)}
+    />
+  ));
   const tolerances = useTolerances(circuit);
   const { progress, run, start, cancel } = useToleranceRun(circuit, tolerances);
   const scroll = useRef<Pick<ScrollView, 'scrollTo'>>(null);
@@ -22,6 +32,7 @@ function WorstCase({ circuit }: { readonly circuit: Circuit }): ReactNode {
   return (
     <FormScroll ref={scroll} className="gap-2 p-4 pt-2">
       <ToleranceFields circuit={circuit} />
+      {!(run && progress === undefined) && cautions}
       {progress === undefined ? (
         <Button
           testID="tolerance-run"
@@ -54,11 +65,13 @@ function WorstCase({ circuit }: { readonly circuit: Circuit }): ReactNode {
       )}
       {run && progress === undefined && (
         <View
+          className="gap-2"
           onLayout={({ nativeEvent }) => {
             if (reveal.current) scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
             reveal.current = false;
           }}
         >
+          {cautions}
           <RunResults circuit={circuit} run={run} />
         </View>
       )}
@@ -72,11 +85,11 @@ export function Tolerance(): ReactNode {
   if (!useIsPro()) return <Upgrade />;
   return (
     <CircuitPage name="tolerance">
-      {({ circuit, real }) =>
+      {({ circuit, real, warnings }) =>
         real.kind === 'unknown' ? (
           <ToDesigner message={`${t('verdict.unknown')}.`} />
         ) : (
-          <WorstCase circuit={circuit} />
+          <WorstCase circuit={circuit} warnings={warnings} />
         )
       }
     </CircuitPage>

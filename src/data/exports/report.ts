@@ -14,6 +14,7 @@ import {
   fieldLabel,
   figureLabel,
   figureText,
+  loadText,
   partStyle,
   setupText,
   timesText,
@@ -81,6 +82,7 @@ function inputs(circuit: Circuit, words: Words): Markup {
         ],
       ],
     ),
+    paragraphs(circuit.load === undefined ? undefined : `${t('load.label')}: ${loadText(circuit, words)}`),
   );
 }
 

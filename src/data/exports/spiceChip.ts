@@ -21,17 +21,14 @@ const GAIN = 1000;
  */
 export const MIN_DELAY_STEPS = 1e-4;
 
-/**
- * The output's drop against the current in `probe`. ngspice converges on this way round, and not on the other.
- * The currents must rise, so a stretch with none starts a nanoamp under it.
- */
-function dropOf(curve: CurrentCurve, probe: string): string {
-  const points = curve.flatMap(([volts, amps], index) => [
-    amps === curve[index + 1]?.[1] ? amps - 1e-9 : amps,
-    volts,
-  ]);
-  return `pwl(I(${probe}),${points.map((figure) => spiceNumber(figure, 5)).join()})`;
-}
+const currentOf = (curve: CurrentCurve, volts: string): string =>
+  `pwl(${volts},${curve
+    .flat()
+    .map((figure) => spiceNumber(figure, 5))
+    .join()})`;
+
+/** ngspice finds its way along the output's bent curves only if the level moves smoothly. An edge then takes about a thousandth of a step. */
+const OUTPUT_FARADS_PER_STEP_S = 1e-5;
 
 const switchModel = (name: string, ohms: number): string =>
   `.model ${name} sw(vt=0 vh=${GAIN} ron=${spiceNumber(ohms)} roff=1e12)`;
@@ -83,12 +80,11 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     `Cramp ramp 0 ${n(rampFarads)} ic=${setup.topology.oneShot ? -0.001 : 1.001}`,
     `Blate late 0 V=${GAIN}*(2*V(ramp)-1)`,
     '* Output and discharge transistor',
-    'Vsource vcc source 0',
-    `Bsource source high V=${dropOf(chip.output.high(vcc), 'Vsource')}`,
-    'Shigh high out late 0 latch',
-    'Vsink drain vss 0',
-    `Bsink low drain V=${dropOf(chip.output.low(vcc), 'Vsink')}`,
-    'Slow low out 0 late latch',
+    'Shigh one high late 0 latch',
+    'Rhigh high 0 1e5',
+    `Bsource vcc out I=V(high)*${currentOf(chip.output.high(vcc), 'V(vcc,out)')}`,
+    `Bsink out vss I=(1-V(high))*${currentOf(chip.output.low(vcc), 'V(out,vss)')}`,
+    `Cout out vss ${n(OUTPUT_FARADS_PER_STEP_S * timeStep)} ic=${setup.topology.oneShot ? 0 : vcc}`,
     `Rmeter out vss ${n(METER_OHMS)}`,
     'Sdisch disch vss 0 late sink',
     `Idisch disch vss ${n(parasitics.dischargeLeakAmps)}`,

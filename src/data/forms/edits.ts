@@ -105,7 +105,11 @@ export const movedTo = (form: DesignerForm, id: CircuitId): DesignerForm =>
 
 function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
   const first = partEntries(TOPOLOGIES[id].defaults);
-  return !circuits[id].designId && PART_NAMES.every((part) => circuits[id][part].text === first[part].text);
+  return (
+    !circuits[id].designId &&
+    OPTIONAL_INPUT_NAMES.every((name) => circuits[id][name].text === '') &&
+    PART_NAMES.every((part) => circuits[id][part].text === first[part].text)
+  );
 }
 
 /** Switches circuit within a tab. The design comes along to one of its family that has none of its own. */

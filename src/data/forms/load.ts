@@ -1,9 +1,12 @@
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Entry } from '../../types/values';
+import { CHIPS } from '../timer/chips';
 import { ledResistor } from '../timer/loadWarning';
-import { EMPTY, entryOf } from '../values/entry';
+import { clamp } from '../values/clamp';
+import { EMPTY, entryOf, valueOf } from '../values/entry';
+import { parseEntry } from '../values/parse';
 import { orE24 } from '../values/series';
-import { circuitFormOf, loadChoices, setupOf, topologyOf } from './designer';
+import { circuitFormOf, loadChoices, topologyOf } from './designer';
 import { withOwn } from './edits';
 
 export const LOAD_KINDS: readonly CircuitForm['loadKind'][] = ['none', 'led', 'resistor'];
@@ -13,19 +16,26 @@ const FIRST_OHMS = 1e3;
 function startingEntry(form: DesignerForm): Entry {
   const own = circuitFormOf(form);
   if (own.loadKind === 'none') return EMPTY;
-  const setup = own.loadKind === 'led' && setupOf(form, topologyOf(form));
+  if (own.loadKind === 'resistor') return entryOf(FIRST_OHMS, 'resistance');
+  const chip = CHIPS[form.chipId];
+  const vcc = clamp(valueOf(parseEntry(form.vcc, 'voltage')) ?? chip.vccMax, chip.vccMin, chip.vccMax);
   return entryOf(
-    setup ? ledResistor({ ...setup, ...loadChoices(own) }, orE24(own.series)) : FIRST_OHMS,
+    ledResistor(
+      { topology: topologyOf(form), chip, half: form.half, vcc, ...loadChoices(own) },
+      orE24(own.series),
+    ),
     'resistance',
   );
 }
 
 export type LoadChange = Partial<Pick<CircuitForm, 'loadKind' | 'loadTo' | 'led'>>;
 
-/** Another kind of load starts on its own resistor. That follows the colour and the end until the user changes it. */
+/** Another kind of load starts on its own resistor. While it has that value, it follows the colour and the end. */
 export function withLoad(form: DesignerForm, changes: LoadChange): DesignerForm {
   const { loadKind, load } = circuitFormOf(form);
-  const changed = withOwn(form, changes);
+  // An output that also charges C has little to spare when high, and far more when low.
+  const toSupply = loadKind === 'none' && topologyOf(form).fedFromOutput;
+  const changed = withOwn(form, { ...(toSupply && { loadTo: 'supply' }), ...changes });
   const isOwn = circuitFormOf(changed).loadKind === loadKind && load.text !== startingEntry(form).text;
   return isOwn ? changed : withOwn(changed, { load: startingEntry(changed) });
 }

@@ -1,6 +1,8 @@
 import type { Circuit } from '../../types/circuit';
 import type { Warning } from '../../types/timer';
 import type { Quantity } from '../../types/values';
+import { analyse } from '../timer/analyse';
+import { loadWatts } from '../timer/loadWarning';
 import { refOf } from '../timer/parts';
 import { mainQuantity } from '../timer/times';
 import { formatRough } from '../values/format';
@@ -55,6 +57,7 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
           ? t('loadWarning.raiseSupply')
           : t(circuit.led ? 'loadWarning.changeResistor' : 'loadWarning.addResistor', {
               ohms: rough(ohms, 'resistance'),
+              watts: rough(loadWatts({ ...circuit, load: ohms }), 'power'),
             });
       return `${t(`loadWarning.${reason}`, { chip, actual: rough(actual, quantity), limit: rough(limit, quantity) })} ${cure}`;
     }
@@ -62,7 +65,7 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
       return t('warning.triggerHeld');
     case 'stalls': {
       const reason = topology.fedFromOutput
-        ? circuit.load === undefined
+        ? analyse({ ...circuit, load: undefined }).real.kind === 'stalled' || circuit.load === undefined
           ? 'outputTooLow'
           : 'outputLoaded'
         : warning.reason;

@@ -18,8 +18,8 @@ function kneeVolts(path: ChargePath, index: number): number {
 
 function segmentAt(path: ChargePath, volts: number): number {
   let last = path.diode.length - 1;
-  // With no diode, or one that blocks, the first segment holds.
-  if (last === 0 || kneeVolts(path, 1) < volts) return 0;
+  // Where the diode blocks, the first segment holds.
+  if (kneeVolts(path, 1) < volts) return 0;
   let first = 1;
   while (first < last) {
     const middle = (first + last + 1) >> 1;
@@ -40,7 +40,7 @@ export function integrate(
   limit: number,
   maxTime: number,
   arcs?: Arc[],
-  segment = segmentAt(path, from),
+  segment = path.diode.length > 1 ? segmentAt(path, from) : 0,
 ): Arrival {
   const { source, seriesOhms, shuntOhms, diode, farads, leakAmps, senseAmps, senseVolts, leakSiemens } = path;
   const rising = limit > from;

@@ -36,6 +36,8 @@ export function realModel(setup: Setup, parasitics: Parasitics = parasiticsOf(se
     const rise = integrate(charge, from, upper, Infinity, traced?.high);
     const lag = thresholdDelay + (heldHigh > rise.time ? heldHigh - rise.time : 0);
     const high = rise.time + lag;
+    // A monostable's low phase lasts until the next trigger, whatever C does.
+    if (oneShot && !traced) return { high, low: Infinity };
     const peak =
       high < Infinity ? integrate(charge, upper, Infinity, lag, traced?.high, rise.segment).volts : upper;
     const fall = integrate(discharge, peak, oneShot ? -Infinity : lower, Infinity, traced?.low);

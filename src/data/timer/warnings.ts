@@ -26,6 +26,7 @@ const ORDER: readonly Warning['code'][] = [
 ];
 
 const MIN_HEADROOM_VOLTS = 1;
+const STIFF_PULL_UP_OHMS = 2.2e3;
 
 function heatWarning(circuit: Circuit, stall?: Stall): Warning | false {
   const { topology, vcc } = circuit;
@@ -63,7 +64,12 @@ function headroomWarning(setup: Setup): Warning | false {
   const { topology, chip, vcc } = setup;
   if (!topology.fedFromOutput) return false;
   const room = vcc - thresholdVolts(setup);
-  const drop = Math.max(chip.outputDropV, vcc - outputLevel(setup, 'high'));
+  const loadedDrop = vcc - outputLevel(setup, 'high');
+  // A resistance to the supply is a pull-up, and lifts the level.
+  const drop =
+    setup.loadTo === 'supply' && !setup.led && setup.load! <= STIFF_PULL_UP_OHMS
+      ? loadedDrop
+      : Math.max(chip.outputDropV, loadedDrop);
   // At a low supply there is little room to begin with, which alone does no harm.
   return room - drop < MIN_HEADROOM_VOLTS && drop > room / 4 && { code: 'headroom', drop };
 }

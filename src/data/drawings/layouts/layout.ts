@@ -112,7 +112,7 @@ export function around(circuit: Circuit, side: Side): Layout {
     TRIG: [LEFT_PINS, LOWER],
     OUT: OUT_PIN,
     CONT: [RIGHT_PINS, 128],
-    GND: [SUPPLY[0] - 4, bottom + 8],
+    GND: [SUPPLY[0], bottom + 8],
     ...side.pins,
   };
   const driven = circuit.vctl !== undefined;

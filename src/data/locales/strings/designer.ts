@@ -130,9 +130,9 @@ export const en = {
       'Leakage may move the timing by over 3 %, and differs from part to part. Lower the resistors and raise C.',
     potAlone: 'P falls to 0 Ω at one end. Fit at least 1 kΩ as {{r}}.',
     loadedHeadroom:
-      'With this load the {{chip}}’s output stops {{drop}} under the supply, so C charges slowly and the duty is far over 50 %. Use a CMOS chip, with the load to the supply.',
+      'The load pulls the {{chip}}’s output {{drop}} under the supply, which leaves little to charge C. Take the load to the supply instead.',
     outputLoaded:
-      'With this load the output cannot take C past its levels. Lighten the load, or use the Classic circuit.',
+      'The output cannot take C past its levels. Move or lighten the load, or use the Classic circuit.',
     control: {
       low: 'The {{chip}} cannot sense a level under {{limit}}. Raise the control voltage, or choose a CMOS chip.',
       high: 'The {{chip}} allows up to {{limit}} on its control pin at this supply. Lower the control voltage.',
@@ -178,8 +178,9 @@ export const en = {
     dim: 'The LED gets under {{limit}}, and will hardly light.',
     weak: 'The {{chip}} can give this load only {{actual}} of the {{limit}}.',
     changeResistor: 'Change RL to {{ohms}}.',
-    addResistor: 'Drive it through a transistor, or add a resistor to make at least {{ohms}}.',
-    raiseSupply: 'Raise the supply, or use an LED that needs less: red needs the least.',
+    addResistor:
+      'Drive it through a transistor, or add a resistor to make at least {{ohms}}, which then takes up to {{watts}}.',
+    raiseSupply: 'Raise the supply. Failing that, a red LED wired to the supply needs the least.',
   },
   load: {
     label: 'Load on the output',
@@ -333,9 +334,9 @@ export const es: Translated<typeof en> = {
       'Las fugas pueden cambiar los tiempos más de un 3 % y varían de una pieza a otra. Baja las resistencias y sube C.',
     potAlone: 'P baja a 0 Ω en un extremo. Pon al menos 1 kΩ como {{r}}.',
     loadedHeadroom:
-      'Con esta carga, la salida del {{chip}} se queda {{drop}} por debajo de la alimentación: C se carga despacio y el ciclo supera con mucho el 50 %. Usa un chip CMOS, con la carga a la alimentación.',
+      'La carga baja la salida del {{chip}} a {{drop}} por debajo de la alimentación y deja poco para cargar C. Lleva la carga a positivo.',
     outputLoaded:
-      'Con esta carga, la salida no lleva C hasta sus niveles. Aligera la carga o usa el circuito Clásico.',
+      'La salida no lleva C hasta sus niveles. Mueve o aligera la carga, o usa el circuito Clásico.',
     control: {
       low: 'El {{chip}} no detecta un nivel por debajo de {{limit}}. Sube la tensión de control o elige un chip CMOS.',
       high: 'El {{chip}} admite hasta {{limit}} en su pin de control con esta alimentación. Baja la tensión de control.',
@@ -381,8 +382,9 @@ export const es: Translated<typeof en> = {
     dim: 'El LED recibe menos de {{limit}} y apenas se encenderá.',
     weak: 'El {{chip}} solo puede dar a esta carga {{actual}} de los {{limit}}.',
     changeResistor: 'Cambia RL a {{ohms}}.',
-    addResistor: 'Gobiérnala con un transistor o añade una resistencia hasta sumar al menos {{ohms}}.',
-    raiseSupply: 'Sube la alimentación o usa un LED que necesite menos: el rojo es el que menos pide.',
+    addResistor:
+      'Gobiérnala con un transistor o añade una resistencia hasta sumar al menos {{ohms}}, que disipará hasta {{watts}}.',
+    raiseSupply: 'Sube la alimentación. Si no puedes, un LED rojo conectado a positivo es lo que menos pide.',
   },
   load: {
     label: 'Carga en la salida',

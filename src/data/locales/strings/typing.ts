@@ -15,7 +15,7 @@ export const en = {
     pot: 'Potentiometer',
     marking: 'Marking {{text}}',
     units: 'Units',
-    load: 'Load',
+    load: 'Load RL',
   },
   problem: {
     range: 'Use {{min}} to {{max}}.',
@@ -62,7 +62,7 @@ export const es: Translated<typeof en> = {
     pot: 'Potenciómetro',
     marking: 'Marcado {{text}}',
     units: 'Unidades',
-    load: 'Carga',
+    load: 'Carga RL',
   },
   problem: {
     range: 'Usa de {{min}} a {{max}}.',
