@@ -14,6 +14,8 @@ export const spiceNumber = (value: number, digits = 9): string =>
  * Amplifying the controls makes that a tiny part of the swing, so edges are exact even when steps are long.
  */
 const GAIN = 1000;
+/** A delay is brief, and more gain on it would ask for a shorter step than ngspice allows. */
+const DELAY_GAIN = 20;
 
 /**
  * ngspice gives up on an event far shorter than its largest step, as a 100 ns delay is in a 10-minute timer.
@@ -31,7 +33,7 @@ const currentOf = (curve: CurrentCurve, volts: string): string =>
 const OUTPUT_FARADS_PER_STEP_S = 1e-5;
 
 const switchModel = (name: string, ohms: number): string =>
-  `.model ${name} sw(vt=0 vh=${GAIN} ron=${spiceNumber(ohms)} roff=1e12)`;
+  `.model ${name} sw(vt=0 vh=${DELAY_GAIN} ron=${spiceNumber(ohms)} roff=1e12)`;
 
 /** The chip as a behavioural subcircuit, in B sources and switches, with pins in DIP-8 order. */
 export function spiceChip(setup: Setup, timeStep: number): string[] {
@@ -78,9 +80,9 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     `Bramp 0 ramp I=${rampUp}-${rampDown}`,
     // An oscillator's trigger is low at power-on, so its output starts high.
     `Cramp ramp 0 ${n(rampFarads)} ic=${setup.topology.oneShot ? -0.001 : 1.001}`,
-    `Blate late 0 V=${GAIN}*(2*V(ramp)-1)`,
+    `Blate late 0 V=${DELAY_GAIN}*(2*V(ramp)-1)`,
     '* Output and discharge transistor',
-    'Shigh one high late 0 latch',
+    'Shigh one high late 0 level',
     'Rhigh high 0 1e5',
     `Bsource vcc out I=V(high)*${currentOf(chip.output.high(vcc), 'V(vcc,out)')}`,
     `Bsink out vss I=(1-V(high))*${currentOf(chip.output.low(vcc), 'V(out,vss)')}`,
@@ -89,6 +91,7 @@ export function spiceChip(setup: Setup, timeStep: number): string[] {
     'Sdisch disch vss 0 late sink',
     `Idisch disch vss ${n(parasitics.dischargeLeakAmps)}`,
 
+    switchModel('level', 1e-3),
     switchModel('sink', parasitics.dischargeOhms),
     `.ends ${chip.id}`,
   ];
