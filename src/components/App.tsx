@@ -21,7 +21,7 @@ import { WordsProvider } from './state/WordsProvider';
 
 /** Sits inside the providers, so that a toast can be shown as soon as loading starts. */
 function Launch(): ReactNode {
-  const { load, purchase } = useAppState();
+  const { load, purchase, player } = useAppState();
   const [fontsLoaded, fontError] = useFonts({
     [FONTS.regular]: Inter_400Regular,
     [FONTS.bold]: Inter_600SemiBold,
@@ -34,15 +34,17 @@ function Launch(): ReactNode {
     const stopWatching = purchase.watch();
     purchase.refresh();
     // The system may end an app in the background without another word.
-    const changes = AppState.addEventListener('change', (state) =>
-      state === 'active' ? purchase.refresh() : loaded.writeWork(),
-    );
+    const changes = AppState.addEventListener('change', (state) => {
+      if (state === 'active') return purchase.refresh();
+      player.pause();
+      loaded.writeWork();
+    });
     return () => {
       stopWatching();
       changes?.remove();
       loaded.writeWork();
     };
-  }, [loaded, purchase]);
+  }, [loaded, purchase, player]);
 
   if (!loaded || !(fontsLoaded || fontError)) return null;
   return (

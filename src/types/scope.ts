@@ -24,10 +24,42 @@ export interface Scope {
   /** Three periods. */
   readonly duration: number;
   readonly lead: Trace;
+  /** Real parts stall. They then lead, and both `period` and `duration` are the time that shows it. */
+  readonly stalls?: boolean;
   /** The other answer, if it has a figure. It is drawn only where it stands out. */
   readonly other?: Trace;
   readonly standsOut: boolean;
   readonly envelope?: readonly [fastest: Timeline, slowest: Timeline];
   /** Its arcs, if it has any, are the voltage on TRIG behind a coupling capacitor. */
   readonly trigger?: Timeline;
+}
+
+/** What a timeline is doing at one time. */
+export interface Moment {
+  /** How many intervals came before this one, and how long it has lasted. */
+  readonly index: number;
+  readonly elapsed: number;
+  readonly isHigh: boolean;
+  readonly output: number;
+  readonly capacitor: number;
+}
+
+/** What is played. It holds only plain data, since it is copied to the thread that animates. */
+export interface Track {
+  readonly timeline: Timeline;
+  readonly period: number;
+  /** The playhead goes back when it has crossed this much time. */
+  readonly span: number;
+  /** It halts at the end of each period instead: a monostable, or a stall. */
+  readonly halts: boolean;
+  readonly lampWhileHigh: boolean;
+}
+
+export interface Frame extends Moment {
+  /** In periods, so that an edit leaves the playhead at the same point of the cycle. */
+  readonly position: number;
+  readonly time: number;
+  readonly lamp: boolean;
+  /** How much longer the lamp stays on for a flash too brief to see. */
+  readonly afterglowMs: number;
 }

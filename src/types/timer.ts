@@ -1,4 +1,5 @@
 import type { Circuit, PartName, Parts } from './circuit';
+import type { Unit } from './values';
 
 /** The capacitor moving from `from` towards `target` along an exponential. */
 export interface Arc {
@@ -34,6 +35,9 @@ export interface Timing {
 export interface Stall {
   readonly kind: 'stalled';
   readonly reason: 'cannotCharge' | 'cannotDischarge';
+  /** From power-on. The last never ends, and its output is high only if C cannot charge. */
+  readonly phases: readonly Phase[];
+  readonly outputVolts: Levels;
 }
 
 /** Phase lengths alone, for the searches. A phase that never ends is Infinity. */
@@ -68,6 +72,15 @@ export interface Figures {
   readonly outputHigh: number;
   readonly outputLow: number;
   readonly loadCurrent: number | null;
+}
+
+/** How a circuit's figures are told. */
+export interface Terms {
+  readonly main: 'frequency' | 'period' | 'high';
+  /** Of the main figure, where that was asked for in bpm, minutes or hours. */
+  readonly unit?: Unit;
+  /** The duty was asked for as a high time. */
+  readonly byHighTime?: boolean;
 }
 
 /** Real parts are absent when they give no figure. */

@@ -201,13 +201,13 @@ export const designing = (expect) => ({
     expect(await app.text('formula-frequency')).toBe('6.870 Hz');
     expect([await app.text('formula-end-0'), await app.text('formula-end-100')]).toEqual([
       '144 Hz · 100 %',
-      '718 mHz · 50.2 %',
+      '0.718 Hz · 50.2 %',
     ]);
     await app.tap('pot-r1');
     expect(await app.text('results-incomplete')).toContain('R2');
   },
 
-  async 'a held trigger offers the edge circuit, which keeps the parts and cures it'(launch) {
+  async 'a held trigger offers the button circuit, which keeps the parts and cures it'(launch) {
     const app = await launch();
     await app.tap('tab-mono', 'more');
     await fill(app, { r1: '47k', trigger: '3' });

@@ -4,6 +4,7 @@ import { driving } from './driving';
 import { finding } from './finding';
 import { owning } from './owning';
 import { pro } from './pro';
+import { running } from './running';
 import { saving } from './saving';
 import { undoing } from './undoing';
 
@@ -11,5 +12,7 @@ import { undoing } from './undoing';
 export const flows = (expect) =>
   Object.assign(
     {},
-    ...[designing, finding, advising, driving, owning, undoing, saving, pro].map((group) => group(expect)),
+    ...[designing, finding, advising, driving, running, owning, undoing, saving, pro].map((group) =>
+      group(expect),
+    ),
   );

@@ -44,7 +44,7 @@ export const owning = (expect) => ({
     await enter(app, 'solve-end', '200 bpm');
     await app.tap('solve-row');
     await fill(app, { wiper: '30' });
-    await takeReading(app, (0.88 * (await figure(app, 'real-frequency'))).toFixed(3));
+    await takeReading(app, (0.88 / (await figure(app, 'real-period'))).toFixed(3));
     expect([await app.value('solve-target'), await app.value('solve-end')]).toEqual(['40 bpm', '200 bpm']);
     await app.tap('solve-row');
     expect(await app.text('capacitor-note')).toContain('measured');

@@ -71,6 +71,11 @@ async function tourTools(app, look) {
   await look('dimmer');
   await app.tap('flip');
   await look('live schematic');
+  await app.tap('play', 'play');
+  await look('paused');
+  await app.tap('play-stop', 'open-working');
+  await look('working');
+  await app.tap('back');
   await app.tap('flip');
   await chooseCircuit(app, 'diode');
   await app.tap('more');

@@ -5,18 +5,24 @@ import { scopeText } from '../../data/locales/resultText';
 import type { Scope } from '../../types/scope';
 import { Picture } from '../controls/Picture';
 import { useWords } from '../controls/words';
+import { Playhead } from '../running/Playhead';
+import { useIsRunning } from '../state/hooks';
 
 export function Graph({ scope, ...frame }: WaveformFrame & { readonly scope: Scope }): ReactNode {
   const words = useWords();
+  const running = useIsRunning();
   return (
-    <View
-      testID="graph"
-      accessible
-      role="img"
-      aria-label={scopeText(scope, words)}
-      className="absolute web:block"
-    >
-      <Picture drawing={drawWaveform(scope, frame, words)} />
-    </View>
+    <>
+      <View
+        testID="graph"
+        accessible
+        role="img"
+        aria-label={scopeText(scope, words)}
+        className="absolute web:block"
+      >
+        <Picture drawing={drawWaveform(scope, frame, words)} />
+      </View>
+      {running && <Playhead scope={scope} {...frame} />}
+    </>
   );
 }

@@ -26,7 +26,7 @@ export const sidewaysDrag = (testID: string): ReturnType<typeof Gesture.Pan> =>
   Gesture.Pan().withTestId(testID).runOnJS(true).activeOffsetX([-8, 8]).failOffsetY([-8, 8]);
 
 interface AdjustableProps extends Adjusted, Pick<ViewProps, 'onLayout' | 'className'> {
-  readonly gesture: GestureType | ReturnType<typeof Gesture.Race>;
+  readonly gesture?: GestureType | ReturnType<typeof Gesture.Race>;
   readonly onStep: (steps: number) => void;
 }
 
@@ -42,24 +42,29 @@ export function Adjustable({
 }: PropsWithChildren<AdjustableProps>): ReactNode {
   const nudge = (name: string): void => void (STEPS[name] && onStep(STEPS[name]));
   const webKeys = { onKeyDown: ({ key }: { key: string }) => nudge(key) };
-  return (
+  const area = (
+    <View
+      {...view}
+      {...webKeys}
+      accessible
+      collapsable={false}
+      // VoiceOver adjusts only this role, and `role="slider"` would override it.
+      accessibilityRole="adjustable"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={last}
+      aria-valuenow={stop}
+      aria-valuetext={valueText}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName)}
+    />
+  );
+  return gesture ? (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        {...view}
-        {...webKeys}
-        accessible
-        collapsable={false}
-        // VoiceOver adjusts only this role, and `role="slider"` would override it.
-        accessibilityRole="adjustable"
-        tabIndex={0}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={last}
-        aria-valuenow={stop}
-        aria-valuetext={valueText}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName)}
-      />
+      {area}
     </GestureDetector>
+  ) : (
+    area
   );
 }

@@ -11,19 +11,24 @@ import Clock from 'lucide-react-native/icons/clock';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FastForward from 'lucide-react-native/icons/fast-forward';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Lock from 'lucide-react-native/icons/lock';
 import Menu from 'lucide-react-native/icons/menu';
 import Minus from 'lucide-react-native/icons/minus';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Pointer from 'lucide-react-native/icons/pointer';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Save from 'lucide-react-native/icons/save';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
+import Sigma from 'lucide-react-native/icons/sigma';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -50,6 +55,11 @@ const ICONS = {
   solve: Crosshair,
   measured: Gauge,
   save: Save,
+  play: Play,
+  pause: Pause,
+  fire: Pointer,
+  speed: FastForward,
+  working: Sigma,
   minus: Minus,
   plus: Plus,
   warning: TriangleAlert,

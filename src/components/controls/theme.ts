@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme, type ViewStyle } from 'react-native';
 import { DARK, LIGHT } from '../../data/drawings/palette';
 import type { Palette } from '../../types/drawing';
 
@@ -17,3 +17,6 @@ export function usePalette(): Palette {
 
 /** Text on the display and the bars grows less than elsewhere, so that the fields keep their room. */
 export const DISPLAY_TEXT_SCALE = 1.3;
+
+/** Lets a browser move or fade a view without painting again what lies under it. */
+export const OWN_LAYER = Platform.select({ web: { willChange: 'transform, opacity' } as ViewStyle });

@@ -6,7 +6,7 @@ import { figureNames } from '../../data/timer/figures';
 import type { Topology } from '../../types/circuit';
 import { CELL, TableHead, TableRow } from '../controls/TableRow';
 import { useWords } from '../controls/words';
-import { useDesigner, useResults } from '../state/hooks';
+import { useDesigner, useResults, useTerms } from '../state/hooks';
 import { Figure } from './Figure';
 import { type Density, figuresOnDisplay } from './room';
 
@@ -21,12 +21,13 @@ export function Details({
   const words = useWords();
   const { t } = words;
   const loaded = useDesigner((form) => circuitFormOf(form).loadKind !== 'none');
+  const shown: readonly string[] = figuresOnDisplay(useTerms().main, density);
   if (useResults(({ outcome }) => outcome.kind === 'invalid')) return null;
   return (
     <View>
       <TableHead titles={[t('answer.formula'), t('answer.real')]} />
       {figureNames(topology, loaded)
-        .slice(figuresOnDisplay(topology, density).length)
+        .filter((name) => !shown.includes(name))
         .map((name) => (
           <TableRow key={name} label={figureLabel(name, topology, words)}>
             <Figure {...CELL} answer="formula" name={name} />

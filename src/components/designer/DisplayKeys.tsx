@@ -1,65 +1,45 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton } from '../controls/Button';
-import { Icon } from '../controls/Icon';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
+import type { Topology } from '../../types/circuit';
+import { DisplayKey } from '../controls/DisplayKey';
 import { useIsEditing } from '../controls/UnitKeys';
 import { useWords } from '../controls/words';
+import { PlayKeys } from '../running/PlayKeys';
 import { useAppState } from '../state/appState';
+import { useIsRunning } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 
-function PageKey({
-  page,
-  label,
-  withIcon,
-}: {
-  readonly page: 'solve' | 'measured';
-  readonly label: string;
-  readonly withIcon: boolean;
-}): ReactNode {
-  const routes = useRoutes();
-  return (
-    <Pressable
-      testID={`open-${page}`}
-      role="button"
-      onPress={() => routes.navigate(page)}
-      className="min-h-11 flex-row items-center gap-1.5 rounded px-2 active:bg-tint"
-    >
-      {withIcon && <Icon name={page} ink="accent" size={16} />}
-      <Txt size="small" bold ink="accent" maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
-        {label}
-      </Txt>
-    </Pressable>
-  );
+interface DisplayKeysProps {
+  readonly topology: Topology;
+  readonly cramped: boolean;
+  readonly drawable: boolean;
 }
 
 /** The row of keys along the foot of the display. When `cramped`, it makes way while a field is edited. */
-export function DisplayKeys({
-  width,
-  cramped,
-}: {
-  readonly width: number;
-  readonly cramped: boolean;
-}): ReactNode {
+export function DisplayKeys({ topology, cramped, drawable }: DisplayKeysProps): ReactNode {
   const { t } = useWords();
-  const { store, fit } = useAppState().view;
+  const routes = useRoutes();
+  const { store } = useAppState().view;
   const onGraph = useStore(store, ({ shows }) => shows === 'graph');
+  const running = useIsRunning();
   if (useIsEditing() && cramped) return null;
+  const pageKey = (page: 'working' | 'solve' | 'measured', label: string): ReactNode => (
+    <DisplayKey testID={`open-${page}`} icon={page} label={label} onPress={() => routes.navigate(page)} />
+  );
   return (
-    <View className="flex-row items-center border-t border-line px-1">
-      <IconButton
+    <View className="flex-row border-t border-line">
+      <PlayKeys topology={topology} disabled={!drawable} />
+      {!running && pageKey('working', t('play.working'))}
+      <DisplayKey
         testID="flip"
-        icon={onGraph ? 'schematic' : 'waveform'}
-        ink="accent"
-        label={t(onGraph ? 'designer.showSchematic' : 'designer.showGraph')}
+        icon="schematic"
+        label={t('play.circuit')}
+        open={!onGraph}
         onPress={() => store.setState({ shows: onGraph ? 'schematic' : 'graph' })}
       />
-      {onGraph && <IconButton testID="fit" icon="fit" ink="accent" label={t('designer.fit')} onPress={fit} />}
-      <View className="flex-1" />
-      <PageKey page="solve" label={t('designer.solve')} withIcon={width > 360} />
-      <PageKey page="measured" label={t('screen.measured')} withIcon={width > 360} />
+      {pageKey('solve', t('designer.solve'))}
+      {pageKey('measured', t('play.measured'))}
     </View>
   );
 }

@@ -11,6 +11,7 @@ export function useFigureText(answer: Answer, name: keyof Figures): string {
     name,
     useResults(({ answers }) => answers?.[answer]?.[name]),
     style,
+    useResults(({ terms }) => (terms.main === name ? terms.unit : undefined)),
   );
 }
 

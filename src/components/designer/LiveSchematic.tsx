@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
-import { drawSchematic } from '../../data/drawings/schematic';
 import { namedPartText } from '../../data/locales/names';
 import { fittedParts, refOf } from '../../data/timer/parts';
 import type { Circuit } from '../../types/circuit';
 import type { Size } from '../../types/drawing';
-import { Picture } from '../controls/Picture';
+import { RunningSchematic } from '../circuit/RunningSchematic';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { askFor } from './askFor';
 
 const TARGET = 44;
-/** On a tablet the sheet would otherwise stretch to a few thin lines. */
-const MAX_WIDTH = 560;
+/** On a smaller sheet the parts are too close to tap. */
+const LEAST_SCALE = 0.7;
 
 /** The circuit as it stands. The part being edited is ringed, and a tap on a part edits it. */
 export function LiveSchematic({ circuit, ...room }: Size & { readonly circuit: Circuit }): ReactNode {
@@ -22,37 +21,30 @@ export function LiveSchematic({ circuit, ...room }: Size & { readonly circuit: C
   const active = useStore(app.view.store, (state) => (state.active === 'wiper' ? 'pot' : state.active));
   const parts = fittedParts(circuit);
   const ringed = parts.find((part) => part === active);
-  const width = Math.min(room.width, MAX_WIDTH);
-  const drawing = drawSchematic(
-    circuit,
-    { ...room, width },
-    words,
-    ringed && refOf(ringed, circuit.topology),
-  );
-  const scale = width / drawing.width;
-
   return (
-    <View testID="live-schematic" className="absolute self-center">
-      <Picture drawing={drawing} width={width} />
-      {parts.map((part) => {
-        const [x, y] = drawing.parts[refOf(part, circuit.topology)]!;
-        return (
-          <Pressable
-            key={part}
-            testID={`part-${part}`}
-            role="button"
-            aria-label={words.t('designer.edit', { field: namedPartText(circuit, part, words) })}
-            onPress={() => askFor(app, part)}
-            className="absolute rounded active:bg-tint active:opacity-60"
-            style={{
-              left: Math.max(x * scale - 1.4 * TARGET, 0),
-              top: y * scale - TARGET / 2,
-              width: 1.8 * TARGET,
-              height: TARGET,
-            }}
-          />
-        );
-      })}
-    </View>
+    <RunningSchematic {...room} circuit={circuit} ringed={ringed && refOf(ringed, circuit.topology)}>
+      {(places, scale) =>
+        scale >= LEAST_SCALE &&
+        parts.map((part) => {
+          const [x, y] = places[refOf(part, circuit.topology)]!;
+          return (
+            <Pressable
+              key={part}
+              testID={`part-${part}`}
+              role="button"
+              aria-label={words.t('designer.edit', { field: namedPartText(circuit, part, words) })}
+              onPress={() => askFor(app, part)}
+              className="absolute rounded active:bg-tint active:opacity-60"
+              style={{
+                left: Math.max(x * scale - 1.4 * TARGET, 0),
+                top: y * scale - TARGET / 2,
+                width: 1.8 * TARGET,
+                height: TARGET,
+              }}
+            />
+          );
+        })
+      }
+    </RunningSchematic>
   );
 }

@@ -20,6 +20,7 @@ import { optionalFields } from './askFor';
 import { CircuitField } from './CircuitField';
 import { LoadFields } from './LoadFields';
 import { PotField, WiperField } from './PartFields';
+import { SliderEnds } from './SliderEnds';
 import { LevelTuner } from './Tuners';
 import { Warnings } from './Warnings';
 
@@ -56,11 +57,14 @@ function OptionalField({ name }: { readonly name: OptionalInput }): ReactNode {
   if (name === 'load') return null;
   const { restsAt } = OPTIONAL_INPUTS[name];
   return (
-    <CircuitField
-      field={name}
-      placeholder={t(`field.${name}Empty`)}
-      after={restsAt && <LevelTuner field={name} restsAt={restsAt} />}
-    />
+    <View>
+      <CircuitField
+        field={name}
+        placeholder={t(`field.${name}Empty`)}
+        after={restsAt && <LevelTuner field={name} restsAt={restsAt} />}
+      />
+      {name === 'vctl' && <SliderEnds field={name} />}
+    </View>
   );
 }
 

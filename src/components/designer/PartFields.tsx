@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { rulesOf } from '../../data/forms/designer';
 import type { ResistorName } from '../../types/circuit';
 import { useWords } from '../controls/words';
@@ -6,6 +7,7 @@ import { useDesigner } from '../state/hooks';
 import { Bands } from './Bands';
 import { CircuitField, useFieldState } from './CircuitField';
 import { KindPicker } from './KindPicker';
+import { SliderEnds } from './SliderEnds';
 import { LevelTuner, PartTuner } from './Tuners';
 
 function ResistorBands({ part }: { readonly part: ResistorName }): ReactNode {
@@ -43,5 +45,10 @@ export function PotField({ optional }: { readonly optional?: boolean }): ReactNo
 }
 
 export function WiperField(): ReactNode {
-  return <CircuitField field="wiper" after={<LevelTuner field="wiper" restsAt={() => 50} />} />;
+  return (
+    <View>
+      <CircuitField field="wiper" after={<LevelTuner field="wiper" restsAt={() => 50} />} />
+      <SliderEnds field="wiper" />
+    </View>
+  );
 }

@@ -14,12 +14,13 @@ import { useRoutes } from '../state/routes';
 function Filter(): ReactNode {
   const words = useWords();
   const analysis = useResults((results) => results.analysis);
+  const text = analysis?.real.kind === 'running' && filterText(analysis.circuit, analysis.real, words);
   return (
-    analysis?.real.kind === 'running' && (
+    text && (
       <>
         <Heading>{words.t('designer.filterTitle')}</Heading>
         <Txt testID="pwm-filter" size="small">
-          {filterText(analysis.circuit, analysis.real, words)}
+          {text}
         </Txt>
       </>
     )

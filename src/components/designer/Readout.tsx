@@ -2,16 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { textWidth } from '../../data/drawings/shapes';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
-import { hasPot } from '../../data/forms/designer';
-import { timesText } from '../../data/locales/names';
-import { cycleTime } from '../../data/timer/times';
-import { DASH, formatClock, formatRough } from '../../data/values/format';
+import { formatClock } from '../../data/values/format';
 import type { Topology } from '../../types/circuit';
 import type { Answer, Figures } from '../../types/timer';
 import { ANSWERS, LeadKey, useLeads } from '../circuit/LeadKey';
 import { SMALL, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { useDesigner, useResults } from '../state/hooks';
+import { useResults, useTerms } from '../state/hooks';
 import { Figure, useFigureText } from './Figure';
 import { type Density, figuresOnDisplay } from './room';
 
@@ -72,41 +69,17 @@ function Clock({ answer }: { readonly answer: Answer }): ReactNode {
   return <Txt {...CELL}>{useResults(({ answers }) => formatClock(answers?.[answer]?.high ?? 0))}</Txt>;
 }
 
-function PotEnd({ answer, end }: { readonly answer: Answer; readonly end: number }): ReactNode {
-  const words = useWords();
-  const text = useResults(({ analysis }) => {
-    const times = analysis?.ends?.[end]?.[answer];
-    if (!times) return DASH;
-    const { topology } = analysis.circuit;
-    if (cycleTime(topology, times) === Infinity) return words.t('tolerance.stalls');
-    return timesText(
-      topology,
-      times,
-      { ...words, style: { ...words.style, units: 'prefixed' } },
-      formatRough,
-    );
-  });
-  return (
-    <Txt {...CELL} testID={`${answer}-end-${100 * end}`} ink={ANSWER_INKS[answer]}>
-      {text}
-    </Txt>
-  );
-}
-
 /** Both answers side by side. */
 export function Readout({ topology, width, density }: ReadoutProps): ReactNode {
   const { t } = useWords();
   const isLong = useResults(
-    ({ answers }) => topology.oneShot && formatClock(answers?.formula.high ?? 0) !== undefined,
+    ({ answers, terms }) =>
+      topology.oneShot && !terms.unit && formatClock(answers?.formula.high ?? 0) !== undefined,
   );
-  const withPot = useDesigner(hasPot);
-  const [main, ...others] = figuresOnDisplay(topology, density) as [
-    keyof Figures,
-    ...('duty' | 'high' | 'low')[],
-  ];
+  const [main, ...others] = figuresOnDisplay(useTerms().main, density);
   return (
     <View className="px-3 pt-1">
-      <Line label={t(topology.oneShot ? 'designer.short.pulse' : 'designer.short.frequency')}>
+      <Line label={t(topology.oneShot ? 'designer.short.pulse' : `designer.short.${main}`)}>
         <View role="radiogroup" className="flex-1 flex-row">
           {ANSWERS.map((answer) => (
             <LeadKey key={answer} answer={answer}>
@@ -129,15 +102,6 @@ export function Readout({ topology, width, density }: ReadoutProps): ReactNode {
           ))}
         </Line>
       ))}
-      {withPot &&
-        density !== 'tight' &&
-        [0, 1].map((end) => (
-          <Line key={end} label={`P ${100 * end} %`}>
-            {ANSWERS.map((answer) => (
-              <PotEnd key={answer} answer={answer} end={end} />
-            ))}
-          </Line>
-        ))}
     </View>
   );
 }

@@ -1,20 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { spreadText, verdictText } from '../../data/locales/resultText';
+import { STANDS_OUT_PCT } from '../../data/timer/departure';
 import { Icon } from '../controls/Icon';
-import { SMALL, Txt, type TxtProps } from '../controls/Txt';
+import { SMALL, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useResults } from '../state/hooks';
-
-function Remark({ say, ...look }: TxtProps & { readonly say: typeof verdictText }): ReactNode {
-  const words = useWords();
-  const analysis = useResults((results) => results.analysis);
-  return (
-    <Txt {...SMALL} {...look} className="min-h-4">
-      {analysis && say(analysis, words)}
-    </Txt>
-  );
-}
 
 /** The gravest warning by name. Its advice is under the fields. */
 export function Gravest(): ReactNode {
@@ -23,7 +14,7 @@ export function Gravest(): ReactNode {
   const others = useResults(({ analysis }) => (analysis?.warnings.length ?? 0) - 1);
   return (
     code && (
-      <View testID="gravest" className="flex-row items-center gap-1.5">
+      <View testID="gravest" className="mx-3 flex-row items-center gap-1.5">
         <Icon name="warning" ink="caution" size={13} />
         <Txt {...SMALL} ink="caution" bold className="flex-1">
           {t(`warningName.${code}`) + (others > 0 ? `  +${others}` : '')}
@@ -33,13 +24,23 @@ export function Gravest(): ReactNode {
   );
 }
 
-/** How the two answers differ and why, how far a build may stray, and what is wrong. */
+/** Why the two answers differ, where that is by enough to matter, and how far a build may stray. */
 export function Verdict({ brief }: { readonly brief: boolean }): ReactNode {
+  const words = useWords();
+  const { analysis, terms } = useResults((results) => results);
+  const differs = analysis && Math.abs(analysis.departure?.pct ?? Infinity) > STANDS_OUT_PCT;
   return (
-    <View className="mx-3 mt-1 border-y border-line py-0.5">
-      <Remark testID="verdict" say={verdictText} />
-      {!brief && <Remark testID="spread" say={spreadText} ink="real" />}
-      <Gravest />
+    <View className={`mx-3 justify-center ${brief ? 'min-h-5' : 'min-h-12'}`}>
+      {differs && (
+        <Txt {...SMALL} testID="verdict">
+          {verdictText(analysis, words)}
+        </Txt>
+      )}
+      {analysis && !(brief && differs) && (
+        <Txt {...SMALL} testID="spread" ink="real">
+          {spreadText(analysis, words, terms)}
+        </Txt>
+      )}
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { Solve } from '../screens/Solve';
 import { Tolerance } from '../screens/Tolerance';
 import { Upgrade } from '../screens/Upgrade';
 import { Waveform } from '../screens/Waveform';
+import { Working } from '../screens/Working';
 import type { Routes } from '../state/routes';
 import { ModeTabs } from './ModeTabs';
 
@@ -28,6 +29,7 @@ const SCREENS: Readonly<Record<keyof Routes, ReactNode>> = {
   schematic: <Schematic />,
   solve: <Solve />,
   measured: <Measured />,
+  working: <Working />,
   notRunning: <NotRunning />,
   privacy: <Privacy />,
   reverse: <Reverse />,

@@ -5,13 +5,14 @@ import { takesDuty } from '../../data/forms/solve';
 import { timesText } from '../../data/locales/names';
 import { timesOf } from '../../data/timer/times';
 import { textUnder } from '../../data/values/entry';
+import { formatResult } from '../../data/values/format';
 import type { Analysis } from '../../types/timer';
 import { MainField } from '../circuit/SignalFields';
 import { Pair } from '../controls/Pair';
 import { Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { useDesigner, useTerms } from '../state/hooks';
 
 /** The goal that advice will aim at, beside what real parts give. Its duty or far end is changed in Solve. */
 export function GoalField({ analysis: { circuit, real } }: { readonly analysis: Analysis }): ReactNode {
@@ -20,6 +21,7 @@ export function GoalField({ analysis: { circuit, real } }: { readonly analysis: 
   const { designer } = useAppState().forms;
   const goal = goalOf(useDesigner((form) => form));
   const { topology } = circuit;
+  const terms = useTerms();
   const rest = [
     takesDuty(goal, topology) &&
       goal.duty.text &&
@@ -45,7 +47,9 @@ export function GoalField({ analysis: { circuit, real } }: { readonly analysis: 
         )}
         {real.kind === 'running' && (
           <Hint testID="measured-expected">
-            {t('measured.expected', { times: timesText(topology, timesOf(real), words) })}
+            {t('measured.expected', {
+              times: timesText(topology, timesOf(real), words, formatResult, terms),
+            })}
           </Hint>
         )}
       </View>

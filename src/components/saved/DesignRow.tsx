@@ -2,12 +2,11 @@ import { memo, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { setupText } from '../../data/locales/names';
+import { mainFigureText, setupText } from '../../data/locales/names';
 import { circuitOf, leadIn, withDesign } from '../../data/saved/designs';
 import { analyse } from '../../data/timer/analyse';
 import { formulaTimes } from '../../data/timer/formula';
-import { mainFigure, mainQuantity, timesOf, timingOf } from '../../data/timer/times';
-import { formatResult } from '../../data/values/format';
+import { timesOf, timingOf, usualTerms } from '../../data/timer/times';
 import type { Design } from '../../types/saved';
 import { IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
@@ -38,8 +37,8 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
   const circuit = circuitOf(design);
   const { topology } = circuit;
   const real = leadIn(design) === 'real' ? timingOf(analyse(circuit), 'real') : undefined;
-  const figure = mainFigure(topology, real ? timesOf(real) : formulaTimes(circuit));
-  const main = `${t(real ? 'answer.real' : 'answer.formula')} ${formatResult(figure, mainQuantity(topology), style)}`;
+  const times = real ? timesOf(real) : formulaTimes(circuit);
+  const main = `${t(real ? 'answer.real' : 'answer.formula')} ${mainFigureText(usualTerms(topology, times), times, style)}`;
 
   const load = (): void => {
     replaceCircuit(app, 'loaded', design.name, (form) => withDesign(form, design));

@@ -27,12 +27,16 @@ export function Designer(): ReactNode {
   const window = useWindowDimensions();
   const [size, onLayout] = useSize(() => ({ width: window.width, height: window.height - TAB_BAR_HEIGHT }));
   const renewals = useStore(useAppState().view.store, (state) => state.renewals);
-  const room = displayRoom(size, window);
+  const room = displayRoom(
+    size,
+    window,
+    useStore(useAppState().view.store, ({ shows }) => shows === 'schematic'),
+  );
 
   return (
     <SafeFrame aboveTabs>
       <View onLayout={onLayout} className="flex-1 overflow-hidden">
-        <Toolbar topology={topology} cramped={room.density === 'tight' && !room.wide} />
+        <Toolbar topology={topology} cramped={room.cramped && !room.wide} />
         <View className={`flex-1 ${room.wide ? 'flex-row' : ''}`}>
           <Instrument topology={topology} {...room} />
           <Pane className="flex-1">

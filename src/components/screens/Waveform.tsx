@@ -6,7 +6,9 @@ import { envelopeText } from '../../data/locales/toleranceSummary';
 import { scopeOf } from '../../data/timer/scope';
 import { cornersOf, envelopeOf } from '../../data/tolerance/corners';
 import type { Analysis } from '../../types/timer';
+import { RunningSchematic } from '../circuit/RunningSchematic';
 import { Caution } from '../controls/Caution';
+import { Display } from '../controls/Display';
 import { FormScroll } from '../controls/FormScroll';
 import { Toggle } from '../controls/Toggle';
 import { useWords } from '../controls/words';
@@ -15,6 +17,7 @@ import { useAppState } from '../state/appState';
 import { useDesigner, useIsPro, useTolerances } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 import { openOn } from '../state/viewport';
+import { CursorReadout } from '../waveform/CursorReadout';
 import { ScopeDisplay } from '../waveform/ScopeDisplay';
 import { ViewControls } from '../waveform/ViewControls';
 
@@ -31,6 +34,8 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
   const withEnvelope = useStore(viewport, (state) => state.withEnvelope);
   const { width, height } = useWindowDimensions();
   const wide = width > height;
+  const fullScale = useStore(viewport, (state) => state.fullScale);
+  const withSchematic = useStore(viewport, (state) => state.withSchematic) ?? Math.max(width, height) >= 640;
 
   const modelled = analysis.real.kind !== 'unknown';
   const { corners, scope } = useMemo(() => {
@@ -45,9 +50,24 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
 
   return (
     <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
-      <ScopeDisplay scope={scope} band={corners && envelopeText(circuit, corners, words)} />
-      <View className={wide ? 'w-72' : 'max-h-[38%]'}>
+      <ScopeDisplay
+        scope={scope}
+        wide={wide}
+        withSchematic={withSchematic}
+        band={corners && envelopeText(circuit, corners, words)}
+      />
+      <View className={wide ? 'w-72' : 'h-[20%] min-h-[124px]'}>
+        {wide && withSchematic && (
+          <Display>
+            <RunningSchematic circuit={circuit} width={288} height={0.4 * height} />
+          </Display>
+        )}
         <FormScroll typed={false} className="px-3 py-2">
+          {wide && (
+            <Display className="mb-2 rounded">
+              <CursorReadout scope={scope} />
+            </Display>
+          )}
           <ViewControls scope={scope} />
           {!scope.trigger && (
             <Toggle
@@ -63,6 +83,12 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
             value={withEnvelope}
             locked={!isPro}
             onChange={(on) => (isPro ? viewport.setState({ withEnvelope: on }) : routes.navigate('upgrade'))}
+          />
+          <Toggle
+            testID="full-scale"
+            label={t('waveform.fullScale')}
+            value={fullScale}
+            onChange={(on) => viewport.setState({ fullScale: on })}
           />
           {withEnvelope && !tolerances && <Caution text={t('waveform.badTolerances')} />}
           {withEnvelope && !modelled && <Caution text={t('verdict.unknown')} />}

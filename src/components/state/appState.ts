@@ -11,6 +11,7 @@ import type { ToleranceRun } from '../../types/tolerance';
 import { applyChangedDefaults } from './actions';
 import { createDesignerView, type DesignerView } from './designerView';
 import { createNotices, type Notices } from './notices';
+import { createPlayer, type Player } from './player';
 import { createViewport, type Viewport } from './viewport';
 
 /** Forms and views live here and not in their screens, so that leaving a screen loses nothing. */
@@ -21,6 +22,7 @@ export interface AppState extends UserData {
   readonly notices: Notices;
   readonly view: DesignerView;
   readonly viewport: Viewport;
+  readonly player: Player;
   /** The last tolerance run, with the inputs that it answers for. */
   readonly lastRun: StoreApi<{ readonly inputs?: string; readonly run?: ToleranceRun }>;
   /** Reads what is stored. Gives the way to write the work in progress at once. */
@@ -65,6 +67,7 @@ export function createAppState(services: Services): AppState {
     view,
     purchase: createPurchase(services.billing, settings, notices.show),
     viewport: createViewport(),
+    player: createPlayer(),
     lastRun: createStore(() => ({})),
     async load() {
       await Promise.all(stores.map((persisted) => persisted.load()));

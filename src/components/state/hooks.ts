@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { circuitFormOf } from '../../data/forms/designer';
 import { readyValue } from '../../data/forms/outcome';
 import { type Results, resultsOf } from '../../data/forms/results';
@@ -8,6 +9,7 @@ import { linkedDesign } from '../../data/saved/designs';
 import type { Circuit } from '../../types/circuit';
 import type { DesignerForm } from '../../types/forms';
 import type { Design } from '../../types/saved';
+import type { Terms } from '../../types/timer';
 import type { Tolerances } from '../../types/tolerance';
 import { useAppState } from './appState';
 
@@ -30,3 +32,9 @@ export function useTolerances(circuit: Circuit): Tolerances | undefined {
   const form = useDesigner((state) => circuitFormOf(state).tolerances);
   return useMemo(() => readyValue(readTolerance(form, circuit)), [form, circuit]);
 }
+
+export const useTerms = (): Terms => useResults(useShallow(({ terms }) => terms));
+
+/** Whether the circuit is playing or paused. */
+export const useIsRunning = (): boolean =>
+  useStore(useAppState().player.store, ({ status }) => status !== 'off');

@@ -6,6 +6,7 @@ export type PageName =
   | 'schematic'
   | 'solve'
   | 'measured'
+  | 'working'
   | 'notRunning'
   | 'reverse'
   | 'tolerance'

@@ -23,6 +23,9 @@ interface ViewportState extends Framing {
   readonly moving: CursorName;
   readonly fromPowerOn: boolean;
   readonly withEnvelope: boolean;
+  readonly fullScale: boolean;
+  /** Until the user chooses, the schematic shows where the screen has room for it. */
+  readonly withSchematic?: boolean;
 }
 
 /** The Waveform screen's view. A store, so that a gesture renders only what it moves. */
@@ -36,10 +39,14 @@ export const createViewport = (): Viewport =>
     moving: 'A',
     fromPowerOn: false,
     withEnvelope: false,
+    fullScale: false,
   }));
 
 /** Another trace opens on three periods, with the cursors around one period or pulse. */
-export function openOn(viewport: Viewport, { circuit, lead, trigger, period, duration }: Scope): void {
+export function openOn(
+  viewport: Viewport,
+  { circuit, lead, trigger, period, duration, stalls }: Scope,
+): void {
   const { setFor: last, view, cursors, earlier: others } = viewport.getState();
   const earlier = last ? { ...others, [last.id]: { setFor: last, view, cursors } } : others;
   const setFor = {
@@ -48,9 +55,11 @@ export function openOn(viewport: Viewport, { circuit, lead, trigger, period, dur
     trace: JSON.stringify(lead.cycle),
   };
   const own = earlier[setFor.id];
-  const onePeriod = trigger
-    ? { A: 0, B: lead.cycle[0]!.duration }
-    : { A: duration - 2 * period, B: duration - period };
+  const onePeriod = stalls
+    ? { A: duration, B: duration }
+    : trigger
+      ? { A: 0, B: lead.cycle[0]!.duration }
+      : { A: duration - 2 * period, B: duration - period };
   viewport.setState({
     setFor,
     earlier,

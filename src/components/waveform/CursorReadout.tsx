@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
 import { partStyle } from '../../data/locales/names';
-import { voltsAt } from '../../data/timer/timeline';
-import { formatMoment, formatResult } from '../../data/values/format';
+import { momentAt } from '../../data/timer/timeline';
+import { formatMoment, formatResult, formatVolts } from '../../data/values/format';
 import type { Scope } from '../../types/scope';
 import type { Answer } from '../../types/timer';
 import { ANSWERS, LeadKey } from '../circuit/LeadKey';
@@ -16,14 +16,14 @@ function Volts({ scope, answer }: { readonly scope: Scope; readonly answer: Answ
   const { t, style } = useWords();
   const time = useStore(useAppState().viewport, ({ cursors, moving }) => cursors[moving]);
   const trace = [scope.lead, scope.other].find((each) => each?.answer === answer);
-  const volts = trace && voltsAt(trace, time);
+  const volts = trace && momentAt(trace, time);
   return (['output', 'capacitor'] as const).map((lane) => (
     <View key={lane} className="flex-row flex-wrap gap-x-1.5">
       <Txt {...SMALL} ink="muted">
         {t(`graph.${lane}`)}
       </Txt>
       <Txt {...SMALL} testID={`cursor-${answer}-${lane}`} ink={ANSWER_INKS[answer]} figures numberOfLines={1}>
-        {formatResult(volts?.[lane], 'voltage', style)}
+        {formatVolts(volts?.[lane], style)}
       </Txt>
     </View>
   ));

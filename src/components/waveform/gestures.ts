@@ -3,14 +3,18 @@ import { caughtOnEdge, moveView, timeAt, WHOLE_VIEW } from '../../data/drawings/
 import { plotFraction } from '../../data/drawings/waveform';
 import { clamp } from '../../data/values/clamp';
 import type { Scope } from '../../types/scope';
-import { moveCursor, type Viewport } from '../state/viewport';
+import type { AppState } from '../state/appState';
+import { moveCursor } from '../state/viewport';
 
 /** A cursor catches on an edge within this many points. */
 const CATCH = 10;
 const DOUBLE_TAP = { ms: 350, points: 24 };
 
-/** Pinch to zoom around the fingers, drag to pan, tap to place the cursor, and tap twice in one place to reset. */
-export function createGestures(viewport: Viewport, scope: Scope, width: number): ComposedGesture {
+/**
+ * Pinch to zoom around the fingers, drag to pan or, with all in view, to move the playhead.
+ * Tap to place the cursor, and tap twice in one place to reset.
+ */
+export function createGestures({ viewport, player }: AppState, scope: Scope, width: number): ComposedGesture {
   const at = (x: number): number => plotFraction(x, width);
   let grip = { view: WHOLE_VIEW, fraction: 0 };
   const grab = (x: number): void => void (grip = { view: viewport.getState().view, fraction: at(x) });
@@ -42,7 +46,10 @@ export function createGestures(viewport: Viewport, scope: Scope, width: number):
     .runOnJS(true)
     .maxPointers(1)
     .onStart(({ x }) => grab(x))
-    .onUpdate(({ x, numberOfPointers }) => numberOfPointers === 1 && move(1, x));
+    .onUpdate(
+      ({ x, numberOfPointers }) =>
+        numberOfPointers === 1 && (grip.view.zoom > 1 ? move(1, x) : player.seek(at(x) * scope.duration)),
+    );
   return Gesture.Simultaneous(
     pinch,
     pan,

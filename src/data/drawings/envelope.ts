@@ -1,28 +1,23 @@
-import type { Point } from '../../types/drawing';
+import { sum } from 'd3-array';
+import type { Point, Stroke } from '../../types/drawing';
 import type { Timeline } from '../../types/scope';
-import { capacitorVolts, type PlacedInterval, intervalsBetween } from '../timer/timeline';
+import { capacitorVolts, intervalsBetween, periodOf, type PlacedInterval } from '../timer/timeline';
 import { clamp } from '../values/clamp';
 import type { Lanes } from './lanes';
 import { polyline, rectangle } from './shapes';
-import { curvePoints, type TimeWindow } from './traces';
+import { BAND_STYLE } from './traceKey';
+import { curvePoints, squarePoints, type TimeWindow } from './traces';
 
-/** Each phase of the fastest unit that starts by `to`, with the same phase of the slowest. */
-function matchedPhases(
-  [fastest, slowest]: readonly [Timeline, Timeline],
-  to: number,
-): [PlacedInterval, PlacedInterval][] {
-  const { opening, cycle } = slowest;
-  let start = 0;
-  return intervalsBetween(fastest, 0, to).map((fast, index) => {
-    const interval = opening[index] ?? cycle[(index - opening.length) % cycle.length]!;
-    const slow = { start, interval };
-    start += interval.duration;
-    return [fast, slow];
-  });
-}
+export const UNITS = [
+  { name: 'fastest', ink: 'caution', dash: undefined },
+  { name: 'slowest', ink: 'text', dash: '1 3' },
+] as const;
 
-/** The area that the edges and curves of every unit between the fastest and the slowest fall in. */
-export function envelopeBand(units: readonly [Timeline, Timeline], window: TimeWindow, lanes: Lanes): string {
+const firstPhases = (unit: Timeline): PlacedInterval[] =>
+  intervalsBetween(unit, 0, periodOf(unit) + sum(unit.opening, ({ duration }) => duration)).slice(0, 2);
+
+/** Where every unit between the two falls, in the first cycle. Later they spread over everything. */
+function envelopeBand(units: readonly [Timeline, Timeline], window: TimeWindow, lanes: Lanes): string {
   const { output, capacitor } = lanes;
   const x = (time: number): number => window.x(clamp(time, window.from, window.to));
   // What lies outside the window collapses onto its border.
@@ -33,8 +28,9 @@ export function envelopeBand(units: readonly [Timeline, Timeline], window: TimeW
   ];
   const top = output.y(units[0].volts.high);
 
-  return matchedPhases(units, window.to)
-    .map(([fast, slow]) => {
+  return firstPhases(units[0])
+    .map((fast, index) => {
+      const slow = firstPhases(units[1])[index]!;
       // Every outline runs the same way round, so that overlaps add up and do not cancel.
       const [upper, lower] = fast.interval.isHigh ? [fast, slow] : [slow, fast];
       const edges = rectangle(x(fast.start), top, x(slow.start) - x(fast.start), output.bottom - top);
@@ -42,3 +38,25 @@ export function envelopeBand(units: readonly [Timeline, Timeline], window: TimeW
     })
     .join('');
 }
+
+/** The fastest and the slowest unit, each with its output in a lane of its own. */
+export const envelopeStrokes = (
+  units: readonly [Timeline, Timeline],
+  window: TimeWindow,
+  lanes: Lanes,
+): Stroke[] => [
+  { ...BAND_STYLE, id: 'envelope-band', d: envelopeBand(units, window, lanes) },
+  ...UNITS.map(({ name, ink, dash }, index) => {
+    const intervals = intervalsBetween(units[index]!, window.from, window.to);
+    const { top, bottom } = lanes.units[index]!;
+    return {
+      id: `envelope-${name}`,
+      stroke: ink,
+      dash,
+      width: 1.25,
+      d:
+        polyline(squarePoints(intervals, window, top, bottom)) +
+        polyline(curvePoints(intervals, window, lanes.capacitor.y)),
+    };
+  }),
+];

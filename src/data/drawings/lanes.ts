@@ -1,15 +1,20 @@
-import { max, min } from 'd3-array';
+import { extent } from 'd3-array';
 import type { Scope, Timeline } from '../../types/scope';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
+import { momentAt } from '../timer/timeline';
 import { clamp } from '../values/clamp';
 
 const TIME_AXIS = 18;
 const MARK_ROW = 24;
 const TITLE_ROW = 18;
+const CURSOR_ROW = 13;
+const BARE_GAP = 9;
+/** A graph with less than this for each lane has no titles or marks. */
+const LEAST_TITLED = 56;
 /** Above and below the capacitor's swing, as a share of it. */
 const MARGIN = 0.08;
 
-interface Lane {
+export interface Lane {
   readonly top: number;
   readonly bottom: number;
   readonly topVolts: number;
@@ -18,35 +23,74 @@ interface Lane {
 }
 
 export interface Lanes {
+  readonly titled: boolean;
   readonly trigger?: Lane;
   readonly output: Lane;
+  /** The outputs of the envelope's fastest and slowest unit. */
+  readonly units: readonly Lane[];
   readonly capacitor: Lane;
 }
 
-const lane = (top: number, height: number, topVolts: number, bottomVolts = 0): Lane => ({
-  top,
-  bottom: top + height,
-  topVolts,
-  bottomVolts,
-  y: (volts) => top + (height * (topVolts - Math.max(volts, bottomVolts))) / (topVolts - bottomVolts),
-});
+export interface LaneOptions {
+  readonly height: number;
+  /** C's lane runs from 0 V to the supply, and shows where C is heading. */
+  readonly fullScale?: boolean;
+  readonly cursors?: readonly { readonly name: string; readonly time: number }[];
+}
 
-/** The capacitor's lane is scaled so that the swing of the timelines `drawn` fills most of it. */
-export function lanesOf({ circuit, trigger }: Scope, drawn: readonly Timeline[], height: number): Lanes {
-  const room = height - TIME_AXIS;
-  const triggerLane = trigger && lane(TITLE_ROW - 2, clamp(room * 0.08, 6, 40), circuit.vcc);
-  const top = (triggerLane?.bottom ?? 0) + MARK_ROW;
-  const lanes = Math.max(room - top - TITLE_ROW, 12);
-  const output = lane(top, lanes * 0.3, circuit.vcc);
-
+/** The swing of the timelines `drawn`, with a margin. */
+function swingOf(
+  { circuit, stalls, lead, duration }: Scope,
+  drawn: readonly Timeline[],
+): [top: number, bottom: number] {
   const turns = drawn.flatMap(({ opening, cycle }) =>
     [...opening, ...cycle].map(({ arcs }) => arcs[0]!.from),
   );
-  const [least, most] = [min([...turns, triggerVolts(circuit)])!, max([...turns, thresholdVolts(circuit)])!];
+  const [least, most] = extent([
+    ...turns,
+    triggerVolts(circuit),
+    thresholdVolts(circuit),
+    ...(stalls ? [momentAt(lead, duration).capacitor] : []),
+  ]) as [number, number];
   const margin = MARGIN * (most - least);
+  return [most + margin, Math.max(least - margin, 0)];
+}
+
+/** From the top down. The capacitor takes all that the others leave. */
+export function lanesOf(
+  scope: Scope,
+  drawn: readonly Timeline[],
+  { height, fullScale, cursors }: LaneOptions,
+): Lanes {
+  const {
+    circuit: { vcc },
+    envelope = [],
+  } = scope;
+  let next = cursors ? CURSOR_ROW : 0;
+  const room = height - TIME_AXIS - next;
+  const count = 2 + Number(scope.trigger !== undefined) + envelope.length;
+  const titled = room >= LEAST_TITLED * (count - envelope.length / 2);
+  const free = Math.max(room - count * (titled ? TITLE_ROW + 2 : BARE_GAP), 20);
+
+  function lane(title: number, size?: number, [topVolts, bottomVolts] = [vcc, 0]): Lane {
+    const top = next + (titled ? title : BARE_GAP);
+    const bottom = (next = size ? top + size : Math.max(height - TIME_AXIS, top + 1));
+    return {
+      top,
+      bottom,
+      topVolts,
+      bottomVolts,
+      y: (volts) =>
+        top + ((bottom - top) * (topVolts - Math.max(volts, bottomVolts))) / (topVolts - bottomVolts),
+    };
+  }
+
+  const thin = clamp(free * 0.09, 8, 28);
   return {
-    trigger: triggerLane,
-    output,
-    capacitor: lane(output.bottom + TITLE_ROW, lanes * 0.7, most + margin, Math.max(least - margin, 0)),
+    titled,
+    trigger: scope.trigger && lane(TITLE_ROW - 2, thin),
+    output: lane(MARK_ROW, Math.min(free * (envelope.length > 0 ? 0.16 : 0.27), 90)),
+    units: envelope.map(() => lane(TITLE_ROW, thin)),
+    capacitor: lane(TITLE_ROW, undefined, fullScale ? [vcc, 0] : swingOf(scope, [...drawn, ...envelope])),
   };
 }

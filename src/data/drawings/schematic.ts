@@ -7,7 +7,7 @@ import { partValue } from '../locales/names';
 import type { Words } from '../locales/words';
 import { clamp } from '../values/clamp';
 import { formatRounded } from '../values/format';
-import { CHIP_BODY, GRID, type Place, SUPPLY } from './layouts/layout';
+import { CHIP_BODY, GRID, liesOn, type Place, stretchedTo, SUPPLY } from './layouts/layout';
 import { LAYOUTS } from './layouts/table';
 import { circle, labelStyle, polyline, rectangle, textWidth } from './shapes';
 import { groundSymbol, middleOf, partSymbol, supplySymbol } from './symbols';
@@ -66,7 +66,7 @@ function junctions(lines: readonly (readonly Point[])[]): Point[] {
   const segments = lines.flatMap((points) => pairs(points));
   const branches = ([x, y]: Point): number =>
     segments.reduce((count, [a, b]) => {
-      if ((x - a[0]) * (x - b[0]) > 0 || (y - a[1]) * (y - b[1]) > 0) return count;
+      if (!liesOn([x, y], [a, b])) return count;
       return count + ((a[0] === x && a[1] === y) || (b[0] === x && b[1] === y) ? 1 : 2);
     }, 0);
   return [...new Map(lines.flat().map((point) => [`${point}`, point])).values()].filter(
@@ -80,10 +80,7 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
   const layout = LAYOUTS[circuit.topology.id](circuit);
   const shrink = Math.min(1, room.width / GRID.width, room.height / layout.height);
   const [width, height] = [room.width / shrink, room.height / shrink];
-  const at = ([x, y]: Point): Point => [
-    Math.round((x * width) / GRID.width),
-    Math.round((y * height) / layout.height),
-  ];
+  const at = stretchedTo({ width, height }, layout);
   const volts = (figure: number | undefined): string => formatRounded(figure, 'voltage', words.style);
 
   const placed = wiring.parts.map((part) => {
@@ -154,3 +151,17 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
     ],
   };
 }
+
+const LEAST_TEXT = 9;
+
+/** For a sheet shown at `scale`: text too small to read is left out, but for the `kept` names, which grow. */
+export const legible = (sheet: Schematic, scale: number, kept: readonly string[]): Schematic => ({
+  ...sheet,
+  labels: sheet.labels.flatMap((label) =>
+    label.size * scale >= LEAST_TEXT
+      ? label
+      : kept.includes(label.text)
+        ? { ...label, size: (LEAST_TEXT + 1) / scale, y: label.y + 7 }
+        : [],
+  ),
+});

@@ -54,7 +54,10 @@ function bodyOf(part: WiredPart): [half: number, Shape] {
   }
 }
 
-export const middleOf = ({ from, to }: Place): Point => [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
+export const middleOf = ({ from, to }: Pick<Place, 'from' | 'to'>): Point => [
+  (from[0] + to[0]) / 2,
+  (from[1] + to[1]) / 2,
+];
 
 /** ANSI symbols with their leads. A wiper leaves to the right of an upright pot, and under a level one. */
 export function partSymbol(part: WiredPart, place: Place): string {

@@ -8,10 +8,20 @@ export const WHOLE_VIEW: TimeView = { zoom: 1, start: 0 };
 
 /** A scale holds while this many periods fit. At 1.25, the step from 10 to 22 µF still moves the trace. */
 const [FEWEST_PERIODS, MOST_PERIODS] = [1.25, 8];
+/** A pulse takes two thirds of the time between triggers. */
+const [FEWEST_PULSES, MOST_PULSES] = [0.7, 2.5];
 
-/** The first of some earlier time spans that still suits the scope, or else three periods. */
-export const heldSpan = ({ period, duration }: Scope, ...spans: (number | undefined)[]): number =>
-  spans.find((span) => span && span >= FEWEST_PERIODS * period && span <= MOST_PERIODS * period) ?? duration;
+/** The first of some earlier time spans that still suits the scope, or else three periods or one pulse. */
+export function heldSpan(
+  { period, duration, trigger, stalls }: Scope,
+  ...spans: (number | undefined)[]
+): number {
+  const [fewest, most] = trigger ? [FEWEST_PULSES, MOST_PULSES] : [FEWEST_PERIODS, MOST_PERIODS];
+  return (
+    spans.find((span) => span && !stalls && span >= fewest * period && span <= most * period) ??
+    (trigger ? period : duration)
+  );
+}
 
 /**
  * Zooms by `scale`, and puts the moment that was at `grabbed` under `heldAt`. Both are fractions of the

@@ -121,7 +121,7 @@ function waveform(
   );
   return section(
     words.t('screen.waveform'),
-    svgOf(drawWaveform(scope, { width: WIDTH, height: 260 }, words)),
+    svgOf(drawWaveform(scope, { width: WIDTH, height: 300 }, words)),
     markup`<p>${keys}${envelope && [svgOf(BAND_KEY), ` ${envelopeText(analysis.circuit, corners, words)}`]}</p>`,
   );
 }
@@ -168,6 +168,8 @@ export function reportOf(
   const { t, language } = words;
   const { circuit, real, warnings } = analysis;
   const bom = bomOf({ name, analysis, tolerances: run.tolerances }, words);
+  const filter =
+    circuit.topology.filtered && real.kind === 'running' ? filterText(circuit, real, words) : undefined;
   const sections = [
     inputs(circuit, words),
     results(analysis, words),
@@ -177,9 +179,7 @@ export function reportOf(
         paragraphs(...warnings.map((warning) => warningText(warning, circuit, words))),
       ),
     waveform(analysis, lead, run, words),
-    circuit.topology.filtered &&
-      real.kind === 'running' &&
-      section(t('designer.filterTitle'), paragraphs(filterText(circuit, real, words))),
+    filter !== undefined && section(t('designer.filterTitle'), paragraphs(filter)),
     section(
       t('screen.schematic'),
       svgOf(drawSchematic(circuit, { width: 440, height: 310 }, words)),

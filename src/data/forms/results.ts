@@ -1,15 +1,17 @@
-import { readDesigner, circuitFormOf } from '../../data/forms/designer';
+import { circuitFormOf, readDesigner, topologyOf } from '../../data/forms/designer';
 import { analyse } from '../../data/timer/analyse';
 import { answersOf } from '../../data/timer/figures';
-import { scopeOf } from '../../data/timer/scope';
+import { scopeOf, leadTimes } from '../../data/timer/scope';
 import type { Circuit } from '../../types/circuit';
 import type { DesignerField, DesignerForm, Outcome } from '../../types/forms';
 import type { Scope } from '../../types/scope';
-import type { Analysis, Both, Figures } from '../../types/timer';
+import type { Analysis, Both, Figures, Terms } from '../../types/timer';
+import { termsOf } from './terms';
 
-/** All but `outcome` are present only when the fields are `ready`. */
+/** All but `outcome` and `terms` are present only when the fields are `ready`. */
 export interface Results {
   readonly outcome: Outcome<Circuit, DesignerField>;
+  readonly terms: Terms;
   readonly analysis?: Analysis;
   readonly answers?: Both<Figures>;
   readonly scope?: Scope;
@@ -26,7 +28,8 @@ export function resultsOf(form: DesignerForm): Results {
       answers: answersOf(analysis),
       scope: scopeOf(analysis, { lead: circuitFormOf(form).lead }),
     };
-    resultsByForm.set(form, { outcome, analysis, ...derived });
+    const terms = termsOf(circuitFormOf(form), topologyOf(form), derived?.scope && leadTimes(derived.scope));
+    resultsByForm.set(form, { outcome, terms, analysis, ...derived });
   }
   return resultsByForm.get(form)!;
 }

@@ -3,8 +3,8 @@ import type { Outcome, SignalForm, SolveForm } from '../../types/forms';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
 import type { Entry, FieldRule } from '../../types/values';
-import { cycleOf } from '../timer/target';
-import { dutyPct, mainFigure, mainQuantity } from '../timer/times';
+import { cycleOf, inTermsOf } from '../timer/target';
+import { cycleTime, dutyPct, usualTerms } from '../timer/times';
 import { EMPTY, entryOf, everydayUnit, readField, ruleFor, valueOf } from '../values/entry';
 import { mapOutcome, readForm } from './outcome';
 import { DUTY, PULSE, RATE } from './rules';
@@ -55,10 +55,11 @@ export function readSignal(
 
 /** Some times as a target, rounded as the display shows them. */
 export function signalOf(topology: Topology, times: Times, withDuty: boolean): Partial<SignalForm> {
+  const quantity = usualTerms(topology, times).main === 'frequency' ? 'frequency' : 'time';
   const shown = (value: number): number | undefined =>
     value < Infinity ? Number(value.toPrecision(4)) : undefined;
   return {
-    [mainField(topology)]: entryOf(shown(mainFigure(topology, times)), mainQuantity(topology)),
+    [mainField(topology)]: entryOf(shown(inTermsOf({ quantity }, cycleTime(topology, times))), quantity),
     duty: withDuty ? entryOf(shown(dutyPct(times)), 'percent') : EMPTY,
   };
 }

@@ -7,6 +7,7 @@ import * as guide from './strings/guide';
 import * as privacy from './strings/privacy';
 import * as pro from './strings/pro';
 import * as reverse from './strings/reverse';
+import * as running from './strings/running';
 import * as saved from './strings/saved';
 import * as solving from './strings/solving';
 import * as tolerance from './strings/tolerance';
@@ -19,6 +20,7 @@ export const en = {
   ...guide.en,
   ...pro.en,
   ...reverse.en,
+  ...running.en,
   ...saved.en,
   ...tolerance.en,
   ...circuits.en,
@@ -36,6 +38,7 @@ export const es: Strings = {
   ...guide.es,
   ...pro.es,
   ...reverse.es,
+  ...running.es,
   ...saved.es,
   ...tolerance.es,
   ...circuits.es,

@@ -1,14 +1,14 @@
 import type { Circuit, PartName, Setup, Topology } from '../../types/circuit';
 import type { DesignerField } from '../../types/forms';
 import type { Tunable } from '../../types/solve';
-import type { Analysis, Answer, Figures, Times } from '../../types/timer';
+import type { Analysis, Answer, Figures, Terms, Times } from '../../types/timer';
 import type { ColourCode, NumberStyle, Series } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { CIRCUIT_IDS } from '../circuits/table';
 import { FIGURE_QUANTITIES } from '../timer/figures';
 import { isPart, quantityOf, refOf } from '../timer/parts';
-import { dutyPct, leadOf, mainFigure, mainQuantity, timesOf, timingOf } from '../timer/times';
-import { formatPart, formatResult, formatRounded } from '../values/format';
+import { dutyPct, leadOf, timesOf, timingOf, usualTerms } from '../timer/times';
+import { formatPart, formatResult, formatRounded, formatVolts } from '../values/format';
 import { HOUR } from '../values/units';
 import { en, es } from './languages';
 import type { Words } from './words';
@@ -56,7 +56,11 @@ export const figureText = (
   name: keyof Figures,
   value: number | null | undefined,
   style: NumberStyle,
-): string => formatResult(value, FIGURE_QUANTITIES[name], style, name === 'batteryLife' ? HOUR : undefined);
+  unit = name === 'batteryLife' ? HOUR : undefined,
+): string =>
+  FIGURE_QUANTITIES[name] === 'voltage'
+    ? formatVolts(value, style)
+    : formatResult(value, FIGURE_QUANTITIES[name], style, unit);
 
 /** "Red LED, to ground" */
 export const loadText = ({ led, loadTo = 'ground' }: Setup, { t }: Words): string =>
@@ -71,10 +75,31 @@ export const setupText = (setup: Setup, { t, style }: Words): string =>
     ' · ',
   );
 
+export function mainFigureText(
+  { main, unit }: Terms,
+  { high, low }: Times,
+  style: NumberStyle,
+  format = formatResult,
+): string {
+  return format(
+    { frequency: 1 / (high + low), period: high + low, high }[main],
+    FIGURE_QUANTITIES[main],
+    style,
+    unit,
+  );
+}
+
 /** "6.870 Hz · 52.38 %", or a monostable's pulse. */
-export function timesText(topology: Topology, times: Times, { style }: Words, format = formatResult): string {
-  const main = format(mainFigure(topology, times), mainQuantity(topology), style);
-  return topology.oneShot ? main : `${main} · ${format(dutyPct(times), 'percent', style)}`;
+export function timesText(
+  topology: Topology,
+  times: Times,
+  { style }: Words,
+  format = formatResult,
+  terms = usualTerms(topology, times),
+): string {
+  const main = mainFigureText(terms, times, style, format);
+  if (topology.oneShot) return main;
+  return `${main} · ${terms.byHighTime ? format(times.high, 'time', style) : format(dutyPct(times), 'percent', style)}`;
 }
 
 export const bandsText = ({ bands }: ColourCode, { t }: Words): string =>
@@ -90,7 +115,7 @@ export function suggestedName(analysis: Analysis, chosen: Answer, { t, style }: 
   const timing = timingOf(analysis, lead);
   const title = t(`circuit.${topology.id}.title`);
   if (!timing) return title;
-  const main = formatRounded(mainFigure(topology, timesOf(timing)), mainQuantity(topology), style);
+  const main = mainFigureText(usualTerms(topology, timesOf(timing)), timesOf(timing), style, formatRounded);
   return `${title} ${main} (${t(`answer.${lead}`).toLowerCase()})`;
 }
 

@@ -1,13 +1,13 @@
 import type { Circuit } from '../../types/circuit';
 import type { Scope } from '../../types/scope';
-import type { Analysis, Timing } from '../../types/timer';
+import type { Analysis, Terms, Timing } from '../../types/timer';
 import { wiringOf } from '../circuits/wiring';
 import { timesAcrossTolerance } from '../timer/analyse';
 import { tolerancePctOf } from '../timer/capacitors';
 import { filteredVolts, pwmFilter } from '../timer/pwmFilter';
-import { mainFigure, mainQuantity, timesOf } from '../timer/times';
-import { formatResult, formatRough, formatRounded } from '../values/format';
-import { partText } from './names';
+import { timesOf, usualTerms } from '../timer/times';
+import { formatPart, formatResult, formatRough, formatRounded } from '../values/format';
+import { mainFigureText, partText } from './names';
 import { stallText } from './warningText';
 import type { Words } from './words';
 
@@ -34,30 +34,31 @@ export function verdictText({ circuit, real, departure }: Analysis, words: Words
 }
 
 /** What the capacitor's tolerance does to real parts, or the measurement that has replaced it. */
-function rangeText({ circuit, real }: Analysis, words: Words): string {
+function rangeText({ circuit, real }: Analysis, words: Words, terms?: Terms): string {
   const { t, style } = words;
   const { topology, measuredC } = circuit;
   if (measuredC) return t('verdict.measured', { c: partText('c', measuredC, words) });
   if (real.kind !== 'running') return '';
-  const [from = '', to = ''] = timesAcrossTolerance(circuit)
-    .map((times) => mainFigure(topology, times))
-    .sort((a, b) => a - b)
-    .map((figure) => formatRough(figure, mainQuantity(topology), style));
-  return t('verdict.spread', { pct: tolerancePctOf(circuit), from, to });
+  const told = terms ?? usualTerms(topology, timesOf(real));
+  const ends = timesAcrossTolerance(circuit).map((times) => mainFigureText(told, times, style, formatRough));
+  const [from = '', to = ''] = told.main === 'frequency' ? ends.reverse() : ends;
+  return from === to
+    ? ''
+    : t('verdict.spread', { pct: formatPart(tolerancePctOf(circuit), 'count', style), from, to });
 }
 
 /** How far a build may be from real parts. */
-export function spreadText(analysis: Analysis, words: Words): string {
-  const range = rangeText(analysis, words);
+export function spreadText(analysis: Analysis, words: Words, terms?: Terms): string {
+  const range = rangeText(analysis, words, terms);
   return range && analysis.warnings.some(({ code }) => code === 'capacitor-leakage')
     ? `${range}. ${words.t('verdict.leaks')}`
     : range;
 }
 
-export function filterText(circuit: Circuit, timing: Timing, words: Words): string {
+export function filterText(circuit: Circuit, timing: Timing, words: Words): string | undefined {
   const { t, style } = words;
   const filter = pwmFilter(timesOf(timing));
-  if (!filter) return t('designer.noFilter');
+  if (!filter) return undefined;
   return t('designer.filter', {
     r: partText('r1', filter.ohms, words),
     c: partText('c', filter.farads, words),
@@ -86,7 +87,9 @@ export function buildNotes(circuit: Circuit, { t }: Words): string[] {
 }
 
 /** The graph, for someone who cannot see it. */
-export function scopeText({ circuit, lead: { answer, cycle } }: Scope, { t, style }: Words): string {
+export function scopeText({ circuit, stalls, lead: { answer, cycle } }: Scope, words: Words): string {
+  const { t, style } = words;
+  if (stalls) return `${stallText(circuit, words)}. ${t('graph.stalled')}`;
   const [high = '', low = ''] = cycle.map(({ duration }) => formatResult(duration, 'time', style));
   const [from = '', to = ''] = cycle.map(({ arcs }) => formatRounded(arcs[0]!.from, 'voltage', style));
   const text = t(circuit.topology.oneShot ? 'graph.oneShot' : 'graph.oscillator', { high, low, from, to });

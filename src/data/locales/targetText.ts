@@ -39,7 +39,9 @@ export function missText(target: Target, topology: Topology, times: Times, { t, 
 export function endsText(target: Target, { circuit: { topology }, ends }: Offer, words: Words): string {
   const { t, style } = words;
   const span = (text: (times: Times) => string): string =>
-    t('solve.span', { from: text(ends[0]!), to: text(ends[1]!) });
+    text(ends[0]!) === text(ends[1]!)
+      ? text(ends[0]!)
+      : t('solve.span', { from: text(ends[0]!), to: text(ends[1]!) });
   const main = span((times) => mainText(target, topology, times, words));
   if (!topology.ownPot) return main;
   const duty = span((times) =>

@@ -39,10 +39,13 @@ function limitsText(
   return topology.oneShot ? { min: fast(min), max: slow(max) } : { min: slow(min), max: fast(max) };
 }
 
+const spanText = ({ min, max }: Limits, { t }: Words): string =>
+  min === max ? min : t('tolerance.span', { min, max });
+
 /** The two figures that bound the envelope. */
 export function envelopeText(circuit: Circuit, corners: ToleranceRun['corners'], words: Words): string {
   const figure = (value: number): string => formatResult(value, mainQuantity(circuit.topology), words.style);
-  return words.t('waveform.band', { ...limitsText(circuit, corners, words, figure) });
+  return words.t('waveform.band', { span: spanText(limitsText(circuit, corners, words, figure), words) });
 }
 
 function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, style }: Words): string {
@@ -70,7 +73,7 @@ export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Wor
   const figure = figureLabel(figureNames(topology)[0], topology, words);
   const result = (value?: number): string => formatResult(value, mainQuantity(topology), style);
   const duty = (end: keyof Range): string => formatResult(corners.running?.duty?.[end], 'percent', style);
-  const span = ({ min, max }: Limits): string => (min === max ? min : t('tolerance.span', { min, max }));
+  const span = (limits: Limits): string => spanText(limits, words);
   const change = (pct: number): string => formatChange(pct, style);
 
   return {

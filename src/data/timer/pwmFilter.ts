@@ -6,6 +6,8 @@ import { outputLevel } from './output';
 import { dutyPct } from './times';
 
 const RIPPLE = 0.01;
+/** A slower signal is seen to flash, and its filter would take seconds to settle. */
+const LEAST_HERTZ = 20;
 /** At 10 kΩ or more, even a CMOS output's own resistance hardly moves the average. */
 const PREFERRED_OHMS = 10e3;
 const CAPACITORS = standardValues('E6', 100e-12, 100e-6);
@@ -13,11 +15,12 @@ const RESISTORS = standardValues('E12', PREFERRED_OHMS, 10e6);
 
 /** The standard RC low-pass that holds ripple to 1 % of the swing; none if the signal is too slow for one. */
 export function pwmFilter({ high, low }: Times): PwmFilter | undefined {
+  if (high + low > 1 / LEAST_HERTZ) return undefined;
   // Peak-to-peak ripple is at most D·(1 − D)·T / RC of the swing.
   const tau = (high * low) / (high + low) / RIPPLE;
   const farads = CAPACITORS.findLast((value) => value * PREFERRED_OHMS <= tau) ?? CAPACITORS[0]!;
-  const ohms = RESISTORS.find((value) => value * farads >= tau);
-  return ohms === undefined ? undefined : { ohms, farads, settling: ohms * farads * Math.log(1 / RIPPLE) };
+  const ohms = RESISTORS.find((value) => value * farads >= tau)!;
+  return { ohms, farads, settling: ohms * farads * Math.log(1 / RIPPLE) };
 }
 
 /** The filter's resistor loads the output, which lowers a bipolar chip's high level. */

@@ -8,6 +8,7 @@ import { LEVELS, thresholdVolts, triggerVolts } from './levels';
 import { loadAmpsAt, outputLevel } from './output';
 import { parasiticsOf } from './parasitics';
 import { capacitorVolts } from './timeline';
+import { cycleTime } from './times';
 
 interface Traced {
   readonly high: Arc[];
@@ -46,14 +47,37 @@ export function realModel(setup: Setup, parasitics: Parasitics = parasiticsOf(se
     return { high, low: fall.time + triggerDelay };
   }
 
+  function stallOf(parts: Parts): Stall {
+    const traced: Traced = { high: [], low: [] };
+    const { high } = walk(parts, parts, traced, 0);
+    const last = traced.high.at(-1);
+    if (!last) integrate(paths.discharge(parts, drive), 0, Infinity, Infinity, traced.low);
+    const stall = {
+      kind: 'stalled',
+      outputVolts: recordOf(LEVELS, (level) => outputLevel(setup, level)),
+    } as const;
+    if (last && high === Infinity) {
+      // A threshold current that stops C holds it where that current starts.
+      const arcs = [...traced.high.slice(0, -1), { ...last, target: Math.max(last.target, last.from) }];
+      return { ...stall, reason: 'cannotCharge', phases: [{ duration: Infinity, arcs }] };
+    }
+    return {
+      ...stall,
+      reason: 'cannotDischarge',
+      phases: [
+        ...(last ? [{ duration: high, arcs: traced.high }] : []),
+        { duration: Infinity, arcs: traced.low },
+      ],
+    };
+  }
+
   function timing(parts: Parts): Timing | Stall {
     const [steady, first]: [Traced, Traced] = [
       { high: [], low: [] },
       { high: [], low: [] },
     ];
     const { high, low } = walk(parts, parts, steady);
-    if (high === Infinity && steady.high.length > 0) return { kind: 'stalled', reason: 'cannotCharge' };
-    if ((oneShot ? high : low) === Infinity) return { kind: 'stalled', reason: 'cannotDischarge' };
+    if (cycleTime(topology, { high, low }) === Infinity) return stallOf(parts);
 
     const { pullUp = Infinity, charge } = topology.ohms(parts);
     const phases = { high: { duration: high, arcs: steady.high }, low: { duration: low, arcs: steady.low } };

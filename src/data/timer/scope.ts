@@ -1,7 +1,10 @@
+import { sum } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
-import type { Scope, Interval, Timeline } from '../../types/scope';
-import type { Analysis, Answer, Times, Timing } from '../../types/timer';
+import type { Interval, Scope, Timeline } from '../../types/scope';
+import type { Analysis, Answer, Stall, Times, Timing } from '../../types/timer';
 import { STANDS_OUT_PCT } from './departure';
+import { atLeastContact } from './drive';
+import { asBuilt } from './parts';
 import { leadOf, otherAnswer, timingOf } from './times';
 
 const PERIODS = 3;
@@ -55,9 +58,46 @@ function triggerOf(circuit: Circuit, pulses: number[]): { timeline: Timeline; sp
   };
 }
 
+/** C has settled after this many time constants. */
+const TAUS_TO_STALL = 5;
+/** Stands in for a phase that never ends, as a multiple of the time shown. */
+const ENDLESS = 1000;
+
+function stalledScope(analysis: Analysis, { reason, phases, outputVolts }: Stall): Scope {
+  const { circuit } = analysis;
+  const { charge, discharge } = circuit.topology.ohms(circuit);
+  const endsHigh = reason === 'cannotCharge';
+  const opening = phases.slice(0, -1).map((phase) => ({ ...phase, isHigh: true }));
+  const period =
+    sum(opening, ({ duration }) => duration) +
+    TAUS_TO_STALL * atLeastContact(endsHigh ? charge : discharge || charge) * asBuilt(circuit).c;
+  const formula = timingOf(analysis, 'formula');
+  return {
+    circuit,
+    period,
+    duration: period,
+    stalls: true,
+    standsOut: false,
+    lead: {
+      answer: 'real',
+      volts: outputVolts,
+      opening,
+      cycle: [{ ...phases.at(-1)!, isHigh: endsHigh, duration: ENDLESS * period }],
+    },
+    other: formula && {
+      ...(circuit.topology.oneShot ? triggered(formula, ENDLESS * period) : oscillating(formula, true)),
+      answer: 'formula',
+    },
+    trigger: circuit.topology.oneShot
+      ? triggerOf(circuit, [period / TAUS_TO_STALL, ENDLESS * period]).timeline
+      : undefined,
+  };
+}
+
 /** Both answers and the envelope on one time axis; nothing if neither answer has a cycle. */
 export function scopeOf(analysis: Analysis, options: ScopeOptions = {}): Scope | undefined {
-  const { circuit, departure } = analysis;
+  const { circuit, departure, real } = analysis;
+  if (real.kind === 'stalled') return stalledScope(analysis, real);
   const { fromPowerOn = false, envelope } = options;
   const answer = leadOf(analysis, options.lead ?? 'formula');
   const [lead, other] = [timingOf(analysis, answer), timingOf(analysis, otherAnswer(answer))];
@@ -82,7 +122,8 @@ export function scopeOf(analysis: Analysis, options: ScopeOptions = {}): Scope |
   };
 }
 
-export const leadTimes = ({ lead: { cycle } }: Scope): Times => ({
-  high: cycle[0]!.duration,
-  low: cycle[1]!.duration,
-});
+/** Where real parts stall, these are the formula's. */
+export function leadTimes({ lead, other, stalls }: Scope): Times {
+  const [high, low] = (stalls ? other : lead)?.cycle ?? [];
+  return { high: high?.duration ?? Infinity, low: low?.duration ?? Infinity };
+}

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import type { Interval, Timeline } from '../../types/scope';
+import type { Interval, Moment, Timeline } from '../../types/scope';
 import type { Arc, Phase } from '../../types/timer';
 
 export interface PlacedInterval {
@@ -7,8 +7,10 @@ export interface PlacedInterval {
   readonly interval: Interval;
 }
 
-export const arcVolts = ({ from, target, tau }: Arc, elapsed: number): number =>
-  tau > 0 ? target + (from - target) * Math.exp(-elapsed / tau) : target;
+export function arcVolts({ from, target, tau }: Arc, elapsed: number): number {
+  'worklet';
+  return tau > 0 ? target + (from - target) * Math.exp(-elapsed / tau) : target;
+}
 
 export const periodOf = ({ cycle }: Timeline): number => sum(cycle, (interval) => interval.duration);
 
@@ -30,6 +32,7 @@ export function intervalsBetween(timeline: Timeline, from: number, to: number): 
 }
 
 export function capacitorVolts(interval: Phase, sinceStart: number): number {
+  'worklet';
   let elapsed = sinceStart;
   let index = 0;
   while (index < interval.arcs.length - 1 && elapsed > interval.arcs[index]!.duration)
@@ -37,10 +40,30 @@ export function capacitorVolts(interval: Phase, sinceStart: number): number {
   return arcVolts(interval.arcs[index]!, elapsed);
 }
 
-export function voltsAt(timeline: Timeline, time: number): { output: number; capacitor: number } {
-  const { start, interval } = intervalsBetween(timeline, time, time).at(-1)!;
+export function momentAt({ opening, cycle, volts }: Timeline, time: number): Moment {
+  'worklet';
+  let [index, elapsed] = [0, time];
+  while (index < opening.length && elapsed >= opening[index]!.duration) elapsed -= opening[index++]!.duration;
+  let interval = opening[index];
+  if (!interval) {
+    const period = cycle.reduce((total, { duration }) => total + duration, 0);
+    // A time that rounding leaves just short of an edge is on it.
+    const slack = 1e-12 * period;
+    const turns = Math.floor((elapsed + slack) / period);
+    let place = 0;
+    elapsed -= turns * period;
+    while (place < cycle.length - 1 && elapsed + slack >= cycle[place]!.duration)
+      elapsed -= cycle[place++]!.duration;
+    index += turns * cycle.length + place;
+    interval = cycle[place]!;
+  }
+  elapsed = Math.max(elapsed, 0);
+  const { isHigh } = interval;
   return {
-    output: timeline.volts[interval.isHigh ? 'high' : 'low'],
-    capacitor: capacitorVolts(interval, time - start),
+    index,
+    elapsed,
+    isHigh,
+    output: isHigh ? volts.high : volts.low,
+    capacitor: capacitorVolts(interval, elapsed),
   };
 }

@@ -1,5 +1,5 @@
 import type { Topology } from '../../types/circuit';
-import type { Analysis, Answer, Times, Timing } from '../../types/timer';
+import type { Analysis, Answer, Terms, Times, Timing } from '../../types/timer';
 
 export const timesOf = ({ high, low }: Timing): Times => ({ high: high.duration, low: low.duration });
 
@@ -28,3 +28,8 @@ export const otherAnswer = (answer: Answer): Answer => (answer === 'real' ? 'for
 /** The answer that the user chose, unless it has no cycle to show and the other has. */
 export const leadOf = (analysis: Analysis, chosen: Answer): Answer =>
   timingOf(analysis, chosen) || !timingOf(analysis, otherAnswer(chosen)) ? chosen : otherAnswer(chosen);
+
+/** Under 1 Hz, a period is easier to picture than a frequency. */
+export const usualTerms = ({ oneShot }: Topology, { high, low }: Times): Terms => ({
+  main: oneShot ? 'high' : high + low > 1 ? 'period' : 'frequency',
+});

@@ -47,7 +47,7 @@ export const formatInUnit = (value: number, unit: Unit, mark: DecimalMark): stri
 
 /** A signed percentage: +12.5 %. */
 export const formatChange = (pct: number, { mark }: NumberStyle): string =>
-  `${withMark(changeDigits(pct || 0), mark)} %`;
+  `${withMark(changeDigits(Number(pct.toFixed(9)) || 0), mark)} %`;
 
 /** Minutes or hours for a time that is hard to picture in seconds; otherwise nothing. */
 export function formatClock(seconds: number): string | undefined {
@@ -73,3 +73,9 @@ export const unbroken = (text: string): string => text.replace(NUMBER_THEN_UNIT,
 /** Gives the numbers in some running text one decimal mark. */
 export const withMarks = (text: string, mark: DecimalMark): string =>
   text.replace(/(?<=\d)[.,](?=\d)/g, mark);
+
+/** A voltage to the millivolt, since nothing finer is modelled. */
+export const formatVolts = (volts: number | null | undefined, style: NumberStyle): string =>
+  volts && Math.abs(volts) < 1
+    ? formatRounded(Number(volts.toFixed(3)) || 0, 'voltage', style)
+    : formatResult(volts, 'voltage', style);

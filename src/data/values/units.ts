@@ -49,12 +49,12 @@ export const BASE_UNITS: Readonly<Record<Quantity, Unit>> = {
 /** The unit of a number that is typed with none. */
 export const BARE_UNITS: Readonly<Record<Quantity, Unit>> = { ...BASE_UNITS, capacitance: MICROFARAD };
 
-/** Rising order. Capacitors are sold as 4700 µF, never 4.7 mF, and nobody reads kiloseconds. */
+/** Rising order. Capacitors are sold as 4700 µF, never 4.7 mF, and nobody reads kiloseconds or millihertz. */
 export const PREFIXED_UNITS: Readonly<Partial<Record<Quantity, readonly Unit[]>>> = {
   resistance: [OHM, KILOHM, MEGOHM],
   capacitance: [PICOFARAD, NANOFARAD, MICROFARAD],
   current: [unit('nA', -9), unit('µA', -6), unit('mA', -3), AMPERE],
-  frequency: [MICROHERTZ, MILLIHERTZ, HERTZ, KILOHERTZ, MEGAHERTZ, GIGAHERTZ],
+  frequency: [HERTZ, KILOHERTZ, MEGAHERTZ, GIGAHERTZ],
   time: [PICOSECOND, NANOSECOND, MICROSECOND, MILLISECOND, SECOND],
 };
 

@@ -1,5 +1,5 @@
 import type { Circuit, ResistorName } from '../../../types/circuit';
-import type { Point } from '../../../types/drawing';
+import type { Point, Size } from '../../../types/drawing';
 import type { Net, PinName, Ref } from '../../../types/wiring';
 import { refOf } from '../../timer/parts';
 
@@ -150,3 +150,12 @@ export function around(circuit: Circuit, side: Side): Layout {
     ports: { out: [PORTS, UPPER], ctl: [PORTS, 182], ...side.ports },
   };
 }
+
+/** Wires are level or upright. */
+export const liesOn = ([x, y]: Point, [a, b]: readonly [Point, Point]): boolean =>
+  (x - a[0]) * (x - b[0]) <= 0 && (y - a[1]) * (y - b[1]) <= 0;
+
+/** Where the grid's points fall on a sheet. */
+export const stretchedTo =
+  ({ width, height }: Size, layout: Layout) =>
+  ([x, y]: Point): Point => [Math.round((x * width) / GRID.width), Math.round((y * height) / layout.height)];

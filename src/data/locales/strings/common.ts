@@ -30,6 +30,7 @@ export const en = {
     measured: 'I measured…',
     privacy: 'Privacy',
     notRunning: 'It doesn’t run',
+    working: 'The working',
   },
   mode: { astable: 'Astable', mono: 'Monostable', pwm: 'PWM' },
   answer: { formula: 'Formula', real: 'Real parts' },
@@ -97,6 +98,7 @@ export const es: Translated<typeof en> = {
     measured: 'He medido…',
     privacy: 'Privacidad',
     notRunning: 'No funciona',
+    working: 'El porqué',
   },
   mode: { astable: 'Astable', mono: 'Monoestable', pwm: 'PWM' },
   answer: {

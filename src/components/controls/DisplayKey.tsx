@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Txt } from './Txt';
+
+interface DisplayKeyProps {
+  readonly testID: string;
+  readonly icon: IconName;
+  readonly label: string;
+  readonly 'aria-label'?: string;
+  /** Set for a key that shows and hides something. */
+  readonly open?: boolean;
+  readonly disabled?: boolean;
+  readonly onPress: () => void;
+}
+
+/** A key along the foot of a display, with its name under its icon. */
+export function DisplayKey({ icon, label, open, ...props }: DisplayKeyProps): ReactNode {
+  return (
+    <Pressable
+      {...props}
+      role="button"
+      aria-expanded={open}
+      className={`min-h-11 min-w-11 grow items-center justify-center active:bg-tint ${open ? 'bg-tint' : ''} ${props.disabled ? 'opacity-40' : ''}`}
+    >
+      <Icon name={icon} ink="accent" size={18} />
+      <Txt
+        size="custom"
+        ink="accent"
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="text-[11px] leading-4"
+      >
+        {label}
+      </Txt>
+    </Pressable>
+  );
+}

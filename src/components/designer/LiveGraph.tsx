@@ -1,0 +1,81 @@
+import { type ReactNode, useMemo } from 'react';
+import { Pressable, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { heldSpan } from '../../data/drawings/timeView';
+import { plotFraction } from '../../data/drawings/waveform';
+import type { Size } from '../../types/drawing';
+import { Graph } from '../circuit/Graph';
+import { sidewaysDrag } from '../controls/Adjustable';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { type AppState, useAppState } from '../state/appState';
+import { useRoutes } from '../state/routes';
+
+function FitKey(): ReactNode {
+  const { t } = useWords();
+  return (
+    <Pressable
+      testID="fit"
+      role="button"
+      onPress={useAppState().view.fit}
+      className="absolute h-11 w-11 active:opacity-60"
+    >
+      <Txt
+        size="custom"
+        ink="accent"
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="mr-0.5 rounded-br bg-tint text-center text-[11px] leading-4"
+      >
+        {t('play.fit')}
+      </Txt>
+    </Pressable>
+  );
+}
+
+function HeldGraph(size: Size): ReactNode {
+  const graph = useStore(useAppState().view.store, (state) => state.graph);
+  return graph && <Graph scope={graph.scope} to={graph.span} {...size} />;
+}
+
+function scrubbing(
+  { view, player }: AppState,
+  width: number,
+): { gesture: ReturnType<typeof sidewaysDrag>; wasTap: () => boolean } {
+  // With a mouse, the end of a drag is also a click.
+  let moved = false;
+  const gesture = sidewaysDrag('scrub')
+    .onBegin(() => void (moved = false))
+    .onUpdate(({ x }) => {
+      moved = true;
+      player.seek(plotFraction(x, width) * (view.store.getState().graph?.span ?? 0));
+    });
+  return { gesture, wasTap: () => !moved };
+}
+
+/** A sideways drag moves the playhead, and a tap opens Waveform. */
+export function LiveGraph(size: Size): ReactNode {
+  const { t } = useWords();
+  const routes = useRoutes();
+  const app = useAppState();
+  const isFitted = useStore(app.view.store, ({ graph }) => !graph || graph.span === heldSpan(graph.scope));
+  const drag = useMemo(() => scrubbing(app, size.width), [app, size.width]);
+  return (
+    <View style={size}>
+      <GestureDetector gesture={drag.gesture} touchAction="pan-y">
+        <View collapsable={false} className="flex-1 web:select-none">
+          <Pressable
+            role="button"
+            accessibilityHint={t('graph.open')}
+            onPress={() => drag.wasTap() && routes.navigate('waveform')}
+            className="flex-1"
+          >
+            <HeldGraph {...size} />
+          </Pressable>
+        </View>
+      </GestureDetector>
+      {!isFitted && <FitKey />}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { problemText } from '../../data/locales/problemText';
+import { readField } from '../../data/values/entry';
+import type { DesignerField } from '../../types/forms';
+import { Button } from '../controls/Button';
+import { DISPLAY_TEXT_SCALE } from '../controls/theme';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
+import { askFor } from './askFor';
+import { useFieldState } from './CircuitField';
+
+/** Names the field that keeps the results back, says why, and leads there. No keyboard can hide it here. */
+export function Missing({
+  kind,
+  field,
+}: {
+  readonly kind: 'invalid' | 'incomplete';
+  readonly field: DesignerField;
+}): ReactNode {
+  const words = useWords();
+  const app = useAppState();
+  const { label, entry, rule } = useFieldState(field);
+  const parsed = readField(entry, rule);
+  return (
+    <View className="flex-1 items-center justify-center gap-2 px-4">
+      <Button
+        testID={`results-${kind}`}
+        look={kind === 'invalid' ? 'danger' : 'plain'}
+        label={words.t(`designer.${kind}`, { field: label })}
+        onPress={() => askFor(app, field)}
+      />
+      {parsed.kind === 'problem' && (
+        <Txt
+          testID="results-reason"
+          size="small"
+          maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
+          className="text-center"
+        >
+          {problemText(parsed.problem, rule, words)}
+        </Txt>
+      )}
+    </View>
+  );
+}
