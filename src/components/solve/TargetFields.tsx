@@ -11,11 +11,11 @@ import { NumberField } from '../controls/NumberField';
 import { Pair } from '../controls/Pair';
 import { Hint } from '../controls/Txt';
 import { useWords } from '../controls/words';
+import type { Asking } from './Options';
 
-interface TargetFieldsProps {
+interface TargetFieldsProps extends Asking {
   readonly form: SolveForm;
   readonly problem: Problem;
-  readonly ask: (changes: Partial<SolveForm>) => void;
 }
 
 /** What an empty duty means. */

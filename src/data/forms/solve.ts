@@ -3,13 +3,14 @@ import type { DesignerForm, GoalForm, Outcome, SolveForm } from '../../types/for
 import type { Solution } from '../../types/solve';
 import type { Target } from '../../types/target';
 import type { Span } from '../solving/cover';
-import type { Problem, Start } from '../solving/problem';
+import { type Problem, problemOf, type Start } from '../solving/problem';
 import { solveRange } from '../solving/range';
 import { solveValue } from '../solving/value';
 import { fittedParts, quantityOf } from '../timer/parts';
 import { cycleOf, phasesOf } from '../timer/target';
 import { entryOf } from '../values/entry';
-import { readDesigner, topologyOf } from './designer';
+import { orE24 } from '../values/series';
+import { circuitFormOf, readDesigner, topologyOf } from './designer';
 import { withEntry } from './edits';
 import { readMain, readSignal } from './signal';
 
@@ -75,4 +76,15 @@ export function solveForm(form: SolveForm, problem: Problem): Outcome<Solved> {
     kind: 'ready',
     value: { target, solution: solveRange(problem, span, form.changesC || ownPot !== undefined) },
   };
+}
+
+const problemsByForm = new WeakMap<DesignerForm, Problem | undefined>();
+
+/** Worked out once for each state of the Designer. Nothing while a field is wrong. */
+export function problemIn(form: DesignerForm): Problem | undefined {
+  if (!problemsByForm.has(form)) {
+    const [start, { solve, series }] = [startOf(form), circuitFormOf(form)];
+    problemsByForm.set(form, start && problemOf(start, solve.aim, orE24(series)));
+  }
+  return problemsByForm.get(form);
 }
