@@ -1,4 +1,4 @@
-import { fill, solveFor } from './steps';
+import { fill, keyIn, solveFor } from './steps';
 
 /** The display, the working, and the circuit as it runs. */
 export const running = (expect) => ({
@@ -11,6 +11,9 @@ export const running = (expect) => ({
     await tells(/^C empties through R2 into pin 7, now \d\.\d V. At 3 V the output goes high.$/);
     await app.tap('up-c');
     expect([await app.text('play-speed'), await app.has('spread')]).toEqual(['÷10', false]);
+    await keyIn(app, 'input-c', '0', '.', '0', '1');
+    await fill(app, { c: '15' });
+    expect(await app.text('play-speed')).toBe('÷10');
     await fill(app, { c: '100n' });
     expect(await app.text('play-speed')).toBe('÷1k');
     await app.tap('open-solve', 'back');

@@ -22,6 +22,7 @@ test('a tap catches on an edge, two fingers zoom, and a double tap resets', asyn
   await app.until(async () => expect(parseFloat(await app.text('zoom'))).toBeGreaterThan(2));
   const zoomed = await app.path('trace-capacitor');
   await touch(page, drag(100, 300, 400));
+  expect(await app.has('playhead')).toBe(false);
   await app.until(async () => expect(await app.path('trace-capacitor')).not.toBe(zoomed));
   expect(await figure(app, 'cursor-a')).toBeCloseTo(0.2218, 4);
   await page.mouse.dblclick(200, 400, { delay: 20 });
@@ -71,6 +72,7 @@ test('typing replaces a value, moves nothing, and keeps its focus through a unit
     Promise.all(
       ['input-r1', 'input-c', 'input-vcc', 'more', 'graph'].map((id) => page.getByTestId(id).boundingBox()),
     );
+  await page.getByTestId('more').scrollIntoViewIfNeeded();
   const before = await places();
   await page.getByTestId('input-vcc').tap();
   for (const key of '12') {
@@ -157,7 +159,11 @@ test('a swipe deletes with undo, a long press renames, and the keyboard loads', 
   await app.tap('undo');
   await app.until(async () => expect(await app.stored('designs')).toEqual(designs(3)));
 
-  await touch(page, [[[150, y + height / 2]]], () => appears(app, 'input-name'));
+  await touch(page, [[[150, y + height / 2]]], async () => {
+    await appears(app, 'input-name');
+    // Chromium takes a finger that lifts within a second for a tap.
+    await page.waitForTimeout(700);
+  });
   expect(await app.value('input-name')).toBe('Design 2');
   await app.tap('close');
   await page.getByTestId('history-row').first().press('Enter');

@@ -108,7 +108,7 @@ test('the time scale holds from 10 to 22 µF, and returns to three periods when 
 test('the capacitor’s swing fills most of its lane', () => {
   for (const changes of [{}, { vctl: 2 }, { circuit: 'mono' }]) {
     const scope = scopeOf(analyse(circuit(changes)));
-    const { y, top, bottom } = lanesOf(scope, [scope.lead], { height: 200 }).capacitor;
+    const { y, top, bottom } = lanesOf(scope, [scope.lead], { width: 390, height: 200 }).capacitor;
     const [from, to] = scope.lead.cycle.map(({ arcs }) => y(arcs[0].from));
     expect((from - to) / (bottom - top)).toBeGreaterThan(0.8);
   }

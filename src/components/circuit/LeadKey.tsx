@@ -34,7 +34,9 @@ export function LeadKey({ answer, children }: PropsWithChildren<{ readonly answe
         <Txt {...SMALL} ink={leads ? 'text' : 'muted'} bold={leads}>
           {t(`answer.${answer}`)}
         </Txt>
-        {(leads || standsOut) && <Picture drawing={drawTraceKey(answer, leads)} />}
+        <View className="w-0 grow overflow-hidden">
+          {(leads || standsOut) && <Picture drawing={drawTraceKey(answer, leads)} />}
+        </View>
       </View>
       {children}
     </Pressable>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { drawSchematic, legible, type Schematic } from '../../data/drawings/schematic';
-import { fittedParts, refOf } from '../../data/timer/parts';
 import type { Circuit } from '../../types/circuit';
 import type { Size } from '../../types/drawing';
 import type { Ref } from '../../types/wiring';
@@ -42,14 +41,7 @@ export function RunningSchematic({ circuit, ringed, children, ...room }: Running
             <LitPaths key={`${isHigh}`} circuit={circuit} isHigh={isHigh} sheet={sheet} width={width} />
           ))}
         <View>
-          <Picture
-            drawing={legible(
-              sheet,
-              scale,
-              fittedParts(circuit).map((part) => refOf(part, circuit.topology)),
-            )}
-            width={width}
-          />
+          <Picture drawing={legible(sheet, scale, circuit)} width={width} />
         </View>
       </Pressable>
       {children?.(sheet.parts, scale)}

@@ -10,19 +10,23 @@ import { useAppState } from '../state/appState';
 import { useIsRunning } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 
+const SEVEN_KEYS = 350;
+
 interface DisplayKeysProps {
+  readonly width: number;
   readonly topology: Topology;
   readonly cramped: boolean;
   readonly drawable: boolean;
 }
 
 /** The row of keys along the foot of the display. When `cramped`, it makes way while a field is edited. */
-export function DisplayKeys({ topology, cramped, drawable }: DisplayKeysProps): ReactNode {
+export function DisplayKeys({ topology, width, cramped, drawable }: DisplayKeysProps): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
   const { store } = useAppState().view;
   const onGraph = useStore(store, ({ shows }) => shows === 'graph');
-  const running = useIsRunning();
+
+  const full = useIsRunning() && topology.oneShot && width < SEVEN_KEYS;
   if (useIsEditing() && cramped) return null;
   const pageKey = (page: 'working' | 'solve' | 'measured', label: string): ReactNode => (
     <DisplayKey testID={`open-${page}`} icon={page} label={label} onPress={() => routes.navigate(page)} />
@@ -30,7 +34,7 @@ export function DisplayKeys({ topology, cramped, drawable }: DisplayKeysProps): 
   return (
     <View className="flex-row border-t border-line">
       <PlayKeys topology={topology} disabled={!drawable} />
-      {!running && pageKey('working', t('play.working'))}
+      {!full && pageKey('working', t('play.working'))}
       <DisplayKey
         testID="flip"
         icon="schematic"

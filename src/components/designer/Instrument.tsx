@@ -15,14 +15,11 @@ import { LiveGraph } from './LiveGraph';
 import { LiveSchematic } from './LiveSchematic';
 import { Missing } from './Missing';
 import { Readout } from './Readout';
-import type { DisplayRoom } from './room';
+import { type DisplayRoom, shared } from './room';
 import { Gravest, Verdict } from './Verdict';
 
 /** About what the readout and the keys take, for the first frame. */
 const AROUND_GRAPH = 193;
-/** With the schematic showing, the graph stays under it if both get this much. */
-const [LEAST_SCHEMATIC, GRAPH_BENEATH] = [175, 118];
-const MOST_SCHEMATIC = 290;
 
 function CurrentSchematic(size: Size): ReactNode {
   const last = useStore(useAppState().view.store, (state) => state.graph?.scope.circuit);
@@ -54,11 +51,7 @@ export function Instrument({
   const onGraph = useStore(useAppState().view.store, ({ shows }) => shows === 'graph');
   const [room, onLayout] = useSize(() => ({ width, height: Math.max(height - AROUND_GRAPH, 80) }));
   const running = useIsRunning();
-  const graphHeight = onGraph
-    ? room.height
-    : room.height >= LEAST_SCHEMATIC + GRAPH_BENEATH
-      ? Math.max(GRAPH_BENEATH, room.height - MOST_SCHEMATIC)
-      : 0;
+  const { schematic, graph } = onGraph ? { schematic: undefined, graph: room } : shared(room);
 
   return (
     <Pane style={{ width, height }}>
@@ -75,13 +68,17 @@ export function Instrument({
           <Missing kind={kind} field={field!} />
         ) : (
           <View onLayout={onLayout} className={`flex-1 ${kind === 'waiting' ? 'opacity-40' : 'opacity-100'}`}>
-            <View className="absolute inset-0">
-              {!onGraph && <CurrentSchematic width={room.width} height={room.height - graphHeight} />}
-              {drawable && graphHeight > 0 && <LiveGraph width={room.width} height={graphHeight} />}
+            <View className="absolute inset-0 flex-row flex-wrap">
+              {schematic && (
+                <View style={schematic}>
+                  <CurrentSchematic {...schematic} />
+                </View>
+              )}
+              {drawable && graph && <LiveGraph {...graph} />}
             </View>
           </View>
         )}
-        <DisplayKeys topology={topology} cramped={cramped} drawable={drawable} />
+        <DisplayKeys width={width} topology={topology} cramped={cramped} drawable={drawable} />
       </Display>
     </Pane>
   );

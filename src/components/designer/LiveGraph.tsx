@@ -12,6 +12,8 @@ import { useWords } from '../controls/words';
 import { type AppState, useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
 
+const CLICK_AFTER_MS = 50;
+
 function FitKey(): ReactNode {
   const { t } = useWords();
   return (
@@ -44,14 +46,13 @@ function scrubbing(
   width: number,
 ): { gesture: ReturnType<typeof sidewaysDrag>; wasTap: () => boolean } {
   // With a mouse, the end of a drag is also a click.
-  let moved = false;
+  let movedAt = 0;
   const gesture = sidewaysDrag('scrub')
-    .onBegin(() => void (moved = false))
+    .onEnd(() => void (movedAt = Date.now()))
     .onUpdate(({ x }) => {
-      moved = true;
       player.seek(plotFraction(x, width) * (view.store.getState().graph?.span ?? 0));
     });
-  return { gesture, wasTap: () => !moved };
+  return { gesture, wasTap: () => Date.now() - movedAt > CLICK_AFTER_MS };
 }
 
 /** A sideways drag moves the playhead, and a tap opens Waveform. */

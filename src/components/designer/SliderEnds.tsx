@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
 import { rulesOf, topologyOf } from '../../data/forms/designer';
 import { resultsOf } from '../../data/forms/results';
@@ -13,7 +12,7 @@ import { realModel } from '../../data/timer/realParts';
 import { cycleTime } from '../../data/timer/times';
 import { DASH, formatRough } from '../../data/values/format';
 import type { DesignerForm } from '../../types/forms';
-import type { Both, Times } from '../../types/timer';
+import type { Answer, Times } from '../../types/timer';
 import { ANSWERS } from '../circuit/LeadKey';
 import { SMALL, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
@@ -21,39 +20,39 @@ import { useDesigner } from '../state/hooks';
 
 type SliderField = 'wiper' | 'vctl';
 
-/** Both answers' times with a slider at one of its ends. */
-function timesAtEnd(form: DesignerForm, field: SliderField, end: number): Both<Times> | undefined {
+/** One answer's times with a slider at one of its ends. */
+function timesAtEnd(form: DesignerForm, field: SliderField, end: number, answer: Answer): Times | undefined {
   const { analysis } = resultsOf(form);
-  if (field === 'wiper' || !analysis) return analysis?.ends?.[end];
+  if (field === 'wiper' || !analysis) return analysis?.ends?.[end]?.[answer];
   const circuit = { ...analysis.circuit, vctl: stopsOf(field, rulesOf(form)[field]!, 'none').at(-end) };
-  return {
-    formula: formulaTimes(circuit),
-    real: controlTooLow(circuit) ? undefined : realModel(circuit).times(asBuilt(circuit)),
-  };
+  if (answer === 'formula') return formulaTimes(circuit);
+  return controlTooLow(circuit) ? undefined : realModel(circuit).times(asBuilt(circuit));
 }
 
-function End({ field, end }: { readonly field: SliderField; readonly end: number }): ReactNode {
+interface EndProps {
+  readonly field: SliderField;
+  readonly end: number;
+}
+
+function EndText({ field, end, answer }: EndProps & { readonly answer: Answer }): string {
   const words = useWords();
-  const texts = useDesigner(
-    useShallow((form) => {
-      const [both, topology] = [timesAtEnd(form, field, end), topologyOf(form)];
-      return ANSWERS.map((answer) => {
-        const times = both?.[answer];
-        if (!times) return DASH;
-        if (cycleTime(topology, times) === Infinity) return words.t('tolerance.stalls');
-        return timesText(
-          topology,
-          times,
-          { ...words, style: partStyle(words.style) },
-          formatRough,
-          resultsOf(form).terms,
-        );
-      });
-    }),
+  const form = useDesigner((state) => state);
+  const [times, topology] = [timesAtEnd(form, field, end, answer), topologyOf(form)];
+  if (!times) return DASH;
+  if (cycleTime(topology, times) === Infinity) return words.t('tolerance.stalls');
+  return timesText(
+    topology,
+    times,
+    { ...words, style: partStyle(words.style) },
+    formatRough,
+    resultsOf(form).terms,
   );
+}
+
+function End({ field, end }: EndProps): ReactNode {
   return (
     <View className={end ? 'items-end' : ''}>
-      {ANSWERS.map((answer, index) => (
+      {ANSWERS.map((answer) => (
         <Txt
           key={answer}
           testID={`${answer}-${field === 'wiper' ? 'end' : 'control-end'}-${100 * end}`}
@@ -62,7 +61,7 @@ function End({ field, end }: { readonly field: SliderField; readonly end: number
           numberOfLines={1}
           ink={ANSWER_INKS[answer]}
         >
-          {texts[index]}
+          <EndText field={field} end={end} answer={answer} />
         </Txt>
       ))}
     </View>

@@ -4,7 +4,9 @@ import type { Terms } from '../../types/timer';
 
 export const TOOLBAR_HEIGHT = 48;
 const CONTROLS_WIDTH = 390;
-const THREE_FIELDS = 244;
+const [ONE_FIELD, THREE_FIELDS] = [84, 244];
+/** Enough for a whole schematic over a graph. */
+const WITH_SCHEMATIC = 490;
 /** The main figures, a line or two, the keys, and 140 points of graph. */
 const LEAST_DISPLAY = 302;
 
@@ -22,6 +24,7 @@ export interface DisplayRoom extends Size {
 /** The display's size never depends on the results, so the controls stay under the thumb. */
 export function displayRoom({ width, height }: Size, window: Size, withSchematic: boolean): DisplayRoom {
   const wide = width >= 560 && window.width > window.height;
+  const least = withSchematic ? Math.min(height - TOOLBAR_HEIGHT - ONE_FIELD, WITH_SCHEMATIC) : LEAST_DISPLAY;
   const size = wide
     ? { width: width - Math.min(CONTROLS_WIDTH, width / 2), height: height - TOOLBAR_HEIGHT }
     : {
@@ -29,7 +32,7 @@ export function displayRoom({ width, height }: Size, window: Size, withSchematic
         height:
           height < 480
             ? clamp(height - 160, 130, 270)
-            : clamp(height - TOOLBAR_HEIGHT - THREE_FIELDS, LEAST_DISPLAY, 620),
+            : clamp(height - TOOLBAR_HEIGHT - THREE_FIELDS, least, 620),
       };
   return {
     ...size,
@@ -50,4 +53,14 @@ export function figuresOnDisplay(
   return density === 'compact'
     ? [main, 'duty']
     : [main, 'duty', main === 'period' ? 'frequency' : 'period', 'high'];
+}
+
+/** The schematic stands over the graph, or beside it where the room is low and wide. In the least room it is alone. */
+export function shared({ width, height }: Size): { schematic: Size; graph?: Size } {
+  if (height >= 205) {
+    const beneath = Math.floor(Math.max(clamp(0.38 * height, 88, 118), height - 290));
+    return { schematic: { width, height: height - beneath }, graph: { width, height: beneath } };
+  }
+  const half = { width: Math.floor(width / 2), height };
+  return width >= 320 ? { schematic: half, graph: half } : { schematic: { width, height } };
 }

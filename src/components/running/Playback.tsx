@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useLayoutEffect } from 'react';
 import { type FrameInfo, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
-import { nextFrame } from '../../data/timer/playback';
+import { isHalted, nextFrame, trackOf } from '../../data/timer/playback';
 import type { Frame, Scope } from '../../types/scope';
 import { useAppState } from '../state/appState';
 
@@ -21,9 +21,14 @@ function Clock(): ReactNode {
       'worklet';
       const last = frame.get()!;
       const next = nextFrame(track.get()!, last, timeSincePreviousFrame ?? 0, speed);
-      if (next.position === last.position && last.afterglowMs <= 0) return;
+
       frame.set(next);
-      if (next.isHigh === last.isHigh && timestamp - toldAt.get() < TELL_EVERY_MS) return;
+      if (
+        !isHalted(track.get()!, next) &&
+        next.isHigh === last.isHigh &&
+        timestamp - toldAt.get() < TELL_EVERY_MS
+      )
+        return;
       toldAt.set(timestamp);
       scheduleOnRN(tell, next);
     },
@@ -34,9 +39,21 @@ function Clock(): ReactNode {
 }
 
 /** Gives the player what a screen shows, runs its clock while it plays, and stops it when the screen goes. */
-export function Playback({ scope, span }: { readonly scope: Scope; readonly span: number }): ReactNode {
+export function Playback({
+  scope,
+  span,
+  draft,
+}: {
+  readonly scope: Scope;
+  readonly span: number;
+  readonly draft?: boolean;
+}): ReactNode {
   const { store, load, stop } = useAppState().player;
-  useLayoutEffect(() => load(scope, span), [load, scope, span]);
+  useLayoutEffect(() => load(scope, span, draft), [load, scope, span, draft]);
   useLayoutEffect(() => stop, [stop]);
-  return useStore(store, ({ status }) => status === 'playing') && <Clock />;
+  return (
+    useStore(store, ({ status, told }) => status === 'playing' && !isHalted(trackOf(scope, span), told)) && (
+      <Clock />
+    )
+  );
 }

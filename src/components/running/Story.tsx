@@ -4,8 +4,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { storyText } from '../../data/locales/storyText';
 import { drivenAmps } from '../../data/timer/output';
+import { unbroken } from '../../data/values/format';
 import type { Circuit, LedColour } from '../../types/circuit';
-import type { Scope } from '../../types/scope';
+import type { Frame, Scope } from '../../types/scope';
 import { Adjustable } from '../controls/Adjustable';
 import { IconButton } from '../controls/Button';
 import { Pane } from '../controls/Pane';
@@ -49,23 +50,34 @@ function Lamp({ circuit }: { readonly circuit: Circuit }): ReactNode {
   );
 }
 
+/** Bare text, so that ten changes a second render nothing around it. */
+function Told({ scope }: { readonly scope: Scope }): string {
+  const words = useWords();
+  return unbroken(
+    storyText(
+      scope,
+      useStore(useAppState().player.store, ({ told }) => told),
+      words,
+    ),
+  );
+}
+
 /** A screen reader steps through the cycle here, and is told the line only while it is paused. */
 function Line({ scope }: { readonly scope: Scope }): ReactNode {
   const words = useWords();
   const { store, seek } = useAppState().player;
-  const { status, told } = useStore(store);
-  const text = storyText(scope, told!, words);
-  const paused = status === 'paused';
-  const stop = Math.round(STEPS_PER_PERIOD * told!.position);
-  useAnnouncement(paused ? text : undefined);
+  const pausedAt = useStore(store, ({ status, told }) => (status === 'paused' ? told : undefined));
+  const spoken = pausedAt && storyText(scope, pausedAt, words);
+  const stopOf = ({ position }: Frame): number => Math.round(STEPS_PER_PERIOD * position);
+  useAnnouncement(spoken);
   return (
     <Adjustable
       testID="play-step"
       label={words.t('play.moment')}
-      valueText={paused ? text : ''}
-      stop={paused ? stop % STEPS_PER_PERIOD : 0}
+      valueText={spoken ?? ''}
+      stop={pausedAt ? stopOf(pausedAt) % STEPS_PER_PERIOD : 0}
       last={STEPS_PER_PERIOD}
-      onStep={(steps) => seek(((stop + steps) * scope.period) / STEPS_PER_PERIOD)}
+      onStep={(steps) => seek(((stopOf(store.getState().told) + steps) * scope.period) / STEPS_PER_PERIOD)}
       className="flex-1 justify-center"
     >
       <Txt
@@ -73,9 +85,9 @@ function Line({ scope }: { readonly scope: Scope }): ReactNode {
         size="caption"
         allowFontScaling={false}
         figures
-        aria-live={paused ? 'polite' : 'off'}
+        aria-live={pausedAt ? 'polite' : 'off'}
       >
-        {text}
+        <Told scope={scope} />
       </Txt>
     </Adjustable>
   );

@@ -63,12 +63,12 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
           </Display>
         )}
         <FormScroll typed={false} className="px-3 py-2">
+          <ViewControls scope={scope} />
           {wide && (
-            <Display className="mb-2 rounded">
+            <Display className="-mx-3 my-2">
               <CursorReadout scope={scope} />
             </Display>
           )}
-          <ViewControls scope={scope} />
           {!scope.trigger && (
             <Toggle
               testID="power-on"

@@ -9,8 +9,8 @@ import type { Scope } from '../../types/scope';
 /** How the Designer is being looked at. It outlasts a visit to another screen. */
 export interface DesignerViewState {
   readonly shows: 'graph' | 'schematic';
-  /** The last graph that there was, and the time that it spans. */
-  readonly graph?: { readonly scope: Scope; readonly span: number };
+  /** The last graph that there was, the time that it spans, and whether a field was being typed in. */
+  readonly graph?: { readonly scope: Scope; readonly span: number; readonly draft: boolean };
   /** The field that was touched last, and one that is asked to take focus. */
   readonly active?: DesignerField;
   readonly wanted?: DesignerField;
@@ -41,8 +41,9 @@ export function createDesignerView(designer: DesignerStore): DesignerView {
     const { scope } = resultsOf(form);
     if (!scope) return;
     const span = heldSpan(scope, rested, shown);
-    if (rested === undefined || !isBeingTyped(form)) rested = span;
-    store.setState({ graph: { scope, span } });
+    const draft = isBeingTyped(form);
+    if (rested === undefined || !draft) rested = span;
+    store.setState({ graph: { scope, span, draft } });
   }
 
   function fit(): void {

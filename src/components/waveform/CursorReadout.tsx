@@ -42,7 +42,7 @@ function CursorTimes(): ReactNode {
     ['rate', '1/Δt', formatResult(1 / Math.abs(B - A), 'frequency', partStyle(style))],
   ];
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2 border-b border-line pb-1">
+    <View className="flex-row flex-wrap justify-between gap-x-1 border-b border-line pb-1">
       {cells.map(([id, label, text]) => (
         <View key={id} accessible>
           <Txt {...SMALL} ink="muted">

@@ -2,8 +2,9 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { UNITS } from '../../data/drawings/envelope';
 import { timeAt } from '../../data/drawings/timeView';
-import { BAND_KEY } from '../../data/drawings/traceKey';
+import { drawLineKey } from '../../data/drawings/traceKey';
 import type { Size } from '../../types/drawing';
 import type { Scope } from '../../types/scope';
 import { Graph } from '../circuit/Graph';
@@ -70,9 +71,14 @@ export function ScopeDisplay({ scope, band, wide, withSchematic }: ScopeDisplayP
         </GestureDetector>
       </Pane>
       {band && (
-        <View className="flex-row items-center gap-2 px-3 py-1">
-          <Picture drawing={BAND_KEY} />
-          <Txt testID="envelope-figures" {...SMALL} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-3 px-3 py-1">
+          {UNITS.map(({ name, ink, dash }) => (
+            <View key={name} className="flex-row items-center gap-1">
+              <Picture drawing={drawLineKey(ink, dash)} />
+              <Txt {...SMALL}>{t(`graph.${name}`)}</Txt>
+            </View>
+          ))}
+          <Txt testID="envelope-figures" {...SMALL} className="shrink">
             {band}
           </Txt>
         </View>

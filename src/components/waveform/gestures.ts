@@ -48,7 +48,8 @@ export function createGestures({ viewport, player }: AppState, scope: Scope, wid
     .onStart(({ x }) => grab(x))
     .onUpdate(
       ({ x, numberOfPointers }) =>
-        numberOfPointers === 1 && (grip.view.zoom > 1 ? move(1, x) : player.seek(at(x) * scope.duration)),
+        numberOfPointers === 1 &&
+        (viewport.getState().view.zoom > 1 ? move(1, x) : player.seek(at(x) * scope.duration)),
     );
   return Gesture.Simultaneous(
     pinch,

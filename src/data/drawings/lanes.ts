@@ -1,4 +1,5 @@
 import { extent } from 'd3-array';
+import type { Size } from '../../types/drawing';
 import type { Scope, Timeline } from '../../types/scope';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
 import { momentAt } from '../timer/timeline';
@@ -11,6 +12,7 @@ const CURSOR_ROW = 13;
 const BARE_GAP = 9;
 /** A graph with less than this for each lane has no titles or marks. */
 const LEAST_TITLED = 56;
+const LEAST_TITLED_WIDTH = 260;
 /** Above and below the capacitor's swing, as a share of it. */
 const MARGIN = 0.08;
 
@@ -31,8 +33,7 @@ export interface Lanes {
   readonly capacitor: Lane;
 }
 
-export interface LaneOptions {
-  readonly height: number;
+export interface LaneOptions extends Size {
   /** C's lane runs from 0 V to the supply, and shows where C is heading. */
   readonly fullScale?: boolean;
   readonly cursors?: readonly { readonly name: string; readonly time: number }[];
@@ -60,7 +61,7 @@ function swingOf(
 export function lanesOf(
   scope: Scope,
   drawn: readonly Timeline[],
-  { height, fullScale, cursors }: LaneOptions,
+  { width, height, fullScale, cursors }: LaneOptions,
 ): Lanes {
   const {
     circuit: { vcc },
@@ -69,7 +70,7 @@ export function lanesOf(
   let next = cursors ? CURSOR_ROW : 0;
   const room = height - TIME_AXIS - next;
   const count = 2 + Number(scope.trigger !== undefined) + envelope.length;
-  const titled = room >= LEAST_TITLED * (count - envelope.length / 2);
+  const titled = width >= LEAST_TITLED_WIDTH && room >= LEAST_TITLED * (count - envelope.length / 2);
   const free = Math.max(room - count * (titled ? TITLE_ROW + 2 : BARE_GAP), 20);
 
   function lane(title: number, size?: number, [topVolts, bottomVolts] = [vcc, 0]): Lane {

@@ -2,6 +2,7 @@ import { pairs } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Drawing, Label, Point, Size } from '../../types/drawing';
 import type { ChipPin, Net, Ref, WiredPart } from '../../types/wiring';
+import { currentsOf } from '../circuits/currents';
 import { wiringOf } from '../circuits/wiring';
 import { partValue } from '../locales/names';
 import type { Words } from '../locales/words';
@@ -154,14 +155,20 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
 
 const LEAST_TEXT = 9;
 
-/** For a sheet shown at `scale`: text too small to read is left out, but for the `kept` names, which grow. */
-export const legible = (sheet: Schematic, scale: number, kept: readonly string[]): Schematic => ({
-  ...sheet,
-  labels: sheet.labels.flatMap((label) =>
-    label.size * scale >= LEAST_TEXT
-      ? label
-      : kept.includes(label.text)
-        ? { ...label, size: (LEAST_TEXT + 1) / scale, y: label.y + 7 }
-        : [],
-  ),
-});
+/** For a sheet shown at `scale`. Text too small to read is left out, but for what C's currents pass, which grows. */
+export function legible(sheet: Schematic, scale: number, circuit: Circuit): Schematic {
+  const isLegible = ({ size }: Label): boolean => size * scale >= LEAST_TEXT;
+  if (sheet.labels.every(isLegible)) return sheet;
+  const [up, down] = [currentsOf(circuit, true), currentsOf(circuit, false)];
+  const refs: string[] = ['C', ...[...up.timing, ...down.timing].map(({ part }) => part.ref)];
+  const grown = (label: Label): Label[] => {
+    const { text, bold, y, anchor } = label;
+    const size = LEAST_TEXT / scale;
+    if (refs.includes(text)) return [{ ...label, size, y: y + (anchor === 'middle' ? 11 : 7) }];
+    if (text.startsWith('U1')) return [{ ...label, size, text: circuit.chip.name, y: y + 12 }];
+    return text === `${down.pin!.number}` || text.startsWith('Vcc ') || (bold && text === 'OUT')
+      ? [{ ...label, size, y: Math.max(y, size) }]
+      : [];
+  };
+  return { ...sheet, labels: sheet.labels.flatMap((label) => (isLegible(label) ? label : grown(label))) };
+}

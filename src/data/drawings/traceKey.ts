@@ -1,4 +1,4 @@
-import type { Drawing, Stroke } from '../../types/drawing';
+import type { Drawing, Ink, Stroke } from '../../types/drawing';
 import type { Answer } from '../../types/timer';
 import { line, rectangle } from './shapes';
 
@@ -17,5 +17,8 @@ const key = (stroke: Stroke): Drawing => ({ width: 24, height: 8, strokes: [stro
 /** Short samples, for a legend. */
 export const drawTraceKey = (answer: Answer, leads: boolean): Drawing =>
   key({ ...traceStyle(answer, leads), d: line(1, 4, 23, 4) });
+
+export const drawLineKey = (stroke: Ink, dash?: string): Drawing =>
+  key({ stroke, dash, width: 1.5, d: line(1, 4, 23, 4) });
 
 export const BAND_KEY = key({ ...BAND_STYLE, d: rectangle(1, 0, 22, 8) });

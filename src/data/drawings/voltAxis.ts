@@ -49,7 +49,7 @@ export function voltLabels(
   }));
   const inked = (answer: Answer, volts: number, y: number): Label =>
     labelStyle(AXIS_TEXT, ANSWER_INKS[answer])(text(volts), x, y, 'end');
-  const highs = outputTraces(scope).slice(titled ? 0 : -1);
+  const highs = titled ? outputTraces(scope) : [scope.lead];
   const wanted = [
     ...levels.map(({ volts, y }) => note(text(volts), x, y + 11, 'end')),
     ...levels.map((level) => name(level.name, x, level.y - 1, 'end')),

@@ -1,4 +1,4 @@
-import type { Drawing, Label, Point, Size, Stroke } from '../../types/drawing';
+import type { Drawing, Label, Point, Stroke } from '../../types/drawing';
 import type { Scope, Timeline, Trace } from '../../types/scope';
 import { stallText } from '../locales/warningText';
 import type { Words } from '../locales/words';
@@ -13,7 +13,7 @@ import { ANSWER_INKS, traceStyle } from './traceKey';
 import { curvePoints, squarePoints, type TimeWindow } from './traces';
 import { outputTraces, switchingLevels, voltLabels } from './voltAxis';
 
-export interface WaveformFrame extends Size, LaneOptions {
+export interface WaveformFrame extends LaneOptions {
   /** The stretch of time to show. Without it, three periods. */
   readonly from?: number;
   readonly to?: number;

@@ -16,7 +16,7 @@ export function storyText(scope: Scope, { index, isHigh, capacitor, elapsed }: M
   const values = {
     parts: [refs.slice(0, -1).join(', '), refs.at(-1)].filter(Boolean).join(t('schematic.and')),
     pin: pin?.number ?? '',
-    now: `${withMark(capacitor.toFixed(level < 2 ? 2 : 1), style.mark)} V`,
+    now: `${withMark(capacitor.toFixed(level < 2 || stalls ? 2 : 1), style.mark)} V`,
     level: formatRough(level, 'voltage', style),
   };
   const { oneShot } = circuit.topology;

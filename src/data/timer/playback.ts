@@ -26,7 +26,7 @@ export function frameAt(track: Track, position: number, afterglowMs: number): Fr
   return {
     ...moment,
     position,
-    time,
+    time: Math.min(time, track.span),
     afterglowMs,
     lamp: moment.isHigh === track.lampWhileHigh || afterglowMs > 0,
   };
@@ -48,8 +48,23 @@ export function nextFrame(track: Track, last: Frame, ms: number, speed: number):
   );
 }
 
+/** The same point of the cycle on another track, and in view. */
+export function carriedTo(track: Track, { position }: Frame): Frame {
+  'worklet';
+  return frameAt(track, position * track.period > track.span ? position % 1 : position, 0);
+}
+
+/** A monostable starts at rest, after the last pulse in view. */
+export const firstFrame = ({ trigger, stalls }: Scope, track: Track): Frame =>
+  frameAt(
+    track,
+    trigger && !stalls ? Math.max(Math.floor(track.span / track.period - AT_REST), 0) + AT_REST : 0,
+    0,
+  );
+
 /** A trigger starts the next pulse that is in view, unless one is under way. */
 export function afterTrigger(track: Track, last: Frame): Frame {
+  'worklet';
   const next = Math.floor(last.position) + 1;
   return last.isHigh
     ? last
@@ -68,9 +83,11 @@ export const naturalSpeed = (scope: Scope): number =>
 
 const isWatchable = (scope: Scope, speed: number): boolean => playedTime(scope) / speed >= SHORTEST_PLAYED_S;
 
-/** A speed holds through edits, so that they change the blink. */
+/** A speed holds through edits, so that they change the blink, until that is a blur or seems to stand still. */
 export const heldSpeed = (scope: Scope, speed: number): number =>
-  isWatchable(scope, speed) ? speed : naturalSpeed(scope);
+  isWatchable(scope, speed) && (speed >= 1 || playedTime(scope) / speed <= 2 * LONGEST_PLAYED_S)
+    ? speed
+    : naturalSpeed(scope);
 
 /** Ten times faster, and from the fastest round to the slowest. */
 export function nextSpeed(scope: Scope, speed: number): number {
@@ -78,4 +95,9 @@ export function nextSpeed(scope: Scope, speed: number): number {
   return isWatchable(scope, faster)
     ? faster
     : Math.min(powerOfTen(Math.ceil(Math.log10(playedTime(scope) / LONGEST_PLAYED_S))), 1);
+}
+
+export function isHalted({ halts }: Track, { position, afterglowMs }: Frame): boolean {
+  'worklet';
+  return halts && position >= Math.floor(position) + AT_REST && afterglowMs <= 0;
 }

@@ -101,17 +101,17 @@ export const LAYOUTS: Readonly<Record<CircuitId, (circuit: Circuit) => Layout>> 
     return { ...layout, grounds: [...layout.grounds, [middle, foot], [right, foot]] };
   },
   twin(circuit) {
-    const [left, right] = [66, 116];
+    const [left, right] = [66, 110];
     return around(circuit, {
       railFrom: right,
       capacitorAt: left,
       parts: {
-        ...legAt(circuit, 'r1', right, RAIL, UPPER, 'right'),
+        ...legAt(circuit, 'r1', right, RAIL, 72, 'right'),
         ...legAt(circuit, 'r2', left, UPPER, MIDDLE),
         D1: upright(right, UPPER, MIDDLE, 'right'),
-        D2: { from: [left, UPPER], to: [96, UPPER], label: 'above' },
+        D2: { from: [left, UPPER], to: [92, UPPER], label: 'above' },
       },
-      wires: [wire(LEFT_PINS, UPPER, 96, UPPER), toCapacitor(left)],
+      wires: [wire(LEFT_PINS, UPPER, 92, UPPER), wire(right, 72, right, UPPER), toCapacitor(left)],
     });
   },
 
