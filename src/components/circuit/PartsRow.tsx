@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
 import { fieldLabel, settingText } from '../../data/locales/names';
@@ -24,6 +24,20 @@ interface PartsRowProps {
   readonly onPress: () => void;
 }
 
+const Name = memo(Hint);
+
+const PartCell = memo(function PartCell({
+  name,
+  value,
+}: Readonly<Record<'name' | 'value', string>>): ReactNode {
+  return (
+    <Txt size="custom" bold figures numberOfLines={1} className="min-w-[33%] pr-1 text-[15px] leading-6">
+      <Name>{`${name} `}</Name>
+      {`${value} `}
+    </Txt>
+  );
+});
+
 /** Some parts to choose, in columns that line up from row to row. */
 export function PartsRow({
   circuit,
@@ -46,17 +60,11 @@ export function PartsRow({
       <View className="flex-1">
         <View className="flex-row flex-wrap">
           {parts.map((part) => (
-            <Txt
+            <PartCell
               key={part}
-              size="custom"
-              bold
-              figures
-              numberOfLines={1}
-              className="min-w-[33%] pr-1 text-[15px] leading-6"
-            >
-              <Hint>{`${fieldLabel(part, circuit.topology, words)} `}</Hint>
-              {`${settingText(circuit, part, words)} `}
-            </Txt>
+              name={fieldLabel(part, circuit.topology, words)}
+              value={settingText(circuit, part, words)}
+            />
           ))}
         </View>
         <View className="flex-row flex-wrap justify-between gap-x-3">
