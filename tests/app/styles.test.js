@@ -31,10 +31,10 @@ const colourOf = (id) =>
 
 test('inks follow the theme, and the display stays dark in both', async () => {
   await launch();
-  expect([colourOf('formula-period'), colourOf('formula-frequency')]).toEqual([LIGHT.text, DARK.accent]);
+  expect([colourOf('formula-low'), colourOf('formula-frequency')]).toEqual([LIGHT.text, DARK.accent]);
   expect(screen.getByTestId('up-r1')).toHaveStyle({ width: 44, minHeight: 44 });
   await act(async () => colorScheme.set('dark'));
-  expect([colourOf('formula-period'), colourOf('formula-frequency')]).toEqual([DARK.text, DARK.accent]);
+  expect([colourOf('formula-low'), colourOf('formula-frequency')]).toEqual([DARK.text, DARK.accent]);
 });
 
 test('every screen uses only styles that a phone has', async () => {
