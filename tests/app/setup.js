@@ -19,8 +19,8 @@ jest.mock('expo-file-system', () => {
       if (files.has(this.uri) && !overwrite) throw new Error('The file exists');
       files.set(this.uri, '');
     }
-    write(contents) {
-      files.set(this.uri, contents);
+    write(contents, { encoding }) {
+      files.set(this.uri, Buffer.from(contents, encoding).toString());
     }
     get size() {
       return files.get(this.uri).length;
@@ -28,19 +28,14 @@ jest.mock('expo-file-system', () => {
     async text() {
       return files.get(this.uri);
     }
-    async move(target, options) {
-      target.create(options);
-      target.write(files.get(this.uri));
-      files.delete(this.uri);
-    }
   }
   return { File, Paths: { cache: 'file:///cache' }, files };
 });
 jest.mock('expo-print', () => ({
-  printToFileAsync: jest.fn(async ({ html }) => {
-    require('expo-file-system').files.set('file:///cache/Print/1.pdf', html);
-    return { uri: 'file:///cache/Print/1.pdf' };
-  }),
+  printToFileAsync: jest.fn(async ({ html, base64 }) => ({
+    uri: 'file:///elsewhere/1.pdf',
+    base64: base64 && Buffer.from(html).toString('base64'),
+  })),
 }));
 jest.mock('expo-sharing', () => ({
   isAvailableAsync: jest.fn(async () => true),

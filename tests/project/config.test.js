@@ -5,7 +5,7 @@ test('src holds exactly components, data and types', () => {
   expect(readdirSync('src').sort()).toEqual(['components', 'data', 'types']);
 });
 
-test('the generated native config has backup off, and only the permissions in use', () => {
+test('the generated native config has scenes on, backup off, and only the permissions in use', () => {
   const output = execFileSync(
     process.execPath,
     ['scripts/expo.mjs', 'config', '--type', 'introspect', '--json'],
@@ -18,6 +18,7 @@ test('the generated native config has backup off, and only the permissions in us
   const { application, 'uses-permission': permissions } = android.manifest.manifest;
   const kept = permissions.filter(({ $ }) => $['tools:node'] !== 'remove').map(({ $ }) => $['android:name']);
 
+  expect(ios.infoPlist.UIApplicationSceneManifest).toBeDefined();
   expect(application[0].$['android:allowBackup']).toBe('false');
   expect(kept.sort()).toEqual(['android.permission.INTERNET', 'com.android.vending.BILLING']);
   expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
+import { Platform, type TextInput } from 'react-native';
 import { partStyle } from '../../data/locales/names';
 import { problemText } from '../../data/locales/problemText';
 import type { Words } from '../../data/locales/words';
@@ -56,12 +56,15 @@ export function NumberField({
   onChange,
   series = 'none',
   required,
+  ref,
   onEnter,
   ...field
 }: NumberFieldProps): ReactNode {
   const words = useWords();
   const { mark } = words.style;
   const keys = useUnitKeys();
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current!);
   // Text that was never left, as when the app was closed on it, gets its unit here.
   const entry = held.draft ? held : settledEntry(held, rule);
   const parsed = readField(entry, rule);
@@ -99,13 +102,20 @@ export function NumberField({
   // A field that is taken off the screen is never told that it lost focus.
   useEffect(() => leave, [leave]);
 
+  const onDone = (): void => {
+    input.current?.blur();
+    // After a sheet has had the focus, Android sends this field no blur.
+    if (keys.getState()?.onUnit === onUnit) leave();
+  };
+
   return (
     <Field
       {...field}
+      ref={input}
       value={text}
       onChangeText={onText}
       onEnter={() => {
-        keys.setState({ units: rule.units ?? [], onUnit }, true);
+        keys.setState({ units: rule.units ?? [], onUnit, onDone }, true);
         onEnter?.();
       }}
       onLeave={leave}

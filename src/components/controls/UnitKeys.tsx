@@ -1,5 +1,5 @@
-import { createContext, type PropsWithChildren, type ReactNode, use, useState } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactNode, use, useEffect, useState } from 'react';
+import { Keyboard, Platform, Pressable, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import type { Unit } from '../../types/values';
 import { IconButton } from './Button';
@@ -13,6 +13,7 @@ export const UNIT_KEYS_HEIGHT = 48;
 interface Keys {
   readonly units: readonly Unit[];
   readonly onUnit: (unit: Unit) => void;
+  readonly onDone: () => void;
 }
 
 const KeysContext = createContext<StoreApi<Keys | undefined> | undefined>(undefined);
@@ -28,6 +29,12 @@ const KEEPS_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
 export function UnitKeys(): ReactNode {
   const { t } = useWords();
   const keys = useStore(useUnitKeys());
+  // Android's Back key hides the keypad, and leaves the field with the focus.
+  useEffect(() => {
+    const hiding =
+      keys && Platform.OS === 'android' ? Keyboard.addListener('keyboardDidHide', keys.onDone) : undefined;
+    return () => hiding?.remove();
+  }, [keys]);
   if (!keys) return null;
   return (
     <View
@@ -50,7 +57,7 @@ export function UnitKeys(): ReactNode {
           </Txt>
         </Pressable>
       ))}
-      <IconButton testID="done" icon="check" label={t('action.done')} onPress={() => Keyboard.dismiss()} />
+      <IconButton testID="done" icon="check" label={t('action.done')} onPress={keys.onDone} />
     </View>
   );
 }

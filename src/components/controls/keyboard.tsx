@@ -1,8 +1,17 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardProvider as Controller,
+} from 'react-native-keyboard-controller';
 
-export { KeyboardAvoidingView, KeyboardProvider, KeyboardStickyView } from 'react-native-keyboard-controller';
+export { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+/** Preloading can flash the keyboard at launch on iOS. */
+export function KeyboardProvider({ children }: PropsWithChildren): ReactNode {
+  return <Controller preload={false}>{children}</Controller>;
+}
 
 export interface KeyboardScrollProps extends ScrollViewProps {
   readonly ref?: Ref<Pick<ScrollView, 'scrollTo'>>;

@@ -1,5 +1,5 @@
-import { type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { bandsText } from '../../data/locales/names';
 import { colourCode } from '../../data/values/colourCode';
@@ -44,6 +44,9 @@ function Resistor({ bands }: Pick<ColourCode, 'bands'>): ReactNode {
   );
 }
 
+/** On a narrower screen, a value that is not standard has no room for its picture. */
+const ROOM_FOR_ALL = 360;
+
 interface BandsProps {
   readonly id: string;
   readonly ohms: number;
@@ -52,6 +55,7 @@ interface BandsProps {
 
 export function Bands({ id, ohms, series }: BandsProps): ReactNode {
   const words = useWords();
+  const narrow = useWindowDimensions().width < ROOM_FOR_ALL;
   const code = colourCode(ohms, series);
   const text = bandsText(code, words) + (code.standard ? '' : `, ${words.t('field.nonStandard')}`);
   return (
@@ -60,17 +64,17 @@ export function Bands({ id, ohms, series }: BandsProps): ReactNode {
       accessible
       role="img"
       aria-label={text}
-      className="h-5 min-w-0 flex-1 flex-row items-center justify-end gap-1.5"
+      className="min-h-5 min-w-0 flex-1 flex-row items-center justify-end gap-1.5"
     >
       <Txt
         size="custom"
         ink="muted"
         maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
-        className="shrink text-right text-[11px] leading-[10px]"
+        className="shrink text-right text-[11px] leading-[14px]"
       >
         {text}
       </Txt>
-      <Resistor bands={code.bands} />
+      {(code.standard || !narrow) && <Resistor bands={code.bands} />}
     </View>
   );
 }

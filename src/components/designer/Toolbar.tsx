@@ -102,6 +102,7 @@ export function Toolbar({
   };
 
   function askToSave(): void {
+    Keyboard.dismiss();
     // A capacitor is known only once its value has settled.
     forms.designer.amend((form) => form);
     const { analysis } = resultsOf(forms.designer.getState());

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
+import config from '../../../app.json';
 import { FormScroll } from '../controls/FormScroll';
 import { Prose } from '../controls/Prose';
+import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { Page } from '../frame/Page';
+
+const { publisher } = config.expo.extra;
 
 export function Privacy(): ReactNode {
   const { t } = useWords();
@@ -10,6 +14,11 @@ export function Privacy(): ReactNode {
     <Page name="privacy">
       <FormScroll typed={false}>
         <Prose text={t('privacy.body')} />
+        {publisher.name !== '' && (
+          <Txt testID="publisher" selectable>
+            {t('privacy.publisher', publisher)}
+          </Txt>
+        )}
       </FormScroll>
     </Page>
   );
