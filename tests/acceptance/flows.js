@@ -2,6 +2,7 @@ import { advising } from './advising';
 import { designing } from './designing';
 import { driving } from './driving';
 import { finding } from './finding';
+import { ordering } from './ordering';
 import { owning } from './owning';
 import { pro } from './pro';
 import { running } from './running';
@@ -12,7 +13,7 @@ import { undoing } from './undoing';
 export const flows = (expect) =>
   Object.assign(
     {},
-    ...[designing, finding, advising, driving, running, owning, undoing, saving, pro].map((group) =>
+    ...[designing, finding, advising, driving, running, ordering, owning, undoing, saving, pro].map((group) =>
       group(expect),
     ),
   );

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
-import { AccessibilityInfo, Platform, TextInput } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform, TextInput } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createLocalBilling } from '../../src/data/device/localBilling';
@@ -190,4 +190,32 @@ test('a tolerance run can be cancelled', async () => {
   expect(await app.has('tolerance-progress')).toBe(true);
   await app.tap('tolerance-cancel');
   expect([await app.has('tolerance-run'), await app.has('corner-min')]).toEqual([true, false]);
+});
+
+test('the unit keys go with ✓ though no blur follows, and on Android with the keypad', async () => {
+  const app = await launch();
+  await app.type('input-r1', '4700');
+  await app.tap('done');
+  expect([await app.has('done'), await app.value('input-r1')]).toEqual([false, '4.7 kΩ']);
+  await app.focus('input-r1');
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(await app.has('done')).toBe(Platform.OS === 'ios');
+});
+
+test('the netlist is not shared as plain text, which would gain a .txt', async () => {
+  const app = await launch();
+  await open(app, 'export');
+  await app.share('share-netlist');
+  expect(shareAsync.mock.lastCall[1].mimeType).toBe('application/octet-stream');
+});
+
+test('a screen reader is told the line when it steps, and not while the circuit plays', async () => {
+  const app = await launch();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await app.tap('play');
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  await fire('play-step', 'accessibilityAction', action('increment'));
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/^C (charges|empties) through/),
+  );
 });

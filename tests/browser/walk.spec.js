@@ -31,7 +31,7 @@ function act({ draws, texts }) {
   const root = document.querySelector('[aria-modal=true]') ?? document.body;
   const controls = [
     ...root.querySelectorAll(
-      'input, [role=button], [role=radio], [role=tab], [role=switch], [role=checkbox]',
+      'input, [role=button], [role=radio], [role=tab], [role=switch], [role=checkbox], [role=slider]',
     ),
   ].filter(({ dataset: { testid = '' } }) => !/delete|share|backup|^undo$/.test(testid));
   // The menu gets extra turns, so that the walk leaves the Designer often. So do the keys that save.
@@ -50,6 +50,10 @@ function act({ draws, texts }) {
       pick([pick(texts), '5', '9', '12']),
     );
     control.dispatchEvent(new Event('input', { bubbles: true }));
+  } else if (control.role === 'slider') {
+    control.dispatchEvent(
+      new KeyboardEvent('keydown', { key: pick(['ArrowLeft', 'ArrowRight']), bubbles: true }),
+    );
   } else {
     document.activeElement.blur();
     control.click();
@@ -99,8 +103,19 @@ test.beforeEach(async ({ page, launch }) => {
 
 test('3,000 seeded taps and entries end with no crash, no NaN and no record lost', async ({ page }) => {
   test.setTimeout(600_000);
-  const { screens, records } = await walk(page, SEED, 3000);
-  expect(screens).toBeGreaterThanOrEqual(14);
+  const { trail, screens, records } = await walk(page, SEED, 3000);
+  expect(screens).toBeGreaterThanOrEqual(16);
+  expect(trail.map((step) => step.split(' ')[0])).toEqual(
+    expect.arrayContaining([
+      'play',
+      'fire',
+      'play-step',
+      'undo-edit',
+      'load-led',
+      'solve-row',
+      'checked-wiring',
+    ]),
+  );
   expect(records).toBeGreaterThan(4);
 });
 

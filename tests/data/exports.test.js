@@ -50,7 +50,7 @@ test.each([
 test('a BOM line holds the kind, tolerance, voltage, wattage and leakage to order', () => {
   // 12 V across 100 Ω, for half the time, is 0.72 W.
   expect(described({ vcc: 12, r1: 100 }, 'R1')).toBe('Timing resistor, ±5 %, rated 1 W or more');
-  expect(described({}, 'R1')).toBe('Timing resistor, ±5 %');
+  expect(described({}, 'R1')).toBe('Timing resistor, ±5 %, rated 0.25 W or more');
   expect(described({ circuit: 'mono', r1: 1e6, c: 100e-6 }, 'C')).toBe(
     'Timing capacitor, electrolytic, polarised, ±20 %, rated 16 V or more, low leakage',
   );
@@ -126,4 +126,32 @@ test('no export of any circuit, stalled or exact, has a hole in it', async () =>
       [html, ...texts].join().match(/.{0,40}(NaN|Infinity|undefined|\{\{|\[object)/)?.[0],
     ).toBeUndefined();
   }
+});
+
+test('a BOM marks what is not sold, and no stock 1 % resistor', () => {
+  const marked = [
+    [{ c: 941.3e-12 }, 'C'],
+    [{ pot: 37e3 }, 'P'],
+    [{ r2: 17.5e3 }, 'R2'],
+    [{ r2: 17.4e3 }, 'R2'],
+    [{ pot: 25e3 }, 'P'],
+  ];
+  expect(marked.map((part) => described(...part).includes('non-standard'))).toEqual([
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('with a measured C, the BOM is named for its own parts, and it and the report say which C they use', async () => {
+  const { contents } = file('bomText', { measuredC: 12e-6 }, 'Astable 5.629 Hz (real parts)');
+  expect(contents).toMatch(/^Bill of materials: Astable 6\.[78]\d* Hz/);
+  for (const text of [contents, await report(circuit({ measuredC: 12e-6 }), 'Test', 'en')])
+    expect(text).toContain('marked 10 µF, not the measured 12 µF');
+});
+
+test('a held trigger leaves no rounding noise in a report', async () => {
+  expect(await report(circuit({ circuit: 'mono', trigger: 3 }), 'Test', 'en')).not.toMatch(/0\.0000\d+ %/);
 });

@@ -36,10 +36,11 @@ test.each([
 
 test('a German phone gets English, with its own keypad and dates', () => {
   const german = [{ languageCode: 'de', regionCode: 'DE', decimalSeparator: ',' }];
+  expect(resolveLocale('en', german, false).region.listSeparator).toBe(';');
   expect(resolveLocale('system', german, true)).toEqual({
     language: 'en',
     mark: '.',
-    region: { mark: ',', tag: 'en-DE' },
+    region: { mark: ',', listSeparator: ';', tag: 'en-DE' },
   });
 });
 

@@ -66,6 +66,6 @@ export function wordsIn(language, units = 'prefixed') {
     t: translator.getFixedT(language),
     language,
     style: { mark, units },
-    region: { mark, tag: language },
+    region: { mark, listSeparator: mark === ',' ? ';' : ',', tag: language },
   };
 }

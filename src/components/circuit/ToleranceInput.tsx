@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withTolerance } from '../../data/forms/edits';
+import { withBothWays } from '../../data/forms/tolerance';
 import type { ToleranceField } from '../../types/forms';
 import type { Entry, FieldRule } from '../../types/values';
 import { NumberField } from '../controls/NumberField';
@@ -18,7 +19,12 @@ export function ToleranceInput({ field, id, entry, rule }: ToleranceInputProps):
   const { t } = useWords();
   const { designer } = useAppState().forms;
 
-  function onChange(changed: Entry, visit: object): void {
+  function onChange(typed: Entry, visit: object): void {
+    // A keypad has no ±, so digits typed over one keep it.
+    const changed =
+      entry.text.startsWith('±') && /^[\d.,]/.test(typed.text) && rule.quantity === 'tempco'
+        ? withBothWays(typed, true)
+        : typed;
     // A field settles as it leaves the screen, when another kind of capacitor may have ended its value.
     if (changed.draft || circuitFormOf(designer.getState()).tolerances[field] === entry)
       designer.edit((form) => withTolerance(form, field, changed), visit);

@@ -25,7 +25,7 @@ export function SaveSheet({
   const { t } = words;
   const routes = useRoutes();
   const app = useAppState();
-  const { designs, forms, notices, services } = app;
+  const { designs, forms, notices, services, view } = app;
   const isPro = useIsPro();
   const opened = useOpenDesign();
   const own = useDesigner(circuitFormOf);
@@ -34,6 +34,7 @@ export function SaveSheet({
 
   function store(design: Design): void {
     if (!designs.update(withRecord(design))) return;
+    view.store.setState({ unsavedName: undefined });
     forms.designer.amend((form) => withOwn(form, { designId: design.id }));
     designs.whenStored(() => notices.confirm('saved', design.name));
   }
@@ -42,7 +43,10 @@ export function SaveSheet({
     // After a failed write the design is already in the list, and saving again must not make a second.
     if (opened?.name === name && isSameCircuit(opened, analysis.circuit) && !(await designs.stored()))
       return store({ ...opened, ...contents });
-    if (roomFor(designs.store.getState().records, isPro) === 0) return routes.navigate('historyFull');
+    if (roomFor(designs.store.getState().records, isPro) === 0) {
+      view.store.setState({ unsavedName: isSuggestedName(name) ? undefined : name });
+      return routes.navigate('historyFull');
+    }
     const record = newRecord(services);
     return store({ ...record, name, ...contents, updatedAt: record.createdAt });
   }
@@ -69,6 +73,11 @@ export function SaveSheet({
   }
 
   return (
-    <NameSheet title={t('history.saveTitle')} name={offered} actionsFor={actionsFor} onClose={onClose} />
+    <NameSheet
+      title={t('history.saveTitle')}
+      name={view.store.getState().unsavedName ?? offered}
+      actionsFor={actionsFor}
+      onClose={onClose}
+    />
   );
 }

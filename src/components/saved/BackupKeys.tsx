@@ -52,7 +52,15 @@ export function BackupKeys(): ReactNode {
   }
 
   const backUp = (): Promise<void> =>
-    share(async () => sharer.shareFile(await backupOf(app, storage, now())));
+    share(async () => {
+      const outcome = await sharer.shareFile(await backupOf(app, storage, now()));
+      if (outcome === 'shared')
+        notices.show('backedUp', {
+          designs: designs.store.getState().records.length,
+          capacitors: junkbox.store.getState().records.length,
+        });
+      return outcome;
+    });
 
   return (
     <>

@@ -5,6 +5,7 @@ import {
   capacitorForm,
   dielectricFor,
   MAX_NOTE_LENGTH,
+  mergedInto,
   noteTooLong,
   readCapacitor,
 } from '../../data/forms/capacitor';
@@ -46,9 +47,11 @@ export function CapacitorSheet({
       Keyboard.dismiss();
       return setTried(true);
     }
-    const saved = { ...(cap ?? newRecord(services)), ...outcome.value };
-    if (cap) updateRecord(app, junkbox, [cap, saved], partText('c', cap.value, words));
-    else junkbox.update(withRecord<JunkCap>(saved));
+    const changed = cap
+      ? ([cap, { ...cap, ...outcome.value }] as const)
+      : mergedInto(junkbox.store.getState().records, outcome.value);
+    if (changed) updateRecord(app, junkbox, changed, partText('c', changed[0].value, words));
+    else junkbox.update(withRecord<JunkCap>({ ...newRecord(services), ...outcome.value }));
     onClose();
   }
 

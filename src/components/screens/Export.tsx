@@ -4,8 +4,9 @@ import { bomOf, type Exported } from '../../data/exports/bom';
 import { fileName, type TextExport, textFile } from '../../data/exports/files';
 import { reportOf } from '../../data/exports/report';
 import { circuitFormOf } from '../../data/forms/designer';
-import { usualTolerances } from '../../data/forms/tolerance';
+import { toleranceOverrides, usualTolerances } from '../../data/forms/tolerance';
 import { suggestedName } from '../../data/locales/names';
+import { markedText } from '../../data/locales/resultText';
 import { warningText } from '../../data/locales/warningText';
 import { isSameCircuit } from '../../data/saved/designs';
 import { runTolerance } from '../../data/tolerance/monteCarlo';
@@ -38,7 +39,8 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const lead = useDesigner((form) => circuitFormOf(form).lead);
   // A design's name holds only while the circuit is still the one that was saved.
   const name = opened && isSameCircuit(opened, circuit) ? opened.name : suggestedName(analysis, lead, words);
-  const design: Exported = { name, analysis, tolerances: tolerances ?? usualTolerances(circuit) };
+  const overrides = toleranceOverrides(useDesigner((form) => circuitFormOf(form).tolerances));
+  const design: Exported = { name, analysis, tolerances: { ...usualTolerances(circuit), ...overrides } };
   const { busy, share } = useShare();
 
   function askForReport(): void {
@@ -76,6 +78,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
       </View>
       <View>
         <Heading>{t('export.bom')}</Heading>
+        {circuit.measuredC !== undefined && <Hint>{markedText(circuit, words)}</Hint>}
         {bomOf(design, words).map(({ ref, value, description }) => (
           <View key={ref} accessible className="flex-row gap-3 border-b border-line py-2">
             <Txt bold ink="muted" className="min-w-7">

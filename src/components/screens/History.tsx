@@ -24,7 +24,7 @@ export function History(): ReactNode {
   const { designs, services } = app;
   const { records: saved, foreign } = useStore(designs.store);
   const isRead = useStore(designs.isRead);
-  const newestFirst = useMemo(() => sort(saved, ({ createdAt }) => createdAt).reverse(), [saved]);
+  const newestFirst = useMemo(() => sort(saved, ({ updatedAt }) => updatedAt).reverse(), [saved]);
   const dates = useMemo(
     () => new Intl.DateTimeFormat(region.tag, { year: 'numeric', month: 'short', day: 'numeric' }),
     [region],

@@ -65,7 +65,7 @@ function WorstCase({ circuit, warnings }: Pick<Analysis, 'circuit' | 'warnings'>
       )}
       {run && progress === undefined && (
         <View
-          className="gap-2"
+          className="gap-2 pt-2"
           onLayout={({ nativeEvent }) => {
             if (reveal.current) scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
             reveal.current = false;

@@ -18,6 +18,8 @@ export interface DesignerViewState {
   readonly moreOpen?: boolean;
   /** How often the whole circuit has been replaced. The fields are laid out afresh each time. */
   readonly renewals: number;
+  /** A name that was typed for this circuit when History had no room for it. */
+  readonly unsavedName?: string;
 }
 
 export interface DesignerView {
@@ -53,13 +55,17 @@ export function createDesignerView(designer: DesignerStore): DesignerView {
   }
 
   function renew(): void {
-    store.setState(({ renewals }) => ({ moreOpen: undefined, renewals: renewals + 1 }));
+    store.setState(({ renewals }) => ({
+      moreOpen: undefined,
+      unsavedName: undefined,
+      renewals: renewals + 1,
+    }));
     fit();
   }
 
   designer.subscribe((form, before) => {
     if (circuitIdOf(form) !== circuitIdOf(before)) {
-      store.setState({ active: undefined, moreOpen: undefined });
+      store.setState({ active: undefined, moreOpen: undefined, unsavedName: undefined });
       fit();
     } else if (circuitFormOf(form).generation !== circuitFormOf(before).generation) renew();
     else rescale(form, store.getState().graph?.span);

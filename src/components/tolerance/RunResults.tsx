@@ -1,6 +1,7 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { drawHistogram, drawTornadoBar } from '../../data/drawings/charts';
+import { markedText } from '../../data/locales/resultText';
 import { toleranceSummary, variableLabel } from '../../data/locales/toleranceSummary';
 import { mainQuantity } from '../../data/timer/times';
 import { formatRounded } from '../../data/values/format';
@@ -32,6 +33,9 @@ export function RunResults({
         <Txt testID="tolerance-spread" figures>
           {spread}
         </Txt>
+        {circuit.measuredC !== undefined && (
+          <Hint testID="tolerance-marked">{markedText(circuit, words)}</Hint>
+        )}
       </Headline>
       <View className="gap-2">
         <Heading>{t('tolerance.corners')}</Heading>

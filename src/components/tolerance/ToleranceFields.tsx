@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
-import { withKind } from '../../data/forms/edits';
-import { toleranceEntries, toleranceRules } from '../../data/forms/tolerance';
+import { withKind, withTolerance } from '../../data/forms/edits';
+import { statedBothWays, toleranceEntries, toleranceRules, withBothWays } from '../../data/forms/tolerance';
 import { dielectricOf } from '../../data/timer/capacitors';
 import type { Circuit } from '../../types/circuit';
 import type { ToleranceField } from '../../types/forms';
 import { ToleranceInput } from '../circuit/ToleranceInput';
 import { DielectricChoice } from '../controls/DielectricChoice';
 import { Pair } from '../controls/Pair';
+import { Toggle } from '../controls/Toggle';
+import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
 
 export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): ReactNode {
+  const { t } = useWords();
   const { designer } = useAppState().forms;
   const entries = toleranceEntries(
     useDesigner((form) => circuitFormOf(form).tolerances),
@@ -40,6 +43,14 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
         {field('tcRppm', 'tempco-r')}
         {field('tcCppm', 'tempco-c')}
       </Pair>
+      <Toggle
+        testID="tolerance-both-ways"
+        label={t('tolerance.bothWays')}
+        value={statedBothWays(entries.tcCppm) === true}
+        onChange={(on) =>
+          designer.edit((form) => withTolerance(form, 'tcCppm', withBothWays(entries.tcCppm, on)))
+        }
+      />
       <Pair>
         {field('runs', 'runs')}
         {circuit.pot > 0 && field('potTolPct', 'pot')}

@@ -3,9 +3,11 @@ import { unparse } from 'papaparse';
 import type { Circuit, PartName } from '../../types/circuit';
 import type { Analysis } from '../../types/timer';
 import type { Tolerances } from '../../types/tolerance';
+import type { StandardSeries } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { wiringOf } from '../circuits/wiring';
 import { partValue, setupText } from '../locales/names';
+import { markedText } from '../locales/resultText';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
 import { dielectricOf } from '../timer/capacitors';
@@ -14,7 +16,7 @@ import { loadWatts } from '../timer/loadWarning';
 import { fittedParts, potEnds, refOf } from '../timer/parts';
 import { formatPart } from '../values/format';
 import { oneLine } from '../values/name';
-import { snap } from '../values/series';
+import { isE96, snap } from '../values/series';
 
 /** A design to export, with the tolerances that its parts are to be ordered in. */
 export interface Exported {
@@ -35,7 +37,7 @@ const POWER_RATINGS = [0.5, 1, 2, 3, 5, 10, 25, 50, 100, 250, 500];
 const MARGIN = 1.25;
 
 const ratingFor = (watts: number): number | undefined =>
-  watts > USUAL_WATTS ? POWER_RATINGS.find((rating) => rating >= MARGIN * watts) : undefined;
+  watts > USUAL_WATTS ? POWER_RATINGS.find((rating) => rating >= MARGIN * watts) : USUAL_WATTS;
 
 function wattage(circuit: Circuit, part: PartName, { warnings }: Analysis): number | undefined {
   const staysLow = warnings.some(
@@ -56,8 +58,13 @@ function details(
     timing !== undefined && pct > 0 && `±${formatPart(pct, 'percent', style)}`;
   const rated = (value: number | undefined, quantity: 'voltage' | 'power'): string | false =>
     value !== undefined && t('part.rated', { rating: formatPart(value, quantity, style) });
-  const power = timing && timing !== 'c' ? rated(wattage(circuit, timing, analysis), 'power') : false;
+  const power =
+    timing && timing !== 'c'
+      ? rated(wattage(circuit, timing, analysis), 'power')
+      : rated(ratingFor(part.role === 'ledResistor' ? loadWatts(circuit) : 0), 'power');
 
+  const offSeries = (value: number, series: StandardSeries): string | false =>
+    snap(value, series) !== value && t('field.nonStandard');
   switch (part.kind) {
     case 'diode':
     case 'button':
@@ -65,13 +72,14 @@ function details(
     case 'led':
       return [t(`load.${part.colour}`).toLowerCase()];
     case 'pot':
-      return [t('part.linear'), within(tolerances.potTolPct), power];
+      return [t('part.linear'), within(tolerances.potTolPct), power, offSeries(part.value, 'pots')];
     case 'resistor':
       if (part.role === 'load') return [];
       return [
         within(tolerances.rTolPct),
-        part.role === 'ledResistor' ? rated(ratingFor(loadWatts(circuit)), 'power') : power,
-        snap(part.value, 'E24') !== part.value && t('field.nonStandard'),
+        power,
+        offSeries(part.value, 'E24') &&
+          (isE96(part.value) ? tolerances.rTolPct > 1 && t('part.onePercent') : t('field.nonStandard')),
       ];
     case 'capacitor':
       return [
@@ -85,6 +93,7 @@ function details(
         timing !== undefined &&
           warnings.some(({ code }) => code === 'capacitor-leakage') &&
           t('part.lowLeakage'),
+        offSeries(part.value, 'E24'),
       ];
   }
 }
@@ -107,8 +116,11 @@ export function bomOf(design: Exported, words: Words): BomLine[] {
   ];
 }
 
-const warningsIn = ({ analysis }: Exported, words: Words): string[] =>
-  analysis.warnings.map((warning) => warningText(warning, analysis.circuit, words));
+const warningsIn = ({ analysis: { circuit, warnings } }: Exported, words: Words): string[] =>
+  [
+    ...warnings.map((warning) => warningText(warning, circuit, words)),
+    markedText(circuit, words) ?? [],
+  ].flat();
 
 export function bomText(design: Exported, words: Words): string {
   const { t } = words;
@@ -123,8 +135,8 @@ export function bomText(design: Exported, words: Words): string {
 }
 
 /**
- * The byte-order mark makes Excel read Ω and µ as UTF-8. Where the comma is the decimal mark, spreadsheets part
- * columns at semicolons. Warnings stand on the chip's line, so that every line is a part.
+ * The byte-order mark makes Excel read Ω and µ as UTF-8.
+ * Warnings stand on the chip's line, so that every line is a part.
  */
 export function bomCsv(design: Exported, words: Words): string {
   const { t, region } = words;
@@ -139,5 +151,5 @@ export function bomCsv(design: Exported, words: Words): string {
     oneLine(design.name),
     line === 0 ? warningsIn(design, words).join(' ') : '',
   ]);
-  return `\ufeff${unparse({ fields, data }, { escapeFormulae: true, delimiter: region.mark === ',' ? ';' : ',' })}`;
+  return `\ufeff${unparse({ fields, data }, { escapeFormulae: true, delimiter: region.listSeparator })}`;
 }

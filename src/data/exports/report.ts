@@ -19,7 +19,7 @@ import {
   setupText,
   timesText,
 } from '../locales/names';
-import { buildNotes, filterText, spreadText, verdictText } from '../locales/resultText';
+import { buildNotes, filterText, markedText, spreadText, verdictText } from '../locales/resultText';
 import { envelopeText, toleranceSummary, variableLabel } from '../locales/toleranceSummary';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
@@ -138,7 +138,10 @@ function tolerance(circuit: Circuit, run: ToleranceRun, words: Words): Markup[] 
   return [
     section(
       t('tolerance.corners'),
-      paragraphs([`${t('tolerance.nominal')} ${nominal}`, spread].filter(Boolean).join(' · ')),
+      paragraphs(
+        [`${t('tolerance.nominal')} ${nominal}`, spread].filter(Boolean).join(' · '),
+        markedText(circuit, words),
+      ),
       table(
         ['', t('tolerance.min'), t('tolerance.max')],
         corners.map(({ label, min, max }) => [label, min, max]),
@@ -191,6 +194,7 @@ export function reportOf(
         [t('export.reference'), t('export.value'), t('export.description')],
         bom.map(({ ref, value, description }) => [ref, value, description]),
       ),
+      paragraphs(markedText(circuit, words)),
     ),
     real.kind !== 'unknown' && tolerance(circuit, run, words),
   ];

@@ -10,20 +10,21 @@ import { CAPACITOR } from './rules';
 export const MAX_NOTE_LENGTH = 200;
 
 export const CAPACITOR_RULES: Readonly<Record<'value' | 'quantity', FieldRule>> = {
-  value: CAPACITOR,
+  value: { ...CAPACITOR, min: 1e-12 },
   quantity: { quantity: 'count', min: 0, max: 100_000 },
 };
 
 export const capacitorForm = (cap?: JunkCap): CapacitorForm => ({
   value: entryOf(cap?.value, 'capacitance'),
   quantity: entryOf(cap?.quantity ?? 1, 'count'),
-  dielectric: cap?.dielectric,
+  // A kind that is the usual one for its value goes on following the value.
+  dielectric: cap && cap.dielectric !== dielectricOf({ c: cap.value }) ? cap.dielectric : undefined,
   note: cap?.note ?? '',
 });
 
 /** The kind that was chosen, or else the usual one for the value typed. */
 export const dielectricFor = (value: CapacitorForm['value'], dielectric?: Dielectric): Dielectric =>
-  dielectricOf({ c: valueOf(readField(value, CAPACITOR)) ?? 0, dielectric });
+  dielectricOf({ c: valueOf(readField(value, CAPACITOR_RULES.value)) ?? 0, dielectric });
 
 export const noteTooLong = (note: string): boolean => [...note.trim()].length > MAX_NOTE_LENGTH;
 
@@ -34,4 +35,22 @@ export function readCapacitor(form: CapacitorForm): Outcome<Omit<JunkCap, 'id' |
     dielectric: dielectricFor(form.value, form.dielectric),
     note: form.note.trim() || undefined,
   }));
+}
+
+/** The row that some new capacitors belong in, as it is and with them added; nothing if they need their own. */
+export function mergedInto(
+  junkbox: readonly JunkCap[],
+  added: Omit<JunkCap, 'id' | 'createdAt'>,
+): [JunkCap, JunkCap] | undefined {
+  const row = junkbox.find(
+    ({ value, dielectric }) => value === added.value && dielectric === added.dielectric,
+  );
+  if (!row) return undefined;
+  const [quantity, note] = [
+    row.quantity + added.quantity,
+    [...new Set([row.note, added.note])].filter(Boolean).join('; '),
+  ];
+  return quantity > CAPACITOR_RULES.quantity.max || noteTooLong(note)
+    ? undefined
+    : [row, { ...row, quantity, note: note || undefined }];
 }

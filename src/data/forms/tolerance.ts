@@ -63,7 +63,7 @@ export const toleranceRules = ({ tempMin }: Entries): typeof RULES => ({
   tempMax: { ...TEMPERATURE, min: valueOf(readField(tempMin, TEMPERATURE)) ?? TEMPERATURE.min },
 });
 
-function statedBothWays(entry: Entry | undefined): true | undefined {
+export function statedBothWays(entry: Entry | undefined): true | undefined {
   const parsed = entry && readField(entry, TEMPCO);
   return (parsed?.kind === 'value' && parsed.bothWays) || undefined;
 }
@@ -88,3 +88,8 @@ export function toleranceOverrides(form: ToleranceForm): Partial<Tolerances> | u
     ? { ...Object.fromEntries(values), tcCBothWays: statedBothWays(form.tcCppm) }
     : undefined;
 }
+
+export const withBothWays = (entry: Entry, on: boolean): Entry => ({
+  ...entry,
+  text: entry.text.replace(/^[^\d.,]*/, on ? '±' : ''),
+});

@@ -95,3 +95,12 @@ export function scopeText({ circuit, stalls, lead: { answer, cycle } }: Scope, w
   const text = t(circuit.topology.oneShot ? 'graph.oneShot' : 'graph.oscillator', { high, low, from, to });
   return `${t(`answer.${answer}`)}. ${text}`;
 }
+
+/** For all that is about parts still to be bought. */
+export const markedText = ({ c, measuredC }: Circuit, words: Words): string | undefined =>
+  measuredC === undefined
+    ? undefined
+    : words.t('tolerance.marked', {
+        marked: partText('c', c, words),
+        measured: partText('c', measuredC, words),
+      });

@@ -7,6 +7,7 @@ import { mainQuantity } from '../timer/times';
 import { chipErrorPct } from '../tolerance/units';
 import { formatChange, formatPart, formatResult } from '../values/format';
 import { figureLabel } from './names';
+import { markedText } from './resultText';
 import type { Words } from './words';
 
 interface Limits {
@@ -45,7 +46,8 @@ const spanText = ({ min, max }: Limits, { t }: Words): string =>
 /** The two figures that bound the envelope. */
 export function envelopeText(circuit: Circuit, corners: ToleranceRun['corners'], words: Words): string {
   const figure = (value: number): string => formatResult(value, mainQuantity(circuit.topology), words.style);
-  return words.t('waveform.band', { span: spanText(limitsText(circuit, corners, words, figure), words) });
+  const span = spanText(limitsText(circuit, corners, words, figure), words);
+  return [words.t('waveform.band', { span }), markedText(circuit, words)].filter(Boolean).join('. ');
 }
 
 function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, style }: Words): string {

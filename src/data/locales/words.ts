@@ -11,8 +11,10 @@ declare module 'i18next' {
 
 /** What follows the device's region, whatever the app's language. */
 export interface Region {
-  /** The only mark on a phone's keypad, and the one that its spreadsheets expect. */
+  /** The only mark on a phone's keypad. */
   readonly mark: DecimalMark;
+  /** What its spreadsheets part columns at. */
+  readonly listSeparator: ',' | ';';
   /** The app's language with the device's region, for dates. */
   readonly tag: string;
 }
@@ -68,5 +70,9 @@ export function resolveLocale(
   const own = decimalSeparator === '.' || decimalSeparator === ',' ? decimalSeparator : undefined;
   const mark = (languageCode === language && own) || (language === 'es' ? ',' : '.');
   const tag = regionCode ? `${language}-${regionCode}` : language;
-  return { language, mark, region: { mark: (hasKeypad && own) || mark, tag } };
+  return {
+    language,
+    mark,
+    region: { mark: (hasKeypad && own) || mark, listSeparator: (own ?? mark) === ',' ? ';' : ',', tag },
+  };
 }

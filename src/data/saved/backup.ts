@@ -36,8 +36,9 @@ export async function backupOf(
     settings: preferences(settings.store.getState()),
     damaged: await textSetAside(storage),
   };
+  const localTime = new Date(time - 60_000 * new Date(time).getTimezoneOffset());
   return {
-    name: `555-backup-${new Date(time).toISOString().slice(0, 10)}.json`,
+    name: `555-backup-${localTime.toISOString().slice(0, 10)}.json`,
     contents: JSON.stringify(backup),
     mimeType: 'application/json',
     uti: 'public.json',

@@ -1,6 +1,7 @@
 import type { Capacitor } from '../../types/reverse';
 import type { JunkCap, RecordSet } from '../../types/saved';
 import type { Services } from '../../types/services';
+import { MIN_FARADS } from '../timer/parts';
 
 export interface Identified {
   readonly id: string;
@@ -31,9 +32,9 @@ export const withoutRecord =
     records: records.filter(({ id }) => id !== item.id),
   });
 
-/** Each value and kind once. */
+/** Each value and kind once, of those large enough to time with. */
 export function capacitorsInStock(junkbox: readonly JunkCap[]): Capacitor[] {
-  const held = junkbox.filter(({ quantity }) => quantity > 0);
+  const held = junkbox.filter(({ quantity, value }) => quantity > 0 && value >= MIN_FARADS);
   return [
     ...new Map(
       held.map(({ value, dielectric }) => [`${value} ${dielectric}`, { c: value, dielectric }]),

@@ -60,7 +60,8 @@ function changePct(circuit: Circuit, from: Parts, to: Parts): number | null {
   const { times } = realModel(circuit);
   const [before, after] = [times(from), times(to)];
   if (cycleTime(topology, before) + cycleTime(topology, after) === Infinity) return null;
-  return 100 * (mainFigure(topology, after) / mainFigure(topology, before) - 1);
+  // Rounding leaves a trace of change where there is none, as under a held trigger.
+  return Number((100 * (mainFigure(topology, after) / mainFigure(topology, before) - 1)).toFixed(9));
 }
 
 /**

@@ -67,3 +67,8 @@ export function twoInSeries(ohms: number, series: ResistorSeries): [number, numb
     .map((first): [number, number] => [first, snap(ohms - first, series)]);
   return least(pairs, ([first, second]) => Math.abs(first + second - ohms));
 }
+
+/** Whether a resistor is in E96, the series of 1 % parts. */
+export function isE96(ohms: number): boolean {
+  return Number((10 ** (Math.round(96 * Math.log10(ohms)) / 96)).toPrecision(3)) === ohms;
+}

@@ -51,6 +51,7 @@ export const en = {
     led: 'Indicator',
     ledResistor: 'LED resistor',
     load: 'Load',
+    onePercent: 'sold at ±1 %',
     kind: {
       ceramic: 'ceramic',
       c0g: 'C0G ceramic',
@@ -113,6 +114,7 @@ export const es: Translated<typeof en> = {
     led: 'Indicador',
     ledResistor: 'Resistencia del LED',
     load: 'Carga',
+    onePercent: 'se vende al ±1 %',
     kind: {
       ceramic: 'cerámico',
       c0g: 'cerámico C0G',

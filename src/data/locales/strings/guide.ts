@@ -12,7 +12,7 @@ export const en = {
     },
     real: {
       title: 'Why real circuits differ',
-      body: 'The comparators take 0.1 to 0.6 µs to act, and C overshoots meanwhile. At 250 kHz an NE555 runs about 30 % slow.\n\nThe discharge transistor has some 6 to 75 Ω of resistance. With a small R1 it cannot pull C towards 0 V, which stretches the low time and can take an astable’s duty under 50 %.\n\nThe PWM diode drops about 0.5 V, which slows charging most at a low supply. At 5 V, a design for 721 Hz and 50 % runs near 630 Hz and 56 %.\n\nPin capacitance matters below about 200 pF, and leakage above about 1 MΩ. The real-parts estimate allows for all of these at typical values. It does not know your own parts’ tolerances, your load or your wiring.',
+      body: 'The comparators take 0.1 to 0.6 µs to act, and C overshoots meanwhile. At 250 kHz an NE555 runs about 30 % slow.\n\nThe discharge transistor has some 6 to 75 Ω of resistance. With a small R1 it cannot pull C towards 0 V, which stretches the low time and can take an astable’s duty under 50 %.\n\nThe PWM diode drops about 0.5 V, which slows charging most at a low supply. At 5 V, a design for 721 Hz and 50 % runs near 630 Hz and 56 %.\n\nPin capacitance matters below about 200 pF, and leakage above about 1 MΩ. The real-parts estimate allows for all of these at typical values. It does not know your own parts’ tolerances or your wiring.',
     },
     pinout: {
       title: 'DIP-8 pinout',
@@ -58,7 +58,7 @@ export const es: Translated<typeof en> = {
     },
     real: {
       title: 'Por qué difiere el circuito real',
-      body: 'Los comparadores tardan de 0,1 a 0,6 µs en actuar y, mientras tanto, C rebasa el umbral. A 250 kHz un NE555 va un 30 % más lento.\n\nEl transistor de descarga tiene entre 6 y 75 Ω de resistencia. Con una R1 pequeña no puede llevar C hacia 0 V, lo que alarga el tiempo en bajo y puede dejar el ciclo de un astable por debajo del 50 %.\n\nEn el diodo del PWM caen unos 0,5 V, lo que frena la carga sobre todo con poca alimentación. A 5 V, un diseño de 721 Hz y 50 % funciona a unos 630 Hz y 56 %.\n\nLa capacidad de los pines importa por debajo de unos 200 pF, y las fugas por encima de 1 MΩ. «Piezas reales» tiene en cuenta todo esto con valores típicos. No conoce las tolerancias de tus piezas, ni tu carga, ni tu cableado.',
+      body: 'Los comparadores tardan de 0,1 a 0,6 µs en actuar y, mientras tanto, C rebasa el umbral. A 250 kHz un NE555 va un 30 % más lento.\n\nEl transistor de descarga tiene entre 6 y 75 Ω de resistencia. Con una R1 pequeña no puede llevar C hacia 0 V, lo que alarga el tiempo en bajo y puede dejar el ciclo de un astable por debajo del 50 %.\n\nEn el diodo del PWM caen unos 0,5 V, lo que frena la carga sobre todo con poca alimentación. A 5 V, un diseño de 721 Hz y 50 % funciona a unos 630 Hz y 56 %.\n\nLa capacidad de los pines importa por debajo de unos 200 pF, y las fugas por encima de 1 MΩ. «Piezas reales» tiene en cuenta todo esto con valores típicos. No conoce las tolerancias de tus piezas ni tu cableado.',
     },
     pinout: {
       title: 'Patillaje DIP-8',

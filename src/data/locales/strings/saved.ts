@@ -71,6 +71,7 @@ export const en = {
     tooLarge: 'That file is over {{limit}} MB, too large for a backup. Nothing was changed.',
     unreadableFile: 'That file could not be read. Save it on this device and try again.',
     notRestored: 'Could not write to this device, so nothing was restored. Free some space and try again.',
+    backedUp: 'Backup file made. Designs: {{designs}}. Capacitors: {{capacitors}}.',
   },
   restore: {
     whole: 'Restored.',
@@ -165,6 +166,7 @@ export const es: Translated<typeof en> = {
     unreadableFile: 'No se pudo leer ese archivo. Guárdalo en este dispositivo e inténtalo de nuevo.',
     notRestored:
       'No se pudo escribir en el dispositivo y no se ha restaurado nada. Libera espacio y reinténtalo.',
+    backedUp: 'Copia creada. Diseños: {{designs}}. Condensadores: {{capacitors}}.',
   },
   restore: {
     whole: 'Copia restaurada.',

@@ -29,6 +29,8 @@ export const en = {
     nominal: 'Nominal',
     span: '{{min}} to {{max}}',
     runsAgain: 'runs',
+    bothWays: 'C drifts either way (±)',
+    marked: 'This uses C’s marked {{marked}}, not the measured {{measured}}.',
   },
 } as const;
 
@@ -61,5 +63,7 @@ export const es: Translated<typeof en> = {
     nominal: 'Nominal',
     span: 'de {{min}} a {{max}}',
     runsAgain: 'funciona',
+    bothWays: 'C deriva en ambos sentidos (±)',
+    marked: 'Aquí se usan los {{marked}} marcados en C, no los {{measured}} medidos.',
   },
 };

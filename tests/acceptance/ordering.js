@@ -1,0 +1,56 @@
+import { designs, PRO } from '../support/records';
+import { addCapacitor, appears, enter, keyIn, open } from './steps';
+
+/** What is ordered, kept in the drawer and saved stays what the user said. */
+export const ordering = (expect) => ({
+  async 'a wrong run count leaves the BOM its tolerances, and a retyped tempco its ±'(launch) {
+    const app = await launch({ stored: { settings: PRO } });
+    await open(app, 'tolerance');
+    await enter(app, 'tolerance-r', '1');
+    await enter(app, 'tolerance-runs', '5');
+    await app.tap('tolerance-both-ways');
+    await keyIn(app, 'tolerance-tempco-c', '6', '0');
+    await app.leave('tolerance-tempco-c');
+    expect(await app.value('tolerance-tempco-c')).toBe('±60 ppm/°C');
+    await app.tap('back');
+    await open(app, 'export');
+    expect((await app.share('share-bom-text')).contents).toContain('Timing resistor, ±1 %');
+  },
+
+  async 'the Junkbox takes 22 pF, adds to a row that it has, and lets a guessed kind follow the value'(
+    launch,
+  ) {
+    const app = await launch();
+    await open(app, 'junkbox');
+    for (const value of ['22p', '22 pF']) await addCapacitor(app, value);
+    expect(await app.texts('junkbox-row')).toEqual(['22 pFCeramic2 in stock']);
+    await app.tap('junkbox-row');
+    await app.type('input-cap-value', '1000');
+    await app.tap('cap-save');
+    expect(await app.texts('junkbox-row')).toEqual(['1000 µFElectrolytic2 in stock']);
+  },
+
+  async 'a name outlasts buying Pro, and a backup says what it holds'(launch) {
+    const app = await launch({ stored: { designs: designs(5) } });
+    await open(app, 'history');
+    await app.tap('history-row', 'save');
+    await app.type('input-name', 'Siren');
+    await app.tap('save-confirm', 'purchase');
+    await appears(app, 'pro-owned');
+    await app.tap('back', 'save');
+    expect(await app.value('input-name')).toBe('Siren');
+    await app.tap('save-confirm');
+    await open(app, 'settings');
+    await app.share('backup');
+    await app.until(async () => expect(await app.text('toast-backedUp')).toContain('Designs: 6'));
+  },
+
+  async 'History is in the order of the dates that it shows'(launch) {
+    const [older, newer] = designs(2);
+    const app = await launch({
+      stored: { designs: [{ ...older, updatedAt: newer.updatedAt + 1e9 }, newer] },
+    });
+    await open(app, 'history');
+    expect(await app.text('history-row')).toContain(older.name);
+  },
+});
