@@ -34,14 +34,16 @@ function act({ draws, texts }) {
       'input, [role=button], [role=radio], [role=tab], [role=switch], [role=checkbox], [role=slider]',
     ),
   ].filter(({ dataset: { testid = '' } }) => !/delete|share|backup|^undo$/.test(testid));
-  // The menu gets extra turns, so that the walk leaves the Designer often. So do the keys that save.
-  const saving = controls.filter(({ dataset: { testid = '' } }) => /(^|-)save|junkbox-add/.test(testid));
+  // Half of the turns go to the control that has been used least, and some to the menu, so that the walk gets everywhere.
+  const uses = (window.uses ??= {});
+  const usesOf = ({ dataset }) => uses[dataset.testid] ?? 0;
+  const rarest = controls.reduce((best, each) => (usesOf(each) <= usesOf(best) ? each : best));
   const control = pick([
     ...controls,
-    ...saving,
-    ...saving,
-    ...Array(6).fill(root.querySelector('[data-testid=open-menu]') ?? controls[0]),
+    ...controls.map(() => rarest),
+    ...Array(3).fill(root.querySelector('[data-testid=open-menu]') ?? controls[0]),
   ]);
+  uses[control.dataset.testid] = usesOf(control) + 1;
   if (control.tagName === 'INPUT') {
     control.focus();
     // Most entries are valid, or the screens that need a circuit would seldom have one.
