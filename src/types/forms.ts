@@ -10,6 +10,7 @@ import type {
   ResistorName,
 } from './circuit';
 import type { Check } from './measuring';
+import type { JunkCap } from './saved';
 import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
 import type { Entry, ResistorSeries, Series } from './values';
@@ -101,6 +102,8 @@ export interface Work {
 export interface CapacitorForm {
   readonly value: Entry;
   readonly quantity: Entry;
+  /** The capacitor that is being edited. Its kind lasts while the value stays in that kind's usual range. */
+  readonly stored?: JunkCap;
   /** Until one is chosen, it follows the value. */
   readonly dielectric?: Dielectric;
   readonly note: string;

@@ -113,6 +113,9 @@ export const finding = (expect) => ({
     await app.until(async () =>
       expect(await app.stored('designs')).toMatchObject([{ c: 1e-4, measuredC: expect.closeTo(1.2e-4, 6) }]),
     );
+    await open(app, 'export');
+    expect((await app.share('share-bom-text')).name).toContain('6.152-s-formula');
+    await app.tap('back');
     await app.tap('up-c', 'down-c');
     expect(await figure(app, 'real-high')).toBeCloseTo(6.16, 1);
   },

@@ -9,7 +9,7 @@ export const ordering = (expect) => ({
     await enter(app, 'tolerance-r', '1');
     await enter(app, 'tolerance-runs', '5');
     await app.tap('tolerance-both-ways');
-    await keyIn(app, 'tolerance-tempco-c', '6', '0');
+    await keyIn(app, 'tolerance-tempco-c', '', '6', '0');
     await app.leave('tolerance-tempco-c');
     expect(await app.value('tolerance-tempco-c')).toBe('±60 ppm/°C');
     await app.tap('back');
@@ -17,9 +17,7 @@ export const ordering = (expect) => ({
     expect((await app.share('share-bom-text')).contents).toContain('Timing resistor, ±1 %');
   },
 
-  async 'the Junkbox takes 22 pF, adds to a row that it has, and lets a guessed kind follow the value'(
-    launch,
-  ) {
+  async 'the Junkbox takes 22 pF, adds to a row that it has, and keeps a kind only in its range'(launch) {
     const app = await launch();
     await open(app, 'junkbox');
     for (const value of ['22p', '22 pF']) await addCapacitor(app, value);
@@ -28,6 +26,10 @@ export const ordering = (expect) => ({
     await app.type('input-cap-value', '1000');
     await app.tap('cap-save');
     expect(await app.texts('junkbox-row')).toEqual(['1000 µFElectrolytic2 in stock']);
+    await app.tap('junkbox-row');
+    await app.type('input-cap-value', '1');
+    await app.tap('cap-save');
+    expect(await app.text('junkbox-row')).toContain('1 µFElectrolytic');
   },
 
   async 'a name outlasts buying Pro, and a backup says what it holds'(launch) {

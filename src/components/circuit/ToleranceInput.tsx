@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withTolerance } from '../../data/forms/edits';
 import { withBothWays } from '../../data/forms/tolerance';
@@ -19,10 +19,13 @@ export function ToleranceInput({ field, id, entry, rule }: ToleranceInputProps):
   const { t } = useWords();
   const { designer } = useAppState().forms;
 
+  // A keypad has no ±, so it lasts through retyping, and through an empty field on the way.
+  const [bothWays, setBothWays] = useState(false);
+  if (entry.text !== '' && bothWays !== entry.text.startsWith('±')) setBothWays(!bothWays);
+
   function onChange(typed: Entry, visit: object): void {
-    // A keypad has no ±, so digits typed over one keep it.
     const changed =
-      entry.text.startsWith('±') && /^[\d.,]/.test(typed.text) && rule.quantity === 'tempco'
+      bothWays && /^[\d.,]/.test(typed.text) && rule.quantity === 'tempco'
         ? withBothWays(typed, true)
         : typed;
     // A field settles as it leaves the screen, when another kind of capacitor may have ended its value.

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { bandsText } from '../../data/locales/names';
 import { colourCode } from '../../data/values/colourCode';
+import { isOnePercent } from '../../data/values/series';
 import type { BandColour, ColourCode, Series } from '../../types/values';
 import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Txt } from '../controls/Txt';
@@ -57,7 +58,10 @@ export function Bands({ id, ohms, series }: BandsProps): ReactNode {
   const words = useWords();
   const narrow = useWindowDimensions().width < ROOM_FOR_ALL;
   const code = colourCode(ohms, series);
-  const text = bandsText(code, words) + (code.standard ? '' : `, ${words.t('field.nonStandard')}`);
+  const fiveBands = isOnePercent(ohms);
+  const text = fiveBands
+    ? words.t('field.onePercent')
+    : bandsText(code, words) + (code.standard ? '' : `, ${words.t('field.nonStandard')}`);
   return (
     <View
       testID={`bands-${id}`}
@@ -74,7 +78,7 @@ export function Bands({ id, ohms, series }: BandsProps): ReactNode {
       >
         {text}
       </Txt>
-      {(code.standard || !narrow) && <Resistor bands={code.bands} />}
+      {!fiveBands && (code.standard || !narrow) && <Resistor bands={code.bands} />}
     </View>
   );
 }

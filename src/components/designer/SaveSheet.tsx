@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
 import { isSuggestedName, suggestedName } from '../../data/locales/names';
@@ -11,7 +11,7 @@ import { useWords } from '../controls/words';
 import { type NameAction, NameSheet } from '../saved/NameSheet';
 import { updateRecord } from '../state/actions';
 import { useAppState } from '../state/appState';
-import { useDesigner, useIsPro, useOpenDesign } from '../state/hooks';
+import { useDesigner, useIsPro, useOpenDesign, useTerms } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 
 export function SaveSheet({
@@ -29,12 +29,14 @@ export function SaveSheet({
   const isPro = useIsPro();
   const opened = useOpenDesign();
   const own = useDesigner(circuitFormOf);
-  const suggested = suggestedName(analysis, own.lead, words);
+  const suggested = suggestedName(analysis, own.lead, words, useTerms());
+  const { id } = analysis.circuit.topology;
+  const [unsaved] = useState(view.store.getState().unsaved);
   const contents = contentsOf(analysis.circuit, own);
 
   function store(design: Design): void {
     if (!designs.update(withRecord(design))) return;
-    view.store.setState({ unsavedName: undefined });
+
     forms.designer.amend((form) => withOwn(form, { designId: design.id }));
     designs.whenStored(() => notices.confirm('saved', design.name));
   }
@@ -44,7 +46,7 @@ export function SaveSheet({
     if (opened?.name === name && isSameCircuit(opened, analysis.circuit) && !(await designs.stored()))
       return store({ ...opened, ...contents });
     if (roomFor(designs.store.getState().records, isPro) === 0) {
-      view.store.setState({ unsavedName: isSuggestedName(name) ? undefined : name });
+      view.store.setState({ unsaved: { id, name } });
       return routes.navigate('historyFull');
     }
     const record = newRecord(services);
@@ -75,9 +77,12 @@ export function SaveSheet({
   return (
     <NameSheet
       title={t('history.saveTitle')}
-      name={view.store.getState().unsavedName ?? offered}
+      name={unsaved?.id === id && !isSuggestedName(unsaved.name) ? unsaved.name : offered}
       actionsFor={actionsFor}
-      onClose={onClose}
+      onClose={() => {
+        view.store.setState({ unsaved: undefined });
+        onClose();
+      }}
     />
   );
 }

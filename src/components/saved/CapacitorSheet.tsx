@@ -78,7 +78,7 @@ export function CapacitorSheet({
       </Pair>
       <DielectricChoice
         id="dielectric"
-        value={dielectricFor(form.value, form.dielectric)}
+        value={dielectricFor(form)}
         onChange={(dielectric) => change({ dielectric })}
       />
       <Field

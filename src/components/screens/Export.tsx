@@ -5,7 +5,7 @@ import { fileName, type TextExport, textFile } from '../../data/exports/files';
 import { reportOf } from '../../data/exports/report';
 import { circuitFormOf } from '../../data/forms/designer';
 import { toleranceOverrides, usualTolerances } from '../../data/forms/tolerance';
-import { suggestedName } from '../../data/locales/names';
+import { isSuggestedName, suggestedName } from '../../data/locales/names';
 import { markedText } from '../../data/locales/resultText';
 import { warningText } from '../../data/locales/warningText';
 import { isSameCircuit } from '../../data/saved/designs';
@@ -18,7 +18,7 @@ import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { CircuitPage } from '../frame/CircuitPage';
 import { useAppState } from '../state/appState';
-import { useDesigner, useIsPro, useOpenDesign, useTolerances } from '../state/hooks';
+import { useDesigner, useIsPro, useOpenDesign, useTerms, useTolerances } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 import { useShare } from '../state/useShare';
 
@@ -36,9 +36,15 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { sharer, now } = app.services;
   const { circuit, warnings } = analysis;
   const [isPro, opened, tolerances] = [useIsPro(), useOpenDesign(), useTolerances(circuit)];
+  const terms = useTerms();
   const lead = useDesigner((form) => circuitFormOf(form).lead);
   // A design's name holds only while the circuit is still the one that was saved.
-  const name = opened && isSameCircuit(opened, circuit) ? opened.name : suggestedName(analysis, lead, words);
+  const isNamed =
+    opened && isSameCircuit(opened, circuit) && !(circuit.measuredC && isSuggestedName(opened.name));
+  // A figure for a measured C must not head a list of the marked parts.
+  const name = isNamed
+    ? opened.name
+    : suggestedName(analysis, circuit.measuredC ? 'formula' : lead, words, terms);
   const overrides = toleranceOverrides(useDesigner((form) => circuitFormOf(form).tolerances));
   const design: Exported = { name, analysis, tolerances: { ...usualTolerances(circuit), ...overrides } };
   const { busy, share } = useShare();
@@ -78,6 +84,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
       </View>
       <View>
         <Heading>{t('export.bom')}</Heading>
+        {!tolerances && <Hint>{t('export.usualTolerance')}</Hint>}
         {circuit.measuredC !== undefined && <Hint>{markedText(circuit, words)}</Hint>}
         {bomOf(design, words).map(({ ref, value, description }) => (
           <View key={ref} accessible className="flex-row gap-3 border-b border-line py-2">

@@ -3,6 +3,7 @@ import { heldSpan } from '../../data/drawings/timeView';
 import { circuitFormOf, circuitIdOf, entryAt, rulesOf } from '../../data/forms/designer';
 import type { DesignerStore } from '../../data/forms/designerStore';
 import { resultsOf } from '../../data/forms/results';
+import type { CircuitId } from '../../types/circuit';
 import type { DesignerField, DesignerForm } from '../../types/forms';
 import type { Scope } from '../../types/scope';
 
@@ -18,8 +19,8 @@ export interface DesignerViewState {
   readonly moreOpen?: boolean;
   /** How often the whole circuit has been replaced. The fields are laid out afresh each time. */
   readonly renewals: number;
-  /** A name that was typed for this circuit when History had no room for it. */
-  readonly unsavedName?: string;
+  /** A name that was typed for a circuit when History had no room for it. */
+  readonly unsaved?: { readonly id: CircuitId; readonly name: string };
 }
 
 export interface DesignerView {
@@ -57,7 +58,7 @@ export function createDesignerView(designer: DesignerStore): DesignerView {
   function renew(): void {
     store.setState(({ renewals }) => ({
       moreOpen: undefined,
-      unsavedName: undefined,
+      unsaved: undefined,
       renewals: renewals + 1,
     }));
     fit();
@@ -65,7 +66,7 @@ export function createDesignerView(designer: DesignerStore): DesignerView {
 
   designer.subscribe((form, before) => {
     if (circuitIdOf(form) !== circuitIdOf(before)) {
-      store.setState({ active: undefined, moreOpen: undefined, unsavedName: undefined });
+      store.setState({ active: undefined, moreOpen: undefined });
       fit();
     } else if (circuitFormOf(form).generation !== circuitFormOf(before).generation) renew();
     else rescale(form, store.getState().graph?.span);

@@ -8,7 +8,8 @@ import { formatChange } from '../values/format';
 import { AXIS_TEXT, fitsAcross, horizontalTicks } from './axis';
 import { labelStyle, line, rectangle, textWidth } from './shapes';
 
-const BINS = 24;
+/** Odd, so that samples which are all alike fall in the middle of a bin. */
+const BINS = 25;
 const note = labelStyle(AXIS_TEXT, 'muted');
 const mark = labelStyle(AXIS_TEXT, 'text', true);
 

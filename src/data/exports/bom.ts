@@ -16,7 +16,7 @@ import { loadWatts } from '../timer/loadWarning';
 import { fittedParts, potEnds, refOf } from '../timer/parts';
 import { formatPart } from '../values/format';
 import { oneLine } from '../values/name';
-import { isE96, snap } from '../values/series';
+import { isOnePercent, snap } from '../values/series';
 
 /** A design to export, with the tolerances that its parts are to be ordered in. */
 export interface Exported {
@@ -75,12 +75,9 @@ function details(
       return [t('part.linear'), within(tolerances.potTolPct), power, offSeries(part.value, 'pots')];
     case 'resistor':
       if (part.role === 'load') return [];
-      return [
-        within(tolerances.rTolPct),
-        power,
-        offSeries(part.value, 'E24') &&
-          (isE96(part.value) ? tolerances.rTolPct > 1 && t('part.onePercent') : t('field.nonStandard')),
-      ];
+      return isOnePercent(part.value)
+        ? [within(Math.min(tolerances.rTolPct, 1)), power]
+        : [within(tolerances.rTolPct), power, offSeries(part.value, 'E24')];
     case 'capacitor':
       return [
         t(`part.kind.${timing ? dielectricOf(circuit) : 'ceramic'}`),
@@ -93,7 +90,7 @@ function details(
         timing !== undefined &&
           warnings.some(({ code }) => code === 'capacitor-leakage') &&
           t('part.lowLeakage'),
-        offSeries(part.value, 'E24'),
+        offSeries(part.value, part.polarised ? 'E12' : 'E24'),
       ];
   }
 }

@@ -1,7 +1,5 @@
 import type { TextFile } from '../../types/services';
-import { isSuggestedName, suggestedName } from '../locales/names';
 import type { Words } from '../locales/words';
-import { analyse } from '../timer/analyse';
 import { bomCsv, bomText, type Exported } from './bom';
 import { netlistOf } from './netlist';
 
@@ -27,15 +25,8 @@ export function fileName(name: string, ending: string): string {
 
 const PLAIN = { mimeType: 'text/plain', uti: 'public.plain-text' };
 
-export function textFile(kind: TextExport, given: Exported, words: Words): TextFile {
-  const { analysis } = given;
-  const { circuit } = analysis;
-  // A suggested name states a figure, and a list of parts gives the figure of their markings.
-  const misleads = kind !== 'netlist' && circuit.measuredC && isSuggestedName(given.name);
-  const name = misleads
-    ? suggestedName(analyse({ ...circuit, measuredC: undefined }), 'real', words)
-    : given.name;
-  const design = { ...given, name };
+export function textFile(kind: TextExport, design: Exported, words: Words): TextFile {
+  const { name, analysis } = design;
   switch (kind) {
     case 'bomText':
       return { ...PLAIN, name: fileName(name, '-bom.txt'), contents: bomText(design, words) };
@@ -47,7 +38,7 @@ export function textFile(kind: TextExport, given: Exported, words: Words): TextF
         contents: bomCsv(design, words),
       };
     case 'netlist':
-      // Android adds .txt to a name that it does not know as plain text.
+      // Android may add .txt to a file that is shared as plain text.
       return {
         ...PLAIN,
         mimeType: 'application/octet-stream',

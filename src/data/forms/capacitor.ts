@@ -2,7 +2,7 @@ import type { Dielectric } from '../../types/circuit';
 import type { CapacitorForm, Outcome } from '../../types/forms';
 import type { JunkCap } from '../../types/saved';
 import type { FieldRule } from '../../types/values';
-import { dielectricOf } from '../timer/capacitors';
+import { dielectricOf, successionOf } from '../timer/capacitors';
 import { entryOf, readField, valueOf } from '../values/entry';
 import { mapOutcome, readForm } from './outcome';
 import { CAPACITOR } from './rules';
@@ -17,14 +17,16 @@ export const CAPACITOR_RULES: Readonly<Record<'value' | 'quantity', FieldRule>> 
 export const capacitorForm = (cap?: JunkCap): CapacitorForm => ({
   value: entryOf(cap?.value, 'capacitance'),
   quantity: entryOf(cap?.quantity ?? 1, 'count'),
-  // A kind that is the usual one for its value goes on following the value.
-  dielectric: cap && cap.dielectric !== dielectricOf({ c: cap.value }) ? cap.dielectric : undefined,
+  stored: cap,
   note: cap?.note ?? '',
 });
 
-/** The kind that was chosen, or else the usual one for the value typed. */
-export const dielectricFor = (value: CapacitorForm['value'], dielectric?: Dielectric): Dielectric =>
-  dielectricOf({ c: valueOf(readField(value, CAPACITOR_RULES.value)) ?? 0, dielectric });
+/** The kind that was chosen or stored, or else the usual one for the value typed. */
+export function dielectricFor({ value, dielectric, stored }: CapacitorForm): Dielectric {
+  const c = valueOf(readField(value, CAPACITOR_RULES.value)) ?? stored?.value ?? 0;
+  const kept = stored && successionOf({ ...stored, c: stored.value }, { ...stored, c }).dielectric;
+  return dielectricOf({ c, dielectric: dielectric ?? kept });
+}
 
 export const noteTooLong = (note: string): boolean => [...note.trim()].length > MAX_NOTE_LENGTH;
 
@@ -32,7 +34,7 @@ export function readCapacitor(form: CapacitorForm): Outcome<Omit<JunkCap, 'id' |
   if (noteTooLong(form.note)) return { kind: 'invalid', field: 'note' };
   return mapOutcome(readForm<'value' | 'quantity'>(form, CAPACITOR_RULES), (values) => ({
     ...values,
-    dielectric: dielectricFor(form.value, form.dielectric),
+    dielectric: dielectricFor(form),
     note: form.note.trim() || undefined,
   }));
 }

@@ -109,13 +109,23 @@ export const seriesName = (series: Series, { t }: Words): string =>
   series === 'none' ? t('series.none') : series;
 
 /** What a circuit is called until the user names it: "Astable 6.87 Hz (formula)". */
-export function suggestedName(analysis: Analysis, chosen: Answer, { t, style }: Words): string {
+export function suggestedName(
+  analysis: Analysis,
+  chosen: Answer,
+  { t, style }: Words,
+  terms?: Terms,
+): string {
   const { topology } = analysis.circuit;
   const lead = leadOf(analysis, chosen);
   const timing = timingOf(analysis, lead);
   const title = t(`circuit.${topology.id}.title`);
   if (!timing) return title;
-  const main = mainFigureText(usualTerms(topology, timesOf(timing)), timesOf(timing), style, formatRounded);
+  const main = mainFigureText(
+    terms ?? usualTerms(topology, timesOf(timing)),
+    timesOf(timing),
+    style,
+    formatRounded,
+  );
   return `${title} ${main} (${t(`answer.${lead}`).toLowerCase()})`;
 }
 

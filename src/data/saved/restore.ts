@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Design, JunkCap, RecordSet } from '../../types/saved';
@@ -112,9 +113,10 @@ export async function restoreBackup(
 
   const take = conflicts === 'take';
   const room = roomFor(data.designs.store.getState().records, data.settings.store.getState().isPro);
+  const inFile = DESIGNS.salvage(backup.designs).value;
   const designs = merge(
     data.designs,
-    DESIGNS.salvage(backup.designs).value,
+    { ...inFile, records: sort(inFile.records, ({ updatedAt }) => updatedAt) },
     take ? restore.designs : [],
     room,
   );

@@ -47,7 +47,7 @@ export const formatInUnit = (value: number, unit: Unit, mark: DecimalMark): stri
 
 /** A signed percentage: +12.5 %. */
 export const formatChange = (pct: number, { mark }: NumberStyle): string =>
-  `${withMark(changeDigits(Number(pct.toFixed(9)) || 0), mark)} %`;
+  Math.abs(pct) < 1e-9 ? '0 %' : `${withMark(changeDigits(pct), mark)} %`;
 
 /** Minutes or hours for a time that is hard to picture in seconds; otherwise nothing. */
 export function formatClock(seconds: number): string | undefined {

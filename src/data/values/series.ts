@@ -68,7 +68,10 @@ export function twoInSeries(ohms: number, series: ResistorSeries): [number, numb
   return least(pairs, ([first, second]) => Math.abs(first + second - ohms));
 }
 
-/** Whether a resistor is in E96, the series of 1 % parts. */
-export function isE96(ohms: number): boolean {
-  return Number((10 ** (Math.round(96 * Math.log10(ohms)) / 96)).toPrecision(3)) === ohms;
+/** Whether a resistor is in E96 and not in E24, and so is sold only at 1 % or better. */
+export function isOnePercent(ohms: number): boolean {
+  return (
+    snap(ohms, 'E24') !== ohms &&
+    Number((10 ** (Math.round(96 * Math.log10(ohms)) / 96)).toPrecision(3)) === ohms
+  );
 }

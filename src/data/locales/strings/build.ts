@@ -27,6 +27,8 @@ export const en = {
     estimate: 'The real-parts figures are estimates from typical datasheet values.',
     quantity: 'Quantity',
     warning: 'Warning',
+    usualTolerance:
+      'A value on the Tolerance screen is missing or wrong. The usual one stands in for it here.',
   },
   part: {
     timer: 'Timer, DIP-8',
@@ -51,7 +53,6 @@ export const en = {
     led: 'Indicator',
     ledResistor: 'LED resistor',
     load: 'Load',
-    onePercent: 'sold at ±1 %',
     kind: {
       ceramic: 'ceramic',
       c0g: 'C0G ceramic',
@@ -90,6 +91,8 @@ export const es: Translated<typeof en> = {
     estimate: '«Piezas reales» es una estimación con los valores típicos de las hojas de datos.',
     quantity: 'Cantidad',
     warning: 'Aviso',
+    usualTolerance:
+      'Un valor de la pantalla Tolerancia falta o no es válido. Aquí se usa el habitual en su lugar.',
   },
   part: {
     timer: 'Temporizador, DIP-8',
@@ -114,7 +117,6 @@ export const es: Translated<typeof en> = {
     led: 'Indicador',
     ledResistor: 'Resistencia del LED',
     load: 'Carga',
-    onePercent: 'se vende al ±1 %',
     kind: {
       ceramic: 'cerámico',
       c0g: 'cerámico C0G',

@@ -46,7 +46,7 @@ export const en = {
       control: 'Real parts give no figure at this control voltage. Raise it, or aim at the formula.',
       trigger:
         'The trigger lasts longer than that, and holds the output high. Use the Button or Edge circuit.',
-      noPot: 'No standard pot covers this range. Try a narrower one, or another chip.',
+      noPot: 'No standard pot covers this range. Try a narrower one, or a faster chip such as the TLC555.',
     },
   },
   measured: {
@@ -182,7 +182,8 @@ export const es: Translated<typeof en> = {
         'El circuito se detiene con cualquier valor de esta pieza. Resuelve antes el aviso del Diseñador.',
       control: 'Las piezas reales no dan cifra con esta tensión de control. Súbela o ajusta a la fórmula.',
       trigger: 'El disparo dura más que eso y mantiene la salida en alto. Usa el circuito Pulsador o Flanco.',
-      noPot: 'Ningún potenciómetro estándar cubre este rango. Prueba uno más estrecho u otro chip.',
+      noPot:
+        'Ningún potenciómetro estándar cubre este rango. Prueba uno más estrecho, o un chip más rápido como el TLC555.',
     },
   },
   measured: {

@@ -16,6 +16,7 @@ export const en = {
     marking: 'Marking {{text}}',
     units: 'Units',
     load: 'Load RL',
+    onePercent: 'sold at ±1 %, with five bands',
   },
   problem: {
     range: 'Use {{min}} to {{max}}.',
@@ -63,6 +64,7 @@ export const es: Translated<typeof en> = {
     marking: 'Marcado {{text}}',
     units: 'Unidades',
     load: 'Carga RL',
+    onePercent: 'se vende al ±1 %, con cinco bandas',
   },
   problem: {
     range: 'Usa de {{min}} a {{max}}.',
