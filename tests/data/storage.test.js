@@ -3,6 +3,7 @@ import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import { withoutRecord, withRecord } from '../../src/data/saved/records';
 import first from '../fixtures/stored-1.0.json';
 import second from '../fixtures/stored-1.1.json';
+import third from '../fixtures/stored-1.2.json';
 import { memoryStorage } from '../support/memoryStorage';
 import { design, designs } from '../support/records';
 
@@ -30,6 +31,7 @@ async function open(storage, format = DESIGNS) {
 test.each([
   ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.0', format, first]),
   ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.1', format, second]),
+  ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.2', format, third]),
 ])('%s as format %s stored it opens whole, and is written back the same', async (_, __, format, released) => {
   const storage = memoryStorage(released);
   const persisted = await open(storage, format);

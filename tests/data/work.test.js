@@ -1,5 +1,6 @@
 import { CIRCUIT_IDS } from '../../src/data/circuits/table';
 import second from '../fixtures/stored-1.1.json';
+import third from '../fixtures/stored-1.2.json';
 import { memoryStorage } from '../support/memoryStorage';
 import { openWork } from '../support/work';
 
@@ -45,4 +46,9 @@ test('work stored without a circuit or an optional input opens', async () => {
   const work = { designer: { ...second.work.designer, circuits: { edge } } };
   const { circuits } = (await openWork(memoryStorage({ work }))).designer.getState();
   expect(circuits).toMatchObject({ edge: { ...edge, trigger, vctl }, classic: { r2: entry('10 kΩ') } });
+});
+
+test('the work of format 1.2 opens whole', async () => {
+  const { designer, reverse } = await openWork(memoryStorage(third));
+  expect({ designer: designer.getState(), reverse: reverse.getState() }).toMatchObject(third.work);
 });
