@@ -11,8 +11,7 @@ import { errorBound } from './ranking';
 interface Space {
   readonly setup: Setup;
   readonly parts: (r1: number, r2: number, c: number) => Parts;
-  /** The capacitance that the answer aimed at uses. */
-  readonly farads: (capacitor: Capacitor) => number;
+  readonly onMeasuredC: boolean;
   readonly formula: TimingModel;
   readonly real: TimingModel;
   readonly times: TimingModel['times'];
@@ -41,6 +40,8 @@ export interface Box {
   allWarn?: boolean;
   /** Its smallest circuit is known to raise no leakage warning that counts. */
   tight?: boolean;
+  /** Its largest circuit is known not to be too fast. */
+  slowEnough?: boolean;
   row?: ReverseRow;
 }
 
@@ -90,8 +91,8 @@ function boxOf(
   knownLeast?: Times,
   knownMost?: Times,
 ): Box {
-  const { r1, r2, times, parts: partsOf } = space;
-  const c = space.farads(capacitor);
+  const { r1, r2, times, parts: partsOf, onMeasuredC } = space;
+  const c = (onMeasuredC && capacitor.measuredC) || capacitor.c;
   const oneR2 = first2 === last2;
   const leastDuty =
     knownLeast ??
@@ -105,16 +106,22 @@ function boxOf(
   return { space, capacitor, first1, last1, first2, last2, leastDuty, mostDuty, bound };
 }
 
-/** Whether R1's range moves the timing more than R2's. R1 hardly counts in series with a large R2. */
+/** How much R2's range weighs against R1's. It counts for more where it is in both paths, and costs more to cut. */
+const R2_WEIGHTS = [0.6, 2];
+
+/** Whether R1's range is the one to cut. R1 hardly counts in series with a large R2. */
 function widestInR1({ space: { r1, r2, r2Charges }, first1, last1, first2, last2 }: Box): boolean {
   if (first2 === last2) return true;
   const inSeries = r2Charges * r2[first2]!;
-  return (r1[last1]! + inSeries) / (r1[first1]! + inSeries) > r2[last2]! / r2[first2]!;
+  return (
+    (r1[last1]! + inSeries) / (r1[first1]! + inSeries) > (r2[last2]! / r2[first2]!) ** R2_WEIGHTS[r2Charges]!
+  );
 }
 
 /** A cut across R1 leaves each half with one of the whole box's extremes. */
 export function halvesOf(box: Box): readonly Box[] {
   const { space, capacitor, first1, last1, first2, last2 } = box;
+
   const middle1 = (first1 + last1) >> 1;
   const middle2 = (first2 + last2) >> 1;
   return (box.halves ??= widestInR1(box)
@@ -145,7 +152,7 @@ export function rootBoxes(query: ReverseQuery, topology: Topology): Box[] {
     setup,
     times: models[query.aim].times,
     parts,
-    farads: ({ c, measuredC }) => (query.aim === 'real' && measuredC) || c,
+    onMeasuredC: query.aim === 'real',
     leastError: errorBound(query.target, topology, query.duties),
     r1,
     r2,

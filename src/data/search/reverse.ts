@@ -28,7 +28,7 @@ interface Pass {
 
 const allWarn = (box: Box, counts: (warning: Warning | false) => boolean): boolean =>
   (box.allWarn ??=
-    counts(speedWarning(box.space.setup, box.space.formula.times(largestParts(box)))) ||
+    (!box.slowEnough && counts(speedWarning(box.space.setup, box.space.formula.times(largestParts(box))))) ||
     (!box.tight && leakageWarnings(smallestCircuit(box)).some(counts)));
 
 function rowAt(box: Box): ReverseRow {
@@ -75,8 +75,8 @@ function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass)
       else if (withoutWarnings && allWarn(box, counts)) continue;
       else if (!isSingle(box)) {
         const halves = halvesOf(box);
-        // The first half has the same smallest circuit.
-        if (withoutWarnings) halves[0]!.tight = true;
+        // The first half has the same smallest circuit, and the second the same largest.
+        if (withoutWarnings) halves[0]!.tight = halves[1]!.slowEnough = true;
         halves.forEach(enqueue);
       } else if (!rowAt(box).warnings.some(counts)) {
         rows.push(rowAt(box));
