@@ -1,9 +1,9 @@
-import type { DecimalMark, Entry, Quantity, ParseResult, TextProblem, Unit } from '../../types/values';
+import type { DecimalMark, Entry, ParseResult, Quantity, TextProblem, Unit } from '../../types/values';
 import { durationReadings } from './duration';
 import { bareCapacitor, bareResistor, markedFarads } from './markings';
 import { readNumeral } from './numeral';
 import { beginsUnit, meaningOf } from './spellings';
-import { BARE_UNITS, fromDigits, PICOFARAD, SECOND } from './units';
+import { BARE_UNITS, fromDigits, MINUTE, PICOFARAD, SECOND } from './units';
 
 export const MAX_TEXT_LENGTH = 40;
 
@@ -52,7 +52,7 @@ function parseSpecial(text: string, quantity: Quantity, mark: DecimalMark): Pars
   const [value, rival] = (quantity === 'time' && durationReadings(text, mark)) || [];
   if (value === undefined) return undefined;
   return rival === undefined
-    ? { kind: 'value', value, unit: SECOND }
+    ? { kind: 'value', value, unit: value % 60 === 0 ? MINUTE : SECOND }
     : problem({ code: 'ambiguous', readings: [value, rival] });
 }
 
