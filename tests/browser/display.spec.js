@@ -39,7 +39,8 @@ test('a drag pauses at a moment on which the line, the lamp, the dot and the pat
     [31.6, 'charges', 1],
     [76.25 + 28.8, 'empties', 0],
   ]) {
-    await touch(page, drag(300, 44 + (334 * ms) / 436.7, y + 60));
+    // The finger rests before it lifts, since Chromium drops the tap that ends a fling.
+    await touch(page, drag(300, 44 + (334 * ms) / 436.7, y + 60), () => page.waitForTimeout(200));
     await expect(page.getByTestId('play-story')).toHaveText(new RegExp(`C ${verb}.*now 4.5\\sV`));
     for (const [id, opacity] of [
       ['lamp', on],
