@@ -39,6 +39,7 @@ const onPhone = (platform) => {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/tests/support/sequencer.js',
   projects: [
     {
       displayName: 'data',
