@@ -15,7 +15,7 @@ import { fieldLabel, partStyle, partText, settingText } from './names';
 import type { Words } from './words';
 
 /** A frequency, period or pulse, in the target's own terms. */
-export const mainText = (target: Target, topology: Topology, times: Times, { style }: Words): string =>
+const mainText = (target: Target, topology: Topology, times: Times, { style }: Words): string =>
   formatResult(inTermsOf(target, cycleTime(topology, times)), target.quantity, style, target.unit);
 
 /** The same, with the duty or the high time. */
@@ -38,10 +38,10 @@ export function missText(target: Target, topology: Topology, times: Times, { t, 
 /** A pot's two ends. A circuit's own pot moves the duty, and may move the frequency too. */
 export function endsText(target: Target, { circuit: { topology }, ends }: Offer, words: Words): string {
   const { t, style } = words;
-  const span = (text: (times: Times) => string): string =>
-    text(ends[0]!) === text(ends[1]!)
-      ? text(ends[0]!)
-      : t('solve.span', { from: text(ends[0]!), to: text(ends[1]!) });
+  const span = (text: (times: Times) => string): string => {
+    const [from, to] = [text(ends[0]!), text(ends[1]!)];
+    return from === to ? from : t('solve.span', { from, to });
+  };
   const main = span((times) => mainText(target, topology, times, words));
   if (!topology.ownPot) return main;
   const duty = span((times) =>
@@ -73,7 +73,7 @@ export function obstacleText({ reason, cycle, duty }: Obstacle, target: Target, 
   return t(`solve.obstacle.${reason}`) + (nearest ? ` ${t('solve.nearest', { nearest })}` : '');
 }
 
-/** "R2 = 10 kΩ + 240 Ω", for each resistor of an offer that is not standard. */
+/** The two standard resistors that make up each resistor of an offer that is not standard. */
 export const inSeriesTexts = ({ circuit, changed }: Offer, series: ResistorSeries, words: Words): string[] =>
   circuit.topology.resistors.flatMap((part) => {
     const ohms = circuit[part];
