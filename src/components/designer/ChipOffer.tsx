@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { supplyOf } from '../../data/forms/designer';
+import { supplyOf, typedSupplyOf } from '../../data/forms/designer';
 import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
-import { valueOf } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
-import { parseEntry } from '../../data/values/parse';
 import { Button } from '../controls/Button';
 import { FieldLabel } from '../controls/FieldLabel';
 import { useWords } from '../controls/words';
@@ -16,9 +14,7 @@ export function ChipOffer(): ReactNode {
   const { t, style } = useWords();
   const { designer } = useAppState().forms;
   const vcc = useDesigner((form) =>
-    supplyOf(form) === undefined && form.vcc.draft !== 'waiting'
-      ? valueOf(parseEntry(form.vcc, 'voltage'))
-      : undefined,
+    supplyOf(form) === undefined && form.vcc.draft !== 'waiting' ? typedSupplyOf(form) : undefined,
   );
   const chips = CHIP_IDS.filter((id) => vcc && vcc >= CHIPS[id].vccMin && vcc <= CHIPS[id].vccMax);
   return (

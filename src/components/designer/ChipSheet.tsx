@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { topologyOf } from '../../data/forms/designer';
+import { topologyOf, typedSupplyOf } from '../../data/forms/designer';
 import { resultsOf } from '../../data/forms/results';
 import { figureText } from '../../data/locales/names';
 import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
 import { clamp } from '../../data/values/clamp';
-import { valueOf } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
-import { parseEntry } from '../../data/values/parse';
 import type { Chip, ChipId } from '../../types/chip';
 import { Icon } from '../controls/Icon';
 import { Row } from '../controls/Row';
@@ -23,7 +21,7 @@ function OnChip({ chip }: { readonly chip: Chip }): ReactNode {
   const { t, style } = words;
   const form = useDesigner((state) => state);
   const { analysis, answers } = resultsOf({ ...form, chipId: chip.id });
-  const vcc = valueOf(parseEntry(form.vcc, 'voltage')) ?? chip.vccMin;
+  const vcc = typedSupplyOf(form) ?? chip.vccMin;
   const limit = clamp(vcc, chip.vccMin, chip.vccMax);
   const names = topologyOf(form).oneShot
     ? (['high', 'supplyDischarging', 'batteryLife'] as const)

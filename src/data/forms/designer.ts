@@ -5,6 +5,7 @@ import { TOPOLOGIES } from '../circuits/table';
 import { CHIPS } from '../timer/chips';
 import { optionalResistors } from '../timer/parts';
 import { readField, valueOf } from '../values/entry';
+import { parseEntry } from '../values/parse';
 import { recordOf } from '../values/recordOf';
 import { snap } from '../values/series';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS, optionalInputsOf } from './optionalInputs';
@@ -18,6 +19,10 @@ export const circuitFormOf = (form: DesignerForm): CircuitForm => form.circuits[
 
 export const entryAt = (form: DesignerForm, field: DesignerField): Entry =>
   field === 'vcc' ? form.vcc : circuitFormOf(form)[field];
+
+/** The supply as typed, whether or not the chip can run on it. */
+export const typedSupplyOf = (form: DesignerForm): number | undefined =>
+  valueOf(parseEntry(form.vcc, 'voltage'));
 
 export const supplyOf = (form: DesignerForm): number | undefined =>
   valueOf(readField(form.vcc, supplyRule(CHIPS[form.chipId])));

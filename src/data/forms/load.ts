@@ -3,10 +3,9 @@ import type { Entry } from '../../types/values';
 import { CHIPS } from '../timer/chips';
 import { ledResistor } from '../timer/loadWarning';
 import { clamp } from '../values/clamp';
-import { EMPTY, entryOf, valueOf } from '../values/entry';
-import { parseEntry } from '../values/parse';
+import { EMPTY, entryOf } from '../values/entry';
 import { orE24 } from '../values/series';
-import { circuitFormOf, loadChoices, topologyOf } from './designer';
+import { circuitFormOf, loadChoices, topologyOf, typedSupplyOf } from './designer';
 import { withOwn } from './edits';
 
 export const LOAD_KINDS: readonly CircuitForm['loadKind'][] = ['none', 'led', 'resistor'];
@@ -18,7 +17,7 @@ function startingEntry(form: DesignerForm): Entry {
   if (own.loadKind === 'none') return EMPTY;
   if (own.loadKind === 'resistor') return entryOf(FIRST_OHMS, 'resistance');
   const chip = CHIPS[form.chipId];
-  const vcc = clamp(valueOf(parseEntry(form.vcc, 'voltage')) ?? chip.vccMax, chip.vccMin, chip.vccMax);
+  const vcc = clamp(typedSupplyOf(form) ?? chip.vccMax, chip.vccMin, chip.vccMax);
   return entryOf(
     ledResistor(
       { topology: topologyOf(form), chip, half: form.half, vcc, ...loadChoices(own) },

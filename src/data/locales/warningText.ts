@@ -65,7 +65,7 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
       return t('warning.triggerHeld');
     case 'stalls': {
       const reason = topology.fedFromOutput
-        ? analyse({ ...circuit, load: undefined }).real.kind === 'stalled' || circuit.load === undefined
+        ? circuit.load === undefined || analyse({ ...circuit, load: undefined }).real.kind === 'stalled'
           ? 'outputTooLow'
           : 'outputLoaded'
         : warning.reason;

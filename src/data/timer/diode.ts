@@ -19,6 +19,10 @@ export const DIODE: DiodeModel & { readonly name: string } = {
 /** kT/q at 27 °C, the temperature at which SPICE diode figures are stated. */
 export const THERMAL_VOLTS = 0.025865;
 
+/** The forward voltage at a current, without the drop in the series resistance. */
+export const junctionVolts = ({ ideality, saturationAmps }: DiodeModel, amps: number): number =>
+  ideality * THERMAL_VOLTS * Math.log1p(amps / saturationAmps);
+
 /** A chord a quarter of N·Vt long overstates the current by 0.5 %, which is 0.2 mV of forward voltage. */
 const STEP = 0.25;
 /** By 6 N·Vt of reverse voltage the current is within 0.3 % of saturation. */

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import type { CurrentCurve } from '../../types/chip';
 import type { LedColour, LoadEnd, Setup } from '../../types/circuit';
 import type { Levels } from '../../types/timer';
-import { type DiodeModel, THERMAL_VOLTS } from './diode';
+import { type DiodeModel, junctionVolts, THERMAL_VOLTS } from './diode';
 
 export const LOAD_ENDS: readonly LoadEnd[] = ['ground', 'supply'];
 
@@ -28,11 +28,8 @@ export function loadCurve({ load = Infinity, led }: Setup): CurrentCurve {
       [0, 0],
       [1, 1 / load],
     ];
-  const { saturationAmps, ideality, seriesOhms } = LEDS[led];
-  return LED_AMPS.map((amps) => [
-    ideality * THERMAL_VOLTS * Math.log1p(amps / saturationAmps) + amps * (seriesOhms + load),
-    amps,
-  ]);
+  const model = LEDS[led];
+  return LED_AMPS.map((amps) => [junctionVolts(model, amps) + amps * (model.seriesOhms + load), amps]);
 }
 
 /** The output's level while the load conducts. */
