@@ -18,7 +18,7 @@ interface LitPathProps {
 
 function Paths({ circuit, isHigh, sheet, width }: LitPathProps): ReactNode {
   const { frame } = useAppState().player;
-  const shown = useAnimatedStyle(() => ({ opacity: frame.get()!.isHigh === isHigh ? 1 : 0 }));
+  const shown = useAnimatedStyle(() => ({ opacity: frame.get().isHigh === isHigh ? 1 : 0 }));
   return (
     <Animated.View
       testID={isHigh ? 'lit-charge' : 'lit-discharge'}

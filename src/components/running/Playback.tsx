@@ -19,7 +19,7 @@ function Clock(): ReactNode {
   const tick = useCallback(
     ({ timestamp, timeSincePreviousFrame }: FrameInfo): void => {
       'worklet';
-      const last = frame.get()!;
+      const last = frame.get();
       const next = nextFrame(track.get()!, last, timeSincePreviousFrame ?? 0, speed);
 
       frame.set(next);

@@ -22,7 +22,7 @@ function Dot({
   const { top, topVolts } = lane;
   const perVolt = (lane.bottom - top) / (topVolts - lane.bottomVolts);
   const moved = useAnimatedStyle(() => ({
-    transform: [{ translateY: top + perVolt * (topVolts - frame.get()![of]) }],
+    transform: [{ translateY: top + perVolt * (topVolts - frame.get()[of]) }],
   }));
   return (
     <Animated.View
@@ -54,7 +54,7 @@ export function Playhead({ scope, ...graph }: WaveformFrame & { readonly scope: 
   } = plotOf(scope, graph);
   const [left, width, top] = [x(from), x(to) - x(from), (trigger ?? output).top];
   const moved = useAnimatedStyle(() => {
-    const across = (frame.get()!.time - from) / (to - from);
+    const across = (frame.get().time - from) / (to - from);
     return {
       opacity: across >= 0 && across <= 1 ? 1 : 0,
       transform: [{ translateX: left + width * Math.min(Math.max(across, 0), 1) }],

@@ -30,7 +30,7 @@ function Lamp({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const { frame } = useAppState().player;
   const { caution } = usePalette();
   const glows = !circuit.led || drivenAmps(circuit) > LEAST_GLOW_AMPS;
-  const shown = useAnimatedStyle(() => ({ opacity: glows && frame.get()!.lamp ? 1 : 0 }));
+  const shown = useAnimatedStyle(() => ({ opacity: glows && frame.get().lamp ? 1 : 0 }));
   return (
     <View className="rounded-full border border-edge p-px">
       <Animated.View

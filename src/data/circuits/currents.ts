@@ -1,9 +1,10 @@
 import { least, sum } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { ChipPin, Net, PartRole, WiredPart } from '../../types/wiring';
-import { DIODE, THERMAL_VOLTS } from '../timer/diode';
+import { DIODE, junctionVolts } from '../timer/diode';
 import { atLeastContact } from '../timer/drive';
 import { thresholdVolts } from '../timer/levels';
+import { drivenWhile } from '../timer/load';
 import { wiringOf } from './wiring';
 
 /** One part that a current passes through. Either net may be a pot's wiper. */
@@ -49,13 +50,13 @@ const waysBetween = (hops: readonly Hop[], from: Net, to: Net): Hop[][] =>
 function dropIn(part: WiredPart, amps: number, wiper: number): number {
   if (part.kind === 'pot') return amps * part.value * wiper;
   if (part.kind === 'resistor') return amps * part.value;
-  return part.kind === 'diode' ? DIODE.ideality * THERMAL_VOLTS * Math.log1p(amps / DIODE.saturationAmps) : 0;
+  return part.kind === 'diode' ? junctionVolts(DIODE, amps) : 0;
 }
 
 /** Of two ways side by side, it takes the one that carries more: a diode does not conduct across a small enough R2. */
 export function currentsOf(circuit: Circuit, isHigh: boolean): Currents {
   const { parts, pins } = wiringOf(circuit);
-  const { topology, vcc, loadTo } = circuit;
+  const { topology, vcc } = circuit;
   const through = (...roles: PartRole[]): Hop[] =>
     parts.filter(({ role }) => roles.includes(role)).flatMap(hopsOf);
   const pin = pins.find(({ name }) => name === (topology.fedFromOutput ? 'OUT' : !isHigh && 'DISCH'));
@@ -66,7 +67,7 @@ export function currentsOf(circuit: Circuit, isHigh: boolean): Currents {
     isHigh ? far : 'cap',
     isHigh ? 'cap' : far,
   );
-  const conducts = isHigh === (loadTo !== 'supply');
+  const conducts = isHigh === (drivenWhile(circuit) === 'high');
   const [load = []] = conducts
     ? waysBetween(through('load', 'ledResistor', 'led'), isHigh ? 'out' : 'vcc', isHigh ? 'gnd' : 'out')
     : [];

@@ -23,13 +23,7 @@ function axisUnit(largest: number, quantity: Quantity, { units }: NumberStyle): 
 }
 
 /** About `count` ticks on steps of 1, 2 or 5, all in one unit. */
-export function axisTicks(
-  from: number,
-  to: number,
-  count: number,
-  quantity: Quantity,
-  style: NumberStyle,
-): Tick[] {
+function axisTicks(from: number, to: number, count: number, quantity: Quantity, style: NumberStyle): Tick[] {
   const unit = axisUnit(to, quantity, style);
   const size = unitSize(unit);
   const digits = format(`.${precisionFixed(tickStep(from / size, to / size, count))}f`);

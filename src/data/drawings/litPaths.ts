@@ -18,11 +18,12 @@ const isAt = (a: Point, b: Point): boolean => a[0] === b[0] && a[1] === b[1];
 /** The corners on the way along the wires from one point to another, with both ends. */
 function routeOn({ wires }: Layout, from: Point, to: Point): Point[] | undefined {
   const segments = wires.flatMap((points) => pairs(points));
+  const stops = [to, ...wires.flat()];
   const routes = [[from]];
   for (const route of routes) {
     const end = route.at(-1)!;
     if (isAt(end, to)) return route;
-    for (const point of [to, ...wires.flat()]) {
+    for (const point of stops) {
       const joined = segments.some((segment) => liesOn(end, segment) && liesOn(point, segment));
       if (joined && !routes.some((other) => isAt(other.at(-1)!, point))) routes.push([...route, point]);
     }
