@@ -74,6 +74,20 @@ test('a second reading is judged against the measured C', () => {
   expect(diagnose(tried, reading, ['r1', 'wiring']).finding).toBe('capacitor');
 });
 
+test('a duty drops a resistor of another value only where it tells that from a wrong C', () => {
+  // By the formula, 220 kΩ for an R2 of 100 kΩ moves the duty from 50.2 to 50.1 %, and 47 kΩ for 10 kΩ from 52.4 to 50.5 %.
+  const alike = diagnose(circuit({ r2: 100e3, c: 100e-9 }), readingOf({ frequency: 32.7, dutyPct: 50 }));
+  expect([alike.finding, alike.suspects[0].parts]).toEqual([
+    'check',
+    [
+      { part: 'r2', value: 220e3 },
+      { part: 'c', value: 220e-9 },
+    ],
+  ]);
+  const findingAt = (dutyPct) => diagnose(circuit(), readingOf({ frequency: 1.5, dutyPct })).finding;
+  expect([findingAt(49), findingAt(50.5), findingAt(52)]).toEqual(['check', 'check', 'capacitor']);
+});
+
 test('two equal resistors may both be wrong, whatever the duty', () => {
   const found = diagnose(circuit({ circuit: 'diode' }), readingOf({ frequency: 6401, dutyPct: 52.9 }));
   expect([found.finding, names(found)]).toEqual(['check', expect.arrayContaining(['both-resistors'])]);

@@ -10,6 +10,7 @@ import { realModel } from '../timer/realParts';
 import { cycleOf } from '../timer/target';
 import { cycleTime } from '../timer/times';
 import { neighbours, POTS } from '../values/series';
+import { dutyFavours } from './fit';
 
 /** The circuit as it would be with one mistake. One with no part is in the wiring. */
 export interface Mistake extends Partial<OffPart> {
@@ -90,9 +91,10 @@ function leaks(circuit: Circuit): Mistake[] {
 const isOtherValue = (value: number, marked: number): boolean =>
   value !== marked && Math.abs(Math.log10(value / marked)) < 0.999;
 
-/** Each resistor at the standard values that would explain a period or pulse by themselves. */
-function resistances(circuit: Circuit, cycle: number): Mistake[] {
+/** Each resistor at the standard values that would explain the period, unless the duty tells them from a wrong C. */
+function resistances(circuit: Circuit, reading: Target, impliedC = circuit.c): Mistake[] {
   const { times } = realModel(circuit);
+  const cycle = cycleOf(reading);
   return fittedParts(circuit)
     .filter((part) => part !== 'c')
     .flatMap((part) => {
@@ -107,7 +109,8 @@ function resistances(circuit: Circuit, cycle: number): Mistake[] {
           circuit: { ...circuit, [part]: value },
           rarity: 2.5,
         }));
-    });
+    })
+    .filter((mistake) => !dutyFavours(reading, { ...circuit, c: impliedC }, mistake.circuit));
 }
 
 /** The mistakes that only change C, each at the value nearest to what the reading implies. */
@@ -136,14 +139,14 @@ function capacitances(circuit: Circuit, impliedC: number): Mistake[] {
   ];
 }
 
-/** Every mistake worth trying on a circuit, the commonest first. Without a duty, any wrong resistor reads like a wrong C. */
+/** Every mistake worth trying on a circuit, the commonest first. */
 export const mistakesOf = (circuit: Circuit, reading: Target, impliedC?: number): Mistake[] =>
   sort(
     [
       ...wiring(circuit),
       ...decades(circuit),
       ...leaks(circuit),
-      ...(reading.duty ? [] : resistances(circuit, cycleOf(reading))),
+      ...resistances(circuit, reading, impliedC),
       ...(impliedC ? [...capacitances(circuit, impliedC), ...wrongBag(circuit, impliedC)] : []),
     ],
     ({ rarity }) => rarity,
