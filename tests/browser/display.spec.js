@@ -27,6 +27,14 @@ for (const [width, height, least] of [
   });
 }
 
+test('with room for one line, the display says that a leak may stop the timer', async ({ page, launch }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const app = await launch();
+  await app.tap('tab-pwm');
+  await fill(app, { r1: '470k', c: '1000 µF' });
+  await expect(page.getByTestId('spread')).toContainText('leakage');
+});
+
 test('a drag pauses at a moment on which the line, the lamp, the dot and the paths agree, and a tap opens Waveform', async ({
   page,
   launch,

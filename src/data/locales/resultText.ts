@@ -47,12 +47,13 @@ function rangeText({ circuit, real }: Analysis, words: Words, terms?: Terms): st
     : t('verdict.spread', { pct: formatPart(tolerancePctOf(circuit), 'count', style), from, to });
 }
 
+export const mayLeak = ({ warnings }: Analysis): boolean =>
+  warnings.some(({ code }) => code === 'capacitor-leakage');
+
 /** How far a build may be from real parts. */
 export function spreadText(analysis: Analysis, words: Words, terms?: Terms): string {
   const range = rangeText(analysis, words, terms);
-  return range && analysis.warnings.some(({ code }) => code === 'capacitor-leakage')
-    ? `${range}. ${words.t('verdict.leaks')}`
-    : range;
+  return range && mayLeak(analysis) ? `${range}. ${words.t('verdict.leaks')}` : range;
 }
 
 export function filterText(circuit: Circuit, timing: Timing, words: Words): string | undefined {
