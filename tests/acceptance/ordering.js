@@ -1,4 +1,4 @@
-import { designs, PRO } from '../support/records';
+import { capacitor, designs, PRO } from '../support/records';
 import { addCapacitor, appears, enter, keyIn, open } from './steps';
 
 /** What is ordered, kept in the drawer and saved stays what the user said. */
@@ -12,6 +12,9 @@ export const ordering = (expect) => ({
     await keyIn(app, 'tolerance-tempco-c', '', '6', '0');
     await app.leave('tolerance-tempco-c');
     expect(await app.value('tolerance-tempco-c')).toBe('±60 ppm/°C');
+    await enter(app, 'tolerance-tempco-c', '-200');
+    await app.tap('tolerance-both-ways', 'tolerance-both-ways');
+    expect(await app.value('tolerance-tempco-c')).toMatch(/^[-−]200 ppm/);
     await app.tap('back');
     await open(app, 'export');
     expect((await app.share('share-bom-text')).contents).toContain('Timing resistor, ±1 %');
@@ -30,6 +33,22 @@ export const ordering = (expect) => ({
     await app.type('input-cap-value', '1');
     await app.tap('cap-save');
     expect(await app.text('junkbox-row')).toContain('1 µFElectrolytic');
+  },
+
+  async 'a Junkbox row edited into another’s value joins it, and undo parts them'(launch) {
+    const junkcaps = [capacitor(1e-8, 3), { ...capacitor(1e-7, 4), note: 'Top drawer' }];
+    const app = await launch({ stored: { junkcaps } });
+    await open(app, 'junkbox');
+    await app.tap('junkbox-row');
+    await app.type('input-cap-value', '104');
+    await app.tap('cap-save');
+    expect(await app.texts('junkbox-row')).toEqual(['100 nFFilm · Top drawer7 in stock']);
+    await appears(app, 'undo');
+    await app.tap('undo');
+    expect(await app.texts('junkbox-row')).toEqual([
+      '10 nFFilm3 in stock',
+      '100 nFFilm · Top drawer4 in stock',
+    ]);
   },
 
   async 'a name outlasts buying Pro, and a backup says what it holds'(launch) {

@@ -4,7 +4,7 @@ import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import { openBackup, restoreBackup } from '../../src/data/saved/restore';
 import released from '../fixtures/stored-1.1.json';
 import { memoryStorage } from '../support/memoryStorage';
-import { design, designs, PRO } from '../support/records';
+import { capacitor, design, designs, PRO } from '../support/records';
 
 async function phone(stored) {
   const storage = memoryStorage(stored);
@@ -16,9 +16,9 @@ async function phone(stored) {
   return {
     storage,
     backUp: async () => (await backupOf(kept, storage, 0)).contents,
-    async restore(text, bytes = text.length) {
+    async restore(text, { bytes = text.length, conflicts = 'keep' } = {}) {
       const opened = await openBackup({ bytes, text: async () => text }, kept);
-      const result = opened.backup ? await restoreBackup(opened, 'keep', kept, storage) : opened;
+      const result = opened.backup ? await restoreBackup(opened, conflicts, kept, storage) : opened;
       await Promise.all(stores.map((persisted) => persisted.stored()));
       return result;
     },
@@ -76,6 +76,20 @@ test('a restore never grants Pro, overwrites nothing, and says what the free lim
   }
 });
 
+test('a capacitor that each device added for itself stays one row', async () => {
+  const theirs = [capacitor(1e-7, 9), capacitor(1e-8, 2), capacitor(1e-6)];
+  const mine = [capacitor(1e-7, 4), capacitor(1e-8, 2)].map((cap) => ({
+    ...cap,
+    id: `my-${cap.id}`,
+    createdAt: 5,
+  }));
+  const text = await (await phone({ junkcaps: theirs })).backUp();
+  const { restore, storage } = await phone({ junkcaps: mine });
+  expect(await restore(text)).toMatchObject({ capacitors: 1, left: { kept: 1 } });
+  expect(await restore(text, { conflicts: 'take' })).toMatchObject({ capacitors: 0, replaced: 1 });
+  expect(storage.json('junkcaps')).toEqual([{ ...mine[0], quantity: 9 }, mine[1], theirs[2]]);
+});
+
 test.each([
   '',
   'null',
@@ -92,5 +106,5 @@ test.each([
 
 test('a file over 5 MB is refused by its size alone', async () => {
   const { backUp, restore } = await phone();
-  expect(await restore(await backUp(), 5_000_001)).toEqual('tooLarge');
+  expect(await restore(await backUp(), { bytes: 5_000_001 })).toEqual('tooLarge');
 });

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withTolerance } from '../../data/forms/edits';
-import { withBothWays } from '../../data/forms/tolerance';
+import { withSign } from '../../data/forms/tolerance';
 import type { ToleranceField } from '../../types/forms';
 import type { Entry, FieldRule } from '../../types/values';
 import { NumberField } from '../controls/NumberField';
@@ -25,9 +25,7 @@ export function ToleranceInput({ field, id, entry, rule }: ToleranceInputProps):
 
   function onChange(typed: Entry, visit: object): void {
     const changed =
-      bothWays && /^[\d.,]/.test(typed.text) && rule.quantity === 'tempco'
-        ? withBothWays(typed, true)
-        : typed;
+      bothWays && /^[\d.,]/.test(typed.text) && rule.quantity === 'tempco' ? withSign(typed, '±') : typed;
     // A field settles as it leaves the screen, when another kind of capacitor may have ended its value.
     if (changed.draft || circuitFormOf(designer.getState()).tolerances[field] === entry)
       designer.edit((form) => withTolerance(form, field, changed), visit);

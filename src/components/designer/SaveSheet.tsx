@@ -54,7 +54,7 @@ export function SaveSheet({
   }
 
   const update = (design: Design, name: string): void =>
-    updateRecord(app, designs, [design, { ...design, ...contents, name, updatedAt: services.now() }], name);
+    updateRecord(app, designs, [design], { ...design, ...contents, name, updatedAt: services.now() }, name);
 
   // A name that the app suggested states a figure, and would misstate it once the circuit has changed.
   const offered = opened && !isSuggestedName(opened.name) ? opened.name : suggested;

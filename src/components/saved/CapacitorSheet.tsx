@@ -8,6 +8,7 @@ import {
   mergedInto,
   noteTooLong,
   readCapacitor,
+  stockKey,
 } from '../../data/forms/capacitor';
 import { partText } from '../../data/locales/names';
 import { newRecord, withRecord } from '../../data/saved/records';
@@ -47,10 +48,11 @@ export function CapacitorSheet({
       Keyboard.dismiss();
       return setTried(true);
     }
-    const changed = cap
-      ? ([cap, { ...cap, ...outcome.value }] as const)
-      : mergedInto(junkbox.store.getState().records, outcome.value);
-    if (changed) updateRecord(app, junkbox, changed, partText('c', changed[0].value, words));
+    const name = partText('c', outcome.value.value, words);
+    const staysInRow = cap && stockKey(cap) === stockKey(outcome.value);
+    const merged = !staysInRow && mergedInto(junkbox.store.getState().records, outcome.value);
+    if (merged) updateRecord(app, junkbox, cap ? [merged[0], cap] : [merged[0]], merged[1], name);
+    else if (cap) updateRecord(app, junkbox, [cap], { ...cap, ...outcome.value }, name);
     else junkbox.update(withRecord<JunkCap>({ ...newRecord(services), ...outcome.value }));
     onClose();
   }

@@ -68,7 +68,8 @@ export function History(): ReactNode {
                 updateRecord(
                   app,
                   designs,
-                  [renaming, { ...renaming, name, updatedAt: services.now() }],
+                  [renaming],
+                  { ...renaming, name, updatedAt: services.now() },
                   name,
                 ),
             },

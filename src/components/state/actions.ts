@@ -4,7 +4,7 @@ import { type Defaults, withDefaults, withNewDesign } from '../../data/forms/edi
 import type { UserData } from '../../data/saved/backup';
 import { linkedDesign } from '../../data/saved/designs';
 import type { PersistedStore } from '../../data/saved/persistedStore';
-import { type Identified, withoutRecord, withRecord } from '../../data/saved/records';
+import { type Identified, withoutRecord, withRecord, withReplaced } from '../../data/saved/records';
 import type { DesignerForm } from '../../types/forms';
 import type { RecordSet, Settings } from '../../types/saved';
 import type { AppState } from './appState';
@@ -58,13 +58,15 @@ export function deleteRecord<Item extends Identified>(
   list.whenStored(() => notices.offerUndo('deleted', name, bringBack));
 }
 
-/** Replaces a record, in a way that can be undone. */
+/** Replaces one record or several with another, in a way that can be undone. */
 export function updateRecord<Item extends Identified>(
   { notices }: AppState,
   list: PersistedStore<RecordSet<Item>>,
-  [old, changed]: readonly [Item, Item],
+  old: readonly Item[],
+  changed: Item,
   name: string,
 ): void {
-  if (list.update(withRecord(changed)))
-    list.whenStored(() => notices.offerUndo('updated', name, () => list.update(withRecord(old))));
+  const undo = (): void => void list.update(withReplaced([changed], old));
+  if (list.update(withReplaced(old, [changed])))
+    list.whenStored(() => notices.offerUndo('updated', name, undo));
 }

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withKind, withTolerance } from '../../data/forms/edits';
-import { statedBothWays, toleranceEntries, toleranceRules, withBothWays } from '../../data/forms/tolerance';
+import { statedBothWays, toleranceEntries, toleranceRules, withSign } from '../../data/forms/tolerance';
 import { dielectricOf } from '../../data/timer/capacitors';
+import { readField, valueOf } from '../../data/values/entry';
 import type { Circuit } from '../../types/circuit';
 import type { ToleranceField } from '../../types/forms';
 import { ToleranceInput } from '../circuit/ToleranceInput';
@@ -24,6 +25,15 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
   const field = (name: ToleranceField, id: string): ReactNode => (
     <ToleranceInput field={name} id={id} entry={entries[name]} rule={rules[name]} />
   );
+
+  // The ± stands where a minus did, so turning it off gives that back.
+  const wasNegative = useRef(false);
+  function setBothWays(on: boolean): void {
+    if (on) wasNegative.current = (valueOf(readField(entries.tcCppm, rules.tcCppm)) ?? 0) < 0;
+    const signed = withSign(entries.tcCppm, on ? '±' : wasNegative.current ? '-' : '');
+    designer.edit((form) => withTolerance(form, 'tcCppm', signed));
+  }
+
   return (
     <>
       <Pair>
@@ -47,9 +57,7 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
         testID="tolerance-both-ways"
         label={t('tolerance.bothWays')}
         value={statedBothWays(entries.tcCppm) === true}
-        onChange={(on) =>
-          designer.edit((form) => withTolerance(form, 'tcCppm', withBothWays(entries.tcCppm, on)))
-        }
+        onChange={setBothWays}
       />
       <Pair>
         {field('runs', 'runs')}

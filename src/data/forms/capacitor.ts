@@ -39,14 +39,16 @@ export function readCapacitor(form: CapacitorForm): Outcome<Omit<JunkCap, 'id' |
   }));
 }
 
+/** Capacitors of one value and kind belong in one row. */
+export const stockKey = ({ value, dielectric }: Pick<JunkCap, 'value' | 'dielectric'>): string =>
+  `${value} ${dielectric}`;
+
 /** The row that some new capacitors belong in, as it is and with them added; nothing if they need their own. */
 export function mergedInto(
   junkbox: readonly JunkCap[],
   added: Omit<JunkCap, 'id' | 'createdAt'>,
 ): [JunkCap, JunkCap] | undefined {
-  const row = junkbox.find(
-    ({ value, dielectric }) => value === added.value && dielectric === added.dielectric,
-  );
+  const row = junkbox.find((cap) => stockKey(cap) === stockKey(added));
   if (!row) return undefined;
   const [quantity, note] = [
     row.quantity + added.quantity,

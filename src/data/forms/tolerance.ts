@@ -89,7 +89,7 @@ export function toleranceOverrides(form: ToleranceForm): Partial<Tolerances> | u
     : undefined;
 }
 
-export const withBothWays = (entry: Entry, on: boolean): Entry => ({
+export const withSign = (entry: Entry, sign: '±' | '-' | ''): Entry => ({
   ...entry,
-  text: entry.text.replace(/^[^\d.,]*/, on ? '±' : ''),
+  text: entry.text.replace(/^[^\d.,]*/, sign),
 });

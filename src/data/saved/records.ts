@@ -1,6 +1,7 @@
 import type { Capacitor } from '../../types/reverse';
 import type { JunkCap, RecordSet } from '../../types/saved';
 import type { Services } from '../../types/services';
+import { stockKey } from '../forms/capacitor';
 import { MIN_FARADS } from '../timer/parts';
 
 export interface Identified {
@@ -32,12 +33,18 @@ export const withoutRecord =
     records: records.filter(({ id }) => id !== item.id),
   });
 
+/** Takes some records out and puts others in. One with the ID of an old one takes its place. */
+export const withReplaced =
+  <Item extends Identified>(old: readonly Item[], fresh: readonly Item[]) =>
+  (set: RecordSet<Item>): RecordSet<Item> => {
+    const gone = old.filter(({ id }) => !fresh.some((item) => item.id === id));
+    return [...gone.map(withoutRecord), ...fresh.map(withRecord)].reduce((left, change) => change(left), set);
+  };
+
 /** Each value and kind once, of those large enough to time with. */
 export function capacitorsInStock(junkbox: readonly JunkCap[]): Capacitor[] {
   const held = junkbox.filter(({ quantity, value }) => quantity > 0 && value >= MIN_FARADS);
   return [
-    ...new Map(
-      held.map(({ value, dielectric }) => [`${value} ${dielectric}`, { c: value, dielectric }]),
-    ).values(),
+    ...new Map(held.map((cap) => [stockKey(cap), { c: cap.value, dielectric: cap.dielectric }])).values(),
   ];
 }

@@ -1,8 +1,9 @@
-import { sort } from 'd3-array';
+import { group, intersection, sort } from 'd3-array';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Design, JunkCap, RecordSet } from '../../types/saved';
 import type { KeyValueStorage, PickedFile } from '../../types/services';
+import { stockKey } from '../forms/capacitor';
 import { recordOf } from '../values/recordOf';
 import { backupSchema, preferences, type UserData } from './backup';
 import { roomFor } from './designs';
@@ -42,13 +43,29 @@ const contentsIn = <Item>(format: Format<RecordSet<Item>>, item: Item): string =
 function conflictsOf<Item extends Identified>(
   format: Format<RecordSet<Item>>,
   list: PersistedStore<RecordSet<Item>>,
-  json: unknown,
+  file: RecordSet<Item>,
 ): Conflict<Item>[] {
-  const byId = new Map(format.salvage(json).value.records.map((item) => [item.id, item]));
+  const byId = new Map(file.records.map((item) => [item.id, item]));
   return list.store.getState().records.flatMap((here) => {
     const inFile = byId.get(here.id);
     return inFile && contentsIn(format, inFile) !== contentsIn(format, here) ? [{ here, inFile }] : [];
   });
+}
+
+/** The file's capacitors. One that each device added for itself takes the identity of this device's row. */
+function capacitorsIn(backup: Backup, { junkbox }: UserData): RecordSet<JunkCap> {
+  const file = JUNKBOX.salvage(backup.junkcaps).value;
+  const here = junkbox.store.getState().records;
+  const shared = intersection(...[here, file.records].map((caps) => caps.map(({ id }) => id)));
+  const onlyHere = group(
+    here.filter(({ id }) => !shared.has(id)),
+    stockKey,
+  );
+  const records = file.records.map((cap) => {
+    const { id, createdAt } = (!shared.has(cap.id) && onlyHere.get(stockKey(cap))?.shift()) || cap;
+    return { ...cap, id, createdAt };
+  });
+  return { ...file, records };
 }
 
 /** Reads a backup, and finds the records in which it differs from the device. It changes nothing. */
@@ -62,8 +79,8 @@ export async function openBackup(
   const backup = read.output;
   return {
     backup,
-    designs: conflictsOf(DESIGNS, data.designs, backup.designs),
-    capacitors: conflictsOf(JUNKBOX, data.junkbox, backup.junkcaps),
+    designs: conflictsOf(DESIGNS, data.designs, DESIGNS.salvage(backup.designs).value),
+    capacitors: conflictsOf(JUNKBOX, data.junkbox, capacitorsIn(backup, data)),
   };
 }
 
@@ -120,11 +137,7 @@ export async function restoreBackup(
     take ? restore.designs : [],
     room,
   );
-  const capacitors = merge(
-    data.junkbox,
-    JUNKBOX.salvage(backup.junkcaps).value,
-    take ? restore.capacitors : [],
-  );
+  const capacitors = merge(data.junkbox, capacitorsIn(backup, data), take ? restore.capacitors : []);
   return {
     designs: designs.added,
     capacitors: capacitors.added,
