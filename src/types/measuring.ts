@@ -10,6 +10,7 @@ export type SuspectName =
   | 'ceramic'
   | 'leakage'
   | 'stray'
+  | 'replaced'
   | 'trigger'
   | 'chip'
   | 'load';

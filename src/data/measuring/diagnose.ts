@@ -13,7 +13,7 @@ import { cycleOf, inTermsOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
 import { checksOf } from './checks';
 import { fitOf, fits } from './fit';
-import { type Mistake, mistakesOf } from './mistakes';
+import { asMeasured, type Mistake, mistakesOf } from './mistakes';
 
 /** A reading may imply a capacitor up to this factor outside the Designer's range. */
 const BEYOND_RANGE = 10;
@@ -60,9 +60,11 @@ function fittingMistakes(
   impliedC?: number,
 ): Mistake[] {
   const scored = mistakesOf(circuit, reading, impliedC)
-    .filter(({ part = 'wiring' }) => !checked.some((check) => check === part))
+    .filter(
+      ({ part = 'wiring', checks }) => !checked.some((check) => check === part || checks?.includes(check)),
+    )
     .flatMap((mistake) => {
-      const fit = fitOf(mistake.circuit, tolerancePctOf(circuit) / 100, reading, mistake.leakSiemens);
+      const fit = fitOf(mistake.circuit, tolerancePctOf(mistake.circuit) / 100, reading, mistake.leakSiemens);
       return fits(fit)
         ? [{ mistake, score: mistake.rarity + MISFIT_WEIGHT * (fit.cycle ** 2 + fit.duty ** 2) }]
         : [];
@@ -95,9 +97,9 @@ function soundness(built: Circuit, reading: Target, impliedC: number, onChip: bo
 /** What a bench reading says about a build, given what has been `checked` on it. */
 export function diagnose(designed: Circuit, reading: Target, checked: readonly Check[] = []): Diagnosis {
   if (controlTooLow(designed)) return { finding: 'check', objection: 'control', suspects: [], notes: [] };
-  const { topology, trigger, measuredC } = designed;
-  // A capacitor that has been measured is no longer in doubt until all else has been checked.
-  const circuit = { ...asBuilt(designed), trigger: undefined, ...(measuredC && { cTolPct: 0 }) };
+  const { topology, trigger } = designed;
+  const released = { ...designed, trigger: undefined };
+  const circuit = asMeasured(released);
   const cycle = cycleOf(reading);
   const impliedC = capacitanceFor(circuit, cycle);
   const couldHold = topology.triggerHolds === true && cycle > realModel(circuit).times(circuit).high;
@@ -105,13 +107,8 @@ export function diagnose(designed: Circuit, reading: Target, checked: readonly C
     return { finding: 'check', objection: 'trigger', impliedC, suspects: named('trigger'), notes: [] };
 
   const onChip = restsOnChip(circuit);
-  const mistakes = fittingMistakes(circuit, reading, checked, impliedC).filter(
-    ({ part }) => !measuredC || part !== 'c',
-  );
-  const within =
-    impliedC === undefined
-      ? undefined
-      : soundness({ ...designed, trigger: undefined }, reading, impliedC, onChip);
+  const mistakes = fittingMistakes(released, reading, checked, impliedC);
+  const within = impliedC === undefined ? undefined : soundness(released, reading, impliedC, onChip);
   if (within) {
     const unsettled = within === 'match' || reading.duty ? [] : mistakes.filter(({ part }) => !part);
     return {

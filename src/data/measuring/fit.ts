@@ -23,21 +23,6 @@ function coarseness({ value, quantity, unit }: { value: number; quantity: Quanti
   return Math.min(0.5 / Number(digits), MOST_COARSE);
 }
 
-/** How many points a duty may be out by, from the meter and its digits alone. */
-function dutySlack(reading: Target, phases: Times): number {
-  const coarse = coarseness(reading.duty!) + (reading.duty!.quantity === 'time' ? coarseness(reading) : 0);
-  return Math.max(coarse * dutyPct(phases), DUTY_SLACK);
-}
-
-/** Whether the duty read is clearly nearer to one circuit's than to another's. */
-export function dutyFavours(reading: Target, one: Circuit, other: Circuit): boolean {
-  const phases = phasesOf(reading);
-  if (!phases) return false;
-  const miss = (circuit: Circuit): number =>
-    Math.abs(dutyPct(realModel(circuit).times(circuit)) - dutyPct(phases));
-  return miss(other) - miss(one) > dutySlack(reading, phases);
-}
-
 const withRatio = ({ high, low }: Times, scale: number): number =>
   high === Infinity ? 100 : dutyPct({ high: high * scale, low });
 
@@ -95,7 +80,8 @@ export function fitOf(
 
   const phases = phasesOf(reading);
   if (!phases) return { cycle, duty: 0 };
-  const points = dutySlack(reading, phases);
+  const coarse = coarseness(reading.duty!) + (reading.duty!.quantity === 'time' ? coarseness(reading) : 0);
+  const points = Math.max(coarse * dutyPct(phases), DUTY_SLACK);
   const duty = reach(
     dutyPct(phases),
     dutyPct(nominal),

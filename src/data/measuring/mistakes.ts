@@ -1,22 +1,23 @@
 import { cross, sort } from 'd3-array';
 import type { Circuit, PartName } from '../../types/circuit';
-import type { OffPart, SuspectName } from '../../types/measuring';
+import type { Check, OffPart, SuspectName } from '../../types/measuring';
 import type { Target } from '../../types/target';
 import { resistanceGiving } from '../solving/roots';
 import { kindOf, leakageLimit } from '../timer/capacitors';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
-import { fittedParts, MAX_FARADS, MAX_OHMS, MIN_OHMS } from '../timer/parts';
+import { asBuilt, fittedParts, MAX_FARADS, MAX_OHMS, MIN_OHMS } from '../timer/parts';
 import { realModel } from '../timer/realParts';
 import { cycleOf } from '../timer/target';
 import { cycleTime } from '../timer/times';
 import { neighbours, POTS } from '../values/series';
-import { dutyFavours } from './fit';
 
 /** The circuit as it would be with one mistake. One with no part is in the wiring. */
 export interface Mistake extends Partial<OffPart> {
   readonly name: SuspectName;
   readonly circuit: Circuit;
   readonly leakSiemens?: number;
+  /** Any one of these rules it out. Absent where that is only its part, or the wiring. */
+  readonly checks?: readonly Check[];
   /** Ranks it against others that fit as well: 0 for the commonest, and 1 for each step down. */
   readonly rarity: number;
 }
@@ -61,6 +62,7 @@ function wrongBag(circuit: Circuit, impliedC: number): Mistake[] {
     .map((value) => ({
       name: 'both-resistors',
       part: 'r1',
+      checks: ['r1', 'r2'],
       value,
       circuit: { ...circuit, r1: value, r2: value },
       rarity: 2.5,
@@ -91,10 +93,9 @@ function leaks(circuit: Circuit): Mistake[] {
 const isOtherValue = (value: number, marked: number): boolean =>
   value !== marked && Math.abs(Math.log10(value / marked)) < 0.999;
 
-/** Each resistor at the standard values that would explain the period, unless the duty tells them from a wrong C. */
-function resistances(circuit: Circuit, reading: Target, impliedC = circuit.c): Mistake[] {
+/** Each resistor at the standard values that would explain a period or pulse by themselves. */
+function resistances(circuit: Circuit, cycle: number): Mistake[] {
   const { times } = realModel(circuit);
-  const cycle = cycleOf(reading);
   return fittedParts(circuit)
     .filter((part) => part !== 'c')
     .flatMap((part) => {
@@ -109,8 +110,7 @@ function resistances(circuit: Circuit, reading: Target, impliedC = circuit.c): M
           circuit: { ...circuit, [part]: value },
           rarity: 2.5,
         }));
-    })
-    .filter((mistake) => !dutyFavours(reading, { ...circuit, c: impliedC }, mistake.circuit));
+    });
 }
 
 /** The mistakes that only change C, each at the value nearest to what the reading implies. */
@@ -139,15 +139,28 @@ function capacitances(circuit: Circuit, impliedC: number): Mistake[] {
   ];
 }
 
+/** A measured C may since have been replaced. Or it was a leak that was measured, whose effect changes with the resistors. */
+function sinceMeasured(designed: Circuit): Mistake[] {
+  const marked = { ...designed, measuredC: undefined };
+  return [{ name: 'replaced', part: 'c', value: marked.c, circuit: marked, rarity: 0 }, ...leaks(marked)];
+}
+
+/** A capacitor that has been measured has no tolerance left. */
+export const asMeasured = (designed: Circuit): Circuit =>
+  designed.measuredC ? { ...asBuilt(designed), cTolPct: 0 } : designed;
+
 /** Every mistake worth trying on a circuit, the commonest first. */
-export const mistakesOf = (circuit: Circuit, reading: Target, impliedC?: number): Mistake[] =>
-  sort(
-    [
-      ...wiring(circuit),
-      ...decades(circuit),
-      ...leaks(circuit),
-      ...resistances(circuit, reading, impliedC),
-      ...(impliedC ? [...capacitances(circuit, impliedC), ...wrongBag(circuit, impliedC)] : []),
-    ],
+export function mistakesOf(designed: Circuit, reading: Target, impliedC?: number): Mistake[] {
+  const circuit = asMeasured(designed);
+  const all = [
+    ...wiring(circuit),
+    ...decades(circuit),
+    ...leaks(circuit),
+    ...resistances(circuit, cycleOf(reading)),
+    ...(impliedC ? [...capacitances(circuit, impliedC), ...wrongBag(circuit, impliedC)] : []),
+  ];
+  return sort(
+    designed.measuredC ? [...all.filter(({ part }) => part !== 'c'), ...sinceMeasured(designed)] : all,
     ({ rarity }) => rarity,
   );
+}

@@ -112,6 +112,8 @@ export const en = {
     chip: 'The {{chip}}’s own delays or output level set much of this timing, and differ from chip to chip. Try another chip in its place.',
     load: 'A speaker, relay or motor can pull the supply about. Measure again with the load off and 100 µF across the supply.',
     'both-resistors': 'R1 and R2 may both be {{values}}. Check their bands, or use a meter.',
+    replaced:
+      'This fits a sound {{values}}, and not the C that you measured. If you have replaced C, go back to the marked value, below.',
   },
   notRunning: {
     highTitle: 'The output stays high',
@@ -253,6 +255,8 @@ export const es: Translated<typeof en> = {
     chip: 'Los retardos o el nivel de salida del {{chip}} fijan buena parte de estos tiempos y varían de un chip a otro. Prueba con otro chip.',
     load: 'Un altavoz, un relé o un motor pueden alterar la alimentación. Mide otra vez sin la carga y con 100 µF en la alimentación.',
     'both-resistors': 'R1 y R2 pueden ser ambas de {{values}}. Revisa sus bandas o usa el multímetro.',
+    replaced:
+      'Esto cuadra con un C de {{values}} en buen estado, y no con el que mediste. Si has cambiado C, vuelve abajo al valor marcado.',
   },
   notRunning: {
     highTitle: 'La salida se queda en alto',
