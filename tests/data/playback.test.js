@@ -74,6 +74,16 @@ test('a circuit that stalls is played up to its stall, and says so', () => {
   ]);
 });
 
+test('with the trigger held past the pulse, neither answer says that the output waits', () => {
+  const told = (id, lead) => {
+    const scope = scopeOf(analyse(circuit({ circuit: id, trigger: 10 })), { lead });
+    return storyText(scope, momentAt(scope.lead, 2), wordsIn('en'));
+  };
+  expect(told('mono', 'formula')).toContain('the trigger would hold it');
+  expect(told('mono', 'real')).toContain('keeps the output high');
+  expect(told('edge', 'formula')).toContain('until you tap Trigger');
+});
+
 test.each(VARIANTS)('%j has a lit path with arrows, and a line, in each phase', (changes) => {
   const scope = scopeWith(changes);
   for (const isHigh of [true, false]) {

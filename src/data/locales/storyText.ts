@@ -19,12 +19,15 @@ export function storyText(scope: Scope, { index, isHigh, capacitor, elapsed }: M
     now: `${withMark(capacitor.toFixed(level < 2 || stalls ? 2 : 1), style.mark)} V`,
     level: formatRough(level, 'voltage', style),
   };
-  const { oneShot } = circuit.topology;
+  const { oneShot, triggerHolds } = circuit.topology;
   const doing = t(isHigh ? 'story.charges' : oneShot ? 'story.rests' : 'story.empties', values);
   if (stalls && index >= lead.opening.length) return `${doing} ${t('story.stalls', values)}`;
   if (!oneShot) return `${doing} ${t(isHigh ? 'story.goesLow' : 'story.goesHigh', values)}`;
-  if (!isHigh) return `${doing} ${t('story.waits')}`;
   const pulse = lead.cycle[0]!.duration;
+  if (!isHigh)
+    return triggerHolds && lead.answer === 'formula' && (circuit.trigger ?? 0) > pulse
+      ? t('story.ignoresHold')
+      : `${doing} ${t('story.waits')}`;
   const unit = unitFor(pulse, 'time', 'prefixed');
   const count = `${withMark((elapsed / unitSize(unit)).toFixed(pulse / unitSize(unit) < 100 ? 1 : 0), style.mark)} ${unit.symbol}`;
   const held = capacitor > level && elapsed < (circuit.trigger ?? 0);

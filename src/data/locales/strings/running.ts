@@ -21,6 +21,7 @@ export const en = {
     goesHigh: 'At {{level}} the output goes high.',
     waits: 'The output is low until you tap Trigger.',
     held: 'The held trigger keeps the output high.',
+    ignoresHold: 'The formula’s pulse is over, but the trigger would hold it. Tap Real parts to see that.',
     stalls: 'It never reaches {{level}}, so the circuit stalls.',
   },
   working: {
@@ -71,6 +72,8 @@ export const es: Translated<typeof en> = {
     goesHigh: 'A {{level}} la salida pasa a alto.',
     waits: 'La salida sigue en bajo hasta que toques Disparar.',
     held: 'El disparo mantenido deja la salida en alto.',
+    ignoresHold:
+      'El pulso de la fórmula ya acabó, pero el disparo lo alargaría. Toca Piezas reales para verlo.',
     stalls: 'Nunca llega a {{level}} y el circuito se detiene.',
   },
   working: {
