@@ -213,6 +213,7 @@ export const designing = (expect) => ({
     await fill(app, { r1: '47k', trigger: '3' });
     expect([await app.text('real-high'), await app.has('warning-trigger-held')]).toEqual(['3.000 s', true]);
     await app.tap('use-cure');
+    expect(await app.text('toast-moved')).toContain('in place of its own');
     expect(await figure(app, 'real-high')).toBeCloseTo(0.47 * Math.log(3), 2);
     expect([await app.has('warning-trigger-held'), await app.has('trace-trigger-pin')]).toEqual([
       false,

@@ -1,5 +1,6 @@
 import { randomLcg } from 'd3-random';
 import { spreadText } from '../../src/data/locales/resultText';
+import { warningText } from '../../src/data/locales/warningText';
 import { analyse } from '../../src/data/timer/analyse';
 import { answersOf } from '../../src/data/timer/figures';
 import { optionalResistors } from '../../src/data/timer/parts';
@@ -75,6 +76,14 @@ test('no resistor is advised for a white LED that cannot light', () => {
     reason: 'dim',
     ohms: undefined,
   });
+});
+
+test('a red LED to the supply is advised only where it is not fitted', () => {
+  const advised = ['ground', 'supply'].map((loadTo) => {
+    const tried = circuit({ chip: 'LMC555', vcc: 1.5, load: 100, led: 'red', loadTo });
+    return warningText(warning(tried, 'load'), tried, wordsIn('en')).includes('a red LED');
+  });
+  expect(advised).toEqual([true, false]);
 });
 
 test('the discharge pin carries the 0.55 A that ngspice gives, with a fixed 1 Ω or with none', () => {

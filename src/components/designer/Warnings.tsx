@@ -6,6 +6,7 @@ import type { Warning } from '../../types/timer';
 import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
 import { useWords } from '../controls/words';
+import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useResults } from '../state/hooks';
 
@@ -16,7 +17,7 @@ export function Warnings({
 }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { designer } = useAppState().forms;
+  const app = useAppState();
   const analysis = useResults((results) =>
     results.analysis?.warnings.some(which) ? results.analysis : undefined,
   );
@@ -36,7 +37,9 @@ export function Warnings({
                   key={cure}
                   testID={index === 0 ? 'use-cure' : `use-${cure}`}
                   label={t('designer.useCure', { circuit: t(`circuit.${cure}.name`) })}
-                  onPress={() => designer.edit((form) => movedTo(form, cure))}
+                  onPress={() =>
+                    replaceCircuit(app, 'moved', t(`circuit.${cure}.name`), (form) => movedTo(form, cure))
+                  }
                 />
               ))}
           </Caution>

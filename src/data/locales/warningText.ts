@@ -54,7 +54,11 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
       const quantity = reason === 'resistor' ? 'power' : reason === 'weak' ? 'voltage' : 'current';
       const cure =
         ohms === undefined
-          ? t('loadWarning.raiseSupply')
+          ? t(
+              circuit.led === 'red' && circuit.loadTo === 'supply'
+                ? 'loadWarning.raiseSupply'
+                : 'loadWarning.raiseOrRewire',
+            )
           : t(circuit.led ? 'loadWarning.changeResistor' : 'loadWarning.addResistor', {
               ohms: rough(ohms, 'resistance'),
               watts: rough(loadWatts({ ...circuit, load: ohms }), 'power'),

@@ -179,7 +179,8 @@ export const en = {
     changeResistor: 'Change RL to {{ohms}}.',
     addResistor:
       'Drive it through a transistor, or add a resistor to make at least {{ohms}}, which then takes up to {{watts}}.',
-    raiseSupply: 'Raise the supply. Failing that, a red LED wired to the supply needs the least.',
+    raiseSupply: 'Raise the supply.',
+    raiseOrRewire: 'Raise the supply. Failing that, a red LED wired to the supply needs the least.',
   },
   load: {
     label: 'Load on the output',
@@ -382,7 +383,9 @@ export const es: Translated<typeof en> = {
     changeResistor: 'Cambia RL a {{ohms}}.',
     addResistor:
       'Gobiérnala con un transistor o añade una resistencia hasta sumar al menos {{ohms}}, que disipará hasta {{watts}}.',
-    raiseSupply: 'Sube la alimentación. Si no puedes, un LED rojo conectado a positivo es lo que menos pide.',
+    raiseSupply: 'Sube la alimentación.',
+    raiseOrRewire:
+      'Sube la alimentación. Si no puedes, un LED rojo conectado a positivo es lo que menos pide.',
   },
   load: {
     label: 'Carga en la salida',
