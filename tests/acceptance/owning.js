@@ -1,5 +1,5 @@
 import { PRO } from '../support/records';
-import { chooseChip, chooseKind, enter, figure, fill, keyIn, open, solveFor } from './steps';
+import { chooseChip, chooseCircuit, chooseKind, enter, figure, fill, keyIn, open, solveFor } from './steps';
 
 async function takeReading(app, value) {
   await app.tap('open-measured');
@@ -123,6 +123,17 @@ export const owning = (expect) => ({
     expect(await app.text('capacitor-note')).toBe('Electrolytic ±5 %');
     await fill(app, { c: '100n' });
     expect(await app.text('capacitor-note')).toBe('Ceramic ±20 %');
+  },
+
+  async 'a measured C on the first parts outlasts a visit to another monostable'(launch) {
+    const app = await launch();
+    await app.tap('tab-mono');
+    await takeReading(app, '1.25');
+    await app.tap('back');
+    await chooseCircuit(app, 'edge');
+    await fill(app, { c: '104' });
+    await chooseCircuit(app, 'mono');
+    expect([await app.value('input-c'), await app.text('real-high')]).toEqual(['10 µF', '1.250 s']);
   },
 
   async 'the cursors lie on one period of whichever trace is solid'(launch) {

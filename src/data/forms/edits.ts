@@ -105,10 +105,13 @@ export const movedTo = (form: DesignerForm, id: CircuitId): DesignerForm =>
 
 function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
   const first = partEntries(TOPOLOGIES[id].defaults);
+  const own = circuits[id];
   return (
-    !circuits[id].designId &&
-    OPTIONAL_INPUT_NAMES.every((name) => circuits[id][name].text === '') &&
-    PART_NAMES.every((part) => circuits[id][part].text === first[part].text)
+    ![own.designId, own.dielectric, own.measuredC, own.goal, ...Object.values(own.tolerances)].some(
+      Boolean,
+    ) &&
+    OPTIONAL_INPUT_NAMES.every((name) => own[name].text === '') &&
+    PART_NAMES.every((part) => own[part].text === first[part].text)
   );
 }
 

@@ -1,6 +1,10 @@
 import type { Entry, FieldRule, Unit } from '../../types/values';
 import { readField } from './entry';
 import { numberIn } from './parse';
+import { HOUR, MINUTE } from './units';
+
+/** The significant digits in a part's code, as in 4k75. */
+const MOST_PRINTED_DIGITS = 3;
 
 /** The last press of a unit key: the number and unit keyed, and the text that they left. */
 export interface KeyPress {
@@ -17,7 +21,7 @@ export function numberForKey(entry: Entry, { symbol }: Unit, rule: FieldRule, la
   return numberIn(entry) || (inParts ? entry.text : '');
 }
 
-/** Digits after a unit key carry its value on where a part could be printed so, as 4k7, 49k9 or 0µ047. Otherwise they start a new one. */
+/** Digits after a unit key carry on a time, or a value that could be printed so, as 4k7, 49k9 or 0µ047. Otherwise they start a new one. */
 export function typedAfterKey({ text, mark }: Entry, rule: FieldRule, last?: KeyPress): string {
   if (!last) return text;
   const keyed = `${last.number} ${last.symbol}`;
@@ -25,7 +29,8 @@ export function typedAfterKey({ text, mark }: Entry, rule: FieldRule, last?: Key
   const added = before ? text.slice(before.length) : '';
   if (!/^[\d.,]+$/.test(added)) return text;
   const carried = keyed + added;
-  return last.number.length <= 2 && readField({ text: carried, mark }, rule).kind !== 'problem'
-    ? carried
-    : added;
+  const digits = (last.number + added).replace(/^0+/, '').length;
+  const carriesOn =
+    digits <= MOST_PRINTED_DIGITS || [HOUR, MINUTE].some(({ symbol }) => symbol === last.symbol);
+  return carriesOn && readField({ text: carried, mark }, rule).kind !== 'problem' ? carried : added;
 }
