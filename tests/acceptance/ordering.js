@@ -15,6 +15,8 @@ export const ordering = (expect) => ({
     await enter(app, 'tolerance-tempco-c', '-200');
     await app.tap('tolerance-both-ways', 'tolerance-both-ways');
     expect(await app.value('tolerance-tempco-c')).toMatch(/^[-−]200 ppm/);
+    await app.tap('tolerance-both-ways', 'kind-c0g', 'tolerance-both-ways');
+    expect(await app.value('tolerance-tempco-c')).toBe('30 ppm/°C');
     await app.tap('back');
     await open(app, 'export');
     expect((await app.share('share-bom-text')).contents).toContain('Timing resistor, ±1 %');
@@ -26,9 +28,9 @@ export const ordering = (expect) => ({
     for (const value of ['22p', '22 pF']) await addCapacitor(app, value);
     expect(await app.texts('junkbox-row')).toEqual(['22 pFCeramic2 in stock']);
     await app.tap('junkbox-row');
-    await app.type('input-cap-value', '1000');
+    await app.type('input-cap-value', '47');
     await app.tap('cap-save');
-    expect(await app.texts('junkbox-row')).toEqual(['1000 µFElectrolytic2 in stock']);
+    expect(await app.texts('junkbox-row')).toEqual(['47 µFElectrolytic2 in stock']);
     await app.tap('junkbox-row');
     await app.type('input-cap-value', '1');
     await app.tap('cap-save');
@@ -36,18 +38,21 @@ export const ordering = (expect) => ({
   },
 
   async 'a Junkbox row edited into another’s value joins it, and undo parts them'(launch) {
-    const junkcaps = [capacitor(1e-8, 3), { ...capacitor(1e-7, 4), note: 'Top drawer' }];
+    const junkcaps = [
+      { ...capacitor(1e-8, 3), note: 'Bag' },
+      { ...capacitor(1e-7, 4), note: 'Box; Bag' },
+    ];
     const app = await launch({ stored: { junkcaps } });
     await open(app, 'junkbox');
     await app.tap('junkbox-row');
     await app.type('input-cap-value', '104');
     await app.tap('cap-save');
-    expect(await app.texts('junkbox-row')).toEqual(['100 nFFilm · Top drawer7 in stock']);
+    expect(await app.texts('junkbox-row')).toEqual(['100 nFFilm · Box; Bag7 in stock']);
     await appears(app, 'undo');
     await app.tap('undo');
     expect(await app.texts('junkbox-row')).toEqual([
-      '10 nFFilm3 in stock',
-      '100 nFFilm · Top drawer4 in stock',
+      '10 nFFilm · Bag3 in stock',
+      '100 nFFilm · Box; Bag4 in stock',
     ]);
   },
 
@@ -64,6 +69,12 @@ export const ordering = (expect) => ({
     await open(app, 'settings');
     await app.share('backup');
     await app.until(async () => expect(await app.text('toast-backedUp')).toContain('Designs: 6'));
+  },
+
+  async 'a history over the free limit says how many designs to delete'(launch) {
+    const app = await launch({ stored: { designs: designs(6) } });
+    await app.tap('save');
+    expect(await app.text('upgrade-prompt')).toContain('delete 2 in History');
   },
 
   async 'History is in the order of the dates that it shows'(launch) {

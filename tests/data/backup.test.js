@@ -90,6 +90,17 @@ test('a capacitor that each device added for itself stays one row', async () => 
   expect(storage.json('junkcaps')).toEqual([{ ...mine[0], quantity: 9 }, mine[1], theirs[2]]);
 });
 
+test('a row whose kind was changed on the other device does not double the one added there', async () => {
+  const mine = { ...capacitor(1e-7, 5), dielectric: 'ceramic' };
+  const text = await (
+    await phone({ junkcaps: [capacitor(1e-7, 5), { ...mine, id: 'later', quantity: 3 }] })
+  ).backUp();
+  const { restore, storage } = await phone({ junkcaps: [mine] });
+  for (const capacitors of [1, 0])
+    expect(await restore(text)).toMatchObject({ capacitors, left: { kept: 1 } });
+  expect(storage.json('junkcaps')).toMatchObject([mine, { dielectric: 'film', quantity: 5 }]);
+});
+
 test.each([
   '',
   'null',

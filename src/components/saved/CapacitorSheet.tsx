@@ -8,7 +8,6 @@ import {
   mergedInto,
   noteTooLong,
   readCapacitor,
-  stockKey,
 } from '../../data/forms/capacitor';
 import { partText } from '../../data/locales/names';
 import { newRecord, withRecord } from '../../data/saved/records';
@@ -49,8 +48,8 @@ export function CapacitorSheet({
       return setTried(true);
     }
     const name = partText('c', outcome.value.value, words);
-    const staysInRow = cap && stockKey(cap) === stockKey(outcome.value);
-    const merged = !staysInRow && mergedInto(junkbox.store.getState().records, outcome.value);
+    const others = junkbox.store.getState().records.filter(({ id }) => id !== cap?.id);
+    const merged = mergedInto(others, outcome.value);
     if (merged) updateRecord(app, junkbox, cap ? [merged[0], cap] : [merged[0]], merged[1], name);
     else if (cap) updateRecord(app, junkbox, [cap], { ...cap, ...outcome.value }, name);
     else junkbox.update(withRecord<JunkCap>({ ...newRecord(services), ...outcome.value }));

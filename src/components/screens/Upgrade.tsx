@@ -18,7 +18,8 @@ const FEATURES = ['tolerance', 'envelope', 'pdf', 'history', 'noAds'] as const;
 export function Upgrade({ historyFull }: { readonly historyFull?: boolean }): ReactNode {
   const { t } = useWords();
   const isPro = useIsPro();
-  const { purchase, services } = useAppState();
+  const { purchase, services, designs } = useAppState();
+  const excess = useStore(designs.store, ({ records }) => Math.max(records.length - FREE_DESIGNS, 0) + 1);
   const state = useStore(purchase.store);
   const pending = state === 'pending';
   const status = pending || state === 'awaitingApproval' ? t(`pro.${state}`) : undefined;
@@ -32,7 +33,7 @@ export function Upgrade({ historyFull }: { readonly historyFull?: boolean }): Re
     <Page name="upgrade">
       <FormScroll typed={false}>
         {historyFull && !isPro && (
-          <Caution testID="upgrade-prompt" text={t('pro.historyFull', { limit: FREE_DESIGNS })} />
+          <Caution testID="upgrade-prompt" text={t('pro.historyFull', { limit: FREE_DESIGNS, excess })} />
         )}
         <Txt
           testID={isPro ? 'pro-owned' : undefined}

@@ -3,9 +3,9 @@ import { circuitFormOf } from '../../data/forms/designer';
 import { withKind, withTolerance } from '../../data/forms/edits';
 import { statedBothWays, toleranceEntries, toleranceRules, withSign } from '../../data/forms/tolerance';
 import { dielectricOf } from '../../data/timer/capacitors';
-import { readField, valueOf } from '../../data/values/entry';
 import type { Circuit } from '../../types/circuit';
 import type { ToleranceField } from '../../types/forms';
+import type { Entry } from '../../types/values';
 import { ToleranceInput } from '../circuit/ToleranceInput';
 import { DielectricChoice } from '../controls/DielectricChoice';
 import { Pair } from '../controls/Pair';
@@ -26,12 +26,13 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
     <ToleranceInput field={name} id={id} entry={entries[name]} rule={rules[name]} />
   );
 
-  // The ± stands where a minus did, so turning it off gives that back.
-  const wasNegative = useRef(false);
+  // The ± takes the place of a minus, which comes back unless the figure has changed since.
+  const oneWay = useRef<Entry>(undefined);
   function setBothWays(on: boolean): void {
-    if (on) wasNegative.current = (valueOf(readField(entries.tcCppm, rules.tcCppm)) ?? 0) < 0;
-    const signed = withSign(entries.tcCppm, on ? '±' : wasNegative.current ? '-' : '');
-    designer.edit((form) => withTolerance(form, 'tcCppm', signed));
+    const [now, before] = [entries.tcCppm, oneWay.current];
+    const off = before && withSign(before, '±').text === now.text ? before : withSign(now, '');
+    oneWay.current = on ? now : undefined;
+    designer.edit((form) => withTolerance(form, 'tcCppm', on ? withSign(now, '±') : off));
   }
 
   return (
@@ -56,7 +57,7 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
       <Toggle
         testID="tolerance-both-ways"
         label={t('tolerance.bothWays')}
-        value={statedBothWays(entries.tcCppm) === true}
+        value={statedBothWays(entries.tcCppm) ?? entries.tcCppm.text.startsWith('±')}
         onChange={setBothWays}
       />
       <Pair>

@@ -24,7 +24,12 @@ export const capacitorForm = (cap?: JunkCap): CapacitorForm => ({
 /** The kind that was chosen or stored, or else the usual one for the value typed. */
 export function dielectricFor({ value, dielectric, stored }: CapacitorForm): Dielectric {
   const c = valueOf(readField(value, CAPACITOR_RULES.value)) ?? stored?.value ?? 0;
-  const kept = stored && successionOf({ ...stored, c: stored.value }, { ...stored, c }).dielectric;
+  // Ceramic is what a small capacitor gets unasked, so it may never have been chosen.
+  const guessed = stored?.dielectric === 'ceramic' && dielectricOf({ c: stored.value }) === 'ceramic';
+  const kept =
+    !stored || guessed
+      ? undefined
+      : successionOf({ ...stored, c: stored.value }, { ...stored, c }).dielectric;
   return dielectricOf({ c, dielectric: dielectric ?? kept });
 }
 
@@ -52,7 +57,7 @@ export function mergedInto(
   if (!row) return undefined;
   const [quantity, note] = [
     row.quantity + added.quantity,
-    [...new Set([row.note, added.note])].filter(Boolean).join('; '),
+    [...new Set([row, added].flatMap((cap) => cap.note?.split('; ')))].filter(Boolean).join('; '),
   ];
   return quantity > CAPACITOR_RULES.quantity.max || noteTooLong(note)
     ? undefined

@@ -1,4 +1,4 @@
-import { group, intersection, sort } from 'd3-array';
+import { group, sort } from 'd3-array';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Design, JunkCap, RecordSet } from '../../types/saved';
@@ -52,18 +52,30 @@ function conflictsOf<Item extends Identified>(
   });
 }
 
-/** The file's capacitors. One that each device added for itself takes the identity of this device's row. */
+/** What makes a capacitor in a file the same as a row here, the surest first. */
+const LIKENESSES: readonly ((cap: JunkCap) => string)[] = [
+  (cap) => `${cap.id} ${stockKey(cap)}`,
+  stockKey,
+  ({ id }) => id,
+];
+
+/** The file's capacitors, each under the identity of its row here. Two devices may each have added the same one. */
 function capacitorsIn(backup: Backup, { junkbox }: UserData): RecordSet<JunkCap> {
   const file = JUNKBOX.salvage(backup.junkcaps).value;
-  const here = junkbox.store.getState().records;
-  const shared = intersection(...[here, file.records].map((caps) => caps.map(({ id }) => id)));
-  const onlyHere = group(
-    here.filter(({ id }) => !shared.has(id)),
-    stockKey,
-  );
+  const unmatched = new Set(junkbox.store.getState().records);
+  const ids = new Set([...unmatched].map(({ id }) => id));
+  const rows = new Map<JunkCap, JunkCap>();
+  for (const likeness of LIKENESSES) {
+    const alike = group(unmatched, likeness);
+    for (const cap of file.records.filter((each) => !rows.has(each))) {
+      const row = alike.get(likeness(cap))?.shift();
+      if (row && unmatched.delete(row)) rows.set(cap, row);
+    }
+  }
   const records = file.records.map((cap) => {
-    const { id, createdAt } = (!shared.has(cap.id) && onlyHere.get(stockKey(cap))?.shift()) || cap;
-    return { ...cap, id, createdAt };
+    const row = rows.get(cap);
+    if (row) return { ...cap, id: row.id, createdAt: row.createdAt };
+    return ids.has(cap.id) ? { ...cap, id: `${cap.id} ${stockKey(cap)}` } : cap;
   });
   return { ...file, records };
 }

@@ -6,7 +6,7 @@ export const en = {
     locked: '{{feature}}, needs Pro',
     pitch: 'One purchase. No subscription.',
     historyFull:
-      'The free version holds {{limit}} designs. Upgrade, or delete one in History, to save this one.',
+      'The free version holds {{limit}} designs. Upgrade, or delete {{excess}} in History, to save this one.',
     tolerance: 'Tolerance analysis: worst-case corners, Monte Carlo, thermal drift and a tornado chart',
     envelope: 'The fastest and slowest unit on the waveform',
     pdf: 'PDF design reports',
@@ -31,7 +31,7 @@ export const es: Translated<typeof en> = {
     locked: '{{feature}}, requiere Pro',
     pitch: 'Un solo pago. Sin suscripción.',
     historyFull:
-      'La versión gratuita guarda {{limit}} diseños. Pasa a Pro, o elimina uno en el Historial, para guardar este.',
+      'La versión gratuita guarda {{limit}} diseños. Pasa a Pro, o elimina {{excess}} en el Historial, para guardar este.',
     tolerance: 'Análisis de tolerancias: casos extremos, Montecarlo, deriva térmica y gráfico de tornado',
     envelope: 'La unidad más rápida y la más lenta en la forma de onda',
     pdf: 'Informes de diseño en PDF',
