@@ -75,12 +75,13 @@ test('a circuit that stalls is played up to its stall, and says so', () => {
 });
 
 test('with the trigger held past the pulse, neither answer says that the output waits', () => {
-  const told = (id, lead) => {
+  const told = (id, lead, time = 2) => {
     const scope = scopeOf(analyse(circuit({ circuit: id, trigger: 10 })), { lead });
-    return storyText(scope, momentAt(scope.lead, 2), wordsIn('en'));
+    return storyText(scope, momentAt(scope.lead, time), wordsIn('en'));
   };
   expect(told('mono', 'formula')).toContain('the trigger would hold it');
   expect(told('mono', 'real')).toContain('keeps the output high');
+  expect(told('mono', 'formula', 11)).toContain('until you tap Trigger');
   expect(told('edge', 'formula')).toContain('until you tap Trigger');
 });
 

@@ -25,7 +25,7 @@ export function storyText(scope: Scope, { index, isHigh, capacitor, elapsed }: M
   if (!oneShot) return `${doing} ${t(isHigh ? 'story.goesLow' : 'story.goesHigh', values)}`;
   const pulse = lead.cycle[0]!.duration;
   if (!isHigh)
-    return triggerHolds && lead.answer === 'formula' && (circuit.trigger ?? 0) > pulse
+    return triggerHolds && lead.answer === 'formula' && (circuit.trigger ?? 0) > pulse + elapsed
       ? t('story.ignoresHold')
       : `${doing} ${t('story.waits')}`;
   const unit = unitFor(pulse, 'time', 'prefixed');
