@@ -107,6 +107,20 @@ export function advising(expect) {
       expect([await offered('1300'), await app.has('finding-check')]).toEqual([false, true]);
     },
 
+    async 'a reading on a replaced C leads back to the marked value'(launch) {
+      const app = await launch();
+      await fill(app, { r1: '10k', r2: '4k7', c: '1' });
+      for (const [value, ...keys] of [['130', 'measured-use', 'back'], ['74']]) {
+        await app.tap('open-measured');
+        await enter(app, 'measured-value', value);
+        await enter(app, 'measured-duty', '76');
+        await app.tap(...keys);
+      }
+      expect(await app.text('finding-capacitor')).toMatch(/^C has changed.*go back to the marked value/);
+      await app.tap('measured-forget');
+      expect(await app.has('finding-sound')).toBe(true);
+    },
+
     async 'a new capacitor is never taken for the measured one, and the goal can be edited'(launch) {
       const app = await launch();
       await fill(app, { c: '100n' });

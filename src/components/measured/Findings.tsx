@@ -112,12 +112,13 @@ export function Findings({
   const { t } = words;
   const checked = useDesigner(useShallow((form) => checkedIn(circuitFormOf(form))));
   const diagnosis = diagnose(circuit, reading, checked);
-  const { finding, impliedC, objection, notes } = diagnosis;
+  const { finding, impliedC, objection, suspects, notes } = diagnosis;
+  const isNewC = finding === 'capacitor' && suspects[0]?.name === 'replaced';
   const open = finding !== 'sound' && objection !== 'control' && objection !== 'trigger';
   return (
     <View testID={`finding-${finding}`} className="gap-2">
       <Txt role="heading" aria-level={2} size="title" bold>
-        {t(`measured.${finding}`)}
+        {t(`measured.${isNewC ? 'newCapacitor' : finding}`)}
       </Txt>
       {finding === 'sound' ? (
         <Sound circuit={circuit} diagnosis={diagnosis} />
