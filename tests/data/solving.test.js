@@ -56,8 +56,7 @@ describe.each(cross(CIRCUIT_IDS, ['real', 'formula']))('%s, aimed at %s', (id, a
         pickFrom(random, ['r1', 'c']),
       );
       kinds.add(obstacle?.reason ?? 'solved');
-      for (const offer of [exact].filter(Boolean))
-        expect(errorPct(shown(offer.circuit, aim).cycle, wanted)).toBeLessThan(0.1);
+      if (exact) expect(errorPct(shown(exact.circuit, aim).cycle, wanted)).toBeLessThan(0.1);
     }
     expect([...kinds]).toEqual(expect.arrayContaining(['solved', 'tooFast', 'tooSlow']));
   });
@@ -140,6 +139,12 @@ test.each([
 ])('out of reach: %s', (reason, changes, part, target, hasRows) => {
   const { obstacle, rows } = solveValue(problem(changes), target, part);
   expect([obstacle.reason, rows.length > 0]).toEqual([reason, hasRows]);
+});
+
+test('the classic formula has no duty under 50 %, and no pot covers 1 µs to a day', () => {
+  expect(solvePair(problem({}, 'formula'), { high: 0.03, low: 0.07 }).obstacle.reason).toBe('dutyTooLow');
+  const span = { resistor: 'r2', shortest: 1e-6, longest: 86_400 };
+  expect(solveRange(problem(), span, true).obstacle.reason).toBe('noPot');
 });
 
 test('a limit that is quoted can be reached, as it is printed', () => {

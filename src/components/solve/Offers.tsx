@@ -104,7 +104,7 @@ function Advice({
   const best = rows[0] ?? least(standard, (offer) => missPct(target, offer));
   // The nearest standard value may be the fitted one, and then the next is no advice.
   const helps =
-    best && (problem.empty.length > 0 || missPct(target, best) < missPct(target, problem.offer({})));
+    best && (problem.empty.length > 0 || missPct(target, best) < missPct(target, problem.fitted()));
   return (
     helps &&
     !isRange &&

@@ -56,7 +56,7 @@ export function solveAny(problem: Problem, asked: Target): Offer[] {
   const target: Target =
     asked.duty || !kept || ownPot ? asked : { ...asked, duty: { quantity: 'percent', value: kept } };
   const wanted = { target, duties: ranges, tolerated: STANDING_WARNINGS };
-  const fitted = problem.offer({});
+  const fitted = problem.fitted();
   // A warning that the build has already is no reason to take it apart.
   const livedWith = fitted.warnings.map(({ code }) => code);
   const serves =

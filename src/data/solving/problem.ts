@@ -36,6 +36,8 @@ export interface Problem extends Start {
   readonly times: (changes: Partial<Parts>) => Times;
   readonly cycle: (changes: Partial<Parts>) => number;
   readonly offer: (changes: Partial<Parts>) => Offer;
+  /** The parts as they stand, worked out once. */
+  readonly fitted: () => Offer;
 }
 
 export function problemOf({ circuit, empty }: Start, aim: Answer, series: ResistorSeries): Problem {
@@ -71,6 +73,7 @@ export function problemOf({ circuit, empty }: Start, aim: Answer, series: Resist
     };
   }
 
+  let fitted: Offer | undefined;
   return {
     circuit,
     empty,
@@ -79,6 +82,7 @@ export function problemOf({ circuit, empty }: Start, aim: Answer, series: Resist
     measured,
     times,
     offer,
+    fitted: () => (fitted ??= offer({})),
     cycle: (changes) => cycleTime(topology, times(changes)),
     blocked(cycle) {
       if (aim !== 'real') return undefined;

@@ -42,7 +42,7 @@ export function solveRange(problem: Problem, span: Span, changesC: boolean): Sol
   const blocked = problem.blocked(span.shortest);
   if (blocked) return { standing, obstacle: blocked, rows: [], standard: [] };
 
-  const fitted = problem.offer({});
+  const fitted = problem.fitted();
   const already = problem.empty.length === 0 && covers(span, fitted) ? fitted : undefined;
   const standard = changesC ? [] : bestCovers(problem, span, false);
   const rows =

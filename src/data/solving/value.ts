@@ -43,7 +43,7 @@ export function solveValue(problem: Problem, target: Target, part?: PartName): S
   const blocked = problem.blocked(phasesOf(target)?.high ?? cycleOf(target));
   if (blocked) return { standing, obstacle: blocked, rows: [], standard: [] };
 
-  const fitted = problem.offer({});
+  const fitted = problem.fitted();
   const already = problem.empty.length === 0 && missPct(target, fitted) <= CLOSE_PCT ? fitted : undefined;
   if (!part) {
     const rows = solveAny(problem, target);
