@@ -35,6 +35,11 @@ export const ordering = (expect) => ({
     await app.type('input-cap-value', '1');
     await app.tap('cap-save');
     expect(await app.text('junkbox-row')).toContain('1 µFElectrolytic');
+    await addCapacitor(app, '104');
+    await app.tap('junkbox-row');
+    await app.type('input-cap-value', '1000');
+    await app.tap('cap-save');
+    expect(await app.texts('junkbox-row')).toContain('1000 µFElectrolytic1 in stock');
   },
 
   async 'a Junkbox row edited into another’s value joins it, and undo parts them'(launch) {

@@ -7,7 +7,7 @@ import type { StandardSeries } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { wiringOf } from '../circuits/wiring';
 import { partValue, setupText } from '../locales/names';
-import { markedText } from '../locales/resultText';
+import { markedText, mayLeak } from '../locales/resultText';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
 import { dielectricOf } from '../timer/capacitors';
@@ -52,7 +52,7 @@ function details(
   { analysis, tolerances }: Exported,
   { t, style }: Words,
 ): (string | false)[] {
-  const { circuit, warnings } = analysis;
+  const { circuit } = analysis;
   const timing = fittedParts(circuit).find((name) => refOf(name, circuit.topology) === part.ref);
   const within = (pct: number): string | false =>
     timing !== undefined && pct > 0 && `±${formatPart(pct, 'percent', style)}`;
@@ -87,9 +87,7 @@ function details(
           VOLTAGE_RATINGS.find((volts) => volts >= MARGIN * circuit.vcc),
           'voltage',
         ),
-        timing !== undefined &&
-          warnings.some(({ code }) => code === 'capacitor-leakage') &&
-          t('part.lowLeakage'),
+        timing !== undefined && mayLeak(analysis) && t('part.lowLeakage'),
         offSeries(part.value, part.polarised ? 'E12' : 'E24'),
       ];
   }

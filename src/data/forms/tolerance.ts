@@ -89,7 +89,7 @@ export function toleranceOverrides(form: ToleranceForm): Partial<Tolerances> | u
     : undefined;
 }
 
-export const withSign = (entry: Entry, sign: '±' | '-' | ''): Entry => ({
+export const withSign = (entry: Entry, sign: '±' | ''): Entry => ({
   ...entry,
   text: entry.text.replace(/^[^\d.,]*/, sign),
 });
