@@ -9,9 +9,9 @@ import type { Design } from '../../types/saved';
 import type { Analysis } from '../../types/timer';
 import { useWords } from '../controls/words';
 import { type NameAction, NameSheet } from '../saved/NameSheet';
-import { updateRecord } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useDesigner, useIsPro, useOpenDesign, useTerms } from '../state/hooks';
+import { updateRecord } from '../state/recordActions';
 import { useRoutes } from '../state/routes';
 
 export function SaveSheet({

@@ -20,8 +20,8 @@ import { NumberField } from '../controls/NumberField';
 import { Pair } from '../controls/Pair';
 import { Sheet } from '../controls/Sheet';
 import { useWords } from '../controls/words';
-import { deleteRecord, updateRecord } from '../state/actions';
 import { useAppState } from '../state/appState';
+import { deleteRecord, updateRecord } from '../state/recordActions';
 
 /** Edits `cap`, or adds a capacitor if there is none. */
 export function CapacitorSheet({

@@ -13,8 +13,9 @@ import { Icon } from '../controls/Icon';
 import { Row } from '../controls/Row';
 import { Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { deleteRecord, replaceCircuit } from '../state/actions';
+import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
+import { deleteRecord } from '../state/recordActions';
 import { goHome, useRoutes } from '../state/routes';
 
 interface DesignRowProps {

@@ -13,9 +13,9 @@ import { ForeignNote } from '../saved/ForeignNote';
 import { NameSheet } from '../saved/NameSheet';
 import { RecordList } from '../saved/RecordList';
 import { Unread } from '../saved/Unread';
-import { deleteRecord, updateRecord } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useIsPro } from '../state/hooks';
+import { deleteRecord, updateRecord } from '../state/recordActions';
 
 export function History(): ReactNode {
   const { t, region } = useWords();

@@ -3,10 +3,8 @@ import type { DesignerStore } from '../../data/forms/designerStore';
 import { type Defaults, withDefaults, withNewDesign } from '../../data/forms/edits';
 import type { UserData } from '../../data/saved/backup';
 import { linkedDesign } from '../../data/saved/designs';
-import type { PersistedStore } from '../../data/saved/persistedStore';
-import { type Identified, withoutRecord, withRecord, withReplaced } from '../../data/saved/records';
 import type { DesignerForm } from '../../types/forms';
-import type { RecordSet, Settings } from '../../types/saved';
+import type { Settings } from '../../types/saved';
 import type { AppState } from './appState';
 import type { Notice } from './notices';
 
@@ -43,30 +41,4 @@ export function applyChangedDefaults({ settings, designs }: UserData, designer: 
       }),
     );
   });
-}
-
-export function deleteRecord<Item extends Identified>(
-  { notices }: AppState,
-  list: PersistedStore<RecordSet<Item>>,
-  item: Item,
-  name: string,
-): void {
-  // A backup may have brought the record back meanwhile.
-  const bringBack = (): void =>
-    void list.update((now) => (now.records.some(({ id }) => id === item.id) ? now : withRecord(item)(now)));
-  list.update(withoutRecord(item));
-  list.whenStored(() => notices.offerUndo('deleted', name, bringBack));
-}
-
-/** Replaces one record or several with another, in a way that can be undone. */
-export function updateRecord<Item extends Identified>(
-  { notices }: AppState,
-  list: PersistedStore<RecordSet<Item>>,
-  old: readonly Item[],
-  changed: Item,
-  name: string,
-): void {
-  const undo = (): void => void list.update(withReplaced([changed], old));
-  if (list.update(withReplaced(old, [changed])))
-    list.whenStored(() => notices.offerUndo('updated', name, undo));
 }
