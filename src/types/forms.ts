@@ -20,8 +20,7 @@ export type Outcome<Value, Field extends string = string> =
   | { readonly kind: 'incomplete' | 'invalid' | 'waiting'; readonly field: Field }
   | { readonly kind: 'ready'; readonly value: Value };
 
-export type CircuitField = PartName | 'wiper' | OptionalInput;
-export type DesignerField = CircuitField | 'vcc';
+export type DesignerField = PartName | 'wiper' | 'vcc' | OptionalInput;
 export type ToleranceField = Exclude<keyof Tolerances, 'tcCBothWays'>;
 
 /** Only the fields that the user set. The rest follow the capacitor's kind, or a fixed default. */
@@ -31,7 +30,9 @@ export type ToleranceForm = Readonly<Partial<Record<ToleranceField, Entry>>>;
 export type Ticks = Readonly<Partial<Record<`${Check}Checked`, boolean>>>;
 
 /** All that one circuit owns. `data/forms/lifetimes.ts` says when each thing ends. */
-export interface CircuitForm extends Readonly<Record<CircuitField, Entry>>, Ticks {
+export interface CircuitForm extends Readonly<Record<DesignerField, Entry>>, Ticks {
+  readonly chipId: ChipId;
+  readonly half: Half;
   readonly potOn: ResistorName;
   readonly loadKind: 'none' | 'led' | 'resistor';
   readonly loadTo: LoadEnd;
@@ -54,9 +55,6 @@ export interface CircuitForm extends Readonly<Record<CircuitField, Entry>>, Tick
 
 export interface DesignerForm {
   readonly mode: Mode;
-  readonly chipId: ChipId;
-  readonly half: Half;
-  readonly vcc: Entry;
   /** The circuit chosen on each tab. */
   readonly tabs: Readonly<Record<Mode, CircuitId>>;
   readonly circuits: Readonly<Record<CircuitId, CircuitForm>>;
@@ -73,7 +71,7 @@ export interface SignalForm {
 
 export interface ReverseForm extends SignalForm {
   readonly window: Entry;
-  /** Until one is chosen here, it follows the Designer. */
+  /** Until one is chosen here or as the default, it follows the Designer. */
   readonly series?: ResistorSeries;
   readonly aim: Answer;
   readonly junkboxOnly: boolean;

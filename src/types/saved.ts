@@ -1,6 +1,6 @@
 import type { ChipId, Half } from './chip';
 import type { CircuitId, Dielectric, LedColour, LoadEnd, Mode, ResistorName } from './circuit';
-import type { DesignerForm, ReverseForm, SignalForm, SolveForm } from './forms';
+import type { CircuitForm, DesignerForm, ReverseForm, SignalForm, SolveForm } from './forms';
 import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
 import type { Series, UnitStyle } from './values';
@@ -66,10 +66,17 @@ export interface RecordSet<Item> {
   readonly foreign: readonly unknown[];
 }
 
-/** The work as any release stored it. Format 1.1 had one lead, one Solve form and one reading for all circuits. */
+/** Formats 1.1 and 1.2 had one chip, half and supply for all circuits, and 1.1 one lead. */
+export interface StoredDesigner extends Partial<Pick<CircuitForm, 'chipId' | 'half' | 'vcc' | 'lead'>> {
+  readonly mode?: Mode;
+  readonly tabs?: Partial<DesignerForm['tabs']>;
+  readonly circuits?: Readonly<Partial<Record<CircuitId, Partial<CircuitForm>>>>;
+}
+
+/** The work as any release stored it. Format 1.1 had one Solve form and one reading for all circuits. */
 export interface StoredWork {
-  readonly designer?: DesignerForm & { readonly lead?: Answer };
-  readonly reverse?: ReverseForm;
+  readonly designer?: StoredDesigner;
+  readonly reverse?: Partial<ReverseForm>;
   readonly solve?: Omit<SolveForm, 'kind'> & { readonly goal: SolveForm['kind'] };
   readonly reading?: SignalForm;
 }

@@ -3,6 +3,9 @@ import type { Times, Warning } from './timer';
 
 export type Tunable = PartName | 'wiper';
 
+/** What a row can take away: one of the shown circuit's things, or all the work in another circuit. */
+export type Displaced = 'pot' | 'vctl' | 'measuredC' | 'work';
+
 export interface Offer {
   readonly circuit: Circuit;
   /** All that differs from what is fitted. A new capacitor counts, even with the marking of a measured one. */

@@ -9,7 +9,7 @@ const entry = (text) => ({ text, mark: '.' });
 test('the work of format 1.1 opens whole, and again once it has been written back', async () => {
   const storage = memoryStorage(second);
   const {
-    designer: { lead, ...designer },
+    designer: { lead, chipId, half, vcc, ...designer },
     reverse,
     solve: { goal: kind, ...solve },
     reading,
@@ -19,7 +19,7 @@ test('the work of format 1.1 opens whole, and again once it has been written bac
     const form = work.designer.getState();
     expect(form).toMatchObject(designer);
     expect(work.reverse.getState()).toEqual(reverse);
-    expect(Object.values(form.circuits).map((own) => own.lead)).toEqual(CIRCUIT_IDS.map(() => lead));
+    for (const id of CIRCUIT_IDS) expect(form.circuits[id]).toMatchObject({ lead, chipId, half, vcc });
     // The dimmer is shown. It takes the reading, but had no range of frequencies.
     expect(form.circuits).toMatchObject({
       classic: { solve: { ...solve, kind }, reading: { rate: entry('') } },
@@ -48,7 +48,33 @@ test('work stored without a circuit or an optional input opens', async () => {
   expect(circuits).toMatchObject({ edge: { ...edge, trigger, vctl }, classic: { r2: entry('10 kΩ') } });
 });
 
-test('the work of format 1.2 opens whole', async () => {
-  const { designer, reverse } = await openWork(memoryStorage(third));
-  expect({ designer: designer.getState(), reverse: reverse.getState() }).toMatchObject(third.work);
+test('the work of format 1.2 opens whole, and gives its chip and supply to every circuit', async () => {
+  const stored = { ...third.work.designer, chipId: 'NE556', half: 'B', vcc: entry('12 V') };
+  const { chipId, half, vcc, ...rest } = stored;
+  const work = await openWork(memoryStorage({ work: { ...third.work, designer: stored } }));
+  expect(work.designer.getState()).toMatchObject(rest);
+  expect([work.reverse.getState(), work.troubles]).toEqual([third.work.reverse, []]);
+  for (const id of CIRCUIT_IDS)
+    expect(work.designer.getState().circuits[id]).toMatchObject({ chipId, half, vcc });
+});
+
+const pathsIn = (value) =>
+  typeof value === 'object'
+    ? Object.entries(value).flatMap(([key, inner]) => [
+        [key],
+        ...pathsIn(inner).map((path) => [key, ...path]),
+      ])
+    : [];
+
+test('any one bad field of the stored work is lost alone, and the original is set aside', async () => {
+  const { classic, twin } = third.work.designer.circuits;
+  for (const path of pathsIn(classic)) {
+    const work = structuredClone(third.work);
+    path.slice(0, -1).reduce((inner, key) => inner[key], work.designer.circuits.classic)[path.at(-1)] =
+      path.includes('changesC') ? 0 : false;
+    const { designer, troubles } = await openWork(memoryStorage({ work }));
+    const { [path[0]]: _, ...others } = classic;
+    expect(designer.getState().circuits).toMatchObject({ classic: others, twin });
+    expect(troubles).toEqual(['damaged']);
+  }
 });

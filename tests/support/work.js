@@ -1,15 +1,22 @@
+import { applyChangedDefaults } from '../../src/data/saved/defaults';
 import { SETTINGS, WORK } from '../../src/data/saved/formats';
 import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import { createForms, keepWork } from '../../src/data/saved/work';
 
 /** The stores as the app opens them on a storage. `close` writes the work. */
 export async function openWork(storage) {
-  const persisted = createPersistedStore(WORK, { storage, now: () => 0 }, () => undefined);
-  await persisted.load();
+  const troubles = [];
+  const [persisted, settings] = [WORK, SETTINGS].map((format) =>
+    createPersistedStore(format, { storage, now: () => 0 }, (trouble) => troubles.push(trouble)),
+  );
+  await Promise.all([persisted.load(), settings.load()]);
   const forms = createForms();
-  const write = keepWork(forms, persisted, SETTINGS.empty);
+  const write = keepWork(forms, persisted, settings.store.getState());
+  applyChangedDefaults({ settings }, forms);
   return {
     ...forms,
+    settings,
+    troubles,
     close() {
       write();
       return persisted.stored();

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { CHIPS, HALVES } from '../../data/timer/chips';
+import { chipOf, circuitFormOf } from '../../data/forms/designer';
+import { withOwn } from '../../data/forms/edits';
+import { HALVES } from '../../data/timer/chips';
 import { Choice } from '../controls/Choice';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
@@ -9,7 +11,7 @@ import { useDesigner } from '../state/hooks';
 export function HalfChoice(): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState().forms;
-  const value = useDesigner((form) => (CHIPS[form.chipId].dual ? form.half : undefined));
+  const value = useDesigner((form) => (chipOf(form).dual ? circuitFormOf(form).half : undefined));
   return (
     value && (
       <Choice
@@ -17,7 +19,7 @@ export function HalfChoice(): ReactNode {
         label={t('chip.half')}
         options={HALVES}
         value={value}
-        onChange={(half) => designer.edit((form) => ({ ...form, half }))}
+        onChange={(half) => designer.edit((form) => withOwn(form, { half }))}
       />
     )
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { supplyOf, typedSupplyOf } from '../../data/forms/designer';
+import { circuitFormOf, supplyOf, typedSupplyOf } from '../../data/forms/designer';
+import { withOwn } from '../../data/forms/edits';
 import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
 import { formatPart } from '../../data/values/format';
 import { Button } from '../controls/Button';
@@ -14,7 +15,9 @@ export function ChipOffer(): ReactNode {
   const { t, style } = useWords();
   const { designer } = useAppState().forms;
   const vcc = useDesigner((form) =>
-    supplyOf(form) === undefined && form.vcc.draft !== 'waiting' ? typedSupplyOf(form) : undefined,
+    supplyOf(form) === undefined && circuitFormOf(form).vcc.draft !== 'waiting'
+      ? typedSupplyOf(form)
+      : undefined,
   );
   const chips = CHIP_IDS.filter((id) => vcc && vcc >= CHIPS[id].vccMin && vcc <= CHIPS[id].vccMax);
   return (
@@ -28,7 +31,7 @@ export function ChipOffer(): ReactNode {
               testID={`use-${chipId}`}
               label={CHIPS[chipId].name}
               className="grow"
-              onPress={() => designer.edit((form) => ({ ...form, chipId }))}
+              onPress={() => designer.edit((form) => withOwn(form, { chipId }))}
             />
           ))}
         </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { topologyOf, typedSupplyOf } from '../../data/forms/designer';
+import { withOwn } from '../../data/forms/edits';
 import { resultsOf } from '../../data/forms/results';
 import { figureText } from '../../data/locales/names';
 import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
@@ -20,7 +21,7 @@ function OnChip({ chip }: { readonly chip: Chip }): ReactNode {
   const words = useWords();
   const { t, style } = words;
   const form = useDesigner((state) => state);
-  const { analysis, answers } = resultsOf({ ...form, chipId: chip.id });
+  const { analysis, answers } = resultsOf(withOwn(form, { chipId: chip.id }));
   const vcc = typedSupplyOf(form) ?? chip.vccMin;
   const limit = clamp(vcc, chip.vccMin, chip.vccMax);
   const names = topologyOf(form).oneShot
@@ -60,7 +61,7 @@ export function ChipSheet({
   const { t, style } = useWords();
   const { designer } = useAppState().forms;
   const choose = (chipId: ChipId): void => {
-    designer.edit((form) => ({ ...form, chipId }));
+    designer.edit((form) => withOwn(form, { chipId }));
     onClose();
   };
   return (

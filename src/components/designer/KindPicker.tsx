@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { capacitorOf, circuitFormOf } from '../../data/forms/designer';
-import { withKind } from '../../data/forms/edits';
+import { withOwn } from '../../data/forms/edits';
 import { C_TOLERANCE } from '../../data/forms/tolerance';
 import { partText } from '../../data/locales/names';
 import { dielectricOf, kindOf, tolerancePctOf } from '../../data/timer/capacitors';
@@ -29,10 +29,7 @@ function KindSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
       <DielectricChoice
         id="kind"
         value={useCapacitor(dielectricOf)}
-        onChange={(dielectric) => {
-          designer.edit((form) => withKind(form, dielectric));
-          onClose();
-        }}
+        onChange={(dielectric) => designer.edit((form) => withOwn(form, { dielectric }))}
       />
       <ToleranceInput field="cTolPct" id="c" entry={typed ?? usual} rule={C_TOLERANCE} />
     </Sheet>

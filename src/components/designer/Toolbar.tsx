@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { chipOf, circuitFormOf } from '../../data/forms/designer';
 import { resultsOf } from '../../data/forms/results';
 import { chipText } from '../../data/locales/names';
 import { roomFor } from '../../data/saved/designs';
-import { CHIPS } from '../../data/timer/chips';
 import type { Topology } from '../../types/circuit';
 import type { Analysis } from '../../types/timer';
 import { IconButton } from '../controls/Button';
@@ -90,8 +90,8 @@ export function Toolbar({
   const routes = useRoutes();
   const { forms, designs, notices } = useAppState();
   const [isPro, opened, editing] = [useIsPro(), useOpenDesign(), useIsEditing()];
-  const chipId = useDesigner((form) => form.chipId);
-  const chip = useDesigner((form) => chipText({ chip: CHIPS[form.chipId], half: form.half }));
+  const chipId = useDesigner((form) => chipOf(form).id);
+  const chip = useDesigner((form) => chipText({ chip: chipOf(form), half: circuitFormOf(form).half }));
   const circuit = t(`circuit.${topology.id}.name`);
   const [sheet, setSheet] = useState<OpenSheet>();
   const narrow = useWindowDimensions().width < NARROW;

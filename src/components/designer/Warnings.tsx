@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { movedTo } from '../../data/forms/edits';
+import { rebuiltAs } from '../../data/forms/edits';
 import { warningText } from '../../data/locales/warningText';
 import type { Warning } from '../../types/timer';
 import { Button } from '../controls/Button';
@@ -38,7 +38,7 @@ export function Warnings({
                   testID={index === 0 ? 'use-cure' : `use-${cure}`}
                   label={t('designer.useCure', { circuit: t(`circuit.${cure}.name`) })}
                   onPress={() =>
-                    replaceCircuit(app, 'moved', t(`circuit.${cure}.name`), (form) => movedTo(form, cure))
+                    replaceCircuit(app, 'moved', t(`circuit.${cure}.name`), (form) => rebuiltAs(form, cure))
                   }
                 />
               ))}

@@ -16,6 +16,8 @@ import type { Notice } from '../state/notices';
 import { TAB_BAR_HEIGHT } from './ModeTabs';
 
 const [BRIEF_MS, LONG_MS] = [2500, 10_000];
+/** A confirmation stays long enough to be read. */
+const MS_PER_CHARACTER = 60;
 /** How many of the things that can be undone are named at once. */
 const MOST_NAMED = 3;
 
@@ -37,10 +39,11 @@ function Toast({ notices, action, onClose }: ToastProps): ReactNode {
     act();
   };
   useAnnouncement(texts[0]);
+  const stays = first.brief ? Math.max(BRIEF_MS, MS_PER_CHARACTER * texts[0]!.length) : LONG_MS;
   useEffect(() => {
-    const timer = setTimeout(close, first.brief ? BRIEF_MS : LONG_MS);
+    const timer = setTimeout(close, stays);
     return () => clearTimeout(timer);
-  }, [first, close]);
+  }, [first, stays, close]);
 
   return (
     <Display

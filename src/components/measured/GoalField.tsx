@@ -37,7 +37,7 @@ export function GoalField({ analysis: { circuit, real } }: { readonly analysis: 
         label={t('measured.goal')}
         form={goal}
         topology={topology}
-        onChange={(changes) => designer.amend((form) => withGoal(form, changes))}
+        onChange={(changes) => designer.amend((form) => withGoal(form, { ...goalOf(form), ...changes }))}
       />
       <View className="grow justify-end pb-0.5">
         {rest !== '' && (

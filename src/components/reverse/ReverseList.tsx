@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withReverseRow } from '../../data/forms/goal';
-import { namedPartsText } from '../../data/locales/names';
+import { withReverseRow } from '../../data/forms/rows';
 import { achievedText, missText } from '../../data/locales/targetText';
 import { reverseSearch } from '../../data/search/reverse';
 import { fittedParts } from '../../data/timer/parts';
@@ -11,7 +10,7 @@ import { PartsRow } from '../circuit/PartsRow';
 import { Caution } from '../controls/Caution';
 import { Hint } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { replaceCircuit } from '../state/actions';
+import { takeRow } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { goHome, useRoutes } from '../state/routes';
 
@@ -26,7 +25,7 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
   const allAddDiode = rows.every(({ circuit }) => addsDiode(circuit));
 
   function load(circuit: Circuit): void {
-    replaceCircuit(app, 'applied', namedPartsText(circuit, fittedParts(circuit), words), (form) =>
+    takeRow(app, { circuit, changed: fittedParts(circuit) }, words, (form) =>
       withReverseRow(form, circuit, series, app.forms.reverse.getState()),
     );
     goHome(routes);

@@ -4,10 +4,11 @@ import { useStore } from 'zustand';
 import { MODES, TOPOLOGIES } from '../../data/circuits/table';
 import { circuitFormOf, setupOf } from '../../data/forms/designer';
 import { readReverse } from '../../data/forms/reverse';
+import { standardCapacitorsFor } from '../../data/forms/rows';
 import { WINDOW } from '../../data/forms/rules';
 import { setupText } from '../../data/locales/names';
 import { capacitorsInStock } from '../../data/saved/records';
-import { SEARCHED_CIRCUITS, STANDARD_CAPACITORS } from '../../data/search/reverse';
+import { SEARCHED_CIRCUITS } from '../../data/search/reverse';
 import { orE24 } from '../../data/values/series';
 import type { Setup } from '../../types/circuit';
 import type { ReverseForm } from '../../types/forms';
@@ -43,7 +44,8 @@ function Found({ form, setup, series }: FoundProps): ReactNode {
   const { junkbox } = useAppState();
   const { records } = useStore(junkbox.store);
   const isRead = useStore(junkbox.isRead);
-  const capacitors = form.junkboxOnly ? capacitorsInStock(records) : STANDARD_CAPACITORS;
+  const designer = useDesigner((state) => state);
+  const capacitors = form.junkboxOnly ? capacitorsInStock(records) : standardCapacitorsFor(designer);
   if (capacitors.length === 0 && !isRead) return <Unread id="empty-junkbox" list={junkbox} />;
   if (capacitors.length === 0) {
     return (
@@ -62,23 +64,14 @@ function Found({ form, setup, series }: FoundProps): ReactNode {
 
 function Search({ setup }: { readonly setup: Setup }): ReactNode {
   const { t } = useWords();
-  const { designer, reverse } = useAppState().forms;
+  const { reverse } = useAppState().forms;
   const form = useStore(reverse);
   const designerSeries = useDesigner((state) => circuitFormOf(state).series);
   const series = form.series ?? orE24(designerSeries);
   const { topology } = setup;
 
   return (
-    <FormScroll className="gap-1 px-3 pt-2">
-      <Choice
-        id="reverse-mode"
-        label={t('designer.circuit')}
-        hideLabel
-        options={MODES}
-        value={topology.mode}
-        name={(mode) => t(`mode.${mode}`)}
-        onChange={(mode) => designer.amend((state) => ({ ...state, mode }))}
-      />
+    <>
       <Pair>
         <MainField id="reverse-target" form={form} topology={topology} onChange={reverse.setState} required />
         {!topology.oneShot && (
@@ -120,17 +113,30 @@ function Search({ setup }: { readonly setup: Setup }): ReactNode {
       <View testID="reverse-results">
         <Found form={form} setup={setup} series={series} />
       </View>
-    </FormScroll>
+    </>
   );
 }
 
 export function Reverse(): ReactNode {
   const words = useWords();
+  const { t } = words;
+  const { designer } = useAppState().forms;
   const form = useDesigner((state) => state);
   const setup = setupOf(form, TOPOLOGIES[SEARCHED_CIRCUITS[form.mode]]);
   return (
     <Page name="reverse" subtitle={setup && setupText(setup, words)}>
-      {setup ? <Search setup={setup} /> : <ToDesigner />}
+      <FormScroll className="gap-1 px-3 pt-2">
+        <Choice
+          id="reverse-mode"
+          label={t('designer.circuit')}
+          hideLabel
+          options={MODES}
+          value={form.mode}
+          name={(mode) => t(`mode.${mode}`)}
+          onChange={(mode) => designer.amend((state) => ({ ...state, mode }))}
+        />
+        {setup ? <Search setup={setup} /> : <ToDesigner message={t('reverse.needsSupply')} />}
+      </FormScroll>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf, topologyOf } from '../../data/forms/designer';
-import { showing } from '../../data/forms/edits';
+import { withTopology } from '../../data/forms/edits';
 import { withAsked } from '../../data/forms/goal';
 import { problemIn, solveForm } from '../../data/forms/solve';
 import { partText, setupText } from '../../data/locales/names';
@@ -64,7 +64,9 @@ function Solver({ topology }: { readonly topology: Topology }): ReactNode {
         <Link
           testID="solve-dimmer"
           label={t('solve.toDimmer')}
-          onPress={() => designer.edit((state) => withAsked(showing(state, 'dimmer'), { kind: 'range' }))}
+          onPress={() =>
+            designer.edit((state) => withAsked(withTopology(state, 'dimmer'), { kind: 'range' }))
+          }
         />
       )}
     </FormScroll>

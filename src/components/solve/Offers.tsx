@@ -1,8 +1,7 @@
 import { least } from 'd3-array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withSolved } from '../../data/forms/goal';
-import { namedPartsText } from '../../data/locales/names';
+import { withSolved } from '../../data/forms/rows';
 import {
   achievedText,
   adviceText,
@@ -23,7 +22,7 @@ import { PartsRow } from '../circuit/PartsRow';
 import { Caution } from '../controls/Caution';
 import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { replaceCircuit } from '../state/actions';
+import { takeRow } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { goHome, useRoutes } from '../state/routes';
 
@@ -46,9 +45,7 @@ function OfferRow({
   const { topology } = circuit;
 
   function apply(): void {
-    replaceCircuit(app, 'applied', namedPartsText(circuit, changed, words), (form) =>
-      withSolved(form, circuit),
-    );
+    takeRow(app, offer, words, (form) => withSolved(form, circuit));
     goHome(routes);
   }
 

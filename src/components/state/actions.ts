@@ -1,10 +1,9 @@
-import { circuitFormOf } from '../../data/forms/designer';
-import type { DesignerStore } from '../../data/forms/designerStore';
-import { type Defaults, withDefaults, withNewDesign } from '../../data/forms/edits';
-import type { UserData } from '../../data/saved/backup';
-import { linkedDesign } from '../../data/saved/designs';
+import { withNewDesign } from '../../data/forms/edits';
+import { displacedBy } from '../../data/forms/rows';
+import { rowUsedText } from '../../data/locales/targetText';
+import type { Words } from '../../data/locales/words';
 import type { DesignerForm } from '../../types/forms';
-import type { Settings } from '../../types/saved';
+import type { Offer } from '../../types/solve';
 import type { AppState } from './appState';
 import type { Notice } from './notices';
 
@@ -23,22 +22,13 @@ export function replaceCircuit(
 export const startNewDesign = (app: AppState): void =>
   replaceCircuit(app, 'newDesign', '', (form) => withNewDesign(form, app.settings.store.getState()));
 
-/** A default that is changed, in Settings or by a backup, applies at once unless a saved design is open. */
-export function applyChangedDefaults({ settings, designs }: UserData, designer: DesignerStore): void {
-  settings.store.subscribe((now, before) => {
-    const changed = <Name extends keyof Defaults>(name: Name): Settings[Name] | undefined =>
-      now[name] === before[name] ? undefined : now[name];
-    const opened = linkedDesign(
-      designs.store.getState().records,
-      circuitFormOf(designer.getState()).designId,
-    );
-    // Settings that are only now being read are no change.
-    if (opened || !settings.isRead.getState()) return;
-    designer.edit((form) =>
-      withDefaults(form, {
-        defaultChipId: changed('defaultChipId'),
-        defaultSeries: changed('defaultSeries'),
-      }),
-    );
-  });
+/** Uses a row from Solve or the Reverse Designer, and names all that it replaces besides the parts. */
+export function takeRow(
+  app: AppState,
+  row: Pick<Offer, 'circuit' | 'changed'>,
+  words: Words,
+  change: (form: DesignerForm) => DesignerForm,
+): void {
+  const displaced = displacedBy(app.forms.designer.getState(), row.circuit);
+  replaceCircuit(app, 'applied', rowUsedText(row, displaced, words), change);
 }

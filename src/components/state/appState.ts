@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { UserData } from '../../data/saved/backup';
+import { applyChangedDefaults } from '../../data/saved/defaults';
 import { DESIGNS, type Format, JUNKBOX, SETTINGS, WORK } from '../../data/saved/formats';
 import { createPersistedStore, type PersistedStore } from '../../data/saved/persistedStore';
 import { createPurchase, type Purchase } from '../../data/saved/purchase';
@@ -8,7 +9,6 @@ import { createForms, type Forms, keepWork } from '../../data/saved/work';
 import type { StorageTrouble } from '../../types/saved';
 import type { Services } from '../../types/services';
 import type { ToleranceRun } from '../../types/tolerance';
-import { applyChangedDefaults } from './actions';
 import { createDesignerView, type DesignerView } from './designerView';
 import { createNotices, type Notices } from './notices';
 import { createPlayer, type Player } from './player';
@@ -53,7 +53,7 @@ export function createAppState(services: Services): AppState {
   const forms = createForms();
   const view = createDesignerView(forms.designer);
 
-  applyChangedDefaults(data, forms.designer);
+  applyChangedDefaults(data, forms);
   forms.designer.history.subscribe(({ future }, before) => {
     const { notice } = notices.store.getState();
     if (notice?.brief && future.length > before.future.length) notices.withdraw(notice.name);

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
-import { withKind, withTolerance } from '../../data/forms/edits';
+import { withOwn, withTolerance } from '../../data/forms/edits';
 import { statedBothWays, toleranceEntries, toleranceRules, withSign } from '../../data/forms/tolerance';
 import { dielectricOf } from '../../data/timer/capacitors';
 import type { Circuit } from '../../types/circuit';
@@ -37,6 +37,11 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
 
   return (
     <>
+      <DielectricChoice
+        id="kind"
+        value={dielectricOf(circuit)}
+        onChange={(dielectric) => designer.edit((form) => withOwn(form, { dielectric }))}
+      />
       <Pair>
         {field('rTolPct', 'r')}
         {field('cTolPct', 'c')}
@@ -45,11 +50,6 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
         {field('tempMin', 'temp-min')}
         {field('tempMax', 'temp-max')}
       </Pair>
-      <DielectricChoice
-        id="kind"
-        value={dielectricOf(circuit)}
-        onChange={(dielectric) => designer.edit((form) => withKind(form, dielectric))}
-      />
       <Pair>
         {field('tcRppm', 'tempco-r')}
         {field('tcCppm', 'tempco-c')}

@@ -10,7 +10,7 @@ import { partValue, setupText } from '../locales/names';
 import { markedText, mayLeak } from '../locales/resultText';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
-import { dielectricOf } from '../timer/capacitors';
+import { dielectricOf, isUsualValue } from '../timer/capacitors';
 import { USUAL_WATTS, wattsIn } from '../timer/dissipation';
 import { loadWatts } from '../timer/loadWarning';
 import { fittedParts, potEnds, refOf } from '../timer/parts';
@@ -82,6 +82,7 @@ function details(
       return [
         t(`part.kind.${timing ? dielectricOf(circuit) : 'ceramic'}`),
         part.polarised && t('part.polarised'),
+        timing !== undefined && !isUsualValue(circuit) && t('part.unusualValue'),
         within(tolerances.cTolPct),
         rated(
           VOLTAGE_RATINGS.find((volts) => volts >= MARGIN * circuit.vcc),

@@ -1,3 +1,4 @@
+import type { Chip } from '../../types/chip';
 import type { Circuit, CircuitId, Setup, Topology } from '../../types/circuit';
 import type { CircuitForm, DesignerField, DesignerForm, Outcome } from '../../types/forms';
 import type { Entry, FieldRule } from '../../types/values';
@@ -17,20 +18,25 @@ export const circuitIdOf = (form: DesignerForm): CircuitId => form.tabs[form.mod
 export const topologyOf = (form: DesignerForm): Topology => TOPOLOGIES[circuitIdOf(form)];
 export const circuitFormOf = (form: DesignerForm): CircuitForm => form.circuits[circuitIdOf(form)];
 
-export const entryAt = (form: DesignerForm, field: DesignerField): Entry =>
-  field === 'vcc' ? form.vcc : circuitFormOf(form)[field];
+export const entryAt = (form: DesignerForm, field: DesignerField): Entry => circuitFormOf(form)[field];
+export const chipOf = (form: DesignerForm): Chip => CHIPS[circuitFormOf(form).chipId];
 
 /** The supply as typed, whether or not the chip can run on it. */
 export const typedSupplyOf = (form: DesignerForm): number | undefined =>
-  valueOf(parseEntry(form.vcc, 'voltage'));
+  valueOf(parseEntry(circuitFormOf(form).vcc, 'voltage'));
 
-export const supplyOf = (form: DesignerForm): number | undefined =>
-  valueOf(readField(form.vcc, supplyRule(CHIPS[form.chipId])));
+/** A circuit's supply, if its chip can run on it. */
+export const supplyIn = ({ vcc, chipId }: CircuitForm): number | undefined =>
+  valueOf(readField(vcc, supplyRule(CHIPS[chipId])));
+
+export const supplyOf = (form: DesignerForm): number | undefined => supplyIn(circuitFormOf(form));
 
 /** The chip and supply with another circuit; nothing while the supply is not valid. */
 export function setupOf(form: DesignerForm, topology: Topology): Setup | undefined {
   const vcc = supplyOf(form);
-  return vcc === undefined ? undefined : { topology, chip: CHIPS[form.chipId], half: form.half, vcc };
+  return vcc === undefined
+    ? undefined
+    : { topology, chip: chipOf(form), half: circuitFormOf(form).half, vcc };
 }
 
 export const hasPot = (form: DesignerForm): boolean =>
@@ -56,7 +62,7 @@ const rulesByForm = new WeakMap<DesignerForm, Rules>();
 export function rulesOf(form: DesignerForm): Rules {
   if (!rulesByForm.has(form)) {
     const { resistors, ownPot } = topologyOf(form);
-    const chip = CHIPS[form.chipId];
+    const chip = chipOf(form);
     const pot = hasPot(form);
     const optional = optionalResistors(topologyOf(form), pot ? circuitFormOf(form).potOn : undefined);
     rulesByForm.set(form, {
@@ -86,10 +92,10 @@ export function readDesigner(form: DesignerForm): Outcome<Circuit, DesignerField
   const topology = topologyOf(form);
   const own = circuitFormOf(form);
   const snapped = (ohms?: number): number => (ohms ? snap(ohms, own.series) : 0);
-  return mapOutcome(readForm<DesignerField>({ ...own, vcc: form.vcc }, rulesOf(form)), (values) => ({
+  return mapOutcome(readForm<DesignerField>(own, rulesOf(form)), (values) => ({
     topology,
-    chip: CHIPS[form.chipId],
-    half: form.half,
+    chip: chipOf(form),
+    half: own.half,
     vcc: values.vcc,
     ...recordOf(OPTIONAL_INPUT_NAMES, (name) => values[name]),
     ...loadChoices(own),

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Mode } from '../../types/circuit';
-import type { DesignerForm } from '../../types/forms';
+import type { CircuitId } from '../../types/circuit';
+import type { CircuitForm, DesignerForm } from '../../types/forms';
+import { TOPOLOGIES } from '../circuits/table';
+import { circuitIdOf } from './designer';
 import { withDraftsSettled } from './edits';
 import { reconciled, restored } from './lifetimes';
 
@@ -9,11 +11,21 @@ const UNDO_DEPTH = 50;
 type Change = (form: DesignerForm) => DesignerForm;
 type Readable<State> = Omit<StoreApi<State>, 'setState'>;
 
+/** An edit changes one circuit, and may bring it onto its tab. This is how both were before. */
 interface Step {
-  readonly form: DesignerForm;
-  /** The tab that it changed. The chip and the supply belong to none. */
-  readonly tab?: Mode;
+  readonly id: CircuitId;
+  readonly own: CircuitForm;
+  readonly tabs: DesignerForm['tabs'];
 }
+
+const stepOf = ({ circuits, tabs }: DesignerForm, id: CircuitId): Step => ({ id, own: circuits[id], tabs });
+
+const steppedTo = (form: DesignerForm, { id, own, tabs }: Step): DesignerForm => ({
+  ...form,
+  mode: TOPOLOGIES[id].mode,
+  tabs,
+  circuits: { ...form.circuits, [id]: restored(form.circuits[id], own) },
+});
 
 /** In both, the nearest step comes last. */
 type UndoHistory = Readonly<Record<'past' | 'future', readonly Step[]>>;
@@ -22,7 +34,7 @@ type UndoHistory = Readonly<Record<'past' | 'future', readonly Step[]>>;
 export interface DesignerStore extends Readable<DesignerForm> {
   readonly history: Readable<UndoHistory>;
   /**
-   * One step that can be undone. Edits in a row with the same `gesture` are one step, and each starts again from
+   * One step that can be undone, in the circuit that it leaves on show. Edits in a row with the same `gesture` are one step, and each starts again from
    * the state before the first, so a value that is only passed on the way ends nothing.
    */
   readonly edit: (change: Change, gesture?: object) => void;
@@ -63,11 +75,9 @@ export function createDesignerStore(first: DesignerForm): DesignerStore {
     underWay = edit;
     const { form, steps, changed } = edit;
     const next = reconciled(form, changed);
-    const tab = changed.circuits === form.circuits && changed.tabs === form.tabs ? undefined : next.mode;
-    const undoesNothing = isSame(restored(next, form), next);
-    history.setState(
-      undoesNothing ? steps : { past: [...steps.past, { form, tab }].slice(-UNDO_DEPTH), future: [] },
-    );
+    const step = stepOf(form, circuitIdOf(next));
+    const undoesNothing = isSame(steppedTo(next, step), next);
+    history.setState(undoesNothing ? steps : { past: [...steps.past, step].slice(-UNDO_DEPTH), future: [] });
     setState(next, true);
   }
 
@@ -95,8 +105,8 @@ export function createDesignerStore(first: DesignerForm): DesignerStore {
     const steps = history.getState();
     const step = steps[from].at(-1);
     if (!step) return;
-    history.setState({ [from]: steps[from].slice(0, -1), [to]: [...steps[to], { ...step, form }] });
-    setState({ ...restored(form, step.form), mode: step.tab ?? form.mode }, true);
+    history.setState({ [from]: steps[from].slice(0, -1), [to]: [...steps[to], stepOf(form, step.id)] });
+    setState(steppedTo(form, step), true);
   }
 
   return {

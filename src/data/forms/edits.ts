@@ -1,14 +1,13 @@
-import type { ChipId } from '../../types/chip';
-import type { Circuit, CircuitId, Dielectric, Parts } from '../../types/circuit';
+import type { Circuit, CircuitId, Parts } from '../../types/circuit';
 import type { CircuitForm, DesignerField, DesignerForm, ToleranceField } from '../../types/forms';
 import type { Settings } from '../../types/saved';
 import type { Entry, FieldRule, Series } from '../../types/values';
 import { FIRST_CIRCUITS, forEachCircuit, TOPOLOGIES } from '../circuits/table';
-import { dielectricOf } from '../timer/capacitors';
+import { CHIPS } from '../timer/chips';
 import { PART_NAMES, quantityOf } from '../timer/parts';
 import { entryOf, settledEntry } from '../values/entry';
 import { recordOf } from '../values/recordOf';
-import { capacitorOf, circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyOf, topologyOf } from './designer';
+import { circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyIn, topologyOf } from './designer';
 import { TICKS } from './lifetimes';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
 import { NO_SIGNAL, STARTING_SOLVE } from './signal';
@@ -16,13 +15,18 @@ import { snappingFor } from './stops';
 
 export type Defaults = Pick<Settings, 'defaultChipId' | 'defaultSeries'>;
 
-const partEntries = (parts: Parts): Pick<CircuitForm, keyof Parts> => ({
+const FIRST_VOLTS = 9;
+
+export const partEntries = (parts: Parts): Pick<CircuitForm, keyof Parts> => ({
   ...recordOf(PART_NAMES, (part) => entryOf(parts[part] || undefined, quantityOf(part))),
   wiper: entryOf(100 * parts.wiper, 'percent'),
   potOn: parts.potOn,
 });
 
-const formOf = (circuit: Parts & Partial<Circuit>, series: Series): CircuitForm => ({
+const formOf = (circuit: Omit<Circuit, 'topology'>, series: Series): CircuitForm => ({
+  chipId: circuit.chip.id,
+  half: circuit.half,
+  vcc: entryOf(circuit.vcc, 'voltage'),
   ...partEntries(circuit),
   ...recordOf(OPTIONAL_INPUT_NAMES, (name) => entryOf(circuit[name], OPTIONAL_INPUTS[name].quantity)),
   loadKind: circuit.load === undefined ? 'none' : circuit.led ? 'led' : 'resistor',
@@ -38,13 +42,16 @@ const formOf = (circuit: Parts & Partial<Circuit>, series: Series): CircuitForm 
   generation: 0,
 });
 
-export const startingForm = ({ defaultChipId, defaultSeries }: Defaults): DesignerForm => ({
+const startingCircuit = (id: CircuitId, { defaultChipId, defaultSeries }: Defaults): CircuitForm =>
+  formOf(
+    { ...TOPOLOGIES[id].defaults, chip: CHIPS[defaultChipId], half: 'A', vcc: FIRST_VOLTS },
+    defaultSeries,
+  );
+
+export const startingForm = (defaults: Defaults): DesignerForm => ({
   mode: 'astable',
-  chipId: defaultChipId,
-  half: 'A',
-  vcc: entryOf(9, 'voltage'),
   tabs: FIRST_CIRCUITS,
-  circuits: forEachCircuit((id) => formOf(TOPOLOGIES[id].defaults, defaultSeries)),
+  circuits: forEachCircuit((id) => startingCircuit(id, defaults)),
 });
 
 /** Changes the chosen circuit's own fields. */
@@ -54,18 +61,10 @@ export const withOwn = (form: DesignerForm, changes: Partial<CircuitForm>): Desi
 });
 
 export const withEntry = (form: DesignerForm, field: DesignerField, entry: Entry): DesignerForm =>
-  field === 'vcc' ? { ...form, vcc: entry } : withOwn(form, { [field]: entry });
+  withOwn(form, { [field]: entry });
 
 export const withTolerance = (form: DesignerForm, field: ToleranceField, entry: Entry): DesignerForm =>
   withOwn(form, { tolerances: { ...circuitFormOf(form).tolerances, [field]: entry } });
-
-/** Choosing the kind that was guessed changes nothing. */
-export const withKind = (form: DesignerForm, dielectric: Dielectric): DesignerForm =>
-  dielectric === dielectricOf(capacitorOf(circuitFormOf(form))) ? form : withOwn(form, { dielectric });
-
-/** Other timing parts in the same design. */
-export const withTimingParts = (form: DesignerForm, parts: Parts): DesignerForm =>
-  withOwn(form, partEntries(parts));
 
 /** As if the user had left the field that they are typing in. */
 export function withDraftsSettled(form: DesignerForm): DesignerForm {
@@ -92,18 +91,23 @@ const replaced = (form: DesignerForm, id: CircuitId, own: CircuitForm): Designer
   circuits: { ...form.circuits, [id]: { ...own, generation: form.circuits[id].generation + 1 } },
 });
 
-/** The present design, wired another way. What was read, ticked or saved belongs to the old wiring. */
-export const movedTo = (form: DesignerForm, id: CircuitId): DesignerForm =>
-  id === circuitIdOf(form)
-    ? form
-    : replaced(form, id, {
-        ...circuitFormOf(form),
-        ...recordOf(TICKS, () => undefined),
-        reading: NO_SIGNAL,
-        designId: undefined,
-      });
+/**
+ * The present design as a new build of circuit `id`, with some changes. What was read or ticked belongs to the old
+ * build, and the link to a saved design stays with its own circuit.
+ */
+export function rebuiltAs(form: DesignerForm, id: CircuitId, changes?: Partial<CircuitForm>): DesignerForm {
+  const own = circuitFormOf(form);
+  return replaced(form, id, {
+    ...own,
+    ...recordOf(TICKS, () => undefined),
+    reading: NO_SIGNAL,
+    designId: id === circuitIdOf(form) ? own.designId : undefined,
+    ...changes,
+  });
+}
 
-function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
+/** Whether a circuit holds nothing of the user's. Its chip, supply and series do not count. */
+export function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
   const first = partEntries(TOPOLOGIES[id].defaults);
   const own = circuits[id];
   return (
@@ -115,43 +119,38 @@ function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
   );
 }
 
-/** Switches circuit within a tab. The design comes along to one of its family that has none of its own. */
+/** Switches circuit. An unused one takes the chip and supply, and within a family the whole design. */
 export function withTopology(form: DesignerForm, id: CircuitId): DesignerForm {
+  if (id === circuitIdOf(form) || !isUnused(form, id)) return showing(form, id);
   const { family } = topologyOf(form);
-  return family && family === TOPOLOGIES[id].family && isUnused(form, id)
-    ? movedTo(form, id)
-    : showing(form, id);
+  if (family && family === TOPOLOGIES[id].family) return rebuiltAs(form, id);
+  const { chipId, half, vcc } = circuitFormOf(form);
+  return withOwn(showing(form, id), { chipId, half, vcc });
 }
 
-/** Opens a whole circuit on its tab. The other circuits keep their parts. */
-export function withCircuit(
+/** Opens a whole circuit on its tab. */
+export const withCircuit = (
   form: DesignerForm,
   circuit: Circuit,
   rest: Partial<CircuitForm> & Pick<CircuitForm, 'series'>,
-): DesignerForm {
-  const { topology, chip, half, vcc } = circuit;
-  const shared = { ...form, chipId: chip.id, half, vcc: entryOf(vcc, 'voltage') };
-  return replaced(shared, topology.id, { ...formOf(circuit, rest.series), ...rest });
+): DesignerForm => replaced(form, circuit.topology.id, { ...formOf(circuit, rest.series), ...rest });
+
+/** The default chip, unless it cannot run on this circuit's supply. */
+const chipFor = (own: CircuitForm, { defaultChipId: chipId }: Defaults): CircuitForm['chipId'] =>
+  supplyIn({ ...own, chipId }) === undefined ? own.chipId : chipId;
+
+/** Restarts the circuit shown, on the supply that it has. */
+export function withNewDesign(form: DesignerForm, defaults: Defaults): DesignerForm {
+  const [id, own] = [circuitIdOf(form), circuitFormOf(form)];
+  const { half, vcc } = own;
+  return replaced(form, id, { ...startingCircuit(id, defaults), chipId: chipFor(own, defaults), half, vcc });
 }
 
-const withChipIfItRuns = (form: DesignerForm, chipId: ChipId): DesignerForm =>
-  supplyOf({ ...form, chipId }) === undefined ? form : { ...form, chipId };
-
-export function withNewDesign(form: DesignerForm, { defaultChipId, defaultSeries }: Defaults): DesignerForm {
-  const { id, defaults } = topologyOf(form);
-  return replaced(withChipIfItRuns(form, defaultChipId), id, formOf(defaults, defaultSeries));
-}
-
-/** The series goes to the circuit shown, and to those that still have their first parts, which it cannot move. */
-export function withDefaults(
-  form: DesignerForm,
-  { defaultChipId, defaultSeries }: Partial<Defaults>,
-): DesignerForm {
-  const shared = defaultChipId ? withChipIfItRuns(form, defaultChipId) : form;
-  if (!defaultSeries) return shared;
-  const circuits = forEachCircuit((id) => {
-    const own = form.circuits[id];
-    return isUnused(form, id) || id === circuitIdOf(form) ? { ...own, series: defaultSeries } : own;
-  });
-  return { ...shared, circuits };
+/** A changed default replaces the old one in a circuit that is unused and still has it. */
+export function withDefaults(form: DesignerForm, id: CircuitId, old: Defaults, now: Defaults): DesignerForm {
+  if (!isUnused(form, id)) return form;
+  const own = form.circuits[id];
+  const chipId = own.chipId === old.defaultChipId ? chipFor(own, now) : own.chipId;
+  const series = own.series === old.defaultSeries ? now.defaultSeries : own.series;
+  return { ...form, circuits: { ...form.circuits, [id]: { ...own, chipId, series } } };
 }

@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import type { CircuitId, PartName } from '../../types/circuit';
+import type { PartName } from '../../types/circuit';
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Entry, Quantity, Series } from '../../types/values';
 import { forEachCircuit } from '../circuits/table';
@@ -14,9 +14,10 @@ import { capacitorOf, faradsOf, loadChoices } from './designer';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
 import { NO_SIGNAL } from './signal';
 import { snappingFor } from './stops';
+import { withoutCapacitor } from './tolerance';
 
 /** All that something rests on. It ends when any of this changes. */
-type Basis = (own: CircuitForm, form: DesignerForm) => unknown[];
+type Basis = (own: CircuitForm) => unknown[];
 
 /** By value, so that retyping 10 kΩ as 10000 changes nothing. */
 const valueIn = (entry: Entry, quantity: Quantity, series: Series = 'none'): number | string => {
@@ -32,19 +33,19 @@ const timingParts: Basis = (own) => [
   own.pot.text && own.potOn,
 ];
 
-const build: Basis = (own, form) => [
-  ...timingParts(own, form),
+const build: Basis = (own) => [
+  ...timingParts(own),
   ...OPTIONAL_INPUT_NAMES.map((name) => valueIn(own[name], OPTIONAL_INPUTS[name].quantity)),
   valueIn(own.wiper, 'percent'),
   ...Object.values(loadChoices(own)),
   dielectricOf(capacitorOf(own)),
-  valueIn(form.vcc, 'voltage'),
-  form.chipId,
-  form.half,
+  valueIn(own.vcc, 'voltage'),
+  own.chipId,
+  own.half,
 ];
 
-const design: Basis = (own, form) => [
-  ...build(own, form),
+const design: Basis = (own) => [
+  ...build(own),
   own.measuredC,
   own.lead,
   own.series,
@@ -52,10 +53,10 @@ const design: Basis = (own, form) => [
 ];
 
 /** Which parts there are and where, whatever their values. */
-const wiring: Basis = (own, form) => [
+const wiring: Basis = (own) => [
   ...[...PART_NAMES, ...OPTIONAL_INPUT_NAMES].map((field) => own[field].text === ''),
   own.pot.text && own.potOn,
-  CHIPS[form.chipId].dual && form.half,
+  CHIPS[own.chipId].dual && own.half,
   own.loadKind,
   own.loadTo,
 ];
@@ -78,8 +79,8 @@ const LIFETIMES: readonly Lifetime[] = [
   })),
 ];
 
-const holds = (basis: Basis, id: CircuitId, one: DesignerForm, other: DesignerForm): boolean =>
-  shallow(basis(one.circuits[id], one), basis(other.circuits[id], other));
+const holds = (basis: Basis, one: CircuitForm, other: CircuitForm): boolean =>
+  one === other || shallow(basis(one), basis(other));
 
 function withOwnCapacitor(old: CircuitForm, own: CircuitForm): CircuitForm {
   if (own.c === old.c && own.dielectric === old.dielectric && own.formerC === undefined) return own;
@@ -91,13 +92,12 @@ function withOwnCapacitor(old: CircuitForm, own: CircuitForm): CircuitForm {
     { c: formerC, dielectric: old.dielectric },
     { c: settled ?? formerC, dielectric: own.dielectric },
   );
-  const { cTolPct: _, tcCppm: __, ...ofOtherParts } = own.tolerances;
   return {
     ...own,
     dielectric,
     formerC: settled ? undefined : formerC || undefined,
     measuredC: samePart && farads === formerC ? own.measuredC : undefined,
-    tolerances: sameKind ? own.tolerances : ofOtherParts,
+    tolerances: sameKind ? own.tolerances : withoutCapacitor(own.tolerances),
   };
 }
 
@@ -111,7 +111,7 @@ export function reconciled(before: DesignerForm, after: DesignerForm): DesignerF
     if (own.generation !== old.generation) return own;
     return LIFETIMES.reduce(
       (left, { name, basis, ended }) =>
-        own[name] === ended || own[name] !== old[name] || holds(basis, id, before, after)
+        own[name] === ended || own[name] !== old[name] || holds(basis, old, own)
           ? left
           : { ...left, [name]: ended },
       withOwnCapacitor(old, own),
@@ -126,18 +126,12 @@ const OUTSIDE_UNDO: readonly Lifetime[] = [
   { name: 'designId', basis: design },
 ];
 
-/** A state from the undo history. What is no step of its own stays as it is now, wherever it still applies. */
-export function restored(now: DesignerForm, then: DesignerForm): DesignerForm {
-  const circuits = forEachCircuit((id) => {
-    const [present, own] = [now.circuits[id], then.circuits[id]];
-    if (own.generation !== present.generation) return own;
-    return OUTSIDE_UNDO.reduce(
-      (merged, { name, basis }) =>
-        own[name] !== present[name] && holds(basis, id, now, then)
-          ? { ...merged, [name]: present[name] }
-          : merged,
-      own,
-    );
-  });
-  return { ...then, circuits };
+/** A circuit from the undo history. What is no step of its own stays as it is now, wherever it still applies. */
+export function restored(now: CircuitForm, then: CircuitForm): CircuitForm {
+  if (then.generation !== now.generation) return then;
+  return OUTSIDE_UNDO.reduce(
+    (merged, { name, basis }) =>
+      then[name] !== now[name] && holds(basis, now, then) ? { ...merged, [name]: now[name] } : merged,
+    then,
+  );
 }

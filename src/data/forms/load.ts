@@ -1,11 +1,10 @@
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Entry } from '../../types/values';
-import { CHIPS } from '../timer/chips';
 import { ledResistor } from '../timer/loadWarning';
 import { clamp } from '../values/clamp';
 import { EMPTY, entryOf } from '../values/entry';
 import { orE24 } from '../values/series';
-import { circuitFormOf, loadChoices, topologyOf, typedSupplyOf } from './designer';
+import { chipOf, circuitFormOf, loadChoices, topologyOf, typedSupplyOf } from './designer';
 import { withOwn } from './edits';
 
 export const LOAD_KINDS: readonly CircuitForm['loadKind'][] = ['none', 'led', 'resistor'];
@@ -16,11 +15,11 @@ function startingEntry(form: DesignerForm): Entry {
   const own = circuitFormOf(form);
   if (own.loadKind === 'none') return EMPTY;
   if (own.loadKind === 'resistor') return entryOf(FIRST_OHMS, 'resistance');
-  const chip = CHIPS[form.chipId];
+  const chip = chipOf(form);
   const vcc = clamp(typedSupplyOf(form) ?? chip.vccMax, chip.vccMin, chip.vccMax);
   return entryOf(
     ledResistor(
-      { topology: topologyOf(form), chip, half: form.half, vcc, ...loadChoices(own) },
+      { topology: topologyOf(form), chip, half: own.half, vcc, ...loadChoices(own) },
       orE24(own.series),
     ),
     'resistance',

@@ -89,6 +89,9 @@ export function toleranceOverrides(form: ToleranceForm): Partial<Tolerances> | u
     : undefined;
 }
 
+/** C's tolerance and tempco belong to one kind of capacitor. */
+export const withoutCapacitor = ({ cTolPct: _, tcCppm: __, ...rest }: ToleranceForm): ToleranceForm => rest;
+
 export const withSign = (entry: Entry, sign: '±' | ''): Entry => ({
   ...entry,
   text: entry.text.replace(/^[^\d.,]*/, sign),

@@ -30,6 +30,15 @@ export const partStyle = ({ mark }: NumberStyle): NumberStyle => ({ mark, units:
 export const partText = (part: PartName, value: number, { style }: Words): string =>
   formatPart(value, quantityOf(part), partStyle(style));
 
+/** The values in which a kind of capacitor is usually sold. */
+export function usualValuesText(sold: { minFarads?: number; maxFarads?: number }, words: Words): string {
+  const { t } = words;
+  if (sold.minFarads) return t('dielectric.from', { value: partText('c', sold.minFarads, words) });
+  return sold.maxFarads
+    ? t('dielectric.upTo', { value: partText('c', sold.maxFarads, words) })
+    : t('dielectric.any');
+}
+
 export const settingText = (circuit: Circuit, part: Tunable, words: Words): string =>
   part === 'wiper'
     ? formatPart(100 * circuit.wiper, 'percent', words.style)

@@ -1,5 +1,5 @@
 import type { Circuit, Topology } from '../../types/circuit';
-import type { Obstacle, Offer } from '../../types/solve';
+import type { Displaced, Obstacle, Offer } from '../../types/solve';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
 import type { ResistorSeries } from '../../types/values';
@@ -11,7 +11,7 @@ import { inTermsOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
 import { formatChange, formatResult, formatRough, formatRounded } from '../values/format';
 import { snap, twoInSeries } from '../values/series';
-import { fieldLabel, partStyle, partText, settingText } from './names';
+import { fieldLabel, namedPartsText, partStyle, partText, settingText } from './names';
 import type { Words } from './words';
 
 /** A frequency, period or pulse, in the target's own terms. */
@@ -98,4 +98,17 @@ export function adviceText(
     part: fieldLabel(part, circuit.topology, words),
     value: settingText(circuit, part, words),
   });
+}
+
+/** The parts of a row that was used, and what else went for it. */
+export function rowUsedText(
+  { circuit, changed }: Pick<Offer, 'circuit' | 'changed'>,
+  displaced: readonly Displaced[],
+  words: Words,
+): string {
+  const { t } = words;
+  const parts = namedPartsText(circuit, changed, words);
+  const name = t(`circuit.${circuit.topology.id}.name`);
+  const gone = displaced.map((thing) => t(`displaced.${thing}`, { name })).join(', ');
+  return gone ? t('displaced.text', { parts, gone }) : parts;
 }

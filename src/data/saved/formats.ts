@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import type { Design, JunkCap, RecordSet, Settings, StoredWork } from '../../types/saved';
-import { designSchema, type Fields, junkCapSchema, type Schema, settingsFields } from './schemas';
-import { workFields } from './workSchema';
+import { filled, salvaged } from './salvage';
+import { designSchema, junkCapSchema, type Schema, settingsFields } from './schemas';
+import { workSchema } from './workSchema';
 
 /** How the JSON under one key is read and written. */
 export interface Format<Value> {
@@ -27,33 +28,24 @@ function listOf<Item>(key: string, schema: Schema<Item>): Format<RecordSet<Item>
   };
 }
 
-/** Read field by field, so that one bad setting cannot take Pro away. */
-function fieldsOf<Value>(key: string, fields: Fields<Value>, empty: Value): Format<Value> {
-  const schemas = new Map<string, Schema<unknown>>(Object.entries(fields));
-  return {
-    key,
-    empty,
-    salvage(json) {
-      if (typeof json !== 'object' || json === null || Array.isArray(json))
-        return { value: empty, whole: false };
-      const stored = Object.entries(json).filter(([, value]) => value !== null);
-      const valid = stored.flatMap(([name, value]) => {
-        const read = v.safeParse(schemas.get(name) ?? v.unknown(), value);
-        return read.success ? [[name, read.output]] : [];
-      });
-      return { value: { ...empty, ...Object.fromEntries(valid) }, whole: valid.length === stored.length };
-    },
-    toJson: (value) => value,
-  };
-}
+/** A bad field is lost alone, so that one bad setting cannot take Pro away, nor one bad part every circuit. */
+const objectIn = <Value>(key: string, schema: Schema<Value>): Format<Value> => ({
+  key,
+  empty: v.parse(schema, {}),
+  salvage: (json) => salvaged(schema, json),
+  toJson: (value) => value,
+});
 
 export const DESIGNS = listOf<Design>('designs', designSchema);
 export const JUNKBOX = listOf<JunkCap>('junkcaps', junkCapSchema);
-export const WORK = fieldsOf<StoredWork>('work', workFields, {});
-export const SETTINGS = fieldsOf<Settings>('settings', settingsFields, {
-  language: 'system',
-  defaultSeries: 'none',
-  defaultChipId: 'NE555',
-  units: 'prefixed',
-  isPro: false,
-});
+export const WORK = objectIn<StoredWork>('work', workSchema);
+export const SETTINGS = objectIn(
+  'settings',
+  filled<Settings>(settingsFields, {
+    language: 'system',
+    defaultSeries: 'none',
+    defaultChipId: 'NE555',
+    units: 'prefixed',
+    isPro: false,
+  }),
+);

@@ -1,11 +1,11 @@
 import type { Topology } from '../../types/circuit';
 import type { DesignerForm, Work } from '../../types/forms';
-import type { StoredWork } from '../../types/saved';
+import type { StoredDesigner, StoredWork } from '../../types/saved';
 import type { Target } from '../../types/target';
 import { forEachCircuit, TOPOLOGIES } from '../circuits/table';
 import { circuitIdOf, hasPot, topologyOf } from '../forms/designer';
 import { showing, withOwn } from '../forms/edits';
-import { withAsked } from '../forms/goal';
+import { withGoal } from '../forms/goal';
 import { readyValue } from '../forms/outcome';
 import { resultsOf } from '../forms/results';
 import { mainField, readMain, readSignal } from '../forms/signal';
@@ -51,21 +51,41 @@ function withSolve(
         : target &&
           scope &&
           Math.abs(cycleTime(topology, leadTimes(scope)) / cycleOf(target) - 1) < STILL_THE_GOAL;
-    return isGoal ? withAsked(owner, solve) : withOwn(owner, { solve });
+    return isGoal ? withGoal(owner, solve) : withOwn(owner, { solve });
   });
 }
 
+/** What older formats held once goes to every circuit, and whatever is missing keeps its starting value. */
+function designerFrom(stored: StoredDesigner, starting: DesignerForm): DesignerForm {
+  const { chipId, half, vcc, lead, ...rest } = stored;
+  const circuits = forEachCircuit((id) => {
+    const first = starting.circuits[id];
+    return {
+      ...first,
+      chipId: chipId ?? first.chipId,
+      half: half ?? first.half,
+      vcc: vcc ?? first.vcc,
+      lead: lead ?? first.lead,
+      ...stored.circuits?.[id],
+    };
+  });
+  return {
+    ...starting,
+    ...rest,
+    tabs: { ...starting.tabs, ...stored.tabs },
+    circuits: { ...stored.circuits, ...circuits },
+  };
+}
+
 /** Stored work of any format, over the work to start from. */
-export function workFrom({ designer, reverse, solve, reading }: StoredWork, starting: Work): Work {
-  const { lead, ...stored }: NonNullable<StoredWork['designer']> = designer ?? starting.designer;
-  let form: DesignerForm = stored;
-  if (lead) form = { ...form, circuits: forEachCircuit((id) => ({ ...stored.circuits[id], lead })) };
+export function workFrom({ designer = {}, reverse, solve, reading }: StoredWork, starting: Work): Work {
+  let form = designerFrom(designer, starting.designer);
   if (solve) form = withSolve(form, solve);
   if (reading) {
     const suits = (topology: Topology): boolean => readSignal(reading, topology).kind === 'ready';
     form = handedOut(form, suits, (owner) => withOwn(owner, { reading }));
   }
-  return { designer: form, reverse: reverse ?? starting.reverse };
+  return { designer: form, reverse: { ...starting.reverse, ...reverse } };
 }
 
 /** Fields that this release does not know stay. */

@@ -5,7 +5,6 @@ import type { StoredWork } from '../../types/saved';
 import { forEachCircuit } from '../circuits/table';
 import { createDesignerStore, type DesignerStore } from '../forms/designerStore';
 import { type Defaults, startingForm } from '../forms/edits';
-import { reconciled } from '../forms/lifetimes';
 import { STARTING_REVERSE } from '../forms/reverse';
 import { SETTINGS } from './formats';
 import { storedWith, workFrom } from './migration';
@@ -44,13 +43,14 @@ function withEdits<Value extends object>(stored: Value, started: Value, now: Val
 function merged(stored: Work, started: Work, now: Work): Work {
   const circuits = forEachCircuit((id) => {
     const [first, own] = [started.designer.circuits[id], now.designer.circuits[id]];
-    // A new default series reaches circuits that the user has not seen.
-    return shallow(first, { ...own, series: first.series }) ? stored.designer.circuits[id] : own;
+    // A new default reaches circuits that the user has not seen.
+    return shallow(first, { ...own, series: first.series, chipId: first.chipId })
+      ? stored.designer.circuits[id]
+      : own;
   });
-  const designer = { ...withEdits(stored.designer, started.designer, now.designer), circuits };
   return {
     ...withEdits(stored, started, now),
-    designer: reconciled({ ...stored.designer, circuits }, designer),
+    designer: { ...withEdits(stored.designer, started.designer, now.designer), circuits },
   };
 }
 

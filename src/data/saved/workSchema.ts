@@ -8,10 +8,9 @@ import type {
   SolveForm,
   ToleranceForm,
 } from '../../types/forms';
-import type { StoredWork } from '../../types/saved';
+import type { StoredDesigner, StoredWork } from '../../types/saved';
 import type { Entry } from '../../types/values';
 import { circuitsOn, forEachCircuit, MODES } from '../circuits/table';
-import { startingForm } from '../forms/edits';
 import { TICKS } from '../forms/lifetimes';
 import { LOAD_KINDS } from '../forms/load';
 import { OPTIONAL_INPUT_NAMES } from '../forms/optionalInputs';
@@ -21,10 +20,10 @@ import { DIELECTRICS } from '../timer/capacitors';
 import { CHIP_IDS, HALVES } from '../timer/chips';
 import { LED_COLOURS, LOAD_ENDS } from '../timer/load';
 import { PART_NAMES } from '../timer/parts';
-import { EMPTY } from '../values/entry';
 import { recordOf } from '../values/recordOf';
 import { SERIES_CHOICES } from '../values/series';
-import { answer, type Fields, maybe, objectOf, positive, resistorName, type Schema } from './schemas';
+import { filled, sparse } from './salvage';
+import { answer, type Fields, maybe, objectOf, resistorName, type Schema } from './schemas';
 
 /** Nobody is typing after a restart, so `draft` is dropped. */
 const entry: Schema<Entry> = v.object({
@@ -42,46 +41,44 @@ const solve = {
   changesC: v.boolean(),
   aim: answer,
 };
+const reading = filled<SignalForm>(signal, NO_SIGNAL);
+const chipAndSupply = { chipId: v.picklist(CHIP_IDS), half: v.picklist(HALVES), vcc: entry };
+/** Wider than any capacitor that a field or a reading can give. */
+const farads = v.pipe(v.number(), v.minValue(1e-15), v.maxValue(1e3));
 
-/** What was added after format 1.1 has a default, so that work stored without it opens. */
-const circuit = objectOf<CircuitForm>({
-  ...recordOf(PART_NAMES, () => entry),
-  ...recordOf(OPTIONAL_INPUT_NAMES, () => v.optional(entry, EMPTY)),
+const circuit = sparse<CircuitForm>({
+  ...chipAndSupply,
+  ...recordOf([...PART_NAMES, ...OPTIONAL_INPUT_NAMES], () => entry),
   ...recordOf(TICKS, () => maybe(v.boolean())),
   wiper: entry,
-  loadKind: v.optional(v.picklist(LOAD_KINDS), 'none'),
-  loadTo: v.optional(v.picklist(LOAD_ENDS), 'ground'),
-  led: v.optional(v.picklist(LED_COLOURS), 'red'),
+  loadKind: v.picklist(LOAD_KINDS),
+  loadTo: v.picklist(LOAD_ENDS),
+  led: v.picklist(LED_COLOURS),
   potOn: resistorName,
   series: v.picklist(SERIES_CHOICES),
-  tolerances: objectOf<ToleranceForm>(recordOf(TOLERANCE_FIELDS, () => v.exactOptional(entry))),
+  tolerances: sparse<ToleranceForm>(recordOf(TOLERANCE_FIELDS, () => entry)),
   dielectric: maybe(v.picklist(DIELECTRICS)),
-  measuredC: maybe(positive),
-  formerC: maybe(positive),
+  measuredC: maybe(farads),
+  formerC: maybe(farads),
   designId: maybe(v.string()),
-  lead: v.optional(answer, 'formula'),
-  solve: v.optional(objectOf<SolveForm>({ ...solve, kind: goalKind }), STARTING_SOLVE),
+  lead: answer,
+  solve: filled<SolveForm>({ ...solve, kind: goalKind }, STARTING_SOLVE),
   goal: maybe(objectOf<GoalForm>({ ...signal, end: entry, kind: goalKind })),
-  reading: v.optional(objectOf<SignalForm>(signal), NO_SIGNAL),
-  generation: v.optional(v.number(), 0),
+  reading,
+  generation: v.number(),
 });
 
-/** A circuit that the stored work does not have starts on its defaults. */
-const { circuits } = startingForm({ defaultChipId: 'NE555', defaultSeries: 'none' });
-
-export const workFields: Fields<StoredWork> = {
-  designer: objectOf<NonNullable<StoredWork['designer']>>({
+export const workSchema = sparse<StoredWork>({
+  designer: sparse<StoredDesigner>({
+    ...chipAndSupply,
+    lead: answer,
     mode: v.picklist(MODES),
-    chipId: v.picklist(CHIP_IDS),
-    half: v.picklist(HALVES),
-    vcc: entry,
-    lead: maybe(answer),
-    tabs: objectOf<DesignerForm['tabs']>(
+    tabs: sparse<DesignerForm['tabs']>(
       recordOf(MODES, (mode) => v.picklist(circuitsOn(mode).map(({ id }) => id))),
     ),
-    circuits: objectOf<DesignerForm['circuits']>(forEachCircuit((id) => v.optional(circuit, circuits[id]))),
+    circuits: sparse<NonNullable<StoredDesigner['circuits']>>(forEachCircuit(() => circuit)),
   }),
-  reverse: objectOf<ReverseForm>({
+  reverse: sparse<ReverseForm>({
     ...signal,
     window: entry,
     series: maybe(v.picklist(['E12', 'E24'])),
@@ -89,5 +86,5 @@ export const workFields: Fields<StoredWork> = {
     junkboxOnly: v.boolean(),
   }),
   solve: objectOf<NonNullable<StoredWork['solve']>>({ ...solve, goal: goalKind }),
-  reading: objectOf<SignalForm>(signal),
-};
+  reading,
+});

@@ -14,7 +14,7 @@ interface CapacitorKind {
 }
 
 /** The tolerances and a tantalum's leakage floor are assumptions. Ceramic is X7R. */
-const CAPACITOR_KINDS: Readonly<Record<Dielectric, CapacitorKind>> = {
+export const CAPACITOR_KINDS: Readonly<Record<Dielectric, CapacitorKind>> = {
   ceramic: { tolerancePct: 20, tempco: 1500, losesValueUnderBias: true, maxFarads: 100e-6 },
   c0g: { tolerancePct: 5, tempco: 30, tempcoBothWays: true, maxFarads: 100e-9 },
   film: { tolerancePct: 10, tempco: 600, maxFarads: 10e-6 },
@@ -35,8 +35,14 @@ export const kindOf = (capacitor: Capacitor): CapacitorKind => CAPACITOR_KINDS[d
 export const tolerancePctOf = (capacitor: Capacitor & Pick<Circuit, 'cTolPct'>): number =>
   capacitor.cTolPct ?? kindOf(capacitor).tolerancePct;
 
+/** Whether its kind is usually sold in its value. */
+export function isUsualValue(capacitor: Capacitor): boolean {
+  const { minFarads = 0, maxFarads = Infinity } = kindOf(capacitor);
+  return capacitor.c >= minFarads && capacitor.c <= maxFarads;
+}
+
 interface Succession {
-  /** A chosen kind lasts while the value stays in its usual range. */
+  /** A chosen kind lasts until the value crosses from inside its usual range to outside. */
   readonly dielectric?: Dielectric;
   /** A tolerance and a tempco belong to one kind, and a measurement to one part. */
   readonly sameKind: boolean;
@@ -46,8 +52,7 @@ interface Succession {
 /** What carries over when a capacitor's value or kind is changed. */
 export function successionOf(old: Capacitor, next: Capacitor): Succession {
   const { c } = next;
-  const { minFarads = 0, maxFarads = Infinity } = kindOf(next);
-  const outgrown = c !== old.c && next.dielectric === old.dielectric && (c < minFarads || c > maxFarads);
+  const outgrown = next.dielectric === old.dielectric && isUsualValue(old) && !isUsualValue(next);
   const dielectric = outgrown ? undefined : next.dielectric;
   const sameKind = dielectricOf({ c, dielectric }) === dielectricOf(old);
   return { dielectric, sameKind, samePart: sameKind && c === old.c };

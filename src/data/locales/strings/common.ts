@@ -55,6 +55,9 @@ export const en = {
     tantalum: 'Tantalum',
     other: 'Other',
     c0g: 'C0G',
+    from: 'from {{value}}',
+    upTo: 'to {{value}}',
+    any: 'any value',
     choose: 'Capacitor: {{kind}}. Change',
   },
   menu: {
@@ -126,6 +129,9 @@ export const es: Translated<typeof en> = {
     tantalum: 'Tantalio',
     other: 'Otro',
     c0g: 'C0G',
+    from: 'desde {{value}}',
+    upTo: 'hasta {{value}}',
+    any: 'sin límite',
     choose: 'Condensador: {{kind}}. Cambiar',
   },
   menu: {

@@ -1,6 +1,13 @@
 import type { Translated } from '../../../types/words';
 
 export const en = {
+  displaced: {
+    text: '{{parts}}. Removed: {{gone}}',
+    pot: 'the pot',
+    vctl: 'the control voltage',
+    measuredC: 'the measured C',
+    work: 'your earlier work in {{name}}',
+  },
   reverse: {
     window: 'Window',
     series: 'Series',
@@ -13,6 +20,7 @@ export const en = {
     withDiode: 'These need a steering diode, and load into PWM.',
     anyDuty: '45 to 70 %',
     diode: 'With a diode',
+    needsSupply: 'This tab’s chip cannot run on its supply. Correct Vcc, or choose another tab above.',
     fix: 'Fill in or fix the fields above to see results.',
     noDuty: 'No parts give a duty of 45 to 70 % here. Type a duty.',
     draws: 'Draws {{current}} on average',
@@ -21,6 +29,13 @@ export const en = {
 } as const;
 
 export const es: Translated<typeof en> = {
+  displaced: {
+    text: '{{parts}}. Se ha quitado: {{gone}}',
+    pot: 'el potenciómetro',
+    vctl: 'la tensión de control',
+    measuredC: 'el C medido',
+    work: 'tu trabajo anterior en {{name}}',
+  },
   reverse: {
     window: 'Margen',
     series: 'Serie',
@@ -33,6 +48,7 @@ export const es: Translated<typeof en> = {
     withDiode: 'Estas necesitan un diodo y se cargan en PWM.',
     anyDuty: '45 a 70 %',
     diode: 'Con diodo',
+    needsSupply: 'El chip de esta pestaña no funciona con su alimentación. Corrige Vcc o elige otra arriba.',
     fix: 'Completa o corrige los campos de arriba para ver resultados.',
     noDuty: 'Ninguna combinación da aquí un ciclo del 45 al 70 %. Escribe un ciclo.',
     draws: 'Consumo medio: {{current}}',
