@@ -26,8 +26,8 @@ function Launch(): ReactNode {
     [FONTS.regular]: Inter_400Regular,
     [FONTS.bold]: Inter_600SemiBold,
   });
-  const [loaded, setLoaded] = useState<{ writeWork: () => void }>();
-  useEffect(() => void load().then((writeWork) => setLoaded({ writeWork })), [load]);
+  const [loaded, setLoaded] = useState<{ writeAll: () => void }>();
+  useEffect(() => void load().then((writeAll) => setLoaded({ writeAll })), [load]);
 
   useEffect(() => {
     if (!loaded) return undefined;
@@ -37,12 +37,12 @@ function Launch(): ReactNode {
     const changes = AppState.addEventListener('change', (state) => {
       if (state === 'active') return purchase.refresh();
       player.pause();
-      loaded.writeWork();
+      loaded.writeAll();
     });
     return () => {
       stopWatching();
       changes?.remove();
-      loaded.writeWork();
+      loaded.writeAll();
     };
   }, [loaded, purchase, player]);
 

@@ -10,7 +10,6 @@ import type {
   ResistorName,
 } from './circuit';
 import type { Check } from './measuring';
-import type { JunkCap } from './saved';
 import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
 import type { Entry, ResistorSeries, Series } from './values';
@@ -100,9 +99,7 @@ export interface Work {
 export interface CapacitorForm {
   readonly value: Entry;
   readonly quantity: Entry;
-  /** The capacitor that is being edited. Its kind lasts while the value stays in that kind's usual range. */
-  readonly stored?: JunkCap;
-  /** Until one is chosen, it follows the value. */
-  readonly dielectric?: Dielectric;
+  /** The kind that was tapped or stored, with the value at that time. Without one, the kind follows the value. */
+  readonly chosen?: { readonly dielectric: Dielectric; readonly c?: number };
   readonly note: string;
 }

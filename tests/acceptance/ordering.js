@@ -28,9 +28,9 @@ export const ordering = (expect) => ({
     for (const value of ['22p', '22 pF']) await addCapacitor(app, value);
     expect(await app.texts('junkbox-row')).toEqual(['22 pFCeramic2 in stock']);
     await app.tap('junkbox-row');
-    await app.type('input-cap-value', '47');
+    await app.type('input-cap-value', '470');
     await app.tap('cap-save');
-    expect(await app.texts('junkbox-row')).toEqual(['47 µFElectrolytic2 in stock']);
+    expect(await app.texts('junkbox-row')).toEqual(['470 µFElectrolytic2 in stock']);
     await app.tap('junkbox-row');
     await app.type('input-cap-value', '1');
     await app.tap('cap-save');
@@ -40,6 +40,32 @@ export const ordering = (expect) => ({
     await app.type('input-cap-value', '1000');
     await app.tap('cap-save');
     expect(await app.texts('junkbox-row')).toContain('1000 µFElectrolytic1 in stock');
+  },
+
+  async 'a Junkbox kind, stored or tapped, lasts until the value leaves its range'(launch) {
+    const app = await launch({ stored: { junkcaps: [{ ...capacitor(1e-6), dielectric: 'ceramic' }] } });
+    await open(app, 'junkbox');
+    for (const [kind, value, shown] of [
+      [undefined, '1.2', '1.2 µFCeramic'],
+      ['ceramic', '470', '470 µFElectrolytic'],
+      ['film', '220', '220 µFFilm'],
+      [undefined, '330', '330 µFFilm'],
+    ]) {
+      await app.tap('junkbox-row', ...(kind ? [`dielectric-${kind}`] : []));
+      await app.type('input-cap-value', `${value}u`);
+      await app.tap('cap-save');
+      expect(await app.text('junkbox-row')).toContain(shown);
+    }
+  },
+
+  async 'a deleted Junkbox row comes back into the row added meanwhile'(launch) {
+    const app = await launch({ stored: { junkcaps: [{ ...capacitor(1e-7, 3), dielectric: 'ceramic' }] } });
+    await open(app, 'junkbox');
+    await app.tap('junkbox-row', 'cap-delete');
+    await addCapacitor(app, '100n');
+    await app.until(async () => expect(await app.text('toast-added')).toContain('100 nF'));
+    await app.tap('undo');
+    expect(await app.texts('junkbox-row')).toEqual(['100 nFCeramic4 in stock']);
   },
 
   async 'a Junkbox row edited into another’s value joins it, and undo parts them'(launch) {

@@ -160,7 +160,7 @@ export const saving = (expect) => ({
     expect(await app.text('list')).toContain('You have 6 designs, and all are kept');
   },
 
-  async 'a restore names what differs, asks once, and applies the default chip'(launch) {
+  async 'a restore names what differs, asks once, can be undone, and applies the default chip'(launch) {
     const app = await launch({ stored: { designs: designs(1), junkcaps: [capacitor(1e-7)] } });
     const file = { designs: [design(0, { r2: 22e3 })], junkcaps: [capacitor(1e-7, 9)] };
     const backup = JSON.stringify({
@@ -174,19 +174,28 @@ export const saving = (expect) => ({
       junkcaps: await app.stored('junkcaps'),
     });
     await open(app, 'settings');
-    for (const [choice, expected, said] of [
-      ['keep', await held(), 'Kept as they are here: 2'],
-      ['take', file, 'Replaced from the file: 2'],
-    ]) {
-      await app.pick('restore-backup', backup);
-      await appears(app, 'restore-conflict');
-      expect((await app.texts('restore-conflict')).join()).toMatch(
-        /Design 0.*10 kΩ.*22 kΩ.*100 nF.*1 in stock.*9 in stock/,
-      );
-      await app.tap(`restore-${choice}`);
-      await app.until(async () => expect(await app.text('toast-restored')).toContain(said));
-      expect(await held()).toEqual(expected);
-    }
+    const before = await held();
+    await app.pick('restore-backup', backup);
+    await appears(app, 'restore-conflict');
+    expect((await app.texts('restore-conflict')).join()).toMatch(
+      /Design 0.*10 kΩ.*22 kΩ.*100 nF.*1 in stock.*9 in stock/,
+    );
+    expect(await app.text('restore-settings')).toContain('Default chip: TLC555');
+    await app.tap('restore-keep');
+    await appears(app, 'toast-restored');
+    expect(await app.text('toast-restored')).toMatch(/Default chip: TLC555.*Kept as they are here: 2/);
+    expect(await held()).toEqual(before);
+
+    await app.pick('restore-backup', backup);
+    await appears(app, 'restore-conflict');
+    expect(await app.has('restore-settings')).toBe(false);
+    await app.tap('restore-take');
+    await app.until(async () =>
+      expect(await app.text('toast-replaced')).toContain('Replaced from the file: 2'),
+    );
+    expect(await held()).toEqual(file);
+    await app.tap('undo');
+    await app.until(async () => expect(await held()).toEqual(before));
     await app.tap('back');
     expect(await app.text('chip-picker')).toBe('TLC555');
   },

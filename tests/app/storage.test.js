@@ -1,6 +1,6 @@
 import { appears, fill, open } from '../acceptance/steps';
 import { memoryStorage } from '../support/memoryStorage';
-import { designs } from '../support/records';
+import { design, designs } from '../support/records';
 import { changeAppState, launch } from './phone';
 
 afterEach(() => jest.useRealTimers());
@@ -26,10 +26,47 @@ test.each([
   const writes = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
   await app.tap('save', 'save-confirm');
   await appears(app, 'toast-writeFailed');
+  await app.tap(...taps.slice(0, -1));
   writes.mockRestore();
-  await app.tap(...taps);
+  await app.tap(taps.at(-1));
   await app.until(async () => expect(storage.json('designs')).toHaveLength(5));
   expect(await app.has('upgrade-prompt')).toBe(false);
+});
+
+test.each([
+  ['a part is edited', (app) => fill(app, { r2: '47k' })],
+  ['a setting is changed', (app) => open(app, 'settings').then(() => app.tap('units-base'))],
+  ['the app is left', () => changeAppState('background')],
+])('a failed write is tried again when %s', async (_, next) => {
+  const storage = memoryStorage();
+  const app = await launch({ services: { storage } });
+  const writes = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await app.tap('save', 'save-confirm');
+  await changeAppState('background');
+  await app.tap('dismiss');
+  writes.mockRestore();
+  expect(storage.json('designs')).toBe(null);
+  await next(app);
+  await app.until(async () => expect(storage.json('designs')).toHaveLength(1));
+});
+
+test.each([
+  { vcc: 1e-9 },
+  { c: 1e300, r1: 1e300 },
+  { pwmControl: 1e9, load: 1e-300, pot: 1e-300 },
+  { measuredC: 1e300, tolerances: { cTolPct: -1e9, runs: 1e12 } },
+])('a design with %j is listed, opens, and is kept through a restart', async (absurd) => {
+  const stored = { designs: [design(0), design(1, { lead: 'real', ...absurd })] };
+  const app = await launch({ stored });
+  await open(app, 'history');
+  expect(await app.texts('history-row')).toHaveLength(2);
+  await app.tap('history-row');
+  await app.restart();
+  expect([await app.text('open-design'), await app.has('toast-damaged')]).toEqual([
+    expect.stringContaining('Design 1'),
+    false,
+  ]);
+  expect(await app.stored('designs')).toEqual(stored.designs);
 });
 
 test('a failed read does not advise freeing space, and is not backed up as empty', async () => {
@@ -88,9 +125,9 @@ test('saving as new after a failed update makes a second design', async () => {
   await app.tap('save', 'save-update');
   await appears(app, 'toast-writeFailed');
   expect(await app.has('toast-updated')).toBe(false);
-  writes.mockRestore();
   await app.tap('save');
   await app.type('input-name', 'Copy');
+  writes.mockRestore();
   await app.tap('save-confirm');
   await app.until(async () => expect(storage.json('designs')).toHaveLength(2));
 });

@@ -1,14 +1,17 @@
+import { conflictTexts } from '../../src/data/locales/restoreText';
 import { backupOf } from '../../src/data/saved/backup';
-import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
+import { DESIGNS, SETTINGS } from '../../src/data/saved/formats';
+import { STOCK } from '../../src/data/saved/junkbox';
 import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import { openBackup, restoreBackup } from '../../src/data/saved/restore';
 import released from '../fixtures/stored-1.1.json';
+import { wordsIn } from '../support/circuits';
 import { memoryStorage } from '../support/memoryStorage';
 import { capacitor, design, designs, PRO } from '../support/records';
 
 async function phone(stored) {
   const storage = memoryStorage(stored);
-  const stores = [DESIGNS, JUNKBOX, SETTINGS].map((format) =>
+  const stores = [DESIGNS, STOCK, SETTINGS].map((format) =>
     createPersistedStore(format, { storage, now: () => 42 }, () => undefined),
   );
   await Promise.all(stores.map((persisted) => persisted.load()));
@@ -118,4 +121,35 @@ test.each([
 test('a file over 5 MB is refused by its size alone', async () => {
   const { backUp, restore } = await phone();
   expect(await restore(await backUp(), { bytes: 5_000_001 })).toEqual('tooLarge');
+});
+
+test('two rows of one value and kind in an old file become one, and a second restore adds none', async () => {
+  const junkcaps = [capacitor(1e-7, 3), { ...capacitor(1e-7, 4), id: 'again' }];
+  const { backUp, restore, storage } = await phone();
+  const text = JSON.stringify({ ...JSON.parse(await backUp()), junkcaps });
+  await restore(text);
+  expect(await restore(text)).toMatchObject({ capacitors: 0, left: { kept: 0 } });
+  expect(storage.json('junkcaps')).toEqual([capacitor(1e-7, 7)]);
+});
+
+test.each([
+  [{ potOn: 'r1' }, 'Pot with R1'],
+  [{ wiper: 0.25 }, 'Wiper 25'],
+  [{ dielectric: 'electrolytic' }, 'Electrolytic'],
+  [{ vcc: 1e-9, lead: 'real' }, 'Real parts'],
+  [{ c: 1e300, measuredC: 1e-300, tolerances: { runs: 1e300 } }, 'NE555'],
+  [{ half: 'B' }, 'not shown'],
+  [{ loadTo: 'supply' }, 'not shown'],
+  [{ createdAt: 5 }, 'not shown'],
+  [{ later: 1 }, 'not shown'],
+])('a design that differs by %j reads differently, and is dated with its year', (change, said) => {
+  const here = design(0, { pot: 10e3, potOn: 'r2', wiper: 0.5 });
+  const [texts] = conflictTexts(
+    { designs: [{ here, inFile: { ...here, ...change } }], capacitors: [] },
+    1,
+    wordsIn('en'),
+  );
+  expect(texts.inFile).not.toBe(texts.here);
+  expect(texts.inFile).toContain(said);
+  expect(texts.here).toContain('2027');
 });

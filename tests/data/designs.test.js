@@ -1,9 +1,11 @@
 import { circuitFormOf, readDesigner } from '../../src/data/forms/designer';
 import { startingForm } from '../../src/data/forms/edits';
-import { contentsOf, isUnchanged, withDesign } from '../../src/data/saved/designs';
+import { resultsOf } from '../../src/data/forms/results';
+import { checkedCircuitOf, contentsOf, isUnchanged, withDesign } from '../../src/data/saved/designs';
 import { SETTINGS } from '../../src/data/saved/formats';
 import first from '../fixtures/stored-1.0.json';
 import second from '../fixtures/stored-1.1.json';
+import { design as stored } from '../support/records';
 
 const opened = (design) => withDesign(startingForm(SETTINGS.empty), design);
 
@@ -21,4 +23,21 @@ test.each([...first.designs, ...second.designs])('“$name” is saved again as 
   const [circuit, own] = [readDesigner(form).value, circuitFormOf(form)];
   expect(contentsOf(circuit, own)).toEqual(contents);
   expect(isUnchanged(design, circuit, own)).toBe(true);
+});
+
+describe.each([1e-300, 1e-15, 1e15, 1e300])('a stored value of %p', (absurd) => {
+  test.each(['vcc', 'r1', 'r2', 'c', 'pot', 'pwmControl', 'load'])(
+    'as %s opens, and is not calculated with',
+    (field) => {
+      const design = stored(0, { lead: 'real', [field]: absurd });
+      expect([checkedCircuitOf(design), resultsOf(opened(design)).analysis]).toEqual([undefined, undefined]);
+    },
+  );
+
+  test('as the measured C is not used', () => {
+    expect(checkedCircuitOf(stored(0, { measuredC: absurd }))).toMatchObject({
+      c: 10e-6,
+      measuredC: undefined,
+    });
+  });
 });

@@ -1,11 +1,12 @@
-import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
+import { DESIGNS, SETTINGS } from '../../src/data/saved/formats';
+import { STOCK } from '../../src/data/saved/junkbox';
 import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import { withoutRecord, withRecord } from '../../src/data/saved/records';
 import first from '../fixtures/stored-1.0.json';
 import second from '../fixtures/stored-1.1.json';
 import third from '../fixtures/stored-1.2.json';
 import { memoryStorage } from '../support/memoryStorage';
-import { design, designs } from '../support/records';
+import { capacitor, design, designs } from '../support/records';
 
 const settled = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -29,9 +30,9 @@ async function open(storage, format = DESIGNS) {
 }
 
 test.each([
-  ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.0', format, first]),
-  ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.1', format, second]),
-  ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.2', format, third]),
+  ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.0', format, first]),
+  ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.1', format, second]),
+  ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.2', format, third]),
 ])('%s as format %s stored it opens whole, and is written back the same', async (_, __, format, released) => {
   const storage = memoryStorage(released);
   const persisted = await open(storage, format);
@@ -147,4 +148,26 @@ test('a save past 1.8 MB is refused by its bytes, and a delete still works', asy
     stored,
   ]);
   expect(persisted.update(withoutRecord(design(1)))).toBe(true);
+});
+
+test('catching up stores a failed write, and does not tell of the failure again', async () => {
+  const storage = memoryStorage();
+  const persisted = await open(storage);
+  const writes = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('full'));
+  await persisted.save(design(0));
+  persisted.catchUp();
+  expect([await persisted.stored(), persisted.troubles]).toEqual([false, ['writeFailed']]);
+  writes.mockRestore();
+  persisted.catchUp();
+  expect([await persisted.stored(), storage.json('designs')]).toEqual([true, designs(1)]);
+});
+
+test('Junkbox rows of one value and kind are joined when read and when changed, with nothing lost', async () => {
+  const row = (id, quantity, note) => ({ ...capacitor(1e-7, quantity), id, note });
+  const ceramic = { ...capacitor(1e-7), dielectric: 'ceramic' };
+  const storage = memoryStorage({ junkcaps: [row('a', 2, 'Bag'), ceramic, row('b', 3, 'Box')] });
+  const persisted = await open(storage, STOCK);
+  expect(persisted.value()).toEqual([row('a', 5, 'Bag; Box'), ceramic]);
+  await persisted.save(row('c', 100_000, 'Bag'));
+  expect(storage.json('junkcaps')).toEqual([row('a', 100_005, 'Bag; Box'), ceramic]);
 });

@@ -30,9 +30,11 @@ export function BackupKeys(): ReactNode {
     try {
       const restored = await restoreBackup(opened, conflicts, app, storage);
       const name = restored.left.limit > 0 ? 'restoredInPart' : 'restored';
-      designs.whenStored(() =>
-        junkbox.whenStored(() => notices.show(name, { text: restoredText(restored, words) })),
-      );
+      const tell = (): void => {
+        notices.show(name, { text: restoredText(restored, words) });
+        if (restored.replaced > 0) notices.offerUndo('replaced', String(restored.replaced), restored.undo);
+      };
+      designs.whenStored(() => junkbox.whenStored(tell));
     } catch {
       notices.show('notRestored');
     }

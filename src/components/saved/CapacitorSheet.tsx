@@ -5,11 +5,12 @@ import {
   capacitorForm,
   dielectricFor,
   MAX_NOTE_LENGTH,
-  mergedInto,
   noteTooLong,
   readCapacitor,
+  withKindChosen,
 } from '../../data/forms/capacitor';
 import { partText } from '../../data/locales/names';
+import { stockKey, withStock } from '../../data/saved/junkbox';
 import { newRecord, withRecord } from '../../data/saved/records';
 import type { CapacitorForm } from '../../types/forms';
 import type { JunkCap } from '../../types/saved';
@@ -34,7 +35,7 @@ export function CapacitorSheet({
   const words = useWords();
   const { t } = words;
   const app = useAppState();
-  const { junkbox, services } = app;
+  const { junkbox, notices, services } = app;
   const first = useRef<TextInput>(null);
   const [form, setForm] = useState(() => capacitorForm(cap));
   const [tried, setTried] = useState(false);
@@ -47,12 +48,15 @@ export function CapacitorSheet({
       Keyboard.dismiss();
       return setTried(true);
     }
-    const name = partText('c', outcome.value.value, words);
-    const others = junkbox.store.getState().records.filter(({ id }) => id !== cap?.id);
-    const merged = mergedInto(others, outcome.value);
-    if (merged) updateRecord(app, junkbox, cap ? [merged[0], cap] : [merged[0]], merged[1], name);
-    else if (cap) updateRecord(app, junkbox, [cap], { ...cap, ...outcome.value }, name);
-    else junkbox.update(withRecord<JunkCap>({ ...newRecord(services), ...outcome.value }));
+    const stock = outcome.value;
+    const name = partText('c', stock.value, words);
+    const row = junkbox.store
+      .getState()
+      .records.find((each) => each.id !== cap?.id && stockKey(each) === stockKey(stock));
+    if (row) updateRecord(app, junkbox, cap ? [row, cap] : [row], withStock(row, stock), name);
+    else if (cap) updateRecord(app, junkbox, [cap], { ...cap, ...stock }, name);
+    else if (junkbox.update(withRecord<JunkCap>({ ...newRecord(services), ...stock })))
+      junkbox.whenStored(() => notices.confirm('added', name));
     onClose();
   }
 
@@ -80,7 +84,7 @@ export function CapacitorSheet({
       <DielectricChoice
         id="dielectric"
         value={dielectricFor(form)}
-        onChange={(dielectric) => change({ dielectric })}
+        onChange={(dielectric) => setForm((old) => withKindChosen(old, dielectric))}
       />
       <Field
         id="cap-note"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { conflictTexts } from '../../data/locales/restoreText';
+import { conflictTexts, settingsText } from '../../data/locales/restoreText';
 import type { Restore } from '../../data/saved/restore';
 import { Button } from '../controls/Button';
 import { Sheet } from '../controls/Sheet';
@@ -20,6 +20,7 @@ export function ConflictSheet({ restore, onChoose, onClose }: ConflictSheetProps
   const { t } = words;
   const named = conflictTexts(restore, MOST_NAMED, words);
   const others = restore.designs.length + restore.capacitors.length - named.length;
+  const settings = settingsText(restore.settings, words);
   return (
     <Sheet title={t('restore.differs')} onClose={onClose}>
       <View className="gap-3 px-4 py-3">
@@ -31,6 +32,7 @@ export function ConflictSheet({ restore, onChoose, onClose }: ConflictSheetProps
           </View>
         ))}
         {others > 0 && <Txt>{t('restore.others', { total: others })}</Txt>}
+        {settings !== undefined && <Txt testID="restore-settings">{t('restore.willSet', { settings })}</Txt>}
         {(['take', 'keep'] as const).map((choice) => (
           <Button
             key={choice}

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { mainFigureText, setupText } from '../../data/locales/names';
-import { circuitOf, leadIn, withDesign } from '../../data/saved/designs';
+import type { Words } from '../../data/locales/words';
+import { checkedCircuitOf, circuitOf, leadIn, withDesign } from '../../data/saved/designs';
 import { analyse } from '../../data/timer/analyse';
 import { formulaTimes } from '../../data/timer/formula';
 import { timesOf, timingOf, usualTerms } from '../../data/timer/times';
@@ -30,16 +31,19 @@ const deletePanel = (): ReactNode => (
   </View>
 );
 
-export const DesignRow = memo(function DesignRow({ design, dates, onRename }: DesignRowProps): ReactNode {
-  const words = useWords();
-  const { t, style } = words;
-  const routes = useRoutes();
-  const app = useAppState();
-  const circuit = circuitOf(design);
-  const { topology } = circuit;
+function leadingFigure(design: Design, { t, style }: Words): string {
+  const circuit = checkedCircuitOf(design);
+  if (!circuit) return t('history.outOfRange');
   const real = leadIn(design) === 'real' ? timingOf(analyse(circuit), 'real') : undefined;
   const times = real ? timesOf(real) : formulaTimes(circuit);
-  const main = `${t(real ? 'answer.real' : 'answer.formula')} ${mainFigureText(usualTerms(topology, times), times, style)}`;
+  return `${t(real ? 'answer.real' : 'answer.formula')} ${mainFigureText(usualTerms(circuit.topology, times), times, style)}`;
+}
+
+export const DesignRow = memo(function DesignRow({ design, dates, onRename }: DesignRowProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const routes = useRoutes();
+  const app = useAppState();
 
   const load = (): void => {
     replaceCircuit(app, 'loaded', design.name, (form) => withDesign(form, design));
@@ -76,8 +80,8 @@ export const DesignRow = memo(function DesignRow({ design, dates, onRename }: De
           >
             <View className="flex-1">
               <Txt bold>{design.name}</Txt>
-              <Hint>{setupText(circuit, words)}</Hint>
-              <Hint>{`${main} · ${dates.format(design.updatedAt)}`}</Hint>
+              <Hint>{setupText(circuitOf(design), words)}</Hint>
+              <Hint>{`${leadingFigure(design, words)} · ${dates.format(design.updatedAt)}`}</Hint>
             </View>
           </Row>
           <IconButton

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { languageName } from '../../data/locales/languageName';
 import { seriesName } from '../../data/locales/names';
 import { LANGUAGE_CHOICES, UNIT_STYLES } from '../../data/saved/schemas';
 import { CHIP_IDS } from '../../data/timer/chips';
@@ -16,9 +17,6 @@ import { Page } from '../frame/Page';
 import { BackupKeys } from '../saved/BackupKeys';
 import { useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
-
-/** Each language under its own name, so that it can be found from any other. */
-const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;
 
 export function Settings(): ReactNode {
   const words = useWords();
@@ -41,7 +39,7 @@ export function Settings(): ReactNode {
           id="language"
           label={t('settings.language')}
           options={LANGUAGE_CHOICES}
-          name={(choice) => (choice === 'system' ? t('settings.system') : LANGUAGE_NAMES[choice])}
+          name={(choice) => languageName(choice, words)}
         />
         <Choice
           {...bind('units')}

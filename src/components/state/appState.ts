@@ -2,8 +2,9 @@ import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { UserData } from '../../data/saved/backup';
 import { applyChangedDefaults } from '../../data/saved/defaults';
-import { DESIGNS, type Format, JUNKBOX, SETTINGS, WORK } from '../../data/saved/formats';
-import { createPersistedStore, type PersistedStore } from '../../data/saved/persistedStore';
+import { DESIGNS, SETTINGS, WORK } from '../../data/saved/formats';
+import { STOCK } from '../../data/saved/junkbox';
+import { createPersistedStore, type PersistedStore, type TidyFormat } from '../../data/saved/persistedStore';
 import { createPurchase, type Purchase } from '../../data/saved/purchase';
 import { createForms, type Forms, keepWork } from '../../data/saved/work';
 import type { StorageTrouble } from '../../types/saved';
@@ -25,13 +26,13 @@ export interface AppState extends UserData {
   readonly player: Player;
   /** The last tolerance run, with the inputs that it answers for. */
   readonly lastRun: StoreApi<{ readonly inputs?: string; readonly run?: ToleranceRun }>;
-  /** Reads what is stored. Gives the way to write the work in progress at once. */
+  /** Reads what is stored. Gives the way to write at once all that is not yet stored. */
   readonly load: () => Promise<() => void>;
 }
 
 export function createAppState(services: Services): AppState {
   const notices = createNotices();
-  const stores: Pick<PersistedStore<unknown>, 'load' | 'retry'>[] = [];
+  const stores: Pick<PersistedStore<unknown>, 'load' | 'retry' | 'catchUp'>[] = [];
   const retry = (): void => stores.forEach((persisted) => persisted.retry());
   const report = (trouble: StorageTrouble): void =>
     notices.show(
@@ -39,9 +40,11 @@ export function createAppState(services: Services): AppState {
       undefined,
       trouble === 'unreadable' || trouble === 'writeFailed' ? retry : undefined,
     );
-  function persist<Value>(format: Format<Value>, onTrouble = report): PersistedStore<Value> {
+  function persist<Value>(format: TidyFormat<Value>, onTrouble = report): PersistedStore<Value> {
     const persisted = createPersistedStore(format, services, onTrouble, notices.withdraw);
     stores.push(persisted);
+    // An edit of any kind is the moment to try the other stores' failed writes again.
+    persisted.store.subscribe(() => stores.forEach((other) => other !== persisted && other.catchUp()));
     return persisted;
   }
 
@@ -49,7 +52,7 @@ export function createAppState(services: Services): AppState {
   const told = new Set<StorageTrouble>();
   const work = persist(WORK, (trouble) => told.size < told.add(trouble).size && report(trouble));
   const settings = persist(SETTINGS);
-  const data = { settings, designs: persist(DESIGNS), junkbox: persist(JUNKBOX) };
+  const data = { settings, designs: persist(DESIGNS), junkbox: persist(STOCK) };
   const forms = createForms();
   const view = createDesignerView(forms.designer);
 
@@ -74,7 +77,10 @@ export function createAppState(services: Services): AppState {
       const writeWork = keepWork(forms, work, settings.store.getState());
       view.fit();
       work.isRead.subscribe(view.renew);
-      return writeWork;
+      return () => {
+        writeWork();
+        stores.forEach((persisted) => persisted.catchUp());
+      };
     },
   };
 }

@@ -3,6 +3,9 @@ import { type Identified, withoutRecord, withRecord, withReplaced } from '../../
 import type { RecordSet } from '../../types/saved';
 import type { AppState } from './appState';
 
+const holds = ({ records }: RecordSet<Identified>, item: Identified): boolean =>
+  records.some(({ id }) => id === item.id);
+
 export function deleteRecord<Item extends Identified>(
   { notices }: AppState,
   list: PersistedStore<RecordSet<Item>>,
@@ -10,8 +13,7 @@ export function deleteRecord<Item extends Identified>(
   name: string,
 ): void {
   // A backup may have brought the record back meanwhile.
-  const bringBack = (): void =>
-    void list.update((now) => (now.records.some(({ id }) => id === item.id) ? now : withRecord(item)(now)));
+  const bringBack = (): void => void list.update((now) => (holds(now, item) ? now : withRecord(item)(now)));
   list.update(withoutRecord(item));
   list.whenStored(() => notices.offerUndo('deleted', name, bringBack));
 }
@@ -24,7 +26,9 @@ export function updateRecord<Item extends Identified>(
   changed: Item,
   name: string,
 ): void {
-  const undo = (): void => void list.update(withReplaced([changed], old));
+  // A Junkbox row may have joined another meanwhile, and must not be counted twice.
+  const undo = (): void =>
+    void list.update((now) => (holds(now, changed) ? withReplaced([changed], old)(now) : now));
   if (list.update(withReplaced(old, [changed])))
     list.whenStored(() => notices.offerUndo('updated', name, undo));
 }

@@ -17,20 +17,26 @@ export const CAPACITOR_RULES: Readonly<Record<'value' | 'quantity', FieldRule>> 
 export const capacitorForm = (cap?: JunkCap): CapacitorForm => ({
   value: entryOf(cap?.value, 'capacitance'),
   quantity: entryOf(cap?.quantity ?? 1, 'count'),
-  stored: cap,
+  chosen: cap && { dielectric: cap.dielectric, c: cap.value },
   note: cap?.note ?? '',
 });
 
-/** The kind that was chosen or stored, or else the usual one for the value typed. */
-export function dielectricFor({ value, dielectric, stored }: CapacitorForm): Dielectric {
-  const c = valueOf(readField(value, CAPACITOR_RULES.value)) ?? stored?.value ?? 0;
-  // Ceramic is what a small capacitor gets unasked, so it may never have been chosen.
-  const guessed = stored?.dielectric === 'ceramic' && dielectricOf({ c: stored.value }) === 'ceramic';
-  const kept =
-    !stored || guessed
-      ? undefined
-      : successionOf({ ...stored, c: stored.value }, { ...stored, c }).dielectric;
-  return dielectricOf({ c, dielectric: dielectric ?? kept });
+const faradsIn = ({ value }: CapacitorForm): number | undefined =>
+  valueOf(readField(value, CAPACITOR_RULES.value));
+
+export const withKindChosen = (form: CapacitorForm, dielectric: Dielectric): CapacitorForm => ({
+  ...form,
+  chosen: { dielectric, c: faradsIn(form) },
+});
+
+/** The kind that was chosen or stored, until the value leaves its range; or else the usual one for the value. */
+export function dielectricFor(form: CapacitorForm): Dielectric {
+  const { dielectric, c: chosenAt } = form.chosen ?? {};
+  const c = faradsIn(form) ?? chosenAt ?? 0;
+  return dielectricOf({
+    c,
+    dielectric: successionOf({ c: chosenAt ?? c, dielectric }, { c, dielectric }).dielectric,
+  });
 }
 
 export const noteTooLong = (note: string): boolean => [...note.trim()].length > MAX_NOTE_LENGTH;
@@ -42,24 +48,4 @@ export function readCapacitor(form: CapacitorForm): Outcome<Omit<JunkCap, 'id' |
     dielectric: dielectricFor(form),
     note: form.note.trim() || undefined,
   }));
-}
-
-/** Capacitors of one value and kind belong in one row. */
-export const stockKey = ({ value, dielectric }: Pick<JunkCap, 'value' | 'dielectric'>): string =>
-  `${value} ${dielectric}`;
-
-/** The row that some new capacitors belong in, as it is and with them added; nothing if they need their own. */
-export function mergedInto(
-  junkbox: readonly JunkCap[],
-  added: Omit<JunkCap, 'id' | 'createdAt'>,
-): [JunkCap, JunkCap] | undefined {
-  const row = junkbox.find((cap) => stockKey(cap) === stockKey(added));
-  if (!row) return undefined;
-  const [quantity, note] = [
-    row.quantity + added.quantity,
-    [...new Set([row, added].flatMap((cap) => cap.note?.split('; ')))].filter(Boolean).join('; '),
-  ];
-  return quantity > CAPACITOR_RULES.quantity.max || noteTooLong(note)
-    ? undefined
-    : [row, { ...row, quantity, note: note || undefined }];
 }

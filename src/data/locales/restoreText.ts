@@ -1,22 +1,39 @@
-import type { Design, JunkCap } from '../../types/saved';
+import type { Design, JunkCap, Settings } from '../../types/saved';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
 import { TOLERANCE_FIELDS, toleranceEntries, toleranceFormOf } from '../forms/tolerance';
 import { circuitOf, leadIn } from '../saved/designs';
 import type { Conflict, Restore, Restored } from '../saved/restore';
 import { dielectricOf } from '../timer/capacitors';
-import { fittedParts } from '../timer/parts';
+import { fittedParts, refOf } from '../timer/parts';
 import { textUnder } from '../values/entry';
 import { formatPart } from '../values/format';
-import { loadText, namedPartsText, partText, setupText } from './names';
+import { languageName } from './languageName';
+import { loadText, namedPartsText, partText, seriesName, setupText } from './names';
 import type { Words } from './words';
 
+/** "Units: Base units · Default chip: TLC555"; nothing if there are none. */
+export function settingsText(settings: Partial<Settings>, words: Words): string | undefined {
+  const { t } = words;
+  const { language, units, defaultSeries, defaultChipId } = settings;
+  const named = [
+    language && `${t('settings.language')}: ${languageName(language, words)}`,
+    units && `${t('settings.units')}: ${t(`settings.${units}`)}`,
+    defaultSeries && `${t('settings.defaultSeries')}: ${seriesName(defaultSeries, words)}`,
+    defaultChipId && `${t('settings.defaultChip')}: ${defaultChipId}`,
+  ];
+  return named.filter(Boolean).join(' · ') || undefined;
+}
+
 /** What a restore brought in, and what it left out and why. */
-export function restoredText({ designs, capacitors, replaced, left }: Restored, { t }: Words): string {
+export function restoredText(restored: Restored, words: Words): string {
+  const { t } = words;
+  const { designs, capacitors, left } = restored;
+  const settings = settingsText(restored.settings, words);
   const reasons = (Object.keys(left) as (keyof typeof left)[]).filter((reason) => left[reason] > 0);
   return [
     ...(left.limit + left.full + left.foreign === 0 ? [t('restore.whole')] : []),
     t('restore.added', { designs, capacitors }),
-    ...(replaced > 0 ? [t('restore.replaced', { total: replaced })] : []),
+    ...(settings ? [t('restore.set', { settings })] : []),
     ...reasons.map((reason) => t(`restore.left.${reason}`, { total: left[reason] })),
   ].join(' ');
 }
@@ -29,6 +46,7 @@ interface ConflictText extends Conflict<string> {
 export function conflictTexts({ designs, capacitors }: Restore, most: number, words: Words): ConflictText[] {
   const { t, region, style } = words;
   const dates = new Intl.DateTimeFormat(region.tag, {
+    year: 'numeric',
     day: 'numeric',
     month: 'short',
     hour: 'numeric',
@@ -36,9 +54,11 @@ export function conflictTexts({ designs, capacitors }: Restore, most: number, wo
   });
   const detailsOf = (design: Design): (string | false | undefined)[] => {
     const circuit = circuitOf(design);
+    const kind = t(`dielectric.${dielectricOf(circuit)}`);
     const entries = toleranceEntries(toleranceFormOf(design.tolerances), circuit);
     return [
       design.name,
+      circuit.pot > 0 && t('restore.potOn', { part: refOf(circuit.potOn, circuit.topology) }),
       circuit.pot > 0 && `${t('field.wiper')} ${formatPart(100 * circuit.wiper, 'percent', style)}`,
       ...OPTIONAL_INPUT_NAMES.map(
         (name) =>
@@ -46,7 +66,7 @@ export function conflictTexts({ designs, capacitors }: Restore, most: number, wo
           `${t(`field.${name}`)} ${formatPart(circuit[name], OPTIONAL_INPUTS[name].quantity, style)}`,
       ),
       circuit.load !== undefined && loadText(circuit, words),
-      t(`dielectric.${dielectricOf(circuit)}`),
+      design.dielectric ? kind : t('restore.assumed', { kind }),
       design.measuredC !== undefined &&
         t('designer.measuredC', { value: partText('c', design.measuredC, words) }),
       ...TOLERANCE_FIELDS.map(
@@ -65,7 +85,6 @@ export function conflictTexts({ designs, capacitors }: Restore, most: number, wo
       ...detailsOf(design).filter((detail) => detail && !shared.includes(detail)),
       setupText(circuit, words),
       namedPartsText(circuit, fittedParts(circuit), words),
-      dates.format(design.updatedAt),
     ].join(' · ');
   };
   const capacitorText = ({ value, dielectric, quantity, note }: JunkCap, named: number): string =>
@@ -77,16 +96,23 @@ export function conflictTexts({ designs, capacitors }: Restore, most: number, wo
     ]
       .filter(Boolean)
       .join(' · ');
+  // A later release's fields, and those that the circuit does not use, have no words here.
+  const apart = (here: string, inFile: string): Conflict<string> => ({
+    here,
+    inFile: inFile === here ? `${inFile} · ${t('restore.unseen')}` : inFile,
+  });
   return [
-    ...designs.slice(0, most).map(({ here, inFile }) => ({
-      name: here.name,
-      here: designText(here, inFile),
-      inFile: designText(inFile, here),
-    })),
+    ...designs.slice(0, most).map(({ here, inFile }) => {
+      const texts = apart(designText(here, inFile), designText(inFile, here));
+      return {
+        name: here.name,
+        here: `${texts.here} · ${dates.format(here.updatedAt)}`,
+        inFile: `${texts.inFile} · ${dates.format(inFile.updatedAt)}`,
+      };
+    }),
     ...capacitors.slice(0, most).map(({ here, inFile }) => ({
       name: partText('c', here.value, words),
-      here: capacitorText(here, here.value),
-      inFile: capacitorText(inFile, here.value),
+      ...apart(capacitorText(here, here.value), capacitorText(inFile, here.value)),
     })),
   ];
 }

@@ -3,11 +3,14 @@ import type { Circuit } from '../../types/circuit';
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Design } from '../../types/saved';
 import type { Answer } from '../../types/timer';
-import { withCircuit } from '../forms/edits';
+import { readDesigner } from '../forms/designer';
+import { startingForm, withCircuit } from '../forms/edits';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
+import { readyValue } from '../forms/outcome';
 import { toleranceFormOf, toleranceOverrides } from '../forms/tolerance';
 import { CHIPS } from '../timer/chips';
 import { recordOf } from '../values/recordOf';
+import { SETTINGS } from './formats';
 import { IMPLIED_CIRCUITS, topologyIn } from './schemas';
 
 export const FREE_DESIGNS = 5;
@@ -56,7 +59,12 @@ export const contentsOf = (
   lead: own.lead === 'real' ? own.lead : undefined,
 });
 
+/** A measured C has no field in which to mend it, so one this many times from the marked value is not used. */
+const MEASURED_WITHIN = 1000;
+
+/** The values as stored, which may be out of range. To calculate with, use `checkedCircuitOf`. */
 export function circuitOf(design: Design): Circuit {
+  const { c, measuredC = 0 } = design;
   const topology = topologyIn(design);
   return {
     topology,
@@ -66,14 +74,14 @@ export function circuitOf(design: Design): Circuit {
     ...recordOf(OPTIONAL_INPUT_NAMES, (name) => design[OPTIONAL_INPUTS[name].storedAs] as number | undefined),
     r1: design.r1,
     r2: topology.resistors.includes('r2') ? (design.r2 ?? 0) : 0,
-    c: design.c,
+    c,
     pot: design.pot ?? 0,
     wiper: design.wiper ?? topology.defaults.wiper,
     potOn: design.potOn ?? topology.defaults.potOn,
     loadTo: design.loadTo,
     led: design.led,
     dielectric: design.dielectric,
-    measuredC: design.measuredC,
+    measuredC: measuredC > c / MEASURED_WITHIN && measuredC < c * MEASURED_WITHIN ? measuredC : undefined,
     cTolPct: design.tolerances?.cTolPct,
   };
 }
@@ -87,6 +95,12 @@ export const withDesign = (form: DesignerForm, design: Design): DesignerForm =>
     designId: design.id,
     lead: leadIn(design),
   });
+
+const BLANK_FORM = startingForm(SETTINGS.empty);
+
+/** The circuit that the Designer would show for a design; nothing if one of its fields would refuse a value. */
+export const checkedCircuitOf = (design: Design): Circuit | undefined =>
+  readyValue(readDesigner(withDesign(BLANK_FORM, design)));
 
 /** A link to a design that is gone is no link. */
 export const linkedDesign = (designs: readonly Design[], id?: string): Design | undefined =>

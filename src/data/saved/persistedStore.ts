@@ -23,13 +23,20 @@ export interface PersistedStore<Value> {
   readonly isRead: StoreApi<boolean>;
   /** Tries a failed read or write again. */
   readonly retry: () => void;
+  /** Tries again to store what is still only in memory. A failure was told before, and is not told again. */
+  readonly catchUp: () => void;
+}
+
+export interface TidyFormat<Value> extends Format<Value> {
+  /** Applied to what is read and after every change, so that its rule always holds. */
+  readonly tidy?: Change<Value>;
 }
 
 const byteLength = (text: string): number => new TextEncoder().encode(text).length;
 
 /** Never writes over what it could not read, and keeps writes in order. */
 export function createPersistedStore<Value>(
-  { key, empty, salvage, toJson }: Format<Value>,
+  { key, empty, salvage, toJson, tidy = (value) => value }: TidyFormat<Value>,
   { storage, now }: Pick<Services, 'storage' | 'now'>,
   report: (trouble: StorageTrouble) => void,
   recovered?: (trouble: StorageTrouble) => void,
@@ -60,7 +67,7 @@ export function createPersistedStore<Value>(
     const isNews = !whole && !Object.values(await textSetAside(storage)).includes(text!);
     const changes = unmerged ?? [];
     store.setState(
-      changes.reduce((merged, change) => change(merged), value),
+      changes.reduce((merged, change) => tidy(change(merged)), tidy(value)),
       true,
     );
     unwritten = changes.length > 0 ? textOf(store.getState()) : undefined;
@@ -88,21 +95,22 @@ export function createPersistedStore<Value>(
 
   let failure: StorageTrouble | undefined;
 
-  async function attempt(job: () => Promise<void>): Promise<void> {
+  async function attempt(job: () => Promise<void>, quietly: boolean): Promise<void> {
     try {
       await job();
       if (failure) recovered?.(failure);
       failure = undefined;
     } catch {
       failure = unmerged ? 'unreadable' : 'writeFailed';
-      report(failure);
+      if (!quietly) report(failure);
     }
   }
 
-  const enqueue = (job: () => Promise<void>): Promise<void> => (queue = queue.then(() => attempt(job)));
+  const enqueue = (job: () => Promise<void>, quietly = false): Promise<void> =>
+    (queue = queue.then(() => attempt(job, quietly)));
 
   function update(change: Change<Value>): boolean {
-    const next = change(store.getState());
+    const next = tidy(change(store.getState()));
     const text = textOf(next);
     const size = byteLength(text);
     if (size > MAX_BYTES && size > byteLength(textOf(store.getState()))) {
@@ -124,5 +132,6 @@ export function createPersistedStore<Value>(
     stored: () => queue.then(isStored),
     whenStored: (then) => (isStored() ? then() : void waiting.push(then)),
     retry: () => void enqueue(write),
+    catchUp: () => void (unwritten !== undefined && enqueue(write, true)),
   };
 }

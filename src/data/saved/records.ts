@@ -1,8 +1,7 @@
 import type { Capacitor } from '../../types/reverse';
 import type { JunkCap, RecordSet } from '../../types/saved';
 import type { Services } from '../../types/services';
-import { stockKey } from '../forms/capacitor';
-import { MIN_FARADS } from '../timer/parts';
+import { MAX_FARADS, MIN_FARADS } from '../timer/parts';
 
 export interface Identified {
   readonly id: string;
@@ -41,10 +40,8 @@ export const withReplaced =
     return [...gone.map(withoutRecord), ...fresh.map(withRecord)].reduce((left, change) => change(left), set);
   };
 
-/** Each value and kind once, of those large enough to time with. */
-export function capacitorsInStock(junkbox: readonly JunkCap[]): Capacitor[] {
-  const held = junkbox.filter(({ quantity, value }) => quantity > 0 && value >= MIN_FARADS);
-  return [
-    ...new Map(held.map((cap) => [stockKey(cap), { c: cap.value, dielectric: cap.dielectric }])).values(),
-  ];
-}
+/** Those in stock whose value can be a timing capacitor's. */
+export const capacitorsInStock = (junkbox: readonly JunkCap[]): Capacitor[] =>
+  junkbox
+    .filter(({ quantity, value }) => quantity > 0 && value >= MIN_FARADS && value <= MAX_FARADS)
+    .map(({ value, dielectric }) => ({ c: value, dielectric }));

@@ -1,15 +1,15 @@
-import { group, sort } from 'd3-array';
+import { sort } from 'd3-array';
 import * as v from 'valibot';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Design, JunkCap, RecordSet } from '../../types/saved';
+import type { Design, JunkCap, RecordSet, Settings } from '../../types/saved';
 import type { KeyValueStorage, PickedFile } from '../../types/services';
-import { stockKey } from '../forms/capacitor';
 import { recordOf } from '../values/recordOf';
 import { backupSchema, preferences, type UserData } from './backup';
 import { roomFor } from './designs';
 import { DESIGNS, type Format, JUNKBOX, SETTINGS } from './formats';
+import { stockKey, withRowsJoined } from './junkbox';
 import type { PersistedStore } from './persistedStore';
-import type { Identified } from './records';
+import { type Identified, withReplaced } from './records';
 import { parseJson, textSetAside } from './setAside';
 
 export const MAX_BACKUP_MEGABYTES = 5;
@@ -26,12 +26,19 @@ export interface Restore {
   readonly backup: Backup;
   readonly designs: readonly Conflict<Design>[];
   readonly capacitors: readonly Conflict<JunkCap>[];
+  /** The settings that restoring changes. */
+  readonly settings: Partial<Settings>;
+  /** Whether the file has settings that give way to those chosen here. */
+  readonly settingsLeft: boolean;
 }
 
 export interface Restored {
   readonly designs: number;
   readonly capacitors: number;
   readonly replaced: number;
+  /** Puts back the records that were replaced. */
+  readonly undo: () => void;
+  readonly settings: Partial<Settings>;
   /** How much of the file was left out, by the reason. */
   readonly left: Readonly<Record<'kept' | 'limit' | 'full' | 'foreign' | 'settings', number>>;
 }
@@ -53,22 +60,18 @@ function conflictsOf<Item extends Identified>(
 }
 
 /** What makes a capacitor in a file the same as a row here, the surest first. */
-const LIKENESSES: readonly ((cap: JunkCap) => string)[] = [
-  (cap) => `${cap.id} ${stockKey(cap)}`,
-  stockKey,
-  ({ id }) => id,
-];
+const LIKENESSES: readonly ((cap: JunkCap) => string)[] = [stockKey, ({ id }) => id];
 
 /** The file's capacitors, each under the identity of its row here. Two devices may each have added the same one. */
 function capacitorsIn(backup: Backup, { junkbox }: UserData): RecordSet<JunkCap> {
-  const file = JUNKBOX.salvage(backup.junkcaps).value;
+  const file = withRowsJoined(JUNKBOX.salvage(backup.junkcaps).value);
   const unmatched = new Set(junkbox.store.getState().records);
   const ids = new Set([...unmatched].map(({ id }) => id));
   const rows = new Map<JunkCap, JunkCap>();
   for (const likeness of LIKENESSES) {
-    const alike = group(unmatched, likeness);
+    const alike = new Map([...unmatched].map((row) => [likeness(row), row]));
     for (const cap of file.records.filter((each) => !rows.has(each))) {
-      const row = alike.get(likeness(cap))?.shift();
+      const row = alike.get(likeness(cap));
       if (row && unmatched.delete(row)) rows.set(cap, row);
     }
   }
@@ -78,6 +81,17 @@ function capacitorsIn(backup: Backup, { junkbox }: UserData): RecordSet<JunkCap>
     return ids.has(cap.id) ? { ...cap, id: `${cap.id} ${stockKey(cap)}` } : cap;
   });
   return { ...file, records };
+}
+
+/** Settings are taken only where none has been changed here. */
+function settingsIn(backup: Backup, { settings }: UserData): Pick<Restore, 'settings' | 'settingsLeft'> {
+  const here = preferences(settings.store.getState());
+  const inFile = preferences(SETTINGS.salvage(backup.settings).value);
+  const untouched = preferences(SETTINGS.empty);
+  if (!shallow(here, untouched))
+    return { settings: {}, settingsLeft: !shallow(inFile, here) && !shallow(inFile, untouched) };
+  const changed = Object.entries(inFile).filter(([name, value]) => value !== here[name as keyof Settings]);
+  return { settings: Object.fromEntries(changed), settingsLeft: false };
 }
 
 /** Reads a backup, and finds the records in which it differs from the device. It changes nothing. */
@@ -93,6 +107,7 @@ export async function openBackup(
     backup,
     designs: conflictsOf(DESIGNS, data.designs, DESIGNS.salvage(backup.designs).value),
     capacitors: conflictsOf(JUNKBOX, data.junkbox, capacitorsIn(backup, data)),
+    ...settingsIn(backup, data),
   };
 }
 
@@ -119,14 +134,16 @@ function merge<Item extends Identified>(
     : { ...left, added: 0, replaced: 0, full: added.length + taken.length };
 }
 
-/** Settings are taken only where none has been changed here. Gives whether any of the file's were left out. */
-function mergeSettings({ store, update }: UserData['settings'], json: unknown): boolean {
-  const [here, inFile, untouched] = [store.getState(), SETTINGS.salvage(json).value, SETTINGS.empty].map(
-    preferences,
+function putBack<Item extends Identified>(
+  list: PersistedStore<RecordSet<Item>>,
+  taken: readonly Conflict<Item>[],
+): void {
+  list.update(
+    withReplaced(
+      [],
+      taken.map(({ here }) => here),
+    ),
   );
-  if (!shallow(here, untouched)) return !shallow(inFile, here) && !shallow(inFile, untouched);
-  update((old) => ({ ...old, ...inFile }));
-  return false;
 }
 
 export async function restoreBackup(
@@ -135,7 +152,7 @@ export async function restoreBackup(
   data: UserData,
   storage: KeyValueStorage,
 ): Promise<Restored> {
-  const { backup } = restore;
+  const { backup, settings } = restore;
   const setAside = await textSetAside(storage);
   for (const [key, text] of Object.entries(backup.damaged))
     if (!(key in setAside)) await storage.setItem(key, text);
@@ -150,14 +167,20 @@ export async function restoreBackup(
     room,
   );
   const capacitors = merge(data.junkbox, capacitorsIn(backup, data), take ? restore.capacitors : []);
+  data.settings.update((old) => ({ ...old, ...settings }));
   return {
     designs: designs.added,
     capacitors: capacitors.added,
     replaced: designs.replaced + capacitors.replaced,
+    undo() {
+      putBack(data.designs, restore.designs);
+      putBack(data.junkbox, restore.capacitors);
+    },
+    settings,
     left: {
       kept: take ? 0 : restore.designs.length + restore.capacitors.length,
       ...recordOf(['limit', 'full', 'foreign'] as const, (reason) => designs[reason] + capacitors[reason]),
-      settings: Number(mergeSettings(data.settings, backup.settings)),
+      settings: Number(restore.settingsLeft),
     },
   };
 }

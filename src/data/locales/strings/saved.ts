@@ -25,6 +25,7 @@ export const en = {
     foreign: 'Records that this version cannot read: {{total}}. They are kept as they are.',
     overLimit:
       'You have {{used}} designs, and all are kept. The free version saves a new one while you have fewer than {{limit}}.',
+    outOfRange: 'A value is out of range',
     unread: 'This list could not be read. Nothing in it is lost.',
   },
   settings: {
@@ -33,7 +34,7 @@ export const en = {
     defaultSeries: 'Default series',
     defaultChip: 'Default chip',
     defaults:
-      'These apply to each new design, and now unless a saved design is open. The chip changes only if it runs at your supply.',
+      'These apply to each new design, and to circuits that you have not used yet. The chip changes only if it runs at your supply.',
     units: 'Units',
     prefixed: 'Prefixes',
     base: 'Base units',
@@ -45,12 +46,14 @@ export const en = {
   },
   notice: {
     saved: 'Saved “{{name}}”.',
+    added: 'Added {{name}} to your junkbox.',
+    replaced: 'Replaced from the file: {{name}}.',
     deleted: 'Deleted “{{name}}”.',
     cannotSave: 'Complete the design before saving it.',
     unreadable: 'Your saved data could not be read. It is untouched, and new changes wait until it can be.',
     damaged: 'Some saved data is damaged and was left out. The original is kept, and goes into any backup.',
     writeFailed:
-      'Could not save to this device. The change lasts until you close the app; free some space and try again.',
+      'Could not save to this device. Free some space before you close the app, or the change is lost.',
     full: 'Storage for this list is full, so this was not saved. Delete some entries first.',
     purchaseFailed: 'The purchase did not go through. Check your connection and try again.',
     restoreFailed: 'Could not reach the store. Check your connection and try again.',
@@ -77,7 +80,11 @@ export const en = {
   restore: {
     whole: 'Restored.',
     added: 'Designs added: {{designs}}. Capacitors added: {{capacitors}}.',
-    replaced: 'Replaced from the file: {{total}}.',
+    set: 'Settings changed. {{settings}}.',
+    willSet: 'Either choice also changes these settings. {{settings}}.',
+    potOn: 'Pot with {{part}}',
+    assumed: '{{kind}} (assumed)',
+    unseen: 'differs in a detail that is not shown here',
     left: {
       kept: 'Kept as they are here: {{total}}.',
       limit: 'Designs left in the file at the free limit: {{total}}. With Pro, restore again to add them.',
@@ -118,6 +125,7 @@ export const es: Translated<typeof en> = {
     foreign: 'Registros que esta versión no puede leer: {{total}}. Se conservan tal cual.',
     overLimit:
       'Tienes {{used}} diseños y se conservan todos. La versión gratuita guarda uno nuevo mientras tengas menos de {{limit}}.',
+    outOfRange: 'Valor fuera de rango',
     unread: 'No se pudo leer esta lista. No se ha perdido nada.',
   },
   settings: {
@@ -126,7 +134,7 @@ export const es: Translated<typeof en> = {
     defaultSeries: 'Serie predeterminada',
     defaultChip: 'Chip predeterminado',
     defaults:
-      'Se aplican a cada diseño nuevo, y ahora si no hay un diseño guardado abierto. El chip solo cambia si funciona con tu alimentación.',
+      'Se aplican a cada diseño nuevo, y a los circuitos que aún no has usado. El chip solo cambia si funciona con tu alimentación.',
     units: 'Unidades',
     prefixed: 'Prefijos',
     base: 'Unidades base',
@@ -138,6 +146,8 @@ export const es: Translated<typeof en> = {
   },
   notice: {
     saved: '«{{name}}» guardado.',
+    added: '{{name}} añadido a tu cajón.',
+    replaced: 'Sustituidos por los del archivo: {{name}}.',
     deleted: '«{{name}}» eliminado.',
     cannotSave: 'Completa el diseño antes de guardarlo.',
     unreadable:
@@ -145,7 +155,7 @@ export const es: Translated<typeof en> = {
     damaged:
       'Parte de los datos guardados está dañada y se ha omitido. El original se conserva y se incluye en las copias.',
     writeFailed:
-      'No se pudo guardar en el dispositivo. El cambio dura hasta que cierres la app; libera espacio y reinténtalo.',
+      'No se pudo guardar en el dispositivo. Libera espacio antes de cerrar la app, o se perderá el cambio.',
     full: 'Esta lista ha llenado su espacio y no se ha guardado el cambio. Elimina antes algunas entradas.',
     purchaseFailed: 'La compra no se completó. Revisa la conexión e inténtalo de nuevo.',
     restoreFailed: 'No se pudo conectar con la tienda. Revisa la conexión e inténtalo de nuevo.',
@@ -173,7 +183,11 @@ export const es: Translated<typeof en> = {
   restore: {
     whole: 'Copia restaurada.',
     added: 'Diseños añadidos: {{designs}}. Condensadores añadidos: {{capacitors}}.',
-    replaced: 'Sustituidos por los del archivo: {{total}}.',
+    set: 'Ajustes cambiados. {{settings}}.',
+    willSet: 'Con cualquier opción cambian también estos ajustes. {{settings}}.',
+    potOn: 'Potenciómetro con {{part}}',
+    assumed: '{{kind}} (supuesto)',
+    unseen: 'difiere en un detalle que no se muestra aquí',
     left: {
       kept: 'Conservados como están aquí: {{total}}.',
       limit:
