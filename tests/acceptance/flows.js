@@ -7,13 +7,14 @@ import { owning } from './owning';
 import { pro } from './pro';
 import { running } from './running';
 import { saving } from './saving';
+import { typing } from './typing';
 import { undoing } from './undoing';
 
 /** Behaviour beyond the acceptance checks, on the same three platforms. */
 export const flows = (expect) =>
   Object.assign(
     {},
-    ...[designing, finding, advising, driving, running, ordering, owning, undoing, saving, pro].map((group) =>
-      group(expect),
+    ...[designing, typing, finding, advising, driving, running, ordering, owning, undoing, saving, pro].map(
+      (group) => group(expect),
     ),
   );

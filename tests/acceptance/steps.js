@@ -8,12 +8,12 @@ export const chooseKind = (app, kind) => app.tap('kind-picker', `kind-${kind}`);
 
 export const redo = (app) => app.tap('open-menu', 'redo-edit');
 
-/** Digits and unit keys in turn, as on a keypad. The first digits replace what the field held. */
+/** Digits and unit keys in turn, as on a keypad. After a unit key, the field is tapped again. */
 export async function keyIn(app, id, first, ...keys) {
   await app.type(id, first);
   for (const key of keys) {
-    if (/^[\d.,]$/.test(key)) await app.type(id, (await app.value(id)) + key);
-    else await app.tap(`unit-${key}`);
+    if ((await app.focused()) !== id) await app.focus(id);
+    await (/^[\d.,]+$/.test(key) ? app.press(key) : app.tap(`unit-${key}`));
   }
 }
 

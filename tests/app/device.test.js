@@ -195,9 +195,10 @@ test('a tolerance run can be cancelled', async () => {
 test('the unit keys go with ✓ though no blur follows, and on Android with the keypad', async () => {
   const app = await launch();
   await app.type('input-r1', '4700');
+  TextInput.prototype.blur.mockImplementationOnce(() => undefined);
   await app.tap('done');
   expect([await app.has('done'), await app.value('input-r1')]).toEqual([false, '4.7 kΩ']);
-  await app.focus('input-r1');
+  await app.focus('input-r2');
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(await app.has('done')).toBe(Platform.OS === 'ios');
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { getDocumentAsync } from 'expo-document-picker';
 import { useLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
-import { AppState } from 'react-native';
+import { AppState, Keyboard, TextInput } from 'react-native';
 import { App } from '../../src/components/App';
 import { createLocalBilling } from '../../src/data/device/localBilling';
 import { pickFile } from '../../src/data/device/pickFile';
@@ -24,7 +24,50 @@ const one = (id, index = 0) => {
   return found;
 };
 
-export const fire = (id, event, ...data) => act(async () => fireEvent(one(id), event, ...data));
+/** The field with the focus, what the user left in it, and whether all of that is selected. */
+let focused;
+
+const isShown = (field) => field && all(field.id)[0] === field.node;
+
+/** A phone tells a field a moment later that it has lost the focus. */
+function blur() {
+  const field = focused;
+  focused = undefined;
+  return Promise.resolve().then(() => isShown(field) && field.node.props.onBlur());
+}
+
+async function focus(id) {
+  if (isShown(focused) && focused.id === id) return;
+  await blur();
+  const node = one(id);
+  focused = { id, node, text: node.props.value, selected: node.props.selectTextOnFocus };
+  node.props.onFocus({});
+}
+
+/** As on a phone, only another field, `blur()` or `Keyboard.dismiss()` takes the focus. A tap on a key does not. */
+function modelFocus() {
+  focused = undefined;
+  Keyboard.dismiss = blur;
+  TextInput.prototype.focus = jest.fn(function () {
+    focus(this.props.testID);
+  });
+  TextInput.prototype.blur = jest.fn(function () {
+    if (focused?.id === this.props.testID) blur();
+  });
+}
+
+/** Any test fails if the app rewrites a field that keeps its focus. */
+async function asUser(action) {
+  await act(async () => action());
+  if (isShown(focused)) expect([focused.id, focused.node.props.value]).toEqual([focused.id, focused.text]);
+}
+
+export const fire = (id, event, ...data) => asUser(() => fireEvent(one(id), event, ...data));
+
+function setText(text) {
+  Object.assign(focused, { text, selected: false });
+  return fire(focused.id, 'changeText', text);
+}
 
 export const changeAppState = (state) => act(async () => AppState.addEventListener.mock.lastCall[1](state));
 
@@ -36,6 +79,7 @@ export async function launch({
   services,
 } = {}) {
   const storage = services?.storage ?? memoryStorage(stored);
+  modelFocus();
   useLocales.mockReturnValue([locale]);
   const fetch = jest.spyOn(globalThis, 'fetch').mockClear().mockRejectedValue(new Error('Offline'));
   const until = (check) => waitFor(check, { timeout: 20_000 });
@@ -75,17 +119,23 @@ export async function launch({
     share,
     report: async () => (await share('share-pdf')).contents,
     async type(id, text) {
-      await fire(id, 'focus');
-      await fire(id, 'changeText', text);
+      await asUser(() => focus(id));
+      await setText(text);
     },
+    async press(keys) {
+      for (const key of keys)
+        if (isShown(focused)) await setText(focused.selected ? key : focused.text + key);
+    },
+    nudge: (id) => fire(id, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
     async pick(id, contents) {
       files.set('file:///cache/picked', contents);
       getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///cache/picked' }] });
       await tap(id);
     },
     submit: (id) => fire(id, 'submitEditing'),
-    focus: (id) => fire(id, 'focus'),
-    leave: (id) => fire(id, 'blur'),
+    focus: (id) => asUser(() => focus(id)),
+    leave: (id) => asUser(() => focused?.id === id && blur()),
+    focused: async () => (isShown(focused) ? focused.id : undefined),
     has: async (id) => all(id).length > 0,
     text: async (id) => textOf(one(id)),
     texts: async (id) => all(id).map(textOf),

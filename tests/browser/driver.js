@@ -33,6 +33,9 @@ export async function launchIn(page, url, { stored = {}, billing = {} } = {}) {
       return page.locator('#report-frame').getAttribute('srcdoc');
     },
     type: (id, text) => one(id).fill(text),
+    press: (keys) => page.keyboard.type(keys),
+    // Like a drag, this leaves the focus where it is.
+    nudge: (id) => one(id).dispatchEvent('keydown', { key: 'ArrowRight' }),
     async pick(id, contents) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(id)]);
       await chooser.setFiles({
@@ -44,6 +47,7 @@ export async function launchIn(page, url, { stored = {}, billing = {} } = {}) {
     submit: (id) => one(id).press('Enter'),
     focus: (id) => one(id).focus(),
     leave: (id) => one(id).blur(),
+    focused: () => page.evaluate(() => document.querySelector('input:focus')?.dataset.testid),
     has: async (id) => (await all(id).count()) > 0,
     text: async (id) => plain(await one(id).textContent()),
     texts: async (id) => (await all(id).allTextContents()).map(plain),

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withTolerance } from '../../data/forms/edits';
-import { withSign } from '../../data/forms/tolerance';
 import type { ToleranceField } from '../../types/forms';
 import type { Entry, FieldRule } from '../../types/values';
 import { NumberField } from '../controls/NumberField';
@@ -23,9 +22,7 @@ export function ToleranceInput({ field, id, entry, rule }: ToleranceInputProps):
   const [bothWays, setBothWays] = useState(false);
   if (entry.text !== '' && bothWays !== entry.text.startsWith('±')) setBothWays(!bothWays);
 
-  function onChange(typed: Entry, visit: object): void {
-    const changed =
-      bothWays && /^[\d.,]/.test(typed.text) && rule.quantity === 'tempco' ? withSign(typed, '±') : typed;
+  function onChange(changed: Entry, visit: object): void {
     // A field settles as it leaves the screen, when another kind of capacitor may have ended its value.
     if (changed.draft || circuitFormOf(designer.getState()).tolerances[field] === entry)
       designer.edit((form) => withTolerance(form, field, changed), visit);
@@ -39,6 +36,7 @@ export function ToleranceInput({ field, id, entry, rule }: ToleranceInputProps):
       entry={entry}
       rule={rule}
       onChange={onChange}
+      sign={bothWays && rule.quantity === 'tempco' ? '±' : ''}
       required
     />
   );

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type FocusEvent, Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { FieldLabel } from './FieldLabel';
+import { useKeypadGuard } from './TapGuard';
 import { Txt, TYPE } from './Txt';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -17,6 +18,8 @@ export interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** Beside the label, and beside the box. */
   readonly aside?: ReactNode;
   readonly after?: ReactNode;
+  /** What is beside the label is a key, and needs a thumb's height. */
+  readonly asideIsKey?: boolean;
 }
 
 /** The web's own `selectTextOnFocus` comes a moment late, and would swallow a quick first keystroke. */
@@ -34,15 +37,17 @@ export function Field({
   onLeave,
   aside,
   after,
+  asideIsKey,
   selectTextOnFocus,
   ...props
 }: FieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
+  const { keypadCloses, keypadStays } = useKeypadGuard();
   useAnnouncement(error && `${label}: ${error}`);
   const border = error ? 'border-danger' : focused ? 'border-accent' : 'border-edge';
   return (
     <View>
-      <FieldLabel label={label} echo={{ testID: `reading-${id}`, text: echo }}>
+      <FieldLabel label={label} echo={{ testID: `reading-${id}`, text: echo }} tall={asideIsKey}>
         {aside}
       </FieldLabel>
       <View className="flex-row gap-2">
@@ -56,10 +61,12 @@ export function Field({
           onFocus={(event) => {
             if (selectTextOnFocus && ON_WEB) selectAtOnce(event);
             setFocused(true);
+            keypadStays();
             onEnter?.();
           }}
           onBlur={() => {
             setFocused(false);
+            keypadCloses();
             onLeave?.();
           }}
           className={`min-h-11 w-0 min-w-0 flex-1 rounded border px-2.5 py-0 text-[17px] text-text placeholder:text-muted web:outline-none ${border} ${focused ? 'bg-tint' : 'bg-panel'}`}
@@ -68,9 +75,12 @@ export function Field({
         {after}
       </View>
       {error !== undefined && (
-        <Txt testID={`error-${id}`} role="alert" size="small" ink="danger" className="pt-1">
-          {error}
-        </Txt>
+        // With no width of its own, it cannot widen the field.
+        <View className="flex-row pt-1">
+          <Txt testID={`error-${id}`} role="alert" size="small" ink="danger" className="w-0 grow">
+            {error}
+          </Txt>
+        </View>
       )}
     </View>
   );

@@ -1,12 +1,12 @@
-import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, type TextInput } from 'react-native';
 import { partStyle } from '../../data/locales/names';
 import { problemText } from '../../data/locales/problemText';
 import type { Words } from '../../data/locales/words';
 import { fromKeypad, readField, ruleFor, settledEntry, textUnder, typedEntry } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
+import { numberIn } from '../../data/values/parse';
 import { snap } from '../../data/values/series';
-import { type KeyPress, numberForKey, typedAfterKey } from '../../data/values/unitKey';
 import type { Entry, FieldRule, ParseResult, Series, Unit } from '../../types/values';
 import { Field, type FieldProps } from './Field';
 import { useUnitKeys } from './UnitKeys';
@@ -15,7 +15,16 @@ import { useWords } from './words';
 
 export interface NumberFieldProps extends Pick<
   FieldProps,
-  'id' | 'ref' | 'testID' | 'label' | 'placeholder' | 'aside' | 'after' | 'onEnter' | 'autoFocus'
+  | 'id'
+  | 'ref'
+  | 'testID'
+  | 'label'
+  | 'placeholder'
+  | 'aside'
+  | 'asideIsKey'
+  | 'after'
+  | 'onEnter'
+  | 'autoFocus'
 > {
   readonly entry: Entry;
   readonly rule: FieldRule;
@@ -24,6 +33,14 @@ export interface NumberFieldProps extends Pick<
   readonly series?: Series;
   /** Whether an empty field is an error. */
   readonly required?: boolean;
+  /** Goes before a number that is typed with no sign. The box shows it once the entry ends. */
+  readonly sign?: string;
+}
+
+/** A field that has the focus: what its box shows, and the entry's text that goes with that. */
+interface Typing {
+  readonly shown: string;
+  readonly text: string;
 }
 
 /** How long text that may yet become valid keeps its error back. */
@@ -40,7 +57,7 @@ function readAs(
   series: Series,
   { t, style }: Words,
 ): string {
-  if (parsed.kind !== 'value') return '';
+  if (parsed.kind !== 'value' || (rule.quantity === 'percent' && !rule.units)) return '';
   const part = (value: number): string => formatPart(value, rule.quantity, partStyle(style));
   const [typed, used] = [part(parsed.value), part(snap(parsed.value, series))];
   if (entry.marking) return t('field.marking', { text: entry.marking });
@@ -49,13 +66,17 @@ function readAs(
   return used === typed ? typed : `${typed} → ${used}`;
 }
 
-/** At rest it shows its value as people write it. Only typing changes it, so a visit never does. */
+/**
+ * At rest it shows its value as people write it. With the focus it shows only what the user left there, since a
+ * phone misplaces the caret in rewritten text. Any other change to its text ends the entry first.
+ */
 export function NumberField({
   entry: held,
   rule,
   onChange,
   series = 'none',
   required,
+  sign = '',
   ref,
   onEnter,
   ...field
@@ -74,19 +95,10 @@ export function NumberField({
   const problem = parsed.kind === 'problem' ? parsed.problem : undefined;
   const wrong = !waiting && (problem || (required && parsed.kind === 'empty'));
 
-  const visit = useRef<{ lastKey?: KeyPress }>({});
-  const change = (changed: Entry): void => onChange(changed, visit.current);
-  const onUnit = useStable((unit: Unit): void => {
-    const number = numberForKey({ ...entry, text, mark }, unit, rule, visit.current.lastKey);
-    if (!number) return;
-    const keyed = settledEntry({ text: `${number} ${unit.symbol}`, mark }, rule, series);
-    visit.current.lastKey = { number, symbol: unit.symbol, text: textUnder(keyed, mark) };
-    change(keyed);
-  });
-  const onText = (typed: string): void => {
-    const plain = { text: fromKeypad(typed, words.region.mark, mark), mark };
-    change(typedEntry(typedAfterKey(plain, rule, visit.current.lastKey), mark, rule));
-  };
+  const visit = useRef<object>(undefined);
+  const [typing, setTyping] = useState<Typing>();
+
+  const change = (changed: Entry): void => visit.current && onChange(changed, visit.current);
   const stopWaiting = useStable(() => change({ ...entry, draft: 'typed' }));
   useEffect(() => {
     if (!waiting) return undefined;
@@ -94,28 +106,48 @@ export function NumberField({
     return () => clearTimeout(timer);
   }, [waiting, text, stopWaiting]);
 
-  const leave = useStable((): void => {
-    if (keys.getState()?.onUnit === onUnit) keys.setState(undefined, true);
-    if (entry.draft) change(settledEntry(entry, rule, series));
-    visit.current = {};
+  const leave = useStable((unit?: Unit): void => {
+    const number = unit && numberIn({ text, mark });
+    const last = number ? { text: `${number} ${unit.symbol}`, mark } : entry.draft && entry;
+    if (last) change(settledEntry(last, rule, series));
+    if (keys.getState()?.field === input) keys.setState(undefined, true);
+    visit.current = undefined;
+    setTyping(undefined);
   });
   // A field that is taken off the screen is never told that it lost focus.
   useEffect(() => leave, [leave]);
 
-  const onDone = (): void => {
+  // It does not wait for the blur, which comes late on a phone, and on Android not at all after a sheet.
+  const end = useStable((unit?: Unit): void => {
+    leave(unit);
     input.current?.blur();
-    // After a sheet has had the focus, Android sends this field no blur.
-    if (keys.getState()?.onUnit === onUnit) leave();
-  };
+  });
+  const rewritten = typing !== undefined && typing.text !== text;
+  useLayoutEffect(() => {
+    if (rewritten) end();
+  }, [rewritten, end]);
+
+  function enter(now: Typing): void {
+    if (keys.getState()?.field !== input) keys.setState({ field: input, units: rule.units ?? [], end }, true);
+    visit.current ??= {};
+    setTyping(now);
+  }
+
+  function onText(shown: string): void {
+    const signed = /^[\d.,]/.test(shown) ? sign + shown : shown;
+    const typed = typedEntry(fromKeypad(signed, words.region.mark, mark), mark, rule);
+    enter({ shown, text: typed.text });
+    change(typed);
+  }
 
   return (
     <Field
       {...field}
       ref={input}
-      value={text}
+      value={typing?.shown ?? text}
       onChangeText={onText}
       onEnter={() => {
-        keys.setState({ units: rule.units ?? [], onUnit, onDone }, true);
+        enter(typing ?? { shown: text, text });
         onEnter?.();
       }}
       onLeave={leave}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp } from '../../data/values/clamp';
 import { Adjustable, type Adjusted, sidewaysDrag } from './Adjustable';
+import { useEndEntry } from './UnitKeys';
 import { useSize } from './useSize';
 import { useStable } from './useStable';
 
@@ -28,7 +29,11 @@ function sliding(testID: string, seek: OnMove): ReturnType<typeof Gesture.Race> 
 export function Slider({ onChange, ...adjusted }: Adjusted & { readonly onChange: OnMove }): ReactNode {
   const { testID, stop, last } = adjusted;
   const [{ width }, onLayout] = useSize((window) => ({ width: window.width / 2, height: 0 }));
-  const moveTo: OnMove = (wanted, drag) => onChange(clamp(Math.round(wanted), 0, last), drag);
+  const endEntry = useEndEntry();
+  const moveTo: OnMove = (wanted, drag) => {
+    endEntry();
+    onChange(clamp(Math.round(wanted), 0, last), drag);
+  };
   const seek = useStable((x: number, drag?: object) =>
     moveTo((last * (x - THUMB / 2)) / (width - THUMB), drag),
   );

@@ -11,9 +11,10 @@ export const UNIT_KEYS_HEIGHT = 48;
 
 /** The keys of the field being edited. */
 interface Keys {
+  readonly field: object;
   readonly units: readonly Unit[];
-  readonly onUnit: (unit: Unit) => void;
-  readonly onDone: () => void;
+  /** Settles the field, in that unit if one is given, and closes the keypad. */
+  readonly end: (unit?: Unit) => void;
 }
 
 const KeysContext = createContext<StoreApi<Keys | undefined> | undefined>(undefined);
@@ -21,6 +22,12 @@ const KeysContext = createContext<StoreApi<Keys | undefined> | undefined>(undefi
 export const useUnitKeys = (): StoreApi<Keys | undefined> => use(KeysContext)!;
 
 export const useIsEditing = (): boolean => useStore(useUnitKeys(), (keys) => keys !== undefined);
+
+/** For a control that sets a value. On a phone, touching it leaves the focus where it was. */
+export function useEndEntry(): () => void {
+  const keys = useUnitKeys();
+  return () => keys.getState()?.end();
+}
 
 /** In a browser, pressing a key would first take the focus from the field. */
 const KEEPS_FOCUS = { onMouseDown: (event: Event) => event.preventDefault() };
@@ -32,7 +39,9 @@ export function UnitKeys(): ReactNode {
   // Android's Back key hides the keypad, and leaves the field with the focus.
   useEffect(() => {
     const hiding =
-      keys && Platform.OS === 'android' ? Keyboard.addListener('keyboardDidHide', keys.onDone) : undefined;
+      keys && Platform.OS === 'android'
+        ? Keyboard.addListener('keyboardDidHide', () => keys.end())
+        : undefined;
     return () => hiding?.remove();
   }, [keys]);
   if (!keys) return null;
@@ -49,7 +58,7 @@ export function UnitKeys(): ReactNode {
           key={unit.symbol}
           testID={`unit-${unit.symbol}`}
           role="button"
-          onPress={() => keys.onUnit(unit)}
+          onPress={() => keys.end(unit)}
           className="max-w-32 flex-1 items-center justify-center border-r border-line active:bg-tint"
         >
           <Txt bold ink="accent" maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
@@ -57,7 +66,7 @@ export function UnitKeys(): ReactNode {
           </Txt>
         </Pressable>
       ))}
-      <IconButton testID="done" icon="check" label={t('action.done')} onPress={keys.onDone} />
+      <IconButton testID="done" icon="check" label={t('action.done')} onPress={() => keys.end()} />
     </View>
   );
 }

@@ -73,8 +73,9 @@ export function Bands({ id, ohms, series }: BandsProps): ReactNode {
       <Txt
         size="custom"
         ink="muted"
+        numberOfLines={2}
         maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
-        className="shrink text-right text-[11px] leading-[14px]"
+        className="shrink text-right text-[11px] leading-[12px]"
       >
         {text}
       </Txt>

@@ -9,7 +9,6 @@ import type { Words } from '../../data/locales/words';
 import { refOf } from '../../data/timer/parts';
 import type { OptionalInput, Topology } from '../../types/circuit';
 import type { DesignerForm } from '../../types/forms';
-import type { Warning } from '../../types/timer';
 import { Choice } from '../controls/Choice';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';
@@ -68,8 +67,6 @@ function OptionalField({ name }: { readonly name: OptionalInput }): ReactNode {
   );
 }
 
-const isOfLoad = ({ code }: Warning): boolean => code === 'load';
-
 const namesInUse = (form: DesignerForm, topology: Topology, words: Words): string =>
   optionalFields(topology)
     .filter((field) => field !== 'wiper' && entryAt(form, field).text !== '')
@@ -116,12 +113,11 @@ export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
       {open && (
         <>
           <LoadFields />
-          <Warnings which={isOfLoad} />
           {!topology.ownPot && <SeriesPot topology={topology} withWiper={withWiper} />}
           {optionalInputsOf(topology).map((name) => (
             <OptionalField key={name} name={name} />
           ))}
-          <Warnings which={(warning) => !isOfLoad(warning)} />
+          <Warnings />
         </>
       )}
     </View>

@@ -29,7 +29,7 @@ export function ResistorField({ part }: { readonly part: ResistorName }): ReactN
 }
 
 export function CapacitorField(): ReactNode {
-  return <CircuitField field="c" aside={<KindPicker />} after={<PartTuner part="c" />} />;
+  return <CircuitField field="c" aside={<KindPicker />} asideIsKey after={<PartTuner part="c" />} />;
 }
 
 export function PotField({ optional }: { readonly optional?: boolean }): ReactNode {

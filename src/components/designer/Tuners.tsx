@@ -13,6 +13,7 @@ import type { DesignerField } from '../../types/forms';
 import type { Adjusted } from '../controls/Adjustable';
 import { IconButton } from '../controls/Button';
 import { Slider } from '../controls/Slider';
+import { useEndEntry } from '../controls/UnitKeys';
 import { useStable } from '../controls/useStable';
 import { Wheel } from '../controls/Wheel';
 import { useWords } from '../controls/words';
@@ -56,8 +57,10 @@ export function PartTuner({ part }: { readonly part: PartName | 'load' }): React
   const { designer } = useAppState().forms;
   const usual = part === 'c' ? 100e-9 : 10e3;
   const { label, rule, series, stops, adjusted, set } = useTuning(part, usual);
+  const endEntry = useEndEntry();
 
   function step(steps: number, drag?: object): void {
+    endEntry();
     // Read afresh, since a drag may take several steps between two renders. Out of range comes back into it.
     const typed = valueOf(parseEntry(entryAt(designer.getState(), part), rule.quantity));
     set(typed && typed > 0 ? stopFrom(stops, snap(typed, snappingFor(part, series)), steps) : usual, drag);

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { rebuiltAs } from '../../data/forms/edits';
 import { warningText } from '../../data/locales/warningText';
-import type { Warning } from '../../types/timer';
 import { Button } from '../controls/Button';
 import { Caution } from '../controls/Caution';
 import { useWords } from '../controls/words';
@@ -10,22 +9,18 @@ import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useResults } from '../state/hooks';
 
-export function Warnings({
-  which = () => true,
-}: {
-  readonly which?: (warning: Warning) => boolean;
-}): ReactNode {
+export function Warnings(): ReactNode {
   const words = useWords();
   const { t } = words;
   const app = useAppState();
   const analysis = useResults((results) =>
-    results.analysis?.warnings.some(which) ? results.analysis : undefined,
+    results.analysis?.warnings.length ? results.analysis : undefined,
   );
 
   return (
     analysis && (
       <View className="gap-1 pt-1.5">
-        {analysis.warnings.filter(which).map((warning) => (
+        {analysis.warnings.map((warning) => (
           <Caution
             key={warning.code}
             testID={`warning-${warning.code}`}

@@ -18,10 +18,6 @@ const LETTER_AS_MARK: Readonly<Partial<Record<Quantity, RegExp>>> = {
   frequency: /^(\d+)([km])(\d+) ?(hz)?$/i,
 };
 
-/** A keypad spells 4k7 with a unit key in the middle, as `4 kΩ7`. */
-const asPrinted = (text: string): string =>
-  text.replace(/^(\d+) ([kmpnu]|ω)(?:(?<=ω)|ω|f|hz)(\d+)$/i, '$1$2$3');
-
 const NUMBER_THEN_UNIT = /^([\d.,]+(?:[ '’]\d[\d.,]*)*)(?:e([+-]?\d+))?(.*)$/i;
 
 const problem = (found: TextProblem): ParseResult => ({ kind: 'problem', problem: found });
@@ -64,7 +60,7 @@ function parseFolded(folded: string, quantity: Quantity, mark: DecimalMark): Par
   const special = sign > 0 && parseSpecial(bare, quantity, mark);
   if (special) return special;
 
-  const coded = LETTER_AS_MARK[quantity]?.exec(asPrinted(bare));
+  const coded = LETTER_AS_MARK[quantity]?.exec(bare);
   const match = NUMBER_THEN_UNIT.exec(
     coded ? `${coded[1]}${mark}${coded[3]}${coded[2]}${coded[4] ?? ''}` : bare,
   );
@@ -119,7 +115,7 @@ export function parseEntry(entry: Entry, quantity: Quantity): ParseResult {
 
 /** The text's number, ready to take a unit: `4k7` gives 4.7. Empty if that would leave other digits behind. */
 export function numberIn({ text, mark }: Entry): string {
-  const plain = asPrinted(fold(text)).replace(/^(\d+)[rkmpnuvω](\d+)/i, `$1${mark}$2`);
+  const plain = fold(text).replace(/^(\d+)[rkmpnuvω](\d+)/i, `$1${mark}$2`);
   const [, numeral = '', exponent, rest = ''] = NUMBER_THEN_UNIT.exec(plain) ?? [];
   return /\d/.test(rest) ? '' : numeral + (exponent ? `e${exponent}` : '');
 }
