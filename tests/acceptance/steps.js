@@ -4,7 +4,7 @@ export const chooseChip = (app, chip) => app.tap('chip-picker', `chip-${chip}`);
 
 export const chooseCircuit = (app, id) => app.tap('circuit-picker', `circuit-${id}`);
 
-export const chooseKind = (app, kind) => app.tap('kind-picker', `kind-${kind}`);
+export const chooseKind = (app, kind) => app.tap('kind-picker', `kind-${kind}`, 'close');
 
 export const redo = (app) => app.tap('open-menu', 'redo-edit');
 

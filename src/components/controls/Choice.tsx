@@ -13,6 +13,8 @@ interface ChoiceProps<Option extends string> {
   readonly hideLabel?: boolean;
   readonly onChange: (option: Option) => void;
   readonly name?: (option: Option) => string;
+  /** A second, smaller line. */
+  readonly detail?: (option: Option) => string;
 }
 
 /** One of a few options, as a row of keys that wraps when it must. */
@@ -24,6 +26,7 @@ export function Choice<Option extends string>({
   hideLabel,
   onChange,
   name,
+  detail,
 }: ChoiceProps<Option>): ReactNode {
   const chosen = (option: Option): boolean => [value].flat().some((each) => each === option);
   return (
@@ -42,6 +45,11 @@ export function Choice<Option extends string>({
             <Txt size="small" bold={chosen(option)} ink={chosen(option) ? 'accent' : 'text'}>
               {name?.(option) ?? option}
             </Txt>
+            {detail && (
+              <Txt size="caption" ink="muted">
+                {detail(option)}
+              </Txt>
+            )}
           </Pressable>
         ))}
       </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { DIELECTRICS } from '../../data/timer/capacitors';
+import { usualValuesText } from '../../data/locales/names';
+import { CAPACITOR_KINDS, DIELECTRICS } from '../../data/timer/capacitors';
 import type { Dielectric } from '../../types/circuit';
 import { Choice } from './Choice';
 import { useWords } from './words';
@@ -11,13 +12,15 @@ interface DielectricChoiceProps {
 }
 
 export function DielectricChoice(props: DielectricChoiceProps): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   return (
     <Choice
       {...props}
       label={t('dielectric.label')}
       options={DIELECTRICS}
       name={(option) => t(`dielectric.${option}`)}
+      detail={(option) => usualValuesText(CAPACITOR_KINDS[option], words)}
     />
   );
 }
