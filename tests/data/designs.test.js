@@ -5,6 +5,7 @@ import { checkedCircuitOf, contentsOf, isUnchanged, withDesign } from '../../src
 import { SETTINGS } from '../../src/data/saved/formats';
 import first from '../fixtures/stored-1.0.json';
 import second from '../fixtures/stored-1.1.json';
+import third from '../fixtures/stored-1.2.json';
 import { design as stored } from '../support/records';
 
 const opened = (design) => withDesign(startingForm(SETTINGS.empty), design);
@@ -40,4 +41,10 @@ describe.each([1e-300, 1e-15, 1e15, 1e300])('a stored value of %p', (absurd) => 
       measuredC: undefined,
     });
   });
+});
+
+test('every design that a release stored is in range', () => {
+  expect(
+    [first, second, third].flatMap(({ designs }) => designs).filter((each) => !checkedCircuitOf(each)),
+  ).toEqual([]);
 });
