@@ -7,7 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createLocalBilling } from '../../src/data/device/localBilling';
 import { fill, open } from '../acceptance/steps';
 import { designs, PRO } from '../support/records';
-import { fire, launch } from './phone';
+import { fire, launch, loseFocusUntold } from './phone';
 
 const action = (actionName) => ({ nativeEvent: { actionName } });
 const gesture = (id, events) => act(async () => fireGestureHandler(getByGestureTestId(id), events));
@@ -195,7 +195,7 @@ test('a tolerance run can be cancelled', async () => {
 test('the unit keys go with ✓ though no blur follows, and on Android with the keypad', async () => {
   const app = await launch();
   await app.type('input-r1', '4700');
-  TextInput.prototype.blur.mockImplementationOnce(() => undefined);
+  loseFocusUntold();
   await app.tap('done');
   expect([await app.has('done'), await app.value('input-r1')]).toEqual([false, '4.7 kΩ']);
   await app.focus('input-r2');

@@ -36,6 +36,9 @@ function blur() {
   return Promise.resolve().then(() => isShown(field) && field.node.props.onBlur());
 }
 
+/** A sheet on Android takes the focus, and the field is never told. */
+export const loseFocusUntold = () => void (focused = undefined);
+
 async function focus(id) {
   if (isShown(focused) && focused.id === id) return;
   await blur();
