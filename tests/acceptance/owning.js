@@ -229,6 +229,27 @@ export const owning = (expect) => ({
     expect((await app.share('share-bom-text')).contents).toMatch(/film, seldom sold in this value, ±5 %/);
   },
 
+  async 'a reading makes a circuit used, and a Reverse row gives the pulse and the kind that it says'(
+    launch,
+  ) {
+    const app = await launch();
+    await app.tap('open-measured');
+    await enter(app, 'measured-value', '6');
+    await app.tap('back');
+    await open(app, 'settings');
+    await app.tap('default-chip-TLC555', 'back');
+    expect(await app.text('chip-picker')).toBe('NE555');
+    await app.tap('tab-mono', 'more');
+    await fill(app, { trigger: '200', c: '100' });
+    await chooseKind(app, 'film');
+    await open(app, 'reverse');
+    await enter(app, 'reverse-target', '120');
+    for (const row of await app.texts('reverse-row')) expect(row).not.toMatch(/C \d{3,} µF.*Film/);
+    await app.tap('reverse-row');
+    expect(await app.text('toast-applied')).toContain('Removed: the trigger length.');
+    expect(Math.abs((await figure(app, 'real-high')) - 120)).toBeLessThan(6);
+  },
+
   async 'a target that was only tried is no goal'(launch) {
     const app = await launch();
     await solveFor(app, '38k');

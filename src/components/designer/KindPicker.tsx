@@ -66,6 +66,7 @@ export function KindPicker(): ReactNode {
       >
         <Txt
           testID="capacitor-note"
+          numberOfLines={2}
           size="caption"
           ink={wrong ? 'danger' : measuredC ? 'real' : 'accent'}
           className="shrink text-right"

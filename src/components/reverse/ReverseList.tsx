@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { loadOf } from '../../data/forms/designer';
 import { withReverseRow } from '../../data/forms/rows';
 import { achievedText, missText } from '../../data/locales/targetText';
 import { reverseSearch } from '../../data/search/reverse';
@@ -12,6 +14,7 @@ import { Hint } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { takeRow } from '../state/actions';
 import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
 import { goHome, useRoutes } from '../state/routes';
 
 export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactNode {
@@ -21,6 +24,8 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
   const app = useAppState();
   const { target, aim, series, setup } = query;
   const { rows, inWindow } = reverseSearch(query);
+  // A row keeps the load, so the current that it gives counts it.
+  const keptLoad = useDesigner(useShallow(loadOf));
   const addsDiode = ({ topology }: Circuit): boolean => topology !== setup.topology;
   const allAddDiode = rows.every(({ circuit }) => addsDiode(circuit));
 
@@ -40,7 +45,7 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
         <PartsRow
           key={rank}
           testID="reverse-row"
-          circuit={circuit}
+          circuit={{ ...circuit, ...keptLoad }}
           parts={fittedParts(circuit)}
           aim={aim}
           gives={achievedText(target, circuit.topology, times, words)}

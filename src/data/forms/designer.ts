@@ -88,6 +88,12 @@ export const loadChoices = ({ loadKind, loadTo, led }: CircuitForm): Pick<Setup,
   led: loadKind === 'led' ? led : undefined,
 });
 
+/** The load of the circuit shown, whatever its other fields hold. */
+export function loadOf(form: DesignerForm): Partial<Setup> {
+  const own = circuitFormOf(form);
+  return { ...loadChoices(own), load: valueOf(readField(own.load, RESISTOR)) };
+}
+
 export function readDesigner(form: DesignerForm): Outcome<Circuit, DesignerField> {
   const topology = topologyOf(form);
   const own = circuitFormOf(form);

@@ -114,7 +114,9 @@ export function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
     ![own.designId, own.dielectric, own.measuredC, own.goal, ...Object.values(own.tolerances)].some(
       Boolean,
     ) &&
-    OPTIONAL_INPUT_NAMES.every((name) => own[name].text === '') &&
+    [...OPTIONAL_INPUT_NAMES.map((name) => own[name]), ...Object.values(own.reading)].every(
+      (entry) => !entry.text,
+    ) &&
     PART_NAMES.every((part) => own[part].text === first[part].text)
   );
 }

@@ -4,7 +4,7 @@ import type { Capacitor } from '../../types/reverse';
 import type { Displaced } from '../../types/solve';
 import type { Series } from '../../types/values';
 import { STANDARD_CAPACITORS } from '../search/reverse';
-import { dielectricOf, successionOf } from '../timer/capacitors';
+import { dielectricOf, isUsualValue } from '../timer/capacitors';
 import { entryOf } from '../values/entry';
 import { snap } from '../values/series';
 import { capacitorOf, circuitFormOf, circuitIdOf, hasPot } from './designer';
@@ -20,6 +20,7 @@ function withRow(form: DesignerForm, circuit: Circuit, series: Series, asked: So
   const rebuilt = rebuiltAs(form, circuit.topology.id, {
     ...partEntries(circuit),
     vctl: entryOf(circuit.vctl, 'voltage'),
+    trigger: entryOf(circuit.trigger, 'time'),
     dielectric: circuit.dielectric,
     measuredC: circuit.measuredC,
     formerC: undefined,
@@ -55,16 +56,14 @@ export function displacedBy(form: DesignerForm, circuit: Circuit): Displaced[] {
   const gone: Record<Exclude<Displaced, 'work'>, boolean> = {
     pot: hasPot(form) && circuit.pot === 0,
     vctl: own.vctl.text !== '' && circuit.vctl === undefined,
+    trigger: own.trigger.text !== '' && circuit.trigger === undefined,
     measuredC: own.measuredC !== undefined && circuit.measuredC === undefined,
   };
-  return (['pot', 'vctl', 'measuredC'] as const).filter((name) => gone[name]);
+  return (['pot', 'vctl', 'trigger', 'measuredC'] as const).filter((name) => gone[name]);
 }
 
-/** The Reverse Designer's capacitors, each of the chosen kind where that would last. */
+/** The Reverse Designer's capacitors, each of the chosen kind where that is sold in its value. */
 export function standardCapacitorsFor(form: DesignerForm): Capacitor[] {
-  const fitted = capacitorOf(circuitFormOf(form));
-  return STANDARD_CAPACITORS.map(({ c }) => ({
-    c,
-    dielectric: successionOf(fitted, { ...fitted, c }).dielectric,
-  }));
+  const { dielectric } = circuitFormOf(form);
+  return STANDARD_CAPACITORS.map(({ c }) => (isUsualValue({ c, dielectric }) ? { c, dielectric } : { c }));
 }
