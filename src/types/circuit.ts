@@ -77,6 +77,8 @@ export interface Setup extends Readonly<Partial<Record<OptionalInput, number>>> 
   /** Where the load goes from the output, and the LED in series with it. */
   readonly loadTo?: LoadEnd;
   readonly led?: LedColour;
+  /** The load is a relay, solenoid or motor, with a diode across it. */
+  readonly coil?: boolean;
 }
 
 export interface Circuit extends Setup, Parts {

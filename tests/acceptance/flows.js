@@ -2,6 +2,7 @@ import { advising } from './advising';
 import { designing } from './designing';
 import { driving } from './driving';
 import { finding } from './finding';
+import { measuring } from './measuring';
 import { ordering } from './ordering';
 import { owning } from './owning';
 import { pro } from './pro';
@@ -14,7 +15,18 @@ import { undoing } from './undoing';
 export const flows = (expect) =>
   Object.assign(
     {},
-    ...[designing, typing, finding, advising, driving, running, ordering, owning, undoing, saving, pro].map(
-      (group) => group(expect),
-    ),
+    ...[
+      designing,
+      typing,
+      finding,
+      advising,
+      measuring,
+      driving,
+      running,
+      ordering,
+      owning,
+      undoing,
+      saving,
+      pro,
+    ].map((group) => group(expect)),
   );

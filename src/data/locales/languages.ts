@@ -4,6 +4,7 @@ import * as circuits from './strings/circuits';
 import * as common from './strings/common';
 import * as designer from './strings/designer';
 import * as guide from './strings/guide';
+import * as measuring from './strings/measuring';
 import * as privacy from './strings/privacy';
 import * as pro from './strings/pro';
 import * as reverse from './strings/reverse';
@@ -12,6 +13,7 @@ import * as saved from './strings/saved';
 import * as solving from './strings/solving';
 import * as tolerance from './strings/tolerance';
 import * as typing from './strings/typing';
+import * as warnings from './strings/warnings';
 
 export const en = {
   ...build.en,
@@ -27,6 +29,8 @@ export const en = {
   ...privacy.en,
   ...solving.en,
   ...typing.en,
+  ...measuring.en,
+  ...warnings.en,
 };
 
 export type Strings = Translated<typeof en>;
@@ -45,4 +49,6 @@ export const es: Strings = {
   ...privacy.es,
   ...solving.es,
   ...typing.es,
+  ...measuring.es,
+  ...warnings.es,
 };

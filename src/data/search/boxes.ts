@@ -51,7 +51,7 @@ export function smallestCircuit({ space, capacitor, first1, first2 }: Box): Circ
   const { c, dielectric, measuredC } = capacitor;
   const { r1, r2, pot, wiper, potOn } = space.parts(space.r1[first1]!, space.r2[first2]!, c);
   // Spreading takes a third of a whole search without a JIT.
-  const { topology, chip, half, vcc, vctl, trigger, load, loadTo, led } = space.setup;
+  const { topology, chip, half, vcc, vctl, trigger, load, loadTo, led, coil } = space.setup;
   return {
     topology,
     chip,
@@ -62,6 +62,7 @@ export function smallestCircuit({ space, capacitor, first1, first2 }: Box): Circ
     load,
     loadTo,
     led,
+    coil,
     r1,
     r2,
     c,
