@@ -111,7 +111,7 @@ export type Warning =
   | { readonly code: 'too-fast'; readonly reason: 'frequency' | 'pulse'; readonly limit: number }
   | { readonly code: 'chip-leakage'; readonly reason: 'resistance'; readonly limit: number }
   | { readonly code: 'chip-leakage'; readonly reason: 'shift' }
-  | { readonly code: 'capacitor-leakage'; readonly leakage: number; readonly least: number }
+  | { readonly code: 'capacitor-leakage' }
   | { readonly code: 'control-range'; readonly reason: 'low' | 'high'; readonly limit: number }
   | { readonly code: 'headroom'; readonly drop: number }
   | {

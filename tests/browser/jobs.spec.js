@@ -58,7 +58,7 @@ test.describe('on a Spanish device', () => {
     await chooseChip(app, 'TLC555');
     await fill(app, { vcc: '4,5', r1: '2,49M', c: '220' });
     expect(await app.text('formula-high')).toBe('601,8 s');
-    expect(await app.text('warning-capacitor-leakage')).toContain('contador');
+    expect(await app.has('warning-capacitor-leakage')).toBe(false);
     expectWithin((await simulated(app)).high, 601.8, 1);
   });
 });

@@ -38,10 +38,7 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
         return t('warning.chipResistance', { chip, limit: rough(warning.limit, 'resistance') });
       return t(circuit.chip.process === 'bipolar' ? 'warning.bipolarLeakage' : 'warning.cmosLeakage');
     case 'capacitor-leakage':
-      return t('warning.capacitorLeakage', {
-        leakage: rough(warning.leakage, 'current'),
-        least: rough(warning.least, 'current'),
-      });
+      return t('warning.capacitorLeakage');
     case 'control-range':
       return t(`warning.control.${warning.reason}`, { chip, limit: rough(warning.limit, 'voltage') });
     case 'headroom':

@@ -1,19 +1,31 @@
 import type { Circuit } from '../../types/circuit';
-import type { Warning } from '../../types/timer';
-import { leakageLimit } from './capacitors';
+import type { Times, Warning } from '../../types/timer';
+import { isPolarised, leakageLimit } from './capacitors';
 import { extended } from './chipCurves';
 import { DIODE } from './diode';
+import { atLeastContact } from './drive';
 import { thresholdVolts, triggerVolts } from './levels';
-import { NO_PARASITICS, leakageAlone } from './parasitics';
+import { outputLevel } from './output';
+import { NO_PARASITICS, leakageAlone, parasiticsOf } from './parasitics';
+import { asBuilt, potEnds } from './parts';
 import { realModel } from './realParts';
 
 const MAX_SHIFT = 0.03;
+/** Assumed: a sound electrolytic or tantalum leaks as a resistor of this over C. */
+const LEAK_SECONDS = 2000;
+/** How many times longer or shorter C's leak may make a phase. */
+const MAX_FACTOR = 1.5;
+/** More than a diode drops at the currents of a long timer. */
+const DIODE_VOLTS = 0.7;
+/** A circuit left with less than this share of its voltage is stalled by the drop, whatever C leaks. */
+const LEAST_SHARE = 0.05;
 
-/** The formula's current in the weaker phase, as C reaches its level. */
-function leastAmps(circuit: Circuit): number {
+/** The current in the weaker phase as C reaches its level, with `drop` lost on the way. */
+function leastAmps(circuit: Circuit, drop = 0): number {
   const { topology, vcc } = circuit;
   const { charge, discharge } = topology.ohms(circuit);
-  return Math.min((vcc - thresholdVolts(circuit)) / charge, triggerVolts(circuit) / discharge);
+  const left = (volts: number): number => Math.max(volts - drop, LEAST_SHARE * volts);
+  return Math.min(left(vcc - thresholdVolts(circuit)) / charge, left(triggerVolts(circuit)) / discharge);
 }
 
 /**
@@ -28,22 +40,55 @@ function leakageShift(circuit: Circuit): number {
   return Math.max(shift('high'), shift('low'));
 }
 
-function chipLeakage(circuit: Circuit, least: number): Warning | undefined {
+function chipLeakage(circuit: Circuit): Warning | undefined {
   const { topology, chip, vcc } = circuit;
   const limit = chip.maxChargingOhms ? extended(chip.maxChargingOhms, vcc) : Infinity;
   if (topology.ohms(circuit).charge > limit) return { code: 'chip-leakage', reason: 'resistance', limit };
 
   // A leak moves a phase by less than its share of the least current, so most circuits need no closer look.
   const leaks = chip.thresholdLeakageA + chip.dischargeLeakageA + DIODE.saturationAmps;
-  const shift = leaks < MAX_SHIFT * least ? 0 : leakageShift(circuit);
+  const shift = leaks < MAX_SHIFT * leastAmps(circuit) ? 0 : leakageShift(circuit);
   return shift > MAX_SHIFT ? { code: 'chip-leakage', reason: 'shift' } : undefined;
+}
+
+/** The leak of a sound C. Kinds that are not polarised count as tight. */
+export const soundLeakSiemens = (circuit: Circuit): number =>
+  isPolarised(circuit) ? asBuilt(circuit).c / LEAK_SECONDS : 0;
+
+/** Real parts with a leak across C. */
+export const leakyTimes = (circuit: Circuit, leakSiemens: number): Times =>
+  realModel(circuit, { ...parasiticsOf(circuit), leakSiemens }).times(asBuilt(circuit));
+
+function isTooLongForC(circuit: Circuit): boolean {
+  const siemens = soundLeakSiemens(circuit);
+  if (siemens === 0) return false;
+  const { topology, vcc } = circuit;
+  const upper = thresholdVolts(circuit);
+  const drop = topology.fedFromOutput
+    ? vcc - outputLevel(circuit, 'high', atLeastContact(topology.ohms(circuit).charge), upper)
+    : DIODE_VOLTS;
+  // A leak under a quarter of the least current cannot reach the factor, so most circuits need no closer look.
+  if (siemens * upper < leastAmps(circuit, drop) / 4) return false;
+
+  const brief = { ...circuit, trigger: 0 };
+  const leaky = leakyTimes(brief, siemens);
+  if (leaky.high === Infinity) return true;
+  const tight = leakyTimes(brief, 0);
+  return leaky.high > MAX_FACTOR * tight.high || tight.low > MAX_FACTOR * leaky.low;
+}
+
+/** Whether a C at its datasheet's limit would stop a circuit that runs, anywhere on a pot's travel. */
+export function limitCouldStall(circuit: Circuit): boolean {
+  const siemens = leakageLimit(circuit) / thresholdVolts(circuit);
+  return [circuit, ...potEnds(circuit)].some(
+    (at) => leakyTimes(at, siemens).high === Infinity && leakyTimes(at, 0).high < Infinity,
+  );
 }
 
 /** Larger resistors never clear these warnings. */
 export function leakageWarnings(circuit: Circuit): Warning[] {
-  const [least, leakage] = [leastAmps(circuit), leakageLimit(circuit)];
-  const ofChip = chipLeakage(circuit, least);
+  const ofChip = chipLeakage(circuit);
   const warnings = ofChip ? [ofChip] : [];
-  if (leakage > least / 2) warnings.push({ code: 'capacitor-leakage', leakage, least });
+  if (isTooLongForC(circuit)) warnings.push({ code: 'capacitor-leakage' });
   return warnings;
 }

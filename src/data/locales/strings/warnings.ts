@@ -6,7 +6,7 @@ export const en = {
     power: 'Too much power',
     'too-fast': 'Too fast for this chip',
     'chip-leakage': 'Leakage upsets the timing',
-    'capacitor-leakage': 'Needs a film or other low-leakage C',
+    'capacitor-leakage': 'Too long for an electrolytic',
     stalls: 'Stalls',
     'control-range': 'Control voltage out of range',
     headroom: 'The output barely reaches the threshold',
@@ -24,7 +24,7 @@ export const en = {
     pulse:
       'The formula’s pulse is under the {{chip}}’s shortest, {{limit}}. Raise R or C, or choose a faster chip.',
     capacitorLeakage:
-      'C may leak {{leakage}}, against a timing current of only {{least}}. Use a film or low-leakage capacitor, or a faster astable with a counter.',
+      'This time is too long for an electrolytic or tantalum C, whose leak upsets or stops it. Count faster pulses with a 4060 or a similar counter.',
     cannotCharge:
       'Leakage keeps C below the threshold. Lower the resistors or the control voltage, or choose a CMOS chip.',
     cannotDischarge: 'The discharge pin cannot pull C down against {{r}}. Raise {{r}}.',
@@ -71,7 +71,7 @@ export const es: Translated<typeof en> = {
     power: 'Demasiada potencia',
     'too-fast': 'Demasiado rápido para este chip',
     'chip-leakage': 'Las fugas alteran los tiempos',
-    'capacitor-leakage': 'Necesita un C de película o de baja fuga',
+    'capacitor-leakage': 'Demasiado largo para un electrolítico',
     stalls: 'Se detiene',
     'control-range': 'Tensión de control fuera de rango',
     headroom: 'La salida apenas llega al umbral',
@@ -89,7 +89,7 @@ export const es: Translated<typeof en> = {
     pulse:
       'El pulso de la fórmula es menor que el mínimo del {{chip}}, {{limit}}. Sube R o C, o elige un chip más rápido.',
     capacitorLeakage:
-      'C puede tener {{leakage}} de fuga frente a solo {{least}} de corriente útil. Usa uno de película o de baja fuga, o un astable más rápido con un contador.',
+      'Este tiempo es demasiado largo para un C electrolítico o de tántalo: su fuga lo altera o lo detiene. Cuenta pulsos más rápidos con un 4060 u otro contador.',
     cannotCharge:
       'Las fugas impiden que C llegue al umbral. Baja las resistencias o la tensión de control, o elige un chip CMOS.',
     cannotDischarge: 'El pin de descarga no puede vaciar C frente a {{r}}. Sube {{r}}.',
