@@ -1,7 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { CIRCUIT_IDS } from '../../data/circuits/table';
 import { PIN_NAMES } from '../../data/circuits/wiring';
+import { LOAD_DRAWINGS } from '../../data/drawings/loads';
 import { drawPinout, DUAL_PIN_NAMES } from '../../data/drawings/pinout';
 import { FormScroll } from '../controls/FormScroll';
 import { Plate } from '../controls/Plate';
@@ -9,13 +11,20 @@ import { Prose } from '../controls/Prose';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { Page } from '../frame/Page';
+import { type Routes, useRoutes } from '../state/routes';
 
-type Topic = 'formulas' | 'theory' | 'real' | 'misses' | 'pinout' | 'esr' | 'decoupling' | 'filtering';
+type Topic =
+  'formulas' | 'theory' | 'real' | 'misses' | 'pinout' | 'load' | 'esr' | 'decoupling' | 'filtering';
 
-function Section({ topic, children }: PropsWithChildren<{ readonly topic: Topic }>): ReactNode {
+interface SectionProps {
+  readonly topic: Topic;
+  readonly onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+function Section({ topic, onLayout, children }: PropsWithChildren<SectionProps>): ReactNode {
   const { t } = useWords();
   return (
-    <View testID={`guide-${topic}`} className="gap-2">
+    <View testID={`guide-${topic}`} onLayout={onLayout} className="gap-2">
       <Txt role="heading" aria-level={2} size="title" ink="accent" bold>
         {t(`guide.${topic}.title`)}
       </Txt>
@@ -26,10 +35,19 @@ function Section({ topic, children }: PropsWithChildren<{ readonly topic: Topic 
 }
 
 export function Guide(): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
+  const routes = useRoutes();
+  const { params } = useRoute<RouteProp<Routes, 'guide'>>();
+  const scroll = useRef<Pick<ScrollView, 'scrollTo'>>(null);
+  const showIfAsked = ({ nativeEvent }: LayoutChangeEvent): void => {
+    if (params?.topic !== 'load') return;
+    scroll.current?.scrollTo({ y: nativeEvent.layout.y - 16, animated: false });
+    routes.setParams({ topic: undefined });
+  };
   return (
     <Page name="guide">
-      <FormScroll typed={false} className="gap-7 p-4">
+      <FormScroll ref={scroll} typed={false} className="gap-7 p-4">
         <Section topic="formulas">
           {CIRCUIT_IDS.map((id) => (
             <View key={id} testID={`guide-${id}`} className="gap-1 rounded border border-line bg-panel p-3">
@@ -62,6 +80,20 @@ export function Guide(): ReactNode {
             draw={() => drawPinout(DUAL_PIN_NAMES)}
             maxWidth={340}
           />
+        </Section>
+        <Section topic="load" onLayout={showIfAsked}>
+          {(Object.keys(LOAD_DRAWINGS) as (keyof typeof LOAD_DRAWINGS)[]).map((id) => (
+            <View key={id} className="gap-2 rounded border border-line bg-panel p-3">
+              <Txt bold>{t(`guide.load.${id}.title`)}</Txt>
+              <Plate
+                testID={`drawing-${id}`}
+                label={t(`guide.load.${id}.label`)}
+                draw={() => LOAD_DRAWINGS[id](words)}
+                maxWidth={340}
+              />
+              <Prose size="small" text={t(`guide.load.${id}.body`)} />
+            </View>
+          ))}
         </Section>
         <Section topic="esr" />
         <Section topic="decoupling" />

@@ -19,7 +19,9 @@ export type PageName =
   | 'upgrade';
 
 /** `historyFull` is the Upgrade screen, opened by a save that the free tier has no room for. */
-export type Routes = Record<'designer' | PageName | 'historyFull', undefined>;
+export type Routes = Record<'designer' | Exclude<PageName, 'guide'> | 'historyFull', undefined> & {
+  guide: { readonly topic?: 'load' } | undefined;
+};
 
 type Navigation = BottomTabNavigationProp<Routes>;
 

@@ -36,8 +36,10 @@ const PLUNGER: Shape = [
   wire(-3, -11, 3, -11),
 ];
 
+type Look = Pick<WiredPart, 'kind'> & { readonly polarised?: boolean };
+
 /** Half the length of the body, and its lines. */
-function bodyOf(part: WiredPart): [half: number, Shape] {
+function bodyOf(part: Look): [half: number, Shape] {
   switch (part.kind) {
     case 'resistor':
       return [12, [ZIGZAG]];
@@ -60,7 +62,7 @@ export const middleOf = ({ from, to }: Pick<Place, 'from' | 'to'>): Point => [
 ];
 
 /** ANSI symbols with their leads. A wiper leaves to the right of an upright pot, and under a level one. */
-export function partSymbol(part: WiredPart, place: Place): string {
+export function partSymbol(part: Look, place: Omit<Place, 'label'>): string {
   const { from, to, wiper } = place;
   const [x, y] = middleOf(place);
   const [dx, dy] = [Math.sign(to[0] - from[0]), Math.sign(to[1] - from[1])];

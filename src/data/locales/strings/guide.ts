@@ -27,9 +27,32 @@ export const en = {
       VCC: 'The positive supply.',
       dual: 'The NE556 has two timers, A and B, in 14 pins.',
     },
+    load: {
+      title: 'Driving a load',
+      body: 'These values are for an NE555 on 9 V. The app’s results leave these parts out. On a square-wave circuit, any load on the output also moves the timing.',
+      relay: {
+        title: 'A relay or motor, on a transistor',
+        coil: 'Relay or motor',
+        label:
+          'Pin 3 goes through 1 kΩ to the base of a BC337, whose emitter is at ground. The load joins its collector to Vcc, with a 1N4001 across it, cathode to Vcc.',
+        body: 'The load is on while the output is high, and gets nearly all of the supply. This suits up to 150 mA; for more, use a logic-level MOSFET. The diode’s band goes to Vcc: it takes the coil’s kick at switch-off.\n\nFor a load that is on while the output is low, mirror it: a BC327 with its emitter at Vcc, and the load and diode to ground. An NE555 then needs 680 Ω from base to emitter, to turn it off.',
+      },
+      speaker: {
+        title: 'A speaker, through a capacitor',
+        label: 'Pin 3 goes to the positive lead of 100 µF, then through 100 Ω and an 8 Ω speaker to ground.',
+        body: 'The capacitor keeps DC out of the speaker, and its + lead goes to pin 3. The resistor holds the current near 35 mA. With a CMOS 555, use 1 kΩ, which is quieter.',
+      },
+      leds: {
+        title: 'Two LEDs that alternate',
+        low: 'Lit while low',
+        high: 'Lit while high',
+        label: 'One LED and 680 Ω run from Vcc to pin 3. Another LED and 680 Ω run from pin 3 to ground.',
+        body: 'Each red LED takes 8 to 10 mA in its turn. Its longer lead goes towards Vcc. With a CMOS 555, use 2.2 kΩ.',
+      },
+    },
     esr: {
       title: 'Capacitor ESR and leakage',
-      body: 'A capacitor’s equivalent series resistance (ESR) adds a voltage step each time the current reverses, so the thresholds are reached early. With resistors of 1 kΩ and up, an ESR of an ohm or so changes the timing by well under 1 %. It rises in old or cold electrolytics.\n\nLeakage and tolerance usually matter more. An electrolytic may be 20 % off its marked value and leak microamps, enough to stop a long timer. X7R ceramics change with temperature and lose capacitance under DC. For steady timing, use film or C0G.',
+      body: 'A capacitor’s equivalent series resistance (ESR) adds a voltage step each time the current reverses, so the thresholds are reached early. With resistors of 1 kΩ and up, an ESR of an ohm or so changes the timing by well under 1 %. It rises in old or cold electrolytics.\n\nLeakage and tolerance usually matter more. An electrolytic may be 20 % off its marked value. The app assumes that it leaks like a resistor of 2000 s / C, which stretches a 5-minute pulse by 13 % and stops one of 20 minutes. Its datasheet allows far more, but a sound part seldom nears that limit. For longer times, count faster pulses with a 4060.\n\nX7R ceramics change with temperature and lose capacitance under DC. Film and C0G are the steadiest, but come only in small values.',
     },
     decoupling: {
       title: 'Decoupling',
@@ -74,9 +97,32 @@ export const es: Translated<typeof en> = {
       VCC: 'La alimentación positiva.',
       dual: 'El NE556 tiene dos temporizadores, A y B, en 14 pines.',
     },
+    load: {
+      title: 'Cómo conectar una carga',
+      body: 'Estos valores son para un NE555 a 9 V. Los resultados de la app no incluyen estas piezas. En el circuito de onda cuadrada, cualquier carga en la salida cambia además los tiempos.',
+      relay: {
+        title: 'Un relé o motor, con un transistor',
+        coil: 'Relé o motor',
+        label:
+          'El pin 3 va por 1 kΩ a la base de un BC337, con el emisor a masa. La carga une su colector con Vcc y lleva un 1N4001 en paralelo, con el cátodo a Vcc.',
+        body: 'La carga se activa con la salida en alto y recibe casi toda la alimentación. Sirve hasta 150 mA; para más, usa un MOSFET de nivel lógico. La franja del diodo va a Vcc: absorbe el pico de la bobina al cortarla.\n\nPara que se active con la salida en bajo, inviértelo: un BC327 con el emisor a Vcc, y la carga y el diodo a masa. Un NE555 necesita entonces 680 Ω entre base y emisor para cortarlo.',
+      },
+      speaker: {
+        title: 'Un altavoz, con un condensador',
+        label: 'El pin 3 va al positivo de 100 µF y sigue por 100 Ω y un altavoz de 8 Ω hasta masa.',
+        body: 'El condensador aparta la continua del altavoz, y su patilla + va al pin 3. La resistencia limita la corriente a unos 35 mA. Con un 555 CMOS usa 1 kΩ, que suena más bajo.',
+      },
+      leds: {
+        title: 'Dos LED que se alternan',
+        low: 'Luce en bajo',
+        high: 'Luce en alto',
+        label: 'Un LED y 680 Ω van de Vcc al pin 3. Otro LED y 680 Ω van del pin 3 a masa.',
+        body: 'Por cada LED rojo pasan de 8 a 10 mA en su turno. Su patilla larga va hacia Vcc. Con un 555 CMOS usa 2,2 kΩ.',
+      },
+    },
     esr: {
       title: 'ESR y fugas del condensador',
-      body: 'La resistencia serie equivalente (ESR) de un condensador añade un escalón de tensión cada vez que la corriente se invierte, y los umbrales se alcanzan antes. Con resistencias de 1 kΩ o más, una ESR de alrededor de un ohmio cambia los tiempos bastante menos del 1 %. Aumenta en los electrolíticos viejos o fríos.\n\nLas fugas y la tolerancia suelen importar más. Un electrolítico puede desviarse un 20 % de su valor marcado y tener microamperios de fuga, suficientes para detener un temporizador largo. Los cerámicos X7R varían con la temperatura y pierden capacidad con tensión continua. Para tiempos estables, usa película o C0G.',
+      body: 'La resistencia serie equivalente (ESR) de un condensador añade un escalón de tensión cada vez que la corriente se invierte, y los umbrales se alcanzan antes. Con resistencias de 1 kΩ o más, una ESR de alrededor de un ohmio cambia los tiempos bastante menos del 1 %. Aumenta en los electrolíticos viejos o fríos.\n\nLas fugas y la tolerancia suelen importar más. Un electrolítico puede desviarse un 20 % de su valor marcado. La app supone que su fuga equivale a una resistencia de 2000 s / C, lo que alarga un 13 % un pulso de 5 minutos y detiene uno de 20. Su hoja de datos admite mucha más, pero una pieza en buen estado rara vez se acerca a ese límite. Para tiempos más largos, cuenta pulsos más rápidos con un 4060.\n\nLos cerámicos X7R varían con la temperatura y pierden capacidad con tensión continua. Los de película y los C0G son los más estables, pero solo se venden en valores pequeños.',
     },
     decoupling: {
       title: 'Desacoplo',
