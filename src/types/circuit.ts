@@ -46,6 +46,8 @@ export interface Topology {
   readonly paths: Paths;
   /** C is fed from the output, so the output's level and resistance set the timing. */
   readonly fedFromOutput?: boolean;
+  /** The circuit to offer where the output cannot do that. */
+  readonly outputCure?: Topology;
 
   /** The output is meant to be averaged. */
   readonly filtered?: boolean;

@@ -1,4 +1,5 @@
-import type { Circuit, PartName, Parts } from './circuit';
+import type { ChipId } from './chip';
+import type { Circuit, PartName, Parts, ResistorName, Topology } from './circuit';
 import type { Unit } from './values';
 
 /** The capacitor moving from `from` towards `target` along an exponential. */
@@ -99,8 +100,24 @@ export interface Departure {
   readonly cause: Cause;
 }
 
-export type Warning =
-  | { readonly code: 'low-resistance'; readonly part: PartName }
+/** Changes that are made together. */
+export interface Cure {
+  /** The load is driven through a transistor. */
+  readonly transistor?: boolean;
+  readonly resistor?: { readonly name: ResistorName | 'load'; readonly ohms: number };
+  readonly chip?: ChipId;
+  readonly topology?: Topology;
+}
+
+/** Only an analysis works out the cause and the cure, which the searches have no use for. */
+export type Warning = Fault & {
+  readonly byLoad?: boolean;
+  /** It clears this warning and raises no other. */
+  readonly cure?: Cure;
+};
+
+type Fault =
+  | { readonly code: 'low-resistance'; readonly part: ResistorName }
   | {
       readonly code: 'power';
       /** The resistor that overheats; absent when it is a pin that carries too much. */
@@ -113,14 +130,17 @@ export type Warning =
   | { readonly code: 'chip-leakage'; readonly reason: 'shift' }
   | { readonly code: 'capacitor-leakage' }
   | { readonly code: 'control-range'; readonly reason: 'low' | 'high'; readonly limit: number }
-  | { readonly code: 'headroom'; readonly drop: number }
+  | {
+      readonly code: 'headroom';
+      /** The chip's own high level falls short, or the load spoils that level or the low one. */
+      readonly reason: 'chip' | 'high' | 'low';
+      readonly drop: number;
+    }
   | {
       readonly code: 'load';
-      readonly reason: 'chip' | 'led' | 'resistor' | 'dim' | 'weak';
+      readonly reason: 'chip' | 'led' | 'resistor' | 'dim' | 'weak' | 'coil';
       readonly actual: number;
       readonly limit: number;
-      /** A resistance that clears it, if there is one. */
-      readonly ohms?: number;
     }
   | { readonly code: 'trigger-held' }
   | { readonly code: 'stalls'; readonly reason: Stall['reason']; readonly atPotEnd: boolean };

@@ -71,6 +71,7 @@ export const designing = (expect) => ({
       await app.text('real-low'),
       await app.has('error-r1'),
     ]).toEqual(['Enter R1 to see results', '—', false]);
+    expect(await app.text('results-reason')).toContain('pin 7 would short the supply');
     await fill(app, { r1: '1e', c: '4700mf' });
     expect(await app.text('error-r1')).toContain('1 Ω to 10 MΩ');
     expect(await app.text('error-c')).toContain('4700000 µF or 4700 µF');
@@ -200,6 +201,19 @@ export const designing = (expect) => ({
     expect(await app.text('spread')).toContain('±10 %');
     await fill(app, { c: '2200' });
     expect(await app.text('warning-capacitor-leakage')).toContain('4060');
+  },
+
+  async 'a hot resistor and an overloaded pin both show, and a heavy load leads to the Guide'(launch) {
+    const app = await launch();
+    await fill(app, { vcc: '12', r1: '33', r2: '33', c: '100' });
+    expect([await app.text('warning-power'), await app.text('warning-pin')]).toEqual([
+      expect.stringContaining('R1 averages'),
+      expect.stringContaining('DISCH carries'),
+    ]);
+    await app.tap('load-resistor');
+    await fill(app, { load: '8' });
+    await app.tap('warning-load-guide');
+    expect(await app.has('guide-load')).toBe(true);
   },
 
   async 'the schematic is one tap away, and follows an edit'(launch) {

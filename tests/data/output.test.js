@@ -1,11 +1,10 @@
 import { randomLcg } from 'd3-random';
-import { warningText } from '../../src/data/locales/warningText';
 import { analyse } from '../../src/data/timer/analyse';
 import { answersOf } from '../../src/data/timer/figures';
 import { optionalResistors } from '../../src/data/timer/parts';
 import loads from '../fixtures/loads.json';
 import megohms from '../fixtures/megohms.json';
-import { circuit, errorPct, LOADS, logUniform, pickFrom, randomCircuit, wordsIn } from '../support/circuits';
+import { circuit, errorPct, LOADS, logUniform, pickFrom, randomCircuit } from '../support/circuits';
 
 const answers = (changes) => answersOf(analyse(circuit(changes)));
 const warning = (tried, wanted) => analyse(tried).warnings.find(({ code }) => code === wanted);
@@ -62,9 +61,9 @@ test.each([
   ['resistor', { vcc: 16, load: 680, led: 'green', loadTo: 'supply' }],
   ['dim', { load: 47e3, led: 'red' }],
   ['chip', { chip: 'TLC555', vcc: 12, load: 470 }],
-])('a load warns of %s with %j, and the resistor that it advises clears that', (reason, changes) => {
+])('a load warns of %s with %j, and its cure clears that', (reason, changes) => {
   const found = warning(circuit(changes), 'load');
-  expect([found.reason, warning(circuit({ ...changes, load: found.ohms }), 'load')]).toEqual([
+  expect([found.reason, warning(circuit({ ...changes, load: found.cure.resistor?.ohms }), 'load')]).toEqual([
     reason,
     undefined,
   ]);
@@ -73,16 +72,8 @@ test.each([
 test('no resistor is advised for a white LED that cannot light', () => {
   expect(warning(circuit({ chip: 'TLC555', vcc: 2.4, load: 100, led: 'white' }), 'load')).toMatchObject({
     reason: 'dim',
-    ohms: undefined,
+    cure: undefined,
   });
-});
-
-test('a red LED to the supply is advised only where it is not fitted', () => {
-  const advised = ['ground', 'supply'].map((loadTo) => {
-    const tried = circuit({ chip: 'LMC555', vcc: 1.5, load: 100, led: 'red', loadTo });
-    return warningText(warning(tried, 'load'), tried, wordsIn('en')).includes('a red LED');
-  });
-  expect(advised).toEqual([true, false]);
 });
 
 test('the discharge pin carries the 0.55 A that ngspice gives, with a fixed 1 Ω or with none', () => {

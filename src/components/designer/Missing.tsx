@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { shortedPin } from '../../data/forms/shortedPin';
 import { problemText } from '../../data/locales/problemText';
 import { readField } from '../../data/values/entry';
 import type { DesignerField } from '../../types/forms';
@@ -8,6 +9,7 @@ import { DISPLAY_TEXT_SCALE } from '../controls/theme';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
+import { useDesigner } from '../state/hooks';
 import { askFor } from './askFor';
 import { useFieldState } from './CircuitField';
 
@@ -23,6 +25,11 @@ export function Missing({
   const app = useAppState();
   const { label, entry, rule } = useFieldState(field);
   const parsed = readField(entry, rule);
+  const pin = useDesigner((form) => shortedPin(form, field));
+  const reason =
+    parsed.kind === 'problem'
+      ? problemText(parsed.problem, rule, words)
+      : pin !== undefined && words.t('problem.shortsSupply', { pin });
   return (
     <View className="flex-1 items-center justify-center gap-2 px-4">
       <Button
@@ -31,14 +38,14 @@ export function Missing({
         label={words.t(`designer.${kind}`, { field: label })}
         onPress={() => askFor(app, field)}
       />
-      {parsed.kind === 'problem' && (
+      {reason && (
         <Txt
           testID="results-reason"
           size="small"
           maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}
           className="text-center"
         >
-          {problemText(parsed.problem, rule, words)}
+          {reason}
         </Txt>
       )}
     </View>

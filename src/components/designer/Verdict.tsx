@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { mayLeak, spreadText, verdictText } from '../../data/locales/resultText';
+import { spreadText, verdictText } from '../../data/locales/resultText';
 import { STANDS_OUT_PCT } from '../../data/timer/departure';
 import { Icon } from '../controls/Icon';
 import { SMALL, Txt } from '../controls/Txt';
@@ -29,16 +29,14 @@ export function Verdict({ brief }: { readonly brief: boolean }): ReactNode {
   const words = useWords();
   const { analysis, terms } = useResults((results) => results);
   const differs = analysis && Math.abs(analysis.departure?.pct ?? Infinity) > STANDS_OUT_PCT;
-  // Where only one line fits, a leak that may stop the timer outweighs the cause.
-  const showsCause = differs && !(brief && analysis.real.kind === 'running' && mayLeak(analysis));
   return (
     <View className={`mx-3 justify-center ${brief ? 'min-h-5' : 'min-h-12'}`}>
-      {showsCause && (
+      {differs && (
         <Txt {...SMALL} testID="verdict">
           {verdictText(analysis, words)}
         </Txt>
       )}
-      {analysis && !(brief && showsCause) && (
+      {analysis && !(brief && differs) && (
         <Txt {...SMALL} testID="spread" ink="real">
           {spreadText(analysis, words, terms)}
         </Txt>

@@ -7,12 +7,11 @@ import { circuitFormOf } from '../../data/forms/designer';
 import { toleranceOverrides, usualTolerances } from '../../data/forms/tolerance';
 import { isSuggestedName, suggestedName } from '../../data/locales/names';
 import { markedText } from '../../data/locales/resultText';
-import { warningText } from '../../data/locales/warningText';
 import { isSameCircuit } from '../../data/saved/designs';
 import { runTolerance } from '../../data/tolerance/monteCarlo';
 import type { Analysis } from '../../types/timer';
+import { WarningNote } from '../circuit/WarningNote';
 import { Button } from '../controls/Button';
-import { Caution } from '../controls/Caution';
 import { FormScroll } from '../controls/FormScroll';
 import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
@@ -61,7 +60,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
   return (
     <FormScroll typed={false}>
       <Heading>{name}</Heading>
-      {warnings[0] && <Caution testID="export-warning" text={warningText(warnings[0], circuit, words)} />}
+      {warnings[0] && <WarningNote testID="export-warning" warning={warnings[0]} circuit={circuit} />}
       <View className="gap-2">
         {TEXT_EXPORTS.map(([kind, testID]) => (
           <Button

@@ -1,9 +1,8 @@
 import { type ReactNode, useRef } from 'react';
 import { Keyboard, type ScrollView, View } from 'react-native';
-import { warningText } from '../../data/locales/warningText';
 import type { Analysis } from '../../types/timer';
+import { WarningNotes } from '../circuit/WarningNote';
 import { Button } from '../controls/Button';
-import { Caution } from '../controls/Caution';
 import { FormScroll } from '../controls/FormScroll';
 import { useWords } from '../controls/words';
 import { CircuitPage, ToDesigner } from '../frame/CircuitPage';
@@ -14,15 +13,8 @@ import { ToleranceFields } from '../tolerance/ToleranceFields';
 import { Upgrade } from './Upgrade';
 
 function WorstCase({ circuit, warnings }: Pick<Analysis, 'circuit' | 'warnings'>): ReactNode {
-  const words = useWords();
-  const { t } = words;
-  const cautions = warnings.map((warning) => (
-    <Caution
-      key={warning.code}
-      testID={`warning-${warning.code}`}
-      text={warningText(warning, circuit, words)}
-    />
-  ));
+  const { t } = useWords();
+  const cautions = <WarningNotes circuit={circuit} warnings={warnings} />;
   const tolerances = useTolerances(circuit);
   const { progress, run, start, cancel } = useToleranceRun(circuit, tolerances);
   const scroll = useRef<Pick<ScrollView, 'scrollTo'>>(null);

@@ -24,7 +24,7 @@ export function RunResults({
 }): ReactNode {
   const words = useWords();
   const { t, style } = words;
-  const { nominal, spread, conditions, corners, stalls, drift } = toleranceSummary(circuit, run, words);
+  const { nominal, spread, conditions, corners, stalls, leak, drift } = toleranceSummary(circuit, run, words);
   const histogram = t('tolerance.histogram', { runs: run.tolerances.runs });
 
   return (
@@ -53,6 +53,7 @@ export function RunResults({
         </View>
         {stalls && <Caution testID="corner-stalls" text={stalls} />}
         <Hint>{conditions}</Hint>
+        {leak && <Hint testID="corner-leak">{leak}</Hint>}
       </View>
       {run.samples.length > 0 && (
         <>

@@ -1,5 +1,6 @@
 import type { Topology } from '../../types/circuit';
 import { NO_PARTS, withPot } from '../timer/parts';
+import { classic } from './classic';
 import { timingLeg } from './components';
 
 /** The output charges and discharges C through one resistor. The discharge pin is free. */
@@ -10,6 +11,7 @@ export const square: Topology = {
   resistors: ['r1'],
   defaults: { ...NO_PARTS, r1: 10e3, c: 100e-9 },
   fedFromOutput: true,
+  outputCure: classic,
   ohms: (parts) => ({ charge: withPot(parts, 'r1'), discharge: withPot(parts, 'r1') }),
   paths: {
     charge: (parts, drive) => drive.outputHigh(parts.c, withPot(parts, 'r1')),

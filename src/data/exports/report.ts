@@ -128,7 +128,7 @@ function waveform(
 
 function tolerance(circuit: Circuit, run: ToleranceRun, words: Words): Markup[] {
   const { t } = words;
-  const { nominal, spread, conditions, corners, stalls, drift } = toleranceSummary(circuit, run, words);
+  const { nominal, spread, conditions, corners, stalls, leak, drift } = toleranceSummary(circuit, run, words);
   const bars = run.sensitivities.map(
     (row) =>
       markup`<div><b style="display:inline-block;width:40px">${variableLabel(row, circuit, words)}</b>${svgOf(
@@ -146,7 +146,7 @@ function tolerance(circuit: Circuit, run: ToleranceRun, words: Words): Markup[] 
         ['', t('tolerance.min'), t('tolerance.max')],
         corners.map(({ label, min, max }) => [label, min, max]),
       ),
-      paragraphs(stalls, conditions, drift),
+      paragraphs(stalls, conditions, leak, drift),
     ),
     ...(run.samples.length === 0
       ? []

@@ -1,11 +1,12 @@
 import type { Circuit } from '../../types/circuit';
 import type { Scope } from '../../types/scope';
-import type { Analysis, Terms, Timing } from '../../types/timer';
+import type { Analysis, Terms, Times, Timing } from '../../types/timer';
 import { wiringOf } from '../circuits/wiring';
 import { timesAcrossTolerance } from '../timer/analyse';
 import { tolerancePctOf } from '../timer/capacitors';
+import { leakMatters } from '../timer/leakage';
 import { filteredVolts, pwmFilter } from '../timer/pwmFilter';
-import { timesOf, usualTerms } from '../timer/times';
+import { cycleTime, timesOf, usualTerms } from '../timer/times';
 import { formatPart, formatResult, formatRough, formatRounded } from '../values/format';
 import { mainFigureText, partText } from './names';
 import { stallText } from './warningText';
@@ -33,28 +34,25 @@ export function verdictText({ circuit, real, departure }: Analysis, words: Words
   return `${t(`verdict.${name}.${way}`, { change })}: ${t(`cause.${cause}`)}`;
 }
 
-/** What the capacitor's tolerance does to real parts, or the measurement that has replaced it. */
-function rangeText({ circuit, real }: Analysis, words: Words, terms?: Terms): string {
+/** What the capacitor's tolerance and leak do to real parts, or the measurement that has replaced it. */
+export function spreadText({ circuit, real }: Analysis, words: Words, terms?: Terms): string {
   const { t, style } = words;
   const { topology, measuredC } = circuit;
   if (measuredC) return t('verdict.measured', { c: partText('c', measuredC, words) });
   if (real.kind !== 'running') return '';
   const told = terms ?? usualTerms(topology, timesOf(real));
-  const ends = timesAcrossTolerance(circuit).map((times) => mainFigureText(told, times, style, formatRough));
-  const [from = '', to = ''] = told.main === 'frequency' ? ends.reverse() : ends;
-  return from === to
-    ? ''
-    : t('verdict.spread', { pct: formatPart(tolerancePctOf(circuit), 'count', style), from, to });
+  const figure = (times: Times): string => mainFigureText(told, times, style, formatRough);
+  const { quickest, slowest } = timesAcrossTolerance(circuit);
+  const pct = formatPart(tolerancePctOf(circuit), 'count', style);
+  if (cycleTime(topology, slowest) === Infinity) return t('leak.toStall', { pct, from: figure(quickest) });
+  const [from = '', to = ''] = (told.main === 'frequency' ? [slowest, quickest] : [quickest, slowest]).map(
+    figure,
+  );
+  return from === to ? '' : t(leakMatters(circuit) ? 'leak.spread' : 'verdict.spread', { pct, from, to });
 }
 
 export const mayLeak = ({ warnings }: Analysis): boolean =>
   warnings.some(({ code }) => code === 'capacitor-leakage');
-
-/** How far a build may be from real parts. */
-export function spreadText(analysis: Analysis, words: Words, terms?: Terms): string {
-  const range = rangeText(analysis, words, terms);
-  return range && mayLeak(analysis) ? `${range}. ${words.t('verdict.leaks')}` : range;
-}
 
 export function filterText(circuit: Circuit, timing: Timing, words: Words): string | undefined {
   const { t, style } = words;

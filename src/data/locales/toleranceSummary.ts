@@ -2,6 +2,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Range, Sensitivity, ToleranceRun } from '../../types/tolerance';
 import type { Quantity } from '../../types/values';
 import { figureNames } from '../timer/figures';
+import { leakMatters, limitCouldStall } from '../timer/leakage';
 import { refOf } from '../timer/parts';
 import { mainQuantity } from '../timer/times';
 import { chipErrorPct } from '../tolerance/units';
@@ -21,6 +22,7 @@ interface ToleranceSummary {
   readonly conditions: string;
   readonly corners: readonly (Limits & { readonly label: string })[];
   readonly stalls?: string;
+  readonly leak?: string;
   readonly drift?: string;
 }
 
@@ -67,6 +69,12 @@ function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, sty
     : parts;
 }
 
+function leakText(circuit: Circuit, { t }: Words): string | undefined {
+  const marked = { ...circuit, measuredC: undefined };
+  if (limitCouldStall(marked)) return `${t('leak.leftOut')} ${t('leak.limit')}`;
+  return leakMatters(marked) ? t('leak.leftOut') : undefined;
+}
+
 /** A tolerance run in words, for the screen and the report. */
 export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Words): ToleranceSummary {
   const { t, style } = words;
@@ -98,6 +106,7 @@ export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Wor
             runs: tolerances.runs,
           })
         : undefined,
+    leak: leakText(circuit, words),
     drift:
       driftPctPerC &&
       t('tolerance.driftValue', {

@@ -1,8 +1,7 @@
 import type { Circuit } from '../../types/circuit';
-import type { Warning } from '../../types/timer';
+import type { Cure, Warning } from '../../types/timer';
 import type { Quantity } from '../../types/values';
-import { analyse } from '../timer/analyse';
-import { loadWatts } from '../timer/loadWarning';
+import { CHIPS } from '../timer/chips';
 import { refOf } from '../timer/parts';
 import { mainQuantity } from '../timer/times';
 import { formatRough } from '../values/format';
@@ -12,8 +11,17 @@ import type { Words } from './words';
 export const stallText = ({ topology }: Circuit, { t }: Words): string =>
   t(topology.oneShot ? 'verdict.neverTimesOut' : 'verdict.neverOscillates');
 
-/** What is wrong, and what to change. */
-export function warningText(warning: Warning, circuit: Circuit, words: Words): string {
+const LOAD_QUANTITIES = {
+  chip: 'current',
+  led: 'current',
+  dim: 'current',
+  resistor: 'power',
+  weak: 'voltage',
+  coil: 'voltage',
+} as const;
+
+/** What is wrong, with any advice that names no value, chip or circuit. */
+function faultText(warning: Warning, circuit: Circuit, words: Words): string {
   const { t, style } = words;
   const { topology } = circuit;
   const chip = circuit.chip.name;
@@ -34,44 +42,55 @@ export function warningText(warning: Warning, circuit: Circuit, words: Words): s
     case 'too-fast':
       return t(`warning.${warning.reason}`, { chip, limit: rough(warning.limit, mainQuantity(topology)) });
     case 'chip-leakage':
-      if (warning.reason === 'resistance')
-        return t('warning.chipResistance', { chip, limit: rough(warning.limit, 'resistance') });
-      return t(circuit.chip.process === 'bipolar' ? 'warning.bipolarLeakage' : 'warning.cmosLeakage');
+      return warning.reason === 'resistance'
+        ? t('warning.chipResistance', { chip, limit: rough(warning.limit, 'resistance') })
+        : t('warning.chipLeakage');
     case 'capacitor-leakage':
       return t('warning.capacitorLeakage');
     case 'control-range':
       return t(`warning.control.${warning.reason}`, { chip, limit: rough(warning.limit, 'voltage') });
     case 'headroom':
-      return t(warning.drop > circuit.chip.outputDropV ? 'warning.loadedHeadroom' : 'warning.headroom', {
-        chip,
-        drop: rough(warning.drop, 'voltage'),
-      });
+      return t(`warning.headroom.${warning.reason}`, { chip, drop: rough(warning.drop, 'voltage') });
     case 'load': {
-      const { reason, actual, limit, ohms } = warning;
-      const quantity = reason === 'resistor' ? 'power' : reason === 'weak' ? 'voltage' : 'current';
-      const cure =
-        ohms === undefined
-          ? t(
-              circuit.led === 'red' && circuit.loadTo === 'supply'
-                ? 'loadWarning.raiseSupply'
-                : 'loadWarning.raiseOrRewire',
-            )
-          : t(circuit.led ? 'loadWarning.changeResistor' : 'loadWarning.addResistor', {
-              ohms: rough(ohms, 'resistance'),
-              watts: rough(loadWatts({ ...circuit, load: ohms }), 'power'),
-            });
-      return `${t(`loadWarning.${reason}`, { chip, actual: rough(actual, quantity), limit: rough(limit, quantity) })} ${cure}`;
+      const { reason, cure } = warning;
+      const [actual = '', limit = ''] = [warning.actual, warning.limit].map((value) =>
+        rough(value, LOAD_QUANTITIES[reason]),
+      );
+      if (circuit.load === 0 && reason !== 'dim') return t('loadWarning.bare', { actual });
+      const text = t(`loadWarning.${reason}`, { chip, actual, limit });
+      return reason === 'dim' && !cure ? `${text} ${t('loadWarning.raiseSupply')}` : text;
     }
     case 'trigger-held':
       return t('warning.triggerHeld');
     case 'stalls': {
-      const reason = topology.fedFromOutput
-        ? circuit.load === undefined || analyse({ ...circuit, load: undefined }).real.kind === 'stalled'
-          ? 'outputTooLow'
-          : 'outputLoaded'
-        : warning.reason;
+      const ofOutput =
+        warning.byLoad || warning.reason === 'cannotDischarge' ? 'outputLoaded' : 'outputTooLow';
+      const reason = topology.fedFromOutput ? ofOutput : warning.reason;
       const where = warning.atPotEnd ? t('warning.stallsAtEnd') : stallText(circuit, words);
       return `${where}. ${t(`warning.${reason}`, { r: refOf('r1', topology) })}`;
     }
   }
+}
+
+function cureText(cure: Cure, { topology, led, coil }: Circuit, { t, style }: Words): string {
+  const { transistor, resistor, chip, topology: other } = cure;
+  const besides = transistor || resistor ? 'also' : 'alone';
+  return [
+    transistor && t(led || coil ? 'cure.transistor' : 'cure.transistorOrSpeaker'),
+    resistor &&
+      t('cure.resistor', {
+        r: resistor.name === 'load' ? 'RL' : refOf(resistor.name, topology),
+        ohms: formatRough(resistor.ohms, 'resistance', partStyle(style)),
+      }),
+    chip && t(`cure.chip.${besides}`, { chip: CHIPS[chip].name }),
+    other && t(`cure.circuit.${besides}`, { circuit: t(`circuit.${other.id}.name`) }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** What is wrong, and what to change. */
+export function warningText(warning: Warning, circuit: Circuit, words: Words): string {
+  const fault = faultText(warning, circuit, words);
+  return warning.cure ? `${fault} ${cureText(warning.cure, circuit, words)}` : fault;
 }

@@ -1,13 +1,16 @@
+import { sort } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Analysis, Times } from '../../types/timer';
 import { tolerancePctOf } from './capacitors';
+import { withCures } from './cures';
 import { departureOf } from './departure';
 import { formulaModel } from './formula';
+import { leakyTimes, soundLeakSiemens } from './leakage';
 import { controlTooLow } from './levels';
 import { parasiticsOf } from './parasitics';
 import { asBuilt, potEnds } from './parts';
 import { realModel } from './realParts';
-import { timesOf } from './times';
+import { cycleTime, timesOf } from './times';
 import { warningsOf } from './warnings';
 
 /** Both answers for a circuit, how they differ, and its warnings. */
@@ -28,13 +31,17 @@ export function analyse(circuit: Circuit): Analysis {
     departure:
       real.kind === 'running' ? departureOf(circuit, parasitics, timesOf(formula), timesOf(real)) : undefined,
     ends: ends.length > 0 ? ends : undefined,
-    warnings: warningsOf(circuit, model),
+    warnings: withCures(circuit, warningsOf(circuit, model)),
   };
 }
 
-/** Real parts with C at each end of its tolerance, the smaller first. */
-export function timesAcrossTolerance(circuit: Circuit): Times[] {
-  const { times } = realModel(circuit);
+/** Real parts at their quickest and slowest, over C's tolerance with and without its leak. */
+export function timesAcrossTolerance(circuit: Circuit): { quickest: Times; slowest: Times } {
   const share = tolerancePctOf(circuit) / 100;
-  return [1 - share, 1 + share].map((scale) => times({ ...circuit, c: circuit.c * scale }));
+  const corners = [1 - share, 1 + share].flatMap((scale) => {
+    const leaks = new Set([0, scale * soundLeakSiemens(circuit)]);
+    return [...leaks].map((siemens) => leakyTimes({ ...circuit, c: scale * circuit.c }, siemens));
+  });
+  const sorted = sort(corners, (times) => cycleTime(circuit.topology, times));
+  return { quickest: sorted[0]!, slowest: sorted.at(-1)! };
 }

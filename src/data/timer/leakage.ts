@@ -9,12 +9,15 @@ import { outputLevel } from './output';
 import { NO_PARASITICS, leakageAlone, parasiticsOf } from './parasitics';
 import { asBuilt, potEnds } from './parts';
 import { realModel } from './realParts';
+import { cycleTime } from './times';
 
 const MAX_SHIFT = 0.03;
 /** Assumed: a sound electrolytic or tantalum leaks as a resistor of this over C. */
 const LEAK_SECONDS = 2000;
 /** How many times longer or shorter C's leak may make a phase. */
 const MAX_FACTOR = 1.5;
+/** A leak that moves the time by less than this share goes unsaid. */
+const SLIGHT_SHIFT = 0.02;
 /** More than a diode drops at the currents of a long timer. */
 const DIODE_VOLTS = 0.7;
 /** A circuit left with less than this share of its voltage is stalled by the drop, whatever C leaks. */
@@ -75,6 +78,13 @@ function isTooLongForC(circuit: Circuit): boolean {
   if (leaky.high === Infinity) return true;
   const tight = leakyTimes(brief, 0);
   return leaky.high > MAX_FACTOR * tight.high || tight.low > MAX_FACTOR * leaky.low;
+}
+
+/** Whether a sound C's leak moves the period or the pulse by enough to be said. */
+export function leakMatters(circuit: Circuit): boolean {
+  const siemens = soundLeakSiemens(circuit);
+  const time = (leak: number): number => cycleTime(circuit.topology, leakyTimes(circuit, leak));
+  return siemens > 0 && Math.abs(time(siemens) / time(0) - 1) > SLIGHT_SHIFT;
 }
 
 /** Whether a C at its datasheet's limit would stop a circuit that runs, anywhere on a pot's travel. */

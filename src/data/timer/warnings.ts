@@ -4,7 +4,7 @@ import type { Stall, Times, TimingModel, Warning } from '../../types/timer';
 import { pinStress, USUAL_WATTS, wattsIn } from './dissipation';
 import { formulaTimes } from './formula';
 import { leakageWarnings } from './leakage';
-import { controlTooLow, thresholdVolts } from './levels';
+import { controlTooLow, thresholdVolts, triggerVolts } from './levels';
 import { loadWarning } from './loadWarning';
 import { outputLevel } from './output';
 import { asBuilt, fittedParts, MIN_USUAL_OHMS, potEnds } from './parts';
@@ -60,18 +60,25 @@ function controlWarning(setup: Setup): Warning | false {
   return vctl > limit && { code: 'control-range', reason: 'high', limit };
 }
 
+/** At a low supply there is little room to begin with, which alone does no harm. */
+const isCramped = (room: number, drop: number): boolean =>
+  room - drop < MIN_HEADROOM_VOLTS && drop > room / 4;
+
 function headroomWarning(setup: Setup): Warning | false {
   const { topology, chip, vcc } = setup;
   if (!topology.fedFromOutput) return false;
-  const room = vcc - thresholdVolts(setup);
+  const code = 'headroom';
+  const lift = outputLevel(setup, 'low');
+  if (isCramped(triggerVolts(setup), lift)) return { code, reason: 'low', drop: lift };
+
   const loadedDrop = vcc - outputLevel(setup, 'high');
   // A resistance to the supply is a pull-up, and lifts the level.
   const drop =
     setup.loadTo === 'supply' && !setup.led && setup.load! <= STIFF_PULL_UP_OHMS
       ? loadedDrop
       : Math.max(chip.outputDropV, loadedDrop);
-  // At a low supply there is little room to begin with, which alone does no harm.
-  return room - drop < MIN_HEADROOM_VOLTS && drop > room / 4 && { code: 'headroom', drop };
+  const reason = setup.load !== undefined && drop > chip.outputDropV ? 'high' : 'chip';
+  return isCramped(vcc - thresholdVolts(setup), drop) && { code, reason, drop };
 }
 
 function triggerWarning(circuit: Circuit): Warning | false {
@@ -96,12 +103,17 @@ function warningsAt(
   const stall = stallOf(circuit, model);
   return [
     stall !== undefined && { code: 'stalls', reason: stall.reason, atPotEnd },
-    heatWarning(circuit, stall) || pinWarning(circuit),
+    heatWarning(circuit, stall),
+    pinWarning(circuit),
     speedWarning(circuit, formulaTimes(circuit)),
     triggerWarning(circuit),
     ...leakageWarnings(circuit),
   ];
 }
+
+/** Its code, except that a hot resistor and an overloaded pin are two kinds. */
+export const kindOfWarning = (warning: Warning): string =>
+  warning.code === 'power' && !warning.part ? 'pin' : warning.code;
 
 /** One warning of each kind that holds anywhere on a pot's travel. Without `real`, stalls are not looked for. */
 export function warningsOf(circuit: Circuit, real?: TimingModel): Warning[] {
@@ -115,8 +127,9 @@ export function warningsOf(circuit: Circuit, real?: TimingModel): Warning[] {
     small !== undefined && ({ code: 'low-resistance', part: small } as const),
   ].filter((warning) => warning !== false);
   if (found.length < 2) return found;
+  const kinds = found.map(kindOfWarning);
   return found
-    .filter(({ code }, index) => found.findIndex((other) => other.code === code) === index)
+    .filter((_, index) => kinds.indexOf(kinds[index]!) === index)
     .sort((a, b) => ORDER.indexOf(a.code) - ORDER.indexOf(b.code));
 }
 

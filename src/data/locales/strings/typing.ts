@@ -31,6 +31,7 @@ export const en = {
     ambiguous: 'This could be {{first}} or {{second}}. Type the one you mean.',
     tooLong: 'Too long. The limit is {{limit}} characters.',
     noName: 'Enter a name.',
+    shortsSupply: 'With 0 Ω here, pin {{pin}} would short the supply.',
   },
   colour: {
     black: 'black',
@@ -79,6 +80,7 @@ export const es: Translated<typeof en> = {
     ambiguous: 'Puede ser {{first}} o {{second}}. Escribe el valor que quieras.',
     tooLong: 'Demasiado largo. El límite es de {{limit}} caracteres.',
     noName: 'Escribe un nombre.',
+    shortsSupply: 'Con 0 Ω aquí, el pin {{pin}} cortocircuitaría la alimentación.',
   },
   colour: {
     black: 'negro',
