@@ -33,7 +33,7 @@ export interface CircuitForm extends Readonly<Record<DesignerField, Entry>>, Tic
   readonly chipId: ChipId;
   readonly half: Half;
   readonly potOn: ResistorName;
-  readonly loadKind: 'none' | 'led' | 'resistor';
+  readonly loadKind: 'none' | 'led' | 'resistor' | 'coil';
   readonly loadTo: LoadEnd;
   readonly led: LedColour;
   readonly series: Series;

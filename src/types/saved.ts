@@ -28,6 +28,7 @@ export interface Design {
   readonly load?: number;
   readonly loadTo?: LoadEnd;
   readonly led?: LedColour;
+  readonly coil?: boolean;
   readonly dielectric?: Dielectric;
   readonly measuredC?: number;
   /** Only those that the user set. */

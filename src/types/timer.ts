@@ -68,10 +68,12 @@ export interface Figures {
   readonly supplyDischarging: number;
   readonly supplyAverage: number;
   readonly outputAverage: number | null;
-  /** On 1000 mAh; for a monostable, at rest. */
-  readonly batteryLife: number;
+  /** On 1000 mAh; for a monostable, at rest. The formula, which knows no load, gives none. */
+  readonly batteryLife: number | null;
   readonly outputHigh: number;
   readonly outputLow: number;
+  /** While the load conducts. An LED's voltage includes its resistor's. */
+  readonly loadVolts: number | null;
   readonly loadCurrent: number | null;
 }
 

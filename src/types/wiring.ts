@@ -30,7 +30,8 @@ export type PartRole =
   | 'debounce'
   | 'led'
   | 'ledResistor'
-  | 'load';
+  | 'load'
+  | 'flyback';
 
 /**
  * `nets[0]` is the anode of a diode, the positive lead of a capacitor, and the end of a pot that its wiper

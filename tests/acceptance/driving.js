@@ -25,6 +25,33 @@ export const driving = (expect) => ({
     expect(await app.has('real-loadCurrent')).toBe(false);
   },
 
+  async 'a coil keeps the typed resistance, brings its diode, and is saved as a coil'(launch) {
+    const app = await launch();
+    await fill(app, { vcc: '12' });
+    await app.tap('more', 'load-resistor');
+    await fill(app, { load: '100' });
+    // The datasheet's output is 1.7 V under the supply at 100 mA.
+    expect(await app.text('real-loadVolts')).toMatch(/^10\.[23]\d* V/);
+    expect(await app.text('formula-batteryLife')).toBe('—');
+    await app.tap('load-coil');
+    expect(await app.value('input-load')).toBe('100 Ω');
+    await app.tap('save', 'save-confirm', 'load-none');
+    await app.restart();
+    await open(app, 'history');
+    await app.tap('history-row');
+    await app.restart();
+    await open(app, 'export');
+    expect((await app.share('share-bom-text')).contents).toMatch(
+      /RL {2}1 × 100 Ω.*relay.*rated 2 W.*\nD3 {2}1 × 1N4001/,
+    );
+  },
+
+  async 'the picker says that a monostable’s battery life is at rest'(launch) {
+    const app = await launch();
+    await app.tap('tab-mono', 'chip-picker');
+    expect(await app.text('chip-TLC555')).toMatch(/\d h at rest/);
+  },
+
   async 'an NE555 at 3 V offers the chips that run there, and the picker compares them'(launch) {
     const app = await launch();
     await fill(app, { vcc: '3' });

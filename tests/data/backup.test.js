@@ -141,6 +141,7 @@ test.each([
   [{ half: 'B' }, 'not shown'],
   [{ loadTo: 'supply' }, 'not shown'],
   [{ createdAt: 5 }, 'not shown'],
+  [{ load: 400, coil: true }, 'Coil, to ground'],
   [{ later: 1 }, 'not shown'],
 ])('a design that differs by %j reads differently, and is dated with its year', (change, said) => {
   const here = design(0, { pot: 10e3, potOn: 'r2', wiper: 0.5 });

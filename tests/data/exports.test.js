@@ -52,7 +52,7 @@ test('a BOM line holds the kind, tolerance, voltage, wattage and leakage to orde
   expect(described({ vcc: 12, r1: 100 }, 'R1')).toBe('Timing resistor, ±5 %, rated 1 W or more');
   expect(described({}, 'R1')).toBe('Timing resistor, ±5 %, rated 0.25 W or more');
   expect(described({ circuit: 'mono', r1: 1e6, c: 100e-6 }, 'C')).toBe(
-    'Timing capacitor, electrolytic, polarised, ±20 %, rated 16 V or more, low leakage',
+    'Timing capacitor, electrolytic, polarised, ±20 %, rated 16 V or more',
   );
   expect(described({ c: 4.7e-6, dielectric: 'film' }, 'C')).toBe(
     'Timing capacitor, film, ±10 %, rated 16 V or more',

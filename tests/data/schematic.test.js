@@ -52,6 +52,14 @@ test.each([
   expect(texts.join(' ')).toContain(expected.replaceAll(',', ''));
 });
 
+test.each([
+  ['ground', ['gnd', 'out']],
+  ['supply', ['out', 'vcc']],
+])('the diode on a coil to %s has its cathode on the positive side', (loadTo, nets) => {
+  const { parts } = wiringOf(circuit({ load: 400, loadTo, coil: true }));
+  expect(parts.find(({ model }) => model === '1N4001').nets).toEqual(nets);
+});
+
 test('on a 320-point phone no pin name is under 11 points', () => {
   const { width, labels } = drawSchematic(circuit(), { width: 320, height: 340 }, wordsIn('en'));
   expect((Math.min(...labels.map(({ size }) => size)) * 320) / width).toBeGreaterThanOrEqual(11);

@@ -82,6 +82,11 @@ test.each([
   ['a 10-minute button timer', { circuit: 'button', chip: 'TLC555', r1: 2.49e6, c: 220e-6 }],
   ['a 100 µs pulse from a button', { circuit: 'button', c: 1e-9 }],
   ['an LED on the step in the NE555’s low level', { load: 150, led: 'red', loadTo: 'supply' }],
+  ['a coil to ground', { circuit: 'mono', load: 400, coil: true }],
+  [
+    'a coil to the supply, beside a steering diode',
+    { circuit: 'diode', load: 400, coil: true, loadTo: 'supply' },
+  ],
   ['a measured capacitor', { measuredC: 13e-6 }],
   ['half B of an NE556', { chip: 'NE556', half: 'B' }],
 ])('%s agrees with ngspice', (_, changes) => expectAgreement(circuit(changes)));

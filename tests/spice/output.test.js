@@ -20,7 +20,7 @@ test.each(cross(CIRCUIT_IDS, LOADS))(
   '%s with %j gives the screen’s levels, current and timing',
   (id, load) => {
     const random = randomLcg(
-      (1 + CIRCUIT_IDS.indexOf(id) * 4 + LOADS.indexOf(load)) / Number(process.env.SEED ?? 37.3),
+      (1 + CIRCUIT_IDS.indexOf(id) * LOADS.length + LOADS.indexOf(load)) / Number(process.env.SEED ?? 37.3),
     );
     const tried = circuit({
       circuit: id,
@@ -42,6 +42,7 @@ test.each(cross(CIRCUIT_IDS, LOADS))(
     );
     expectNear(measured('vhigh'), real.outputHigh, 0.05);
     expectNear(measured('vlow'), real.outputLow, 0.05);
+    expectNear(toSupply ? tried.vcc - measured('vlow') : measured('vhigh'), real.loadVolts, 0.05);
     const far = load.led ? measured('vled') : toSupply * tried.vcc;
     expectNear(Math.abs(measured(toSupply ? 'vlow' : 'vhigh') - far) / tried.load, real.loadCurrent, 0);
     expect(errorPct(high, real.high)).toBeLessThan(1);

@@ -11,6 +11,7 @@ export function circuit({ chip = 'NE555', circuit: id = 'classic', ...changes } 
 export const LOADS = ['ground', 'supply'].flatMap((loadTo) => [
   { load: 470, loadTo },
   { load: 470, loadTo, led: 'red' },
+  { load: 470, loadTo, coil: true },
 ]);
 
 /** Every way in which each circuit can be drawn. */

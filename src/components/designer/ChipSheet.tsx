@@ -24,23 +24,25 @@ function OnChip({ chip }: { readonly chip: Chip }): ReactNode {
   const { analysis, answers } = resultsOf(withOwn(form, { chipId: chip.id }));
   const vcc = typedSupplyOf(form) ?? chip.vccMin;
   const limit = clamp(vcc, chip.vccMin, chip.vccMax);
-  const names = topologyOf(form).oneShot
+  const { oneShot } = topologyOf(form);
+  const names = oneShot
     ? (['high', 'supplyDischarging', 'batteryLife'] as const)
     : (['frequency', 'supplyAverage', 'batteryLife'] as const);
   const real = answers?.real;
+  const figures = real && names.map((name) => figureText(name, real[name], style)).join(' · ');
   const trouble =
     limit !== vcc
       ? t(vcc < limit ? 'chip.tooLow' : 'chip.tooHigh', { limit: formatPart(limit, 'voltage', style) })
       : analysis?.warnings[0] && t(`warningName.${analysis.warnings[0].code}`);
   return (
     <>
-      {real && (
+      {figures && (
         <Txt
           size="small"
           ink="real"
           bold
           figures
-        >{`${names.map((name) => figureText(name, real[name], style)).join(' · ')} `}</Txt>
+        >{`${oneShot ? t('chip.atRest', { figures }) : figures} `}</Txt>
       )}
       {trouble && (
         <Txt size="small" ink="caution">

@@ -5,7 +5,7 @@ import { circuitFormOf } from '../../data/forms/designer';
 import { LOAD_KINDS, type LoadChange, withLoad } from '../../data/forms/load';
 import { LED_COLOURS, LOAD_ENDS } from '../../data/timer/load';
 import { Choice } from '../controls/Choice';
-import { Hint, Txt } from '../controls/Txt';
+import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
@@ -13,10 +13,12 @@ import { CircuitField } from './CircuitField';
 import { useFigureText } from './Figure';
 import { PartTuner } from './Tuners';
 
-function Current(): ReactNode {
+const FIELD_LABELS = { led: 'ledResistor', resistor: 'resistance', coil: 'coilResistance' } as const;
+
+function Delivered(): ReactNode {
   return (
     <Txt size="caption" ink="real" figures className="ml-auto">
-      {useFigureText('real', 'loadCurrent')}
+      {`${useFigureText('real', 'loadVolts')} · ${useFigureText('real', 'loadCurrent')}`}
     </Txt>
   );
 }
@@ -72,11 +74,10 @@ export function LoadFields(): ReactNode {
           </View>
           <CircuitField
             field="load"
-            label={t(kind === 'led' ? 'load.ledResistor' : 'load.resistance')}
-            aside={<Current />}
+            label={t(`load.${FIELD_LABELS[kind]}`)}
+            aside={<Delivered />}
             after={<PartTuner part="load" />}
           />
-          {kind === 'resistor' && <Hint>{t('load.coil')}</Hint>}
         </>
       )}
     </>

@@ -2,6 +2,7 @@ import type { Half } from '../../types/chip';
 import type { Circuit } from '../../types/circuit';
 import type { ChipPin, Net, PinName, WiredPart, Wiring } from '../../types/wiring';
 import { isPolarised } from '../timer/capacitors';
+import { FLYBACK_DIODE } from '../timer/diode';
 import { capacitor, resistor } from './components';
 
 /** In DIP-8 order, so that pin 1 is first. */
@@ -21,10 +22,16 @@ const pinsOn = (nets: Partial<Record<PinName, Net>>, numbers?: readonly number[]
     return net ? [{ name, number: numbers?.[index] ?? index + 1, net }] : [];
   });
 
-function loadParts({ load, loadTo, led }: Circuit): WiredPart[] {
+function loadParts({ load, loadTo, led, coil }: Circuit): WiredPart[] {
   if (load === undefined) return [];
   const toSupply = loadTo === 'supply';
-  if (!led) return [resistor('RL', 'load', load, 'out', toSupply ? 'vcc' : 'gnd')];
+  if (!led) {
+    const resistance = resistor('RL', 'load', load, 'out', toSupply ? 'vcc' : 'gnd');
+    const nets = toSupply ? (['out', 'vcc'] as const) : (['gnd', 'out'] as const);
+    return coil
+      ? [resistance, { kind: 'diode', ref: 'D3', role: 'flyback', model: FLYBACK_DIODE.name, nets }]
+      : [resistance];
+  }
   return [
     resistor('RL', 'ledResistor', load, 'out', 'load'),
     { kind: 'led', ref: 'D3', role: 'led', colour: led, nets: toSupply ? ['vcc', 'load'] : ['load', 'gnd'] },

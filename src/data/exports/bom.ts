@@ -7,7 +7,7 @@ import type { StandardSeries } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { wiringOf } from '../circuits/wiring';
 import { partValue, setupText } from '../locales/names';
-import { markedText, mayLeak } from '../locales/resultText';
+import { markedText } from '../locales/resultText';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
 import { dielectricOf, isUsualValue } from '../timer/capacitors';
@@ -61,7 +61,7 @@ function details(
   const power =
     timing && timing !== 'c'
       ? rated(wattage(circuit, timing, analysis), 'power')
-      : rated(ratingFor(part.role === 'ledResistor' ? loadWatts(circuit) : 0), 'power');
+      : rated(ratingFor(part.ref === 'RL' ? loadWatts(circuit) : 0), 'power');
 
   const offSeries = (value: number, series: StandardSeries): string | false =>
     snap(value, series) !== value && t('field.nonStandard');
@@ -74,7 +74,11 @@ function details(
     case 'pot':
       return [t('part.linear'), within(tolerances.potTolPct), power, offSeries(part.value, 'pots')];
     case 'resistor':
-      if (part.role === 'load') return [];
+      if (part.role === 'load')
+        return [
+          circuit.coil === true && t('part.coil', { volts: formatPart(circuit.vcc, 'voltage', style) }),
+          power,
+        ];
       return isOnePercent(part.value)
         ? [within(Math.min(tolerances.rTolPct, 1)), power]
         : [within(tolerances.rTolPct), power, offSeries(part.value, 'E24')];
@@ -88,7 +92,6 @@ function details(
           VOLTAGE_RATINGS.find((volts) => volts >= MARGIN * circuit.vcc),
           'voltage',
         ),
-        timing !== undefined && mayLeak(analysis) && t('part.lowLeakage'),
         offSeries(part.value, part.polarised ? 'E12' : 'E24'),
       ];
   }

@@ -4,7 +4,7 @@ import type { Analysis, Timing } from '../../types/timer';
 import type { Net, WiredPart } from '../../types/wiring';
 import { DEBOUNCE } from '../circuits/button';
 import { wiringOf } from '../circuits/wiring';
-import { DIODE, type DiodeModel } from '../timer/diode';
+import { DIODE, type DiodeModel, FLYBACK_DIODE } from '../timer/diode';
 import { formulaModel } from '../timer/formula';
 import { thresholdVolts } from '../timer/levels';
 import { LEDS } from '../timer/load';
@@ -143,7 +143,9 @@ export function netlistOf(analysis: Analysis, name: string): string {
   const { period, step, edge } = pacing;
   const level = `v(out) val=${n((timing.outputVolts.high + timing.outputVolts.low) / 2)}`;
 
-  const hasDiode = parts.some(({ kind }) => kind === 'diode');
+  const diodes = [DIODE, FLYBACK_DIODE].filter((model) =>
+    parts.some((part) => part.kind === 'diode' && part.model === model.name),
+  );
 
   return [
     // Fixed words on both sides keep a name from being read as a command or a line continuation.
@@ -160,7 +162,8 @@ export function netlistOf(analysis: Analysis, name: string): string {
     ...(topology.oneShot ? triggerLines(input ?? 'press', vcc, pacing) : []),
     `XU1 ${pins.map((pin) => node(pin.net)).join(' ')} ${chip.id}`,
     ...parts.flatMap((part) => partLines(part, circuit, edge)),
-    ...(hasDiode ? [diodeModel(DIODE.name, DIODE)] : []),
+    ...(circuit.coil ? ["* RL is the coil's resistance; its inductance is left out"] : []),
+    ...diodes.map((model) => diodeModel(model.name, model)),
     '',
     '.options method=gear',
     `.tran ${n(step)} ${n(PERIODS * period)} 0 ${n(step)} uic`,

@@ -83,9 +83,14 @@ export function rulesOf(form: DesignerForm): Rules {
   return rulesByForm.get(form)!;
 }
 
-export const loadChoices = ({ loadKind, loadTo, led }: CircuitForm): Pick<Setup, 'loadTo' | 'led'> => ({
+export const loadChoices = ({
+  loadKind,
+  loadTo,
+  led,
+}: CircuitForm): Pick<Setup, 'loadTo' | 'led' | 'coil'> => ({
   loadTo: loadKind === 'none' ? undefined : loadTo,
   led: loadKind === 'led' ? led : undefined,
+  coil: loadKind === 'coil' || undefined,
 });
 
 /** The load of the circuit shown, whatever its other fields hold. */

@@ -29,7 +29,7 @@ const formOf = (circuit: Omit<Circuit, 'topology'>, series: Series): CircuitForm
   vcc: entryOf(circuit.vcc, 'voltage'),
   ...partEntries(circuit),
   ...recordOf(OPTIONAL_INPUT_NAMES, (name) => entryOf(circuit[name], OPTIONAL_INPUTS[name].quantity)),
-  loadKind: circuit.load === undefined ? 'none' : circuit.led ? 'led' : 'resistor',
+  loadKind: circuit.load === undefined ? 'none' : circuit.led ? 'led' : circuit.coil ? 'coil' : 'resistor',
   loadTo: circuit.loadTo ?? 'ground',
   led: circuit.led ?? 'red',
   dielectric: circuit.dielectric,

@@ -72,8 +72,8 @@ export const figureText = (
     : formatResult(value, FIGURE_QUANTITIES[name], style, unit);
 
 /** "Red LED, to ground" */
-export const loadText = ({ led, loadTo = 'ground' }: Setup, { t }: Words): string =>
-  `${t(led ? `load.${led}Led` : 'load.resistor')}, ${t(`load.${loadTo}`).toLowerCase()}`;
+export const loadText = ({ led, coil, loadTo = 'ground' }: Setup, { t }: Words): string =>
+  `${t(led ? `load.${led}Led` : coil ? 'load.coil' : 'load.resistor')}, ${t(`load.${loadTo}`).toLowerCase()}`;
 
 export const chipText = ({ chip, half }: Pick<Setup, 'chip' | 'half'>): string =>
   chip.dual ? `${chip.name} ${half}` : chip.name;

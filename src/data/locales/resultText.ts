@@ -80,7 +80,8 @@ export function buildNotes(circuit: Circuit, { t }: Words): string[] {
     chip.dual && t('schematic.spareHalf', { ground: tied('gnd'), supply: tied('vcc') }),
     pot > 0 && !topology.ownPot && t('schematic.pot'),
     vctl !== undefined && t('schematic.control'),
-    circuit.load !== undefined && t(circuit.led ? 'schematic.led' : 'load.coil'),
+    circuit.led !== undefined && t('schematic.led'),
+    circuit.coil === true && t('schematic.coil'),
     t('schematic.decoupling'),
   ].filter((note) => note !== false);
 }

@@ -43,6 +43,7 @@ function fieldsOf(circuit: Circuit): CircuitFields {
     wiper: pot ? Number(circuit.wiper.toPrecision(12)) : undefined,
     loadTo: circuit.loadTo,
     led: circuit.led,
+    coil: circuit.coil,
     dielectric: circuit.dielectric,
     measuredC: circuit.measuredC,
   };
@@ -80,6 +81,7 @@ export function circuitOf(design: Design): Circuit {
     potOn: design.potOn ?? topology.defaults.potOn,
     loadTo: design.loadTo,
     led: design.led,
+    coil: (design.coil && !design.led) || undefined,
     dielectric: design.dielectric,
     measuredC: measuredC > c / MEASURED_WITHIN && measuredC < c * MEASURED_WITHIN ? measuredC : undefined,
     cTolPct: design.tolerances?.cTolPct,

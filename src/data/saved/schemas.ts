@@ -94,6 +94,7 @@ export const designSchema: Schema<Design> = v.pipe(
     load: maybe(positive),
     loadTo: maybe(v.picklist(LOAD_ENDS)),
     led: maybe(v.picklist(LED_COLOURS)),
+    coil: maybe(v.boolean()),
     dielectric: maybe(v.picklist(DIELECTRICS)),
     measuredC: maybe(positive),
     tolerances: maybe(tolerances),

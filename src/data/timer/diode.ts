@@ -16,6 +16,14 @@ export const DIODE: DiodeModel & { readonly name: string } = {
   seriesOhms: 0.568,
 };
 
+/** The diode across a coil, likewise. */
+export const FLYBACK_DIODE: typeof DIODE = {
+  name: '1N4001',
+  saturationAmps: 14.11e-9,
+  ideality: 1.984,
+  seriesOhms: 0.034,
+};
+
 /** kT/q at 27 °C, the temperature at which SPICE diode figures are stated. */
 export const THERMAL_VOLTS = 0.025865;
 

@@ -3,6 +3,8 @@ import type { Circuit, Topology } from '../../types/circuit';
 import type { Analysis, Both, Figures, Phase, Timing } from '../../types/timer';
 import type { Quantity } from '../../types/values';
 import { quiescentAmps } from './chipCurves';
+import { drivenWhile } from './load';
+import { acrossLoad } from './output';
 import { asBuilt } from './parts';
 import { dutyPct, timesOf } from './times';
 
@@ -21,6 +23,7 @@ export const FIGURE_QUANTITIES: Readonly<Record<keyof Figures, Quantity>> = {
   batteryLife: 'time',
   outputHigh: 'voltage',
   outputLow: 'voltage',
+  loadVolts: 'voltage',
   loadCurrent: 'current',
 };
 
@@ -50,7 +53,7 @@ const FILTERED: FigureNames = [...OSCILLATOR, 'outputAverage'];
 /** The figures that a circuit has, with the most wanted first. */
 export function figureNames({ oneShot, filtered }: Topology, loaded = false): FigureNames {
   const names = oneShot ? ONE_SHOT : filtered ? FILTERED : OSCILLATOR;
-  return loaded ? [...names, 'loadCurrent'] : names;
+  return loaded ? [...names, 'loadVolts', 'loadCurrent'] : names;
 }
 
 /** 1000 mAh. */
@@ -60,7 +63,8 @@ const BATTERY_COULOMBS = 3600;
 const timeConstant = ({ arcs }: Phase): number => greatest(arcs, (arc) => arc.duration)!.tau;
 
 /** The numbers that the readout shows for one answer. A monostable's average current is over its pulse. */
-export function figuresOf({ topology, chip, vcc, c }: Circuit, timing: Timing): Figures {
+export function figuresOf(circuit: Circuit, timing: Timing): Figures {
+  const { topology, chip, vcc, c } = circuit;
   const times = timesOf(timing);
   const { high, low } = times;
   const quiescent = quiescentAmps(chip, vcc);
@@ -88,11 +92,12 @@ export function figuresOf({ topology, chip, vcc, c }: Circuit, timing: Timing): 
     batteryLife: BATTERY_COULOMBS / (average ?? supplyDischarging),
     outputHigh: outputVolts.high,
     outputLow: outputVolts.low,
+    loadVolts: loadAmps ? acrossLoad(circuit, outputVolts[drivenWhile(circuit)]) : null,
     loadCurrent: loadAmps ? Math.max(loadAmps.high, loadAmps.low) : null,
   };
 }
 
 export const answersOf = ({ circuit, formula, real }: Analysis): Both<Figures> => ({
-  formula: figuresOf(circuit, formula),
+  formula: { ...figuresOf(circuit, formula), batteryLife: null },
   real: real.kind === 'running' ? figuresOf(asBuilt(circuit), real) : undefined,
 });

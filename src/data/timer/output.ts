@@ -11,7 +11,7 @@ import { drivenWhile, loadCurve } from './load';
 /** A meter is taken to be on the output, since a bipolar one has no high level of its own without some load. */
 export const METER_OHMS = 10e6;
 
-const acrossLoad = ({ vcc, loadTo }: Setup, volts: number): number =>
+export const acrossLoad = ({ vcc, loadTo }: Setup, volts: number): number =>
   loadTo === 'supply' ? vcc - volts : volts;
 
 function stageOf(setup: Setup): OutputStage {

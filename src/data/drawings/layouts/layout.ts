@@ -78,23 +78,36 @@ interface Side extends Partial<Omit<Layout, 'pins' | 'grounds'>> {
   readonly capacitorAt: number;
 }
 
-/** The load lies under the sheet, at the end of a wire down the output's side. */
+/** The load lies under the sheet, at the end of a wire down the output's side. A coil's diode lies under it. */
 function loadAt(
-  { load, loadTo, led }: Circuit,
+  { load, loadTo, led, coil }: Circuit,
   [outX]: Point,
 ): Pick<Layout, 'height' | 'parts' | 'wires' | 'grounds' | 'supplies'> {
   if (load === undefined) return { height: GRID.height, parts: {}, wires: [], grounds: [], supplies: [] };
-  const at = (inset: number): Point => [outX < CHIP_BODY.left ? inset : GRID.width - inset, STRIP];
-  const [corner, middle, end] = [at(4), at(led ? 86 : 158), at(158)];
+  const at = (inset: number, y = STRIP): Point => [outX < CHIP_BODY.left ? inset : GRID.width - inset, y];
+  const [corner, middle, end] = [at(4), at(led ? 86 : 124), at(158)];
   const toSupply = loadTo === 'supply';
   const foot: Point = [end[0], STRIP + 5];
+  const [near, far] = coil ? [at(4, STRIP + 34), at(124, STRIP + 34)] : [middle, end];
+  // An LED points along the current, and a coil's diode against it.
+  const [anode, cathode] = toSupply === Boolean(led) ? [far, near] : [near, far];
   return {
-    height: STRIP + 18,
+    height: STRIP + (coil ? 44 : 18),
     parts: {
       RL: { from: corner, to: middle, label: 'inline' },
-      D3: { from: toSupply ? end : middle, to: toSupply ? middle : end, label: 'inline' },
+      D3: { from: anode, to: cathode, label: 'inline' },
     },
-    wires: [wire(outX, UPPER, corner[0], UPPER, ...corner), ...(toSupply ? [] : [[end, foot]])],
+    wires: [
+      wire(outX, UPPER, corner[0], UPPER, ...corner),
+      ...(led ? [] : [[middle, end]]),
+      ...(coil
+        ? [
+            [corner, near],
+            [middle, far],
+          ]
+        : []),
+      ...(toSupply ? [] : [[end, foot]]),
+    ],
     grounds: toSupply ? [] : [foot],
     supplies: toSupply ? [end] : [],
   };

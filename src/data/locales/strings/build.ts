@@ -9,6 +9,7 @@ export const en = {
     decoupling: 'Mount C2 close to the supply pins.',
     pot: 'P’s wiper is tied to its far end. At 0 % it adds nothing.',
     led: 'D3’s longer lead is its anode, where the symbol is wide.',
+    coil: 'RL is the coil. D3 takes its kick at switch-off: the band goes to the positive side.',
   },
   export: {
     bom: 'Bill of materials',
@@ -46,7 +47,6 @@ export const en = {
     linear: 'linear',
     clamp: 'Clamp diode',
     coupling: 'Trigger coupling capacitor',
-    lowLeakage: 'low leakage',
     button: 'Push button',
     normallyOpen: 'Normally open',
     buttonPullUp: 'Button pull-up resistor',
@@ -54,6 +54,8 @@ export const en = {
     led: 'Indicator',
     ledResistor: 'LED resistor',
     load: 'Load',
+    coil: 'a relay, solenoid or motor for {{volts}}',
+    flyback: 'Flyback diode',
     kind: {
       ceramic: 'ceramic',
       c0g: 'C0G ceramic',
@@ -74,6 +76,7 @@ export const es: Translated<typeof en> = {
     decoupling: 'Monta C2 junto a los pines de alimentación.',
     pot: 'El cursor de P va unido a su otro extremo. Al 0 % no añade nada.',
     led: 'La patilla larga de D3 es su ánodo, el lado ancho del símbolo.',
+    coil: 'RL es la bobina. D3 absorbe su pico al cortarla: la franja va hacia el lado positivo.',
   },
   export: {
     bom: 'Lista de materiales',
@@ -111,7 +114,6 @@ export const es: Translated<typeof en> = {
     linear: 'lineal',
     clamp: 'Diodo de recorte',
     coupling: 'Condensador de acoplo del disparo',
-    lowLeakage: 'de baja fuga',
     button: 'Pulsador',
     normallyOpen: 'Normalmente abierto',
     buttonPullUp: 'Resistencia de pull-up del pulsador',
@@ -119,6 +121,8 @@ export const es: Translated<typeof en> = {
     led: 'Indicador',
     ledResistor: 'Resistencia del LED',
     load: 'Carga',
+    coil: 'relé, solenoide o motor de {{volts}}',
+    flyback: 'Diodo de protección',
     kind: {
       ceramic: 'cerámico',
       c0g: 'cerámico C0G',

@@ -16,6 +16,7 @@ export const en = {
     batteryLife: 'Life on 1000 mAh',
     outputHigh: 'Output, high',
     outputLow: 'Output, low',
+    loadVolts: 'Load voltage',
     loadCurrent: 'Load current',
   },
   monoFigure: {
@@ -135,9 +136,10 @@ export const en = {
     redLed: 'Red LED',
     greenLed: 'Green LED',
     whiteLed: 'White LED',
-    ledResistor: 'RL, the LED’s resistor',
-    resistance: 'RL, the load’s resistance',
-    coil: 'A relay or other coil needs a diode across it, with its band on the positive side.',
+    ledResistor: 'RL, LED resistor',
+    resistance: 'RL, the load',
+    coil: 'Coil',
+    coilResistance: 'RL, relay or motor',
   },
 } as const;
 
@@ -157,6 +159,7 @@ export const es: Translated<typeof en> = {
     batteryLife: 'Duración con 1000 mAh',
     outputHigh: 'Salida en alto',
     outputLow: 'Salida en bajo',
+    loadVolts: 'Tensión en la carga',
     loadCurrent: 'Corriente en la carga',
   },
   monoFigure: {
@@ -277,8 +280,9 @@ export const es: Translated<typeof en> = {
     redLed: 'LED rojo',
     greenLed: 'LED verde',
     whiteLed: 'LED blanco',
-    ledResistor: 'RL, resistencia del LED',
-    resistance: 'RL, resistencia de la carga',
-    coil: 'Un relé u otra bobina necesita un diodo en paralelo, con la franja hacia el lado positivo.',
+    ledResistor: 'RL, para el LED',
+    resistance: 'RL, la carga',
+    coil: 'Bobina',
+    coilResistance: 'RL, relé o motor',
   },
 };
