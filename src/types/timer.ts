@@ -140,7 +140,7 @@ type Fault =
     }
   | {
       readonly code: 'load';
-      readonly reason: 'chip' | 'led' | 'resistor' | 'dim' | 'weak' | 'coil';
+      readonly reason: 'chip' | 'led' | 'resistor' | 'dim' | 'bare' | 'weak' | 'coil';
       readonly actual: number;
       readonly limit: number;
     }

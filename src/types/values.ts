@@ -50,6 +50,8 @@ export interface FieldRule {
   readonly optional?: boolean;
   /** Elsewhere a zero that is out of range counts as not filled in. */
   readonly zeroIsTooLow?: boolean;
+  /** Zero is a value too, although it is under the range. */
+  readonly takesZero?: boolean;
   /** A second quantity that the field takes, when the text names its unit in full. */
   readonly or?: FieldRule;
 }

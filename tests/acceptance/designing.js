@@ -210,10 +210,24 @@ export const designing = (expect) => ({
       expect.stringContaining('R1 averages'),
       expect.stringContaining('DISCH carries'),
     ]);
-    await app.tap('load-resistor');
+    await app.tap('more', 'load-resistor');
     await fill(app, { load: '8' });
     await app.tap('warning-load-guide');
     expect(await app.has('guide-load')).toBe(true);
+  },
+
+  async 'an LED with 0 Ω keeps its results, is told its resistor, and is saved'(launch) {
+    const app = await launch();
+    await app.tap('more', 'load-led');
+    await fill(app, { load: '0' });
+    await app.tap('save', 'save-confirm', 'load-none');
+    await app.restart();
+    await open(app, 'history');
+    await app.tap('history-row');
+    expect(await app.text('formula-frequency')).toBe('6.870 Hz');
+    expect(await app.text('warning-load')).toMatch(/no resistor.*Change RL to 680 Ω/);
+    await open(app, 'export');
+    expect((await app.share('share-bom-text')).contents).toMatch(/RL {2}1 × 0 Ω/);
   },
 
   async 'the schematic is one tap away, and follows an edit'(launch) {

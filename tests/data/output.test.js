@@ -103,7 +103,7 @@ test('a harsher circuit never loses a warning about a pin, a small resistor or t
     for (const { code, part: hot, reason } of analyse(tried).warnings) {
       if (
         part === 'load'
-          ? code !== 'load' || !['chip', 'led', 'weak'].includes(reason)
+          ? code !== 'load' || !['chip', 'led', 'bare', 'weak'].includes(reason)
           : code !== 'low-resistance' && (code !== 'power' || hot)
       )
         continue;

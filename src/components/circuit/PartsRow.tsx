@@ -53,7 +53,7 @@ export function PartsRow({
   const words = useWords();
   const cautions = [
     ...(caution ? [caution] : []),
-    ...warnings.map(({ code }) => words.t(`warningName.${code}`)),
+    ...new Set(warnings.map(({ code }) => words.t(`warningName.${code}`))),
   ];
   return (
     <Row {...row} className="rounded border border-line bg-panel">

@@ -11,7 +11,7 @@ import { recordOf } from '../values/recordOf';
 import { snap } from '../values/series';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS, optionalInputsOf } from './optionalInputs';
 import { mapOutcome, readForm } from './outcome';
-import { CAPACITOR, OPTIONAL_RESISTOR, RESISTOR, supplyRule, WIPER } from './rules';
+import { CAPACITOR, loadRule, OPTIONAL_RESISTOR, RESISTOR, supplyRule, WIPER } from './rules';
 import { C_TOLERANCE } from './tolerance';
 
 export const circuitIdOf = (form: DesignerForm): CircuitId => form.tabs[form.mode];
@@ -74,9 +74,7 @@ export function rulesOf(form: DesignerForm): Rules {
       pot: ownPot ? RESISTOR : OPTIONAL_RESISTOR,
       wiper: pot ? WIPER : undefined,
       ...recordOf(optionalInputsOf(topologyOf(form)), (name) =>
-        OPTIONAL_INPUTS[name].chosen?.(circuitFormOf(form)) === false
-          ? undefined
-          : OPTIONAL_INPUTS[name].rule(chip, supplyOf(form)),
+        OPTIONAL_INPUTS[name].rule(chip, supplyOf(form), circuitFormOf(form)),
       ),
     });
   }
@@ -96,7 +94,7 @@ export const loadChoices = ({
 /** The load of the circuit shown, whatever its other fields hold. */
 export function loadOf(form: DesignerForm): Partial<Setup> {
   const own = circuitFormOf(form);
-  return { ...loadChoices(own), load: valueOf(readField(own.load, RESISTOR)) };
+  return { ...loadChoices(own), load: valueOf(readField(own.load, loadRule(own))) };
 }
 
 export function readDesigner(form: DesignerForm): Outcome<Circuit, DesignerField> {

@@ -4,17 +4,16 @@ import type { CircuitForm } from '../../types/forms';
 import type { Design } from '../../types/saved';
 import type { FieldRule, Quantity } from '../../types/values';
 import { thresholdVolts } from '../timer/levels';
-import { controlRule, RESISTOR, TRIGGER } from './rules';
+import { controlRule, loadRule, TRIGGER } from './rules';
 
 interface OptionalInputSpec {
   readonly quantity: Quantity;
   /** Its name in a stored design. */
   readonly storedAs: keyof Design;
-  readonly rule: (chip: Chip, vcc: number | undefined) => FieldRule;
+  /** Nothing until keys of its own have brought it in, where it has them. */
+  readonly rule: (chip: Chip, vcc: number | undefined, own: CircuitForm) => FieldRule | undefined;
   /** Absent where every circuit takes it. */
   readonly suits?: (topology: Topology) => boolean;
-  /** Set where keys of its own bring it in, and says whether they have. */
-  readonly chosen?: (own: CircuitForm) => boolean;
   /** Set where it has a slider: where that rests while the field is empty. */
   readonly restsAt?: (vcc: number) => number;
 }
@@ -31,8 +30,7 @@ export const OPTIONAL_INPUTS: Readonly<Record<OptionalInput, OptionalInputSpec>>
   load: {
     quantity: 'resistance',
     storedAs: 'load',
-    rule: () => RESISTOR,
-    chosen: ({ loadKind }) => loadKind !== 'none',
+    rule: (_chip, _vcc, own) => (own.loadKind === 'none' ? undefined : loadRule(own)),
   },
 };
 

@@ -1,4 +1,5 @@
 import type { Chip } from '../../types/chip';
+import type { CircuitForm } from '../../types/forms';
 import type { FieldRule } from '../../types/values';
 import { MAX_FARADS, MAX_OHMS, MIN_FARADS, MIN_OHMS } from '../timer/parts';
 import * as units from '../values/units';
@@ -10,6 +11,12 @@ export const RESISTOR: FieldRule = {
   max: MAX_OHMS,
 };
 export const OPTIONAL_RESISTOR: FieldRule = { ...RESISTOR, optional: true };
+
+const LED_RESISTOR: FieldRule = { ...RESISTOR, takesZero: true };
+
+/** An LED can be wired with no resistor, which is warned of. Any other load would be a short. */
+export const loadRule = ({ loadKind }: CircuitForm): FieldRule =>
+  loadKind === 'led' ? LED_RESISTOR : RESISTOR;
 
 export const CAPACITOR: FieldRule = {
   quantity: 'capacitance',

@@ -51,9 +51,6 @@ export function spreadText({ circuit, real }: Analysis, words: Words, terms?: Te
   return from === to ? '' : t(leakMatters(circuit) ? 'leak.spread' : 'verdict.spread', { pct, from, to });
 }
 
-export const mayLeak = ({ warnings }: Analysis): boolean =>
-  warnings.some(({ code }) => code === 'capacitor-leakage');
-
 export function filterText(circuit: Circuit, timing: Timing, words: Words): string | undefined {
   const { t, style } = words;
   const filter = pwmFilter(timesOf(timing));

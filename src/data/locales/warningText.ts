@@ -15,6 +15,7 @@ const LOAD_QUANTITIES = {
   chip: 'current',
   led: 'current',
   dim: 'current',
+  bare: 'current',
   resistor: 'power',
   weak: 'voltage',
   coil: 'voltage',
@@ -56,7 +57,6 @@ function faultText(warning: Warning, circuit: Circuit, words: Words): string {
       const [actual = '', limit = ''] = [warning.actual, warning.limit].map((value) =>
         rough(value, LOAD_QUANTITIES[reason]),
       );
-      if (circuit.load === 0 && reason !== 'dim') return t('loadWarning.bare', { actual });
       const text = t(`loadWarning.${reason}`, { chip, actual, limit });
       return reason === 'dim' && !cure ? `${text} ${t('loadWarning.raiseSupply')}` : text;
     }

@@ -91,7 +91,7 @@ export const designSchema: Schema<Design> = v.pipe(
     potOn: maybe(resistorName),
     wiper: maybe(v.pipe(finite, v.minValue(0), v.maxValue(1))),
     trigger: maybe(positive),
-    load: maybe(positive),
+    load: maybe(ohms),
     loadTo: maybe(v.picklist(LOAD_ENDS)),
     led: maybe(v.picklist(LED_COLOURS)),
     coil: maybe(v.boolean()),

@@ -44,6 +44,7 @@ export function loadWarning(setup: Setup): Warning | false {
   const code = 'load';
   const amps = drivenAmps(setup);
   const rating = drivenWhile(setup) === 'high' ? chip.maxSourceA : chip.maxPinA;
+  if (load === 0 && amps >= LEAST_LED_AMPS) return { code, reason: 'bare', actual: amps, limit: rating };
   if (amps > rating) return { code, reason: 'chip', actual: amps, limit: rating };
   if (!led) {
     const reason = coil ? 'coil' : 'weak';

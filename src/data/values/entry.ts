@@ -21,7 +21,7 @@ export function ruleFor(entry: Entry, rule: FieldRule): FieldRule {
 
 /** Reads a field against its range. Where zero is out of range, it counts as not filled in yet. */
 export function readField(entry: Entry, rule: FieldRule): ParseResult {
-  const { quantity, min, max, zeroIsTooLow } = ruleFor(entry, rule);
+  const { quantity, min, max, zeroIsTooLow, takesZero } = ruleFor(entry, rule);
   const parsed = parseEntry(entry, quantity);
   if (parsed.kind === 'problem' && rule.or && !understood(parsed)) {
     const other = parseEntry(entry, rule.or.quantity);
@@ -30,6 +30,7 @@ export function readField(entry: Entry, rule: FieldRule): ParseResult {
   }
   if (parsed.kind !== 'value') return parsed;
   const { value } = parsed;
+  if (value === 0 && takesZero) return parsed;
   if (value === 0 && min > 0 && !zeroIsTooLow) return { kind: 'empty' };
   if (value < min) return { kind: 'problem', problem: { code: 'tooLow' } };
   if (value > max) return { kind: 'problem', problem: { code: 'tooHigh' } };

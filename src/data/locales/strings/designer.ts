@@ -58,7 +58,6 @@ export const en = {
   verdict: {
     neverOscillates: 'Will not oscillate',
     neverTimesOut: 'Will not time out',
-    leaks: 'C’s leakage may make it far longer, or stop it',
     frequency: {
       up: '{{change}} faster',
       down: '{{change}} slower',
@@ -202,7 +201,6 @@ export const es: Translated<typeof en> = {
   verdict: {
     neverOscillates: 'No oscilará',
     neverTimesOut: 'No temporizará',
-    leaks: 'La fuga de C puede alargarlo mucho o detenerlo',
     frequency: {
       up: '{{change}} más rápido',
       down: '{{change}} más lento',

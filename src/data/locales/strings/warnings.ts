@@ -52,7 +52,7 @@ export const en = {
     dim: 'The LED gets under {{limit}}, and will hardly light.',
     weak: 'The {{chip}} can give this load only {{actual}} of the {{limit}}.',
     coil: 'The coil gets only {{actual}} of the {{limit}}, and may not pull in or turn.',
-    bare: 'With no resistor the LED gets {{actual}}, which is too much.',
+    bare: 'With no resistor the LED gets all that the chip can give, {{actual}}.',
     raiseSupply: 'Raise the supply.',
   },
   cure: {
@@ -123,7 +123,7 @@ export const es: Translated<typeof en> = {
     dim: 'El LED recibe menos de {{limit}} y apenas se encenderá.',
     weak: 'El {{chip}} solo puede dar a esta carga {{actual}} de los {{limit}}.',
     coil: 'La bobina solo recibe {{actual}} de los {{limit}} y puede que no se active.',
-    bare: 'Sin resistencia, el LED recibe {{actual}}, que es demasiado.',
+    bare: 'Sin resistencia, el LED recibe todo lo que da el chip, {{actual}}.',
     raiseSupply: 'Sube la alimentación.',
   },
   cure: {
