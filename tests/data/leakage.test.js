@@ -1,5 +1,9 @@
 import { randomLcg } from 'd3-random';
 import { spreadText } from '../../src/data/locales/resultText';
+import { reportOf } from '../../src/data/exports/report';
+import { usualTolerances } from '../../src/data/forms/tolerance';
+import { toleranceSummary } from '../../src/data/locales/toleranceSummary';
+import { runTolerance } from '../../src/data/tolerance/monteCarlo';
 import { analyse, timesAcrossTolerance } from '../../src/data/timer/analyse';
 import { CHIP_IDS } from '../../src/data/timer/chips';
 import {
@@ -100,4 +104,18 @@ test('the warning agrees with the model, and larger resistors never clear it', (
     expect([run, leaks({ ...tried, [part]: tried[part] * (1 + random()) })]).toEqual([run, true]);
   }
   expect(seen).toBeGreaterThan(100);
+});
+
+test.each([
+  [20, false],
+  [300, true],
+])('for a %d s pulse, Tolerance and the report speak of the leak: %p', async (seconds, said) => {
+  const [tried, words] = [pulse(seconds), wordsIn('en')];
+  const run = await runTolerance(tried, { ...usualTolerances(tried), runs: 100 }, { now: () => 0 });
+  const line = /corners leave out C’s leak.*could stall/;
+  const texts = [
+    toleranceSummary(tried, run, words).leak ?? '',
+    reportOf(analyse(tried), 'real', run, 'Timer', words),
+  ];
+  expect(texts.map((text) => line.test(text))).toEqual([said, said]);
 });

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { figureLabel } from '../../data/locales/names';
 import { spreadText, verdictText } from '../../data/locales/resultText';
-import { warningText } from '../../data/locales/warningText';
 import { workingSteps } from '../../data/locales/workingText';
 import { STANDS_OUT_PCT } from '../../data/timer/departure';
 import { unbroken } from '../../data/values/format';
 import type { Analysis } from '../../types/timer';
 import { SchematicSheet } from '../circuit/SchematicSheet';
+import { WarningNote } from '../circuit/WarningNote';
 import { FormScroll } from '../controls/FormScroll';
 import { Prose } from '../controls/Prose';
 import { Heading, Hint, Txt } from '../controls/Txt';
@@ -22,9 +22,6 @@ function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { topology } = circuit;
   const spread = spreadText(analysis, words, useTerms());
   const agrees = departure && Math.abs(departure.pct) <= STANDS_OUT_PCT;
-  const why = departure
-    ? `${verdictText(analysis, words)}. ${t(`why.${departure.cause}`)}`
-    : warningText(warnings[0]!, circuit, words);
   return (
     <FormScroll typed={false} className="gap-2 py-4">
       <View className="gap-5 px-4">
@@ -47,7 +44,19 @@ function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
         </View>
         <View className="gap-1">
           <Heading>{t('working.whyTitle')}</Heading>
-          <Prose testID="working-why" size="small" text={agrees ? t('working.agree') : why} />
+          {departure ? (
+            <Prose
+              testID="working-why"
+              size="small"
+              text={
+                agrees
+                  ? t('working.agree')
+                  : `${verdictText(analysis, words)}. ${t(`why.${departure.cause}`)}`
+              }
+            />
+          ) : (
+            <WarningNote testID="working-why" warning={warnings[0]!} circuit={circuit} />
+          )}
         </View>
         <View className="gap-1">
           <Heading>{t('working.partsTitle')}</Heading>
