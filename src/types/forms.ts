@@ -9,7 +9,6 @@ import type {
   PartName,
   ResistorName,
 } from './circuit';
-import type { Check } from './measuring';
 import type { Answer } from './timer';
 import type { Tolerances } from './tolerance';
 import type { Entry, ResistorSeries, Series } from './values';
@@ -25,11 +24,8 @@ export type ToleranceField = Exclude<keyof Tolerances, 'tcCBothWays'>;
 /** Only the fields that the user set. The rest follow the capacitor's kind, or a fixed default. */
 export type ToleranceForm = Readonly<Partial<Record<ToleranceField, Entry>>>;
 
-/** What the user has checked on the bench. */
-export type Ticks = Readonly<Partial<Record<`${Check}Checked`, boolean>>>;
-
 /** All that one circuit owns. `data/forms/lifetimes.ts` says when each thing ends. */
-export interface CircuitForm extends Readonly<Record<DesignerField, Entry>>, Ticks {
+export interface CircuitForm extends Readonly<Record<DesignerField, Entry>> {
   readonly chipId: ChipId;
   readonly half: Half;
   readonly potOn: ResistorName;

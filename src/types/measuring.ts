@@ -1,4 +1,11 @@
 import type { PartName } from './circuit';
+import type { Target } from './target';
+import type { PinName } from './wiring';
+
+export interface Reading extends Target {
+  /** Half of each figure's last digit, as a share of it. Absent where they are exact. */
+  readonly coarseness?: Readonly<Record<'main' | 'duty', number>>;
+}
 
 export type SuspectName =
   | 'tolerance'
@@ -15,9 +22,6 @@ export type SuspectName =
   | 'chip'
   | 'load';
 
-/** What the user can tick as checked. The wiring includes the trigger. */
-export type Check = Exclude<PartName, 'c'> | 'wiring';
-
 /** A part that is off, and the value that it would have. */
 export interface OffPart {
   readonly part: PartName;
@@ -31,9 +35,12 @@ export interface Suspect {
 }
 
 export interface Diagnosis {
-  readonly finding: 'sound' | 'capacitor' | 'check';
-  /** Why a sound build is: it reads as real parts do, or within tolerance of its marked or its measured C. */
-  readonly within?: 'match' | 'marked' | 'measured';
+  /** Whether the parts' tolerances explain the reading. */
+  readonly finding: 'sound' | 'check';
+  /** It is what real parts give, so there is nothing to look for. */
+  readonly matches?: boolean;
+  /** It was judged on a brief trigger, although the Designer's holds the output for longer. */
+  readonly onBriefTrigger?: boolean;
   /** The capacitance that explains the frequency or pulse; absent if none does. */
   readonly impliedC?: number;
   /** Why no capacitance explains the whole reading. */
@@ -42,6 +49,39 @@ export interface Diagnosis {
   readonly expectedDuty?: number;
   /** The likeliest comes first. */
   readonly suspects: readonly Suspect[];
-  /** Worth knowing, but in nobody's way. */
-  readonly notes: readonly Suspect[];
 }
+
+/** What a meter finds on a pin. One that `pulses` rests at `from`. */
+export type PinVolts = (
+  | { readonly kind: 'free' | 'discharge' }
+  | { readonly kind: 'steady'; readonly from: number }
+  | { readonly kind: 'swings' | 'pulses'; readonly from: number; readonly to: number }
+) & {
+  /** Set where it moves too fast for a meter to follow. */
+  readonly average?: number;
+};
+
+export type PinReading = PinVolts & { readonly name: PinName; readonly number: number };
+
+export type Symptom = 'hot' | 'high' | 'low' | 'fires' | 'uneven';
+
+export type Fault =
+  | 'reversedChip'
+  | 'noPullUp'
+  | 'triggerLow'
+  | 'timingPins'
+  | 'oneShotPins'
+  | 'chargePath'
+  | 'feedback'
+  | 'chargeDiode'
+  | 'reversedC'
+  | 'leakage'
+  | 'reset'
+  | 'supply'
+  | 'weakTrigger'
+  | 'coupling'
+  | 'dischargePath'
+  | 'dischargeDiode'
+  | 'led'
+  | 'floating'
+  | 'decoupling';

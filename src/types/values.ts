@@ -43,6 +43,8 @@ export interface Entry {
 
 export interface FieldRule {
   readonly quantity: Quantity;
+  /** It holds a meter's reading, whose digits tell how fine it is: 6.00 is not rewritten as 6. */
+  readonly keepsDigits?: boolean;
   readonly min: number;
   readonly max: number;
   /** The unit keys. */

@@ -92,10 +92,12 @@ async function tourTools(app, look) {
   await enter(app, 'measured-value', '300');
   await look('measured');
   await enter(app, 'measured-value', '2500');
+  await app.tap('checked');
   await look('check');
-  await app.tap('not-running');
+  await app.tap('back');
+  await open(app, 'notRunning');
   await look('not running');
-  await app.tap('back', 'back');
+  await app.tap('back');
 }
 
 /** Shows every screen and sheet to `look`. It needs Pro, and a saved design and capacitor. */

@@ -12,6 +12,7 @@ interface SignalFieldProps extends Partial<
 > {
   readonly id: string;
   readonly form: SignalForm;
+  readonly keepsDigits?: boolean;
   readonly onChange: (changes: Partial<SignalForm>) => void;
 }
 
@@ -19,6 +20,7 @@ interface SignalFieldProps extends Partial<
 export function MainField({
   form,
   topology,
+  keepsDigits,
   onChange,
   ...field
 }: SignalFieldProps & { readonly topology: Topology }): ReactNode {
@@ -31,13 +33,13 @@ export function MainField({
       testID={field.id}
       label={field.label ?? t(topology.oneShot ? 'monoFigure.high' : 'signal.rate')}
       entry={form[name]}
-      rule={mainRule(topology)}
+      rule={{ ...mainRule(topology), keepsDigits }}
       onChange={(entry) => onChange({ [name]: entry })}
     />
   );
 }
 
-export function DutyField({ form, onChange, ...field }: SignalFieldProps): ReactNode {
+export function DutyField({ form, keepsDigits, onChange, ...field }: SignalFieldProps): ReactNode {
   const { t } = useWords();
   return (
     <NumberField
@@ -46,7 +48,7 @@ export function DutyField({ form, onChange, ...field }: SignalFieldProps): React
       testID={field.id}
       label={field.label ?? t('signal.duty')}
       entry={form.duty}
-      rule={dutyRule(form)}
+      rule={{ ...dutyRule(form), keepsDigits }}
       onChange={(duty) => onChange({ duty })}
     />
   );

@@ -32,6 +32,7 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -54,6 +55,7 @@ const ICONS = {
   new: FilePlus,
   solve: Crosshair,
   measured: Gauge,
+  notRunning: Wrench,
   save: Save,
   play: Play,
   pause: Pause,

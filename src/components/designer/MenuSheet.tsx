@@ -15,7 +15,7 @@ type Item = (PageName & IconName) | 'new' | 'redo';
 
 const GROUPS = {
   design: ['reverse', 'new', 'redo'],
-  circuit: ['schematic', 'waveform', 'tolerance', 'export'],
+  circuit: ['schematic', 'waveform', 'tolerance', 'export', 'notRunning'],
   library: ['history', 'junkbox'],
   app: ['guide', 'settings', 'upgrade'],
 } as const satisfies Record<string, readonly Item[]>;

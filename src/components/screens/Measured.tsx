@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
 import { withReading } from '../../data/forms/goal';
-import { mainField, mainRule, readSignal } from '../../data/forms/signal';
+import { mainField, mainRule, readMeasured } from '../../data/forms/signal';
 import { partText } from '../../data/locales/names';
 import { ruleFor, valueOf } from '../../data/values/entry';
-import { formatRough } from '../../data/values/format';
 import { parseEntry } from '../../data/values/parse';
 import type { SignalForm } from '../../types/forms';
 import type { Analysis } from '../../types/timer';
@@ -48,8 +47,7 @@ function InUse({ farads }: { readonly farads: number }): ReactNode {
 function Bench({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { circuit } = analysis;
   const routes = useRoutes();
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const { designer } = useAppState().forms;
   const form = useDesigner((state) => circuitFormOf(state).reading);
   const onChange = (changes: Partial<SignalForm>): void =>
@@ -59,7 +57,7 @@ function Bench({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { text } = main;
   const isZero = valueOf(parseEntry(main, ruleFor(main, mainRule(topology)).quantity)) === 0;
   const [startsEmpty] = useState(text === '');
-  const outcome = readSignal(form, topology);
+  const outcome = readMeasured(form, topology);
   const toChecklist = {
     testID: 'not-running',
     label: t('screen.notRunning'),
@@ -73,25 +71,25 @@ function Bench({ analysis }: { readonly analysis: Analysis }): ReactNode {
           id="measured-value"
           form={form}
           topology={topology}
+          keepsDigits
           autoFocus={startsEmpty}
           label={t('measured.reading')}
           required={text !== '' && !isZero}
           onChange={onChange}
         />
-        {!topology.oneShot && <DutyField id="measured-duty" form={form} onChange={onChange} />}
+        {!topology.oneShot && <DutyField id="measured-duty" form={form} keepsDigits onChange={onChange} />}
       </Pair>
       <GoalField analysis={analysis} />
-      {circuit.pot > 0 && (
-        <Txt testID="measured-wiper" size="small" bold>
-          {t('measured.wiper', { wiper: formatRough(100 * circuit.wiper, 'percent', words.style) })}
-        </Txt>
-      )}
       {outcome.kind === 'ready' ? (
         <Findings circuit={circuit} reading={outcome.value} />
       ) : (
-        <Txt>{t(isZero ? 'measured.zero' : topology.oneShot ? 'measured.emptyPulse' : 'measured.empty')}</Txt>
+        <>
+          <Txt>
+            {t(isZero ? 'measured.zero' : topology.oneShot ? 'measured.emptyPulse' : 'measured.empty')}
+          </Txt>
+          {isZero ? <Button {...toChecklist} look="primary" /> : <Link {...toChecklist} />}
+        </>
       )}
-      {isZero ? <Button {...toChecklist} look="primary" /> : <Link {...toChecklist} />}
       {measuredC !== undefined && <InUse farads={measuredC} />}
     </FormScroll>
   );

@@ -1,53 +1,64 @@
-import { sort } from 'd3-array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { wiringOf } from '../../data/circuits/wiring';
+import { draftOf } from '../../data/forms/draft';
+import { resultsOf } from '../../data/forms/results';
 import { pinText } from '../../data/locales/findingText';
+import { setupText } from '../../data/locales/names';
 import { warningText } from '../../data/locales/warningText';
-import type { Analysis } from '../../types/timer';
+import { checklistOf } from '../../data/measuring/checklist';
+import { pinReadings } from '../../data/measuring/pins';
+import { limitCouldStall } from '../../data/timer/leakage';
+import { refOf } from '../../data/timer/parts';
+import type { PinReading } from '../../types/measuring';
 import { Caution } from '../controls/Caution';
 import { FormScroll } from '../controls/FormScroll';
-import { Prose } from '../controls/Prose';
 import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { CircuitPage } from '../frame/CircuitPage';
+import { Page } from '../frame/Page';
+import { useDesigner } from '../state/hooks';
 
-const SYMPTOMS = ['high', 'low', 'erratic'] as const;
-
-function Checklist({ analysis }: { readonly analysis: Analysis }): ReactNode {
+function Pin({ pin }: { readonly pin: PinReading }): ReactNode {
   const words = useWords();
-  const { t } = words;
-  const { circuit, warnings } = analysis;
   return (
-    <FormScroll typed={false}>
-      {warnings[0] && <Caution text={warningText(warnings[0], circuit, words)} />}
-      {SYMPTOMS.map((symptom) => (
-        <View key={symptom} className="gap-1">
-          <Heading>{t(`notRunning.${symptom}Title`)}</Heading>
-          <Prose size="small" text={t(`notRunning.${symptom}`)} />
-        </View>
-      ))}
-      <View>
-        <Heading>{t('notRunning.pins')}</Heading>
-        {sort(wiringOf(circuit).pins, ({ number }) => number).map((pin) => (
-          <View
-            key={pin.name}
-            testID={`pin-${pin.name}`}
-            accessible
-            className="flex-row gap-2 border-b border-line py-1.5"
-          >
-            <Txt size="small" bold figures className="min-w-20">{`${pin.number} ${pin.name} `}</Txt>
-            <Txt size="small" className="flex-1">
-              {pinText(pin, analysis, words)}
-            </Txt>
-          </View>
-        ))}
-      </View>
-      {!circuit.topology.oneShot && <Hint>{t('notRunning.fast')}</Hint>}
-    </FormScroll>
+    <View testID={`pin-${pin.name}`} accessible className="flex-row gap-2 border-b border-line py-1.5">
+      <Txt size="small" bold figures className="min-w-20">{`${pin.number} ${pin.name} `}</Txt>
+      <Txt size="small" className="flex-1">
+        {pinText(pin, words)}
+      </Txt>
+    </View>
   );
 }
 
 export function NotRunning(): ReactNode {
-  return <CircuitPage name="notRunning">{(analysis) => <Checklist analysis={analysis} />}</CircuitPage>;
+  const words = useWords();
+  const { t } = words;
+  const form = useDesigner((state) => state);
+  const { analysis } = resultsOf(form);
+  const { circuit, hasVolts } = analysis ? { ...analysis, hasVolts: true } : draftOf(form);
+  const warning = analysis?.warnings[0];
+  return (
+    <Page name="notRunning" subtitle={hasVolts ? setupText(circuit, words) : undefined}>
+      <FormScroll typed={false}>
+        {checklistOf(circuit, analysis !== undefined && limitCouldStall(circuit)).map(([symptom, faults]) => (
+          <View key={symptom} testID={`symptom-${symptom}`} className="gap-1">
+            <Heading>{t(`symptom.${symptom}`)}</Heading>
+            {faults.map((fault) => (
+              <Txt key={fault} testID={`fault-${fault}`} size="small">
+                {t(`fault.${fault}`, { r: refOf('r1', circuit.topology) })}
+              </Txt>
+            ))}
+            {symptom === 'hot' && warning && <Caution text={warningText(warning, circuit, words)} />}
+          </View>
+        ))}
+        <View>
+          <Heading>{t('notRunning.pins')}</Heading>
+          {hasVolts ? (
+            pinReadings(circuit, analysis).map((pin) => <Pin key={pin.name} pin={pin} />)
+          ) : (
+            <Hint>{t('notRunning.noVolts')}</Hint>
+          )}
+        </View>
+      </FormScroll>
+    </Page>
+  );
 }

@@ -8,7 +8,6 @@ import { PART_NAMES, quantityOf } from '../timer/parts';
 import { entryOf, settledEntry } from '../values/entry';
 import { recordOf } from '../values/recordOf';
 import { circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyIn, topologyOf } from './designer';
-import { TICKS } from './lifetimes';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
 import { NO_SIGNAL, STARTING_SOLVE } from './signal';
 import { snappingFor } from './stops';
@@ -92,14 +91,13 @@ const replaced = (form: DesignerForm, id: CircuitId, own: CircuitForm): Designer
 });
 
 /**
- * The present design as a new build of circuit `id`, with some changes. What was read or ticked belongs to the old
+ * The present design as a new build of circuit `id`, with some changes. What was read belongs to the old
  * build, and the link to a saved design stays with its own circuit.
  */
 export function rebuiltAs(form: DesignerForm, id: CircuitId, changes?: Partial<CircuitForm>): DesignerForm {
   const own = circuitFormOf(form);
   return replaced(form, id, {
     ...own,
-    ...recordOf(TICKS, () => undefined),
     reading: NO_SIGNAL,
     designId: id === circuitIdOf(form) ? own.designId : undefined,
     ...changes,

@@ -1,6 +1,4 @@
-import type { CircuitForm, DesignerForm, GoalForm, SignalForm, SolveForm } from '../../types/forms';
-import type { Check } from '../../types/measuring';
-import { CHECKS } from '../measuring/checks';
+import type { DesignerForm, GoalForm, SignalForm, SolveForm } from '../../types/forms';
 import { leadTimes } from '../timer/scope';
 import { circuitFormOf, topologyOf } from './designer';
 import { withOwn } from './edits';
@@ -36,5 +34,3 @@ export const withReading = (form: DesignerForm, changes: Partial<SignalForm>): D
 /** Real parts take the measured C and lead, and Solve is asked for the goal on that capacitor. */
 export const withMeasuredC = (form: DesignerForm, measuredC: number): DesignerForm =>
   withGoal(withOwn(form, { measuredC, lead: 'real' }), { ...goalOf(form), aim: 'real', part: undefined });
-
-export const checkedIn = (own: CircuitForm): Check[] => CHECKS.filter((check) => own[`${check}Checked`]);

@@ -3,9 +3,7 @@ import type { PartName } from '../../types/circuit';
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Entry, Quantity, Series } from '../../types/values';
 import { forEachCircuit } from '../circuits/table';
-import { CHECKS } from '../measuring/checks';
 import { dielectricOf, successionOf } from '../timer/capacitors';
-import { CHIPS } from '../timer/chips';
 import { PART_NAMES, quantityOf } from '../timer/parts';
 import { valueOf } from '../values/entry';
 import { parseEntry } from '../values/parse';
@@ -52,17 +50,6 @@ const design: Basis = (own) => [
   JSON.stringify(own.tolerances),
 ];
 
-/** Which parts there are and where, whatever their values. */
-const wiring: Basis = (own) => [
-  ...[...PART_NAMES, ...OPTIONAL_INPUT_NAMES].map((field) => own[field].text === ''),
-  own.pot.text && own.potOn,
-  CHIPS[own.chipId].dual && own.half,
-  own.loadKind,
-  own.loadTo,
-];
-
-export const TICKS = CHECKS.map((check) => `${check}Checked` as const);
-
 interface Lifetime {
   readonly name: keyof CircuitForm;
   readonly basis: Basis;
@@ -73,10 +60,6 @@ interface Lifetime {
 const LIFETIMES: readonly Lifetime[] = [
   { name: 'goal', basis: timingParts },
   { name: 'reading', basis: build, ended: NO_SIGNAL },
-  ...CHECKS.map((check): Lifetime => ({
-    name: `${check}Checked`,
-    basis: check === 'wiring' ? wiring : (own) => [partIn(own, check)],
-  })),
 ];
 
 const holds = (basis: Basis, one: CircuitForm, other: CircuitForm): boolean =>

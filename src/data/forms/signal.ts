@@ -1,11 +1,12 @@
 import type { Topology } from '../../types/circuit';
 import type { Outcome, SignalForm, SolveForm } from '../../types/forms';
+import type { Reading } from '../../types/measuring';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
 import type { Entry, FieldRule } from '../../types/values';
 import { cycleOf, inTermsOf } from '../timer/target';
 import { cycleTime, dutyPct, usualTerms } from '../timer/times';
-import { EMPTY, entryOf, everydayUnit, readField, ruleFor, valueOf } from '../values/entry';
+import { coarsenessOf, EMPTY, entryOf, everydayUnit, readField, ruleFor, valueOf } from '../values/entry';
 import { mapOutcome, readForm } from './outcome';
 import { DUTY, PULSE, RATE } from './rules';
 
@@ -52,6 +53,12 @@ export function readSignal(
     duty: duty === undefined ? undefined : { quantity, value: duty },
   }));
 }
+
+export const readMeasured = (form: SignalForm, topology: Topology): Outcome<Reading> =>
+  mapOutcome(readSignal(form, topology), (signal) => ({
+    ...signal,
+    coarseness: { main: coarsenessOf(form[mainField(topology)]), duty: coarsenessOf(form.duty) },
+  }));
 
 /** Some times as a target, rounded as the display shows them. */
 export function signalOf(topology: Topology, times: Times, withDuty: boolean): Partial<SignalForm> {

@@ -1,13 +1,11 @@
 import { cross, extent, max, min } from 'd3-array';
 import type { Circuit, Parts } from '../../types/circuit';
-import type { Target } from '../../types/target';
+import type { Reading } from '../../types/measuring';
 import type { Times } from '../../types/timer';
-import type { Quantity, Unit } from '../../types/values';
 import { parasiticsOf } from '../timer/parasitics';
 import { realModel } from '../timer/realParts';
-import { cycleOf, phasesOf } from '../timer/target';
+import { cycleOf, inTermsOf, phasesOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
-import { entryOf } from '../values/entry';
 
 const RESISTOR_TOLERANCE = 0.05;
 const POT_TOLERANCE = 0.2;
@@ -16,11 +14,26 @@ const READING_SLACK = 0.02;
 /** Published builds miss the model's ratio of high to low by up to this, and a meter's duty is good to half a point. */
 const [RATIO_SLACK, DUTY_SLACK] = [1.15, 0.5];
 const MOST_COARSE = 0.03;
+/** A reading matches within this share of the time, and this many points of duty. */
+const [MATCH, MATCH_POINTS] = [0.02, 1];
 
-/** Half of a figure's last digit, as its field shows it, and as a share of it. */
-function coarseness({ value, quantity, unit }: { value: number; quantity: Quantity; unit?: Unit }): number {
-  const digits = entryOf(value, quantity, unit).text.replace(/\D/g, '');
-  return Math.min(0.5 / Number(digits), MOST_COARSE);
+const coarsenessOf = ({ coarseness }: Reading, figure: 'main' | 'duty'): number =>
+  Math.min(coarseness?.[figure] ?? 0, MOST_COARSE);
+
+/** How many points of duty the reading's digits leave open. */
+function coarsePoints(reading: Reading, phases: Times): number {
+  const ofPeriod = reading.duty?.quantity === 'time' ? coarsenessOf(reading, 'main') : 0;
+  return (coarsenessOf(reading, 'duty') + ofPeriod) * dutyPct(phases);
+}
+
+/** Whether a reading is what real parts give, with no call on their tolerances. */
+export function isMatch(circuit: Circuit, reading: Reading): boolean {
+  const times = realModel(circuit).times(circuit);
+  const phases = phasesOf(reading);
+  return (
+    Math.abs(reading.value / inTermsOf(reading, cycleTime(circuit.topology, times)) - 1) <= MATCH &&
+    (!phases || Math.abs(dutyPct(phases) - dutyPct(times)) <= MATCH_POINTS + coarsePoints(reading, phases))
+  );
 }
 
 const withRatio = ({ high, low }: Times, scale: number): number =>
@@ -56,7 +69,7 @@ const reach = (value: number, middle: number, low: number, high: number): number
 export function fitOf(
   circuit: Circuit,
   cTolerance: number,
-  reading: Target,
+  reading: Reading,
   leakSiemens = 0,
 ): Fit | undefined {
   const { topology } = circuit;
@@ -67,7 +80,7 @@ export function fitOf(
   if (!(Math.abs(read - logCycle(nominal)) < 1)) return undefined;
 
   const corners = [nominal, ...resistorCorners(circuit).map((parts) => model.times(parts))];
-  const slack = READING_SLACK + coarseness(reading);
+  const slack = READING_SLACK + coarsenessOf(reading, 'main');
   const [fastest, slowest] = extent(corners, logCycle) as [number, number];
   const shift = (scale: number): number =>
     logCycle(model.times({ ...circuit, c: circuit.c * scale })) - logCycle(nominal);
@@ -80,8 +93,7 @@ export function fitOf(
 
   const phases = phasesOf(reading);
   if (!phases) return { cycle, duty: 0 };
-  const coarse = coarseness(reading.duty!) + (reading.duty!.quantity === 'time' ? coarseness(reading) : 0);
-  const points = Math.max(coarse * dutyPct(phases), DUTY_SLACK);
+  const points = Math.max(coarsePoints(reading, phases), DUTY_SLACK);
   const duty = reach(
     dutyPct(phases),
     dutyPct(nominal),
@@ -93,3 +105,5 @@ export function fitOf(
 
 export const fits = (fit: Fit | undefined): fit is Fit =>
   fit !== undefined && fit.cycle <= 1 && fit.duty <= 1;
+
+export const misfit = ({ cycle, duty }: Fit): number => cycle ** 2 + duty ** 2;

@@ -1,23 +1,21 @@
-import { cross, sort } from 'd3-array';
+import { cross, least } from 'd3-array';
 import type { Circuit, PartName } from '../../types/circuit';
-import type { Check, OffPart, SuspectName } from '../../types/measuring';
+import type { OffPart, SuspectName } from '../../types/measuring';
 import type { Target } from '../../types/target';
-import { resistanceGiving } from '../solving/roots';
-import { kindOf, leakageLimit } from '../timer/capacitors';
+import type { Times } from '../../types/timer';
+import { isUsualValue, kindOf, leakageLimit } from '../timer/capacitors';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
 import { asBuilt, fittedParts, MAX_FARADS, MAX_OHMS, MIN_OHMS } from '../timer/parts';
 import { realModel } from '../timer/realParts';
-import { cycleOf } from '../timer/target';
-import { cycleTime } from '../timer/times';
-import { neighbours, POTS } from '../values/series';
+import { cycleOf, phasesOf } from '../timer/target';
+import { cycleTime, dutyPct } from '../timer/times';
+import { neighbours, POTS, standardValues } from '../values/series';
 
 /** The circuit as it would be with one mistake. One with no part is in the wiring. */
 export interface Mistake extends Partial<OffPart> {
   readonly name: SuspectName;
   readonly circuit: Circuit;
   readonly leakSiemens?: number;
-  /** Any one of these rules it out. Absent where that is only its part, or the wiring. */
-  readonly checks?: readonly Check[];
   /** Ranks it against others that fit as well: 0 for the commonest, and 1 for each step down. */
   readonly rarity: number;
 }
@@ -38,6 +36,8 @@ const LEAST_UNDER_BIAS = 0.15;
 const MAX_STRAY_FARADS = 200e-12;
 /** Assumed: an old or unformed part may leak this many times its limit. */
 const MAX_LEAKAGE_LIMITS = 10;
+/** The ratio of high to low says more of a resistor than the period does, since C's tolerance leaves it alone. */
+const RATIO_WEIGHT = 3;
 /** Shares of the leak that would stall the circuit. The period climbs ever faster towards it. */
 const LEAK_SHARES = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.78, 0.85, 0.9, 0.94, 0.97, 0.99, 0.997];
 
@@ -62,14 +62,13 @@ function wrongBag(circuit: Circuit, impliedC: number): Mistake[] {
     .map((value) => ({
       name: 'both-resistors',
       part: 'r1',
-      checks: ['r1', 'r2'],
       value,
       circuit: { ...circuit, r1: value, r2: value },
       rarity: 2.5,
     }));
 }
 
-function wiring(circuit: Circuit): Mistake[] {
+export function wiringMistakes(circuit: Circuit): Mistake[] {
   const { topology, r1, r2 } = circuit;
   const swapped: Mistake = { name: 'swapped', circuit: { ...circuit, r1: r2, r2: r1 }, rarity: 0 };
   const diodes = (topology.diodeMistakes ?? []).map((paths): Mistake => ({
@@ -87,30 +86,42 @@ function leaks(circuit: Circuit): Mistake[] {
   const most = (MAX_LEAKAGE_LIMITS * leakageLimit(circuit)) / triggerVolts(circuit);
   return LEAK_SHARES.map((share) => share * stalling)
     .filter((leakSiemens) => leakSiemens < most)
-    .map((leakSiemens) => ({ name: 'leakage', part: 'c', circuit, leakSiemens, rarity: 1 }));
+    .map((leakSiemens) => ({ name: 'leakage', part: 'c', circuit, leakSiemens, rarity: 2 }));
 }
 
+/** Neither the marked value, nor one that is tried as a wrong decade. */
 const isOtherValue = (value: number, marked: number): boolean =>
-  value !== marked && Math.abs(Math.log10(value / marked)) < 0.999;
+  [0, ...DECADES].every((power) => Math.abs(Math.log10(value / marked) - power) > 1e-6);
 
-/** Each resistor at the standard values that would explain a period or pulse by themselves. */
-function resistances(circuit: Circuit, cycle: number): Mistake[] {
+/** Of high to low, with a point of duty added to each, since a meter cannot tell 99.9 % from 99.99. */
+const logRatio = (times: Times): number => Math.log((dutyPct(times) + 1) / (101 - dutyPct(times)));
+
+/** Each resistor at the values that come nearest to the reading, of all that are sold. */
+function resistances(circuit: Circuit, reading: Target): Mistake[] {
   const { times } = realModel(circuit);
-  return fittedParts(circuit)
-    .filter((part) => part !== 'c')
-    .flatMap((part) => {
-      const curve = (value: number): number =>
-        cycleTime(circuit.topology, times({ ...circuit, [part]: value }));
-      return neighbours(resistanceGiving(curve, cycle), part === 'pot' ? 'pots' : 'E12', ...SOLD[part])
-        .filter((value) => isOtherValue(value, circuit[part]))
-        .map((value): Mistake => ({
-          name: 'other-value',
-          part,
-          value,
-          circuit: { ...circuit, [part]: value },
-          rarity: 2.5,
-        }));
+  const [cycle, phases] = [cycleOf(reading), phasesOf(reading)];
+
+  function mistakesIn(part: PartName): Mistake[] {
+    function miss(value: number): number {
+      const given = times({ ...circuit, [part]: value });
+      const ofCycle = Math.log(cycleTime(circuit.topology, given) / cycle);
+      const ofRatio = phases ? logRatio(given) - logRatio(phases) : 0;
+      return ofCycle ** 2 + (RATIO_WEIGHT * ofRatio) ** 2;
+    }
+    const roughly = least(standardValues(part === 'pot' ? 'pots' : 'E6', ...SOLD[part]), miss) ?? 0;
+    return (part === 'pot' ? (['pots'] as const) : (['E12', 'E24'] as const)).flatMap((series, rarer) => {
+      const near = neighbours(roughly, series, ...SOLD[part], 3);
+      const value = least(
+        near.filter((ohms) => isOtherValue(ohms, circuit[part])),
+        miss,
+      );
+      return value
+        ? { name: 'other-value', part, value, circuit: { ...circuit, [part]: value }, rarity: 1.5 + rarer }
+        : [];
     });
+  }
+
+  return fittedParts(circuit).flatMap((part) => (part === 'c' ? [] : mistakesIn(part)));
 }
 
 /** The mistakes that only change C, each at the value nearest to what the reading implies. */
@@ -149,18 +160,21 @@ function sinceMeasured(designed: Circuit): Mistake[] {
 export const asMeasured = (designed: Circuit): Circuit =>
   designed.measuredC ? { ...asBuilt(designed), cTolPct: 0 } : designed;
 
-/** Every mistake worth trying on a circuit, the commonest first. */
+/** A capacitor of the kind that the user chose is not sold in every value. */
+const suitsKind = (mistake: Mistake, designed: Circuit): boolean =>
+  !designed.dielectric || !isUsualValue(designed) || mistake.part !== 'c' || isUsualValue(mistake.circuit);
+
+/** Every mistake worth trying on a circuit. C's value is in doubt only where some capacitance explains the reading. */
 export function mistakesOf(designed: Circuit, reading: Target, impliedC?: number): Mistake[] {
   const circuit = asMeasured(designed);
   const all = [
-    ...wiring(circuit),
+    ...wiringMistakes(circuit),
     ...decades(circuit),
     ...leaks(circuit),
-    ...resistances(circuit, cycleOf(reading)),
+    ...resistances(circuit, reading),
     ...(impliedC ? [...capacitances(circuit, impliedC), ...wrongBag(circuit, impliedC)] : []),
   ];
-  return sort(
-    designed.measuredC ? [...all.filter(({ part }) => part !== 'c'), ...sinceMeasured(designed)] : all,
-    ({ rarity }) => rarity,
-  );
+  return (designed.measuredC ? [...all.filter(({ part }) => part !== 'c'), ...sinceMeasured(designed)] : all)
+    .filter(({ name, part }) => impliedC || part !== 'c' || name === 'leakage')
+    .filter((mistake) => suitsKind(mistake, designed));
 }

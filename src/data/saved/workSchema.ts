@@ -11,7 +11,6 @@ import type {
 import type { StoredDesigner, StoredWork } from '../../types/saved';
 import type { Entry } from '../../types/values';
 import { circuitsOn, forEachCircuit, MODES } from '../circuits/table';
-import { TICKS } from '../forms/lifetimes';
 import { LOAD_KINDS } from '../forms/load';
 import { OPTIONAL_INPUT_NAMES } from '../forms/optionalInputs';
 import { NO_SIGNAL, STARTING_SOLVE } from '../forms/signal';
@@ -49,7 +48,6 @@ const farads = v.pipe(v.number(), v.minValue(1e-15), v.maxValue(1e3));
 const circuit = sparse<CircuitForm>({
   ...chipAndSupply,
   ...recordOf([...PART_NAMES, ...OPTIONAL_INPUT_NAMES], () => entry),
-  ...recordOf(TICKS, () => maybe(v.boolean())),
   wiper: entry,
   loadKind: v.picklist(LOAD_KINDS),
   loadTo: v.picklist(LOAD_ENDS),

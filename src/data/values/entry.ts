@@ -1,7 +1,7 @@
 import type { DecimalMark, Entry, FieldRule, ParseResult, Quantity, Series, Unit } from '../../types/values';
 import { formatInUnit, unitFor } from './format';
 import { otherMark } from './numeral';
-import { parseEntry } from './parse';
+import { numberIn, parseEntry } from './parse';
 import { snap } from './series';
 
 export const EMPTY: Entry = { text: '', mark: '.' };
@@ -77,8 +77,18 @@ export function settledEntry(entry: Entry, rule: FieldRule, series: Series = 'no
   if (parsed.kind !== 'value') return { text: entry.text, mark: entry.mark };
   const { value, marking = entry.marking, bothWays } = parsed;
   const { quantity } = ruleFor(entry, rule);
+  if (rule.keepsDigits) {
+    const typed = { text: `${numberIn(entry)} ${parsed.unit.symbol}`, mark: entry.mark };
+    if (valueOf(readField(typed, rule)) === value) return typed;
+  }
   const { text, mark } = entryOf(snap(value, series), quantity, everydayUnit(parsed));
   return { text: bothWays && quantity === 'tempco' ? `±${text}` : text, mark, marking };
+}
+
+/** Half of a number's last digit, as a share of it: ten times more for 6 than for 6.0. */
+export function coarsenessOf(entry: Entry): number {
+  const digits = Number(numberIn(entry).replace(/e.*|\D/g, ''));
+  return digits ? 0.5 / digits : 0;
 }
 
 /** The parsing rules are symmetric in the two marks, so swapping them keeps the value. */
