@@ -1,7 +1,6 @@
-import type { Circuit, Parts, ResistorName, Setup } from './circuit';
+import type { Circuit, Setup } from './circuit';
 import type { Target } from './target';
 import type { Answer, Times, Warning } from './timer';
-import type { Range } from './tolerance';
 import type { ResistorSeries } from './values';
 
 export type Capacitor = Pick<Circuit, 'c' | 'dielectric' | 'measuredC'>;
@@ -13,15 +12,6 @@ export interface ReverseQuery {
   readonly windowPct: number;
   readonly aim: Answer;
   readonly capacitors: readonly Capacitor[];
-  /** A pot that stays as it is. */
-  readonly pot?: Pick<Parts, 'pot' | 'wiper' | 'potOn'>;
-  /** The values to try, in rising order, in place of the whole series. */
-  readonly resistors?: Readonly<Record<ResistorName, readonly number[]>>;
-  /** The duties that will do where the target gives none, in place of the usual ones. */
-  readonly duties?: readonly Range[];
-  /** Warnings that count against no row. */
-  readonly tolerated?: readonly Warning['code'][];
-  readonly mostRows?: number;
 }
 
 export interface ReverseRow {

@@ -13,10 +13,7 @@ export interface Offer {
   readonly times: Times;
   /** With a pot: the times at 0 and at 100 % of its travel. */
   readonly ends: readonly Times[];
-  /** Without those that stand whatever the parts. */
   readonly warnings: readonly Warning[];
-  /** Of a range: the share of the pot's travel that lies outside it. */
-  readonly wastedPct?: number;
 }
 
 export interface Obstacle {
@@ -46,7 +43,8 @@ export interface Chosen {
 export interface Solution extends Chosen {
   /** What the fitted parts give, if that already meets the target. */
   readonly already?: Offer;
-  readonly standing: readonly Warning[];
+  /** The exact values on the answer that is not aimed at. */
+  readonly otherExact?: Offer;
   /** With any part free to change. They stand above the chosen parts' rows. */
   readonly rows: readonly Offer[];
 }

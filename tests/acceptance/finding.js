@@ -54,11 +54,14 @@ export const finding = (expect) => ({
 
   async 'a blank resistor is the one that is solved'(launch) {
     const app = await launch();
-    await fill(app, { r2: '', c: '100n' });
+    await fill(app, { r1: '1k2', r2: '', c: '100n' });
     await app.tap('open-solve');
     await enter(app, 'solve-target', '440');
     expect(await app.text('solve-advice')).toBe('For the 440 Hz that you want, change R2 to 16 kΩ.');
-    await app.tap('solve-r2', 'solve-row');
+    await app.tap('solve-r2');
+    // 1 / (ln 2 × 440 Hz × 100 nF) is R1 + 2 R2.
+    expect(await app.text('solve-exact-other')).toBe('Formula: R2 15.79 kΩ');
+    await app.tap('solve-row');
     expect(await app.value('input-r2')).toBe('15 kΩ');
   },
 

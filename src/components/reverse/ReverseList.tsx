@@ -5,6 +5,7 @@ import { loadOf } from '../../data/forms/designer';
 import { withReverseRow } from '../../data/forms/rows';
 import { achievedText, missText } from '../../data/locales/targetText';
 import { reverseSearch } from '../../data/search/reverse';
+import { dielectricOf } from '../../data/timer/capacitors';
 import { fittedParts } from '../../data/timer/parts';
 import type { Circuit } from '../../types/circuit';
 import type { ReverseQuery } from '../../types/reverse';
@@ -16,6 +17,9 @@ import { takeRow } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
 import { goHome, useRoutes } from '../state/routes';
+
+/** From here up, a capacitor's kind matters to whoever buys it. */
+const NAMED_FROM_FARADS = 1e-6;
 
 export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactNode {
   const words = useWords();
@@ -51,7 +55,8 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
           gives={achievedText(target, circuit.topology, times, words)}
           miss={missText(target, circuit.topology, times, words)}
           notes={[
-            circuit.dielectric && t(`dielectric.${circuit.dielectric}`),
+            (circuit.dielectric || circuit.c >= NAMED_FROM_FARADS) &&
+              t(`dielectric.${dielectricOf(circuit)}`),
             addsDiode(circuit) && !allAddDiode && t('reverse.diode'),
           ]}
           caution={inWindow ? undefined : t('reverse.outOfTolerance')}

@@ -1,7 +1,9 @@
 import { least } from 'd3-array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ANSWER_INKS } from '../../data/drawings/traceKey';
 import { withSolved } from '../../data/forms/rows';
+import { namedPartsText } from '../../data/locales/names';
 import {
   achievedText,
   adviceText,
@@ -10,17 +12,19 @@ import {
   missText,
   obstacleText,
 } from '../../data/locales/targetText';
-import { warningText } from '../../data/locales/warningText';
-import { missPct } from '../../data/solving/anyPart';
-import type { Problem } from '../../data/solving/problem';
-import { keepsRange } from '../../data/solving/scaled';
+import { keepsRange } from '../../data/solving/dimmerRange';
+import { changesSomething, missPct, type Problem } from '../../data/solving/problem';
+import { withCures } from '../../data/timer/cures';
 import { refOf } from '../../data/timer/parts';
-import { formatRough } from '../../data/values/format';
+import { otherAnswer } from '../../data/timer/times';
+import { kindOfWarning } from '../../data/timer/warnings';
 import type { Offer, Solution } from '../../types/solve';
 import type { Target } from '../../types/target';
+import type { Warning } from '../../types/timer';
 import { PartsRow } from '../circuit/PartsRow';
+import { WarningNote } from '../circuit/WarningNote';
 import { Caution } from '../controls/Caution';
-import { Heading, Hint, Txt } from '../controls/Txt';
+import { Heading, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { takeRow } from '../state/actions';
 import { useAppState } from '../state/appState';
@@ -29,19 +33,22 @@ import { goHome, useRoutes } from '../state/routes';
 interface Asked {
   readonly target: Target;
   readonly problem: Problem;
+  readonly isRange: boolean;
 }
 
-function OfferRow({
-  offer,
-  isExact,
-  target,
-  problem,
-}: Asked & { readonly offer: Offer; readonly isExact?: boolean }): ReactNode {
+interface OfferRowProps extends Asked {
+  readonly offer: Offer;
+  readonly isExact?: boolean;
+  /** The warnings that stand above all the rows. */
+  readonly said: readonly Warning[];
+}
+
+function OfferRow({ offer, isExact, target, problem, isRange, said }: OfferRowProps): ReactNode {
   const words = useWords();
-  const { t, style } = words;
+  const { t } = words;
   const routes = useRoutes();
   const app = useAppState();
-  const { circuit, changed, times, ends, warnings, wastedPct } = offer;
+  const { circuit, changed, times, ends, warnings } = offer;
   const { topology } = circuit;
 
   function apply(): void {
@@ -49,7 +56,6 @@ function OfferRow({
     goHome(routes);
   }
 
-  const isRange = wastedPct !== undefined;
   return (
     <PartsRow
       testID={isExact ? 'solve-exact' : 'solve-row'}
@@ -65,16 +71,14 @@ function OfferRow({
         isRange &&
           circuit.potOn !== problem.circuit.potOn &&
           t('solve.potOn', { part: refOf(circuit.potOn, topology) }),
-        isRange
-          ? t('solve.wasted', { pct: formatRough(Math.round(wastedPct), 'percent', style) })
-          : ends.length > 0 && `P: ${endsText(target, offer, words)}`,
+        !isRange && ends.length > 0 && `P: ${endsText(target, offer, words)}`,
       ]}
       caution={
         topology.ownPot && !isRange && !keepsRange(problem.circuit, circuit)
           ? t('solve.movesRange')
           : undefined
       }
-      warnings={warnings}
+      warnings={warnings.filter(({ code }) => !said.some((warning) => warning.code === code))}
       onPress={apply}
     />
   );
@@ -114,24 +118,29 @@ function Advice({
 
 interface OffersProps extends Asked {
   readonly solution: Solution;
-  readonly isRange: boolean;
 }
 
 export function Offers(props: OffersProps): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { solution, target, problem } = props;
-  const { standing, obstacle, rows, exact, standard } = solution;
-  const asked = { target, problem };
+  const { solution, target, problem, isRange } = props;
+  const { obstacle, rows, exact, otherExact, standard } = solution;
+  const [first, ...others] = [...rows, ...(exact ? [exact] : []), ...standard];
+  const said = (first ? withCures(first.circuit, first.warnings) : []).filter(({ code }) =>
+    others.every(({ warnings }) => warnings.some((warning) => warning.code === code)),
+  );
+  const asked = { target, problem, isRange, said };
+  const other = otherAnswer(problem.aim);
   const chosen = exact !== undefined || standard.length > 0;
   return (
     <View className="gap-2">
       <Advice {...props} />
-      {standing.map((warning) => (
-        <Caution
-          key={warning.code}
+      {said.map((warning) => (
+        <WarningNote
+          key={kindOfWarning(warning)}
           testID="solve-standing"
-          text={warningText(warning, problem.circuit, words)}
+          warning={warning}
+          circuit={first!.circuit}
         />
       ))}
       {obstacle && <Caution testID="solve-unreachable" text={obstacleText(obstacle, target, words)} />}
@@ -139,11 +148,12 @@ export function Offers(props: OffersProps): ReactNode {
       {rows.map((offer, index) => (
         <OfferRow key={index} {...asked} offer={offer} />
       ))}
-      {exact && (
-        <>
-          <Heading>{t('solve.exact')}</Heading>
-          <OfferRow {...asked} offer={exact} isExact />
-        </>
+      {(exact || otherExact) && <Heading>{t('solve.exact')}</Heading>}
+      {exact && <OfferRow {...asked} offer={exact} isExact />}
+      {otherExact && changesSomething(otherExact) && (
+        <Txt testID="solve-exact-other" size="small" ink={ANSWER_INKS[other]} figures>
+          {`${t(`answer.${other}`)}: ${namedPartsText(otherExact.circuit, otherExact.changed, words)}`}
+        </Txt>
       )}
       {standard.length > 0 && <Heading>{t('solve.standard')}</Heading>}
       {standard.map((offer, index) => (
@@ -151,7 +161,6 @@ export function Offers(props: OffersProps): ReactNode {
           <OfferRow {...asked} offer={offer} />
         </View>
       ))}
-      {(chosen || rows.length > 0) && <Hint>{t('solve.hint')}</Hint>}
     </View>
   );
 }

@@ -9,7 +9,6 @@ import type { PartName, Topology } from '../../types/circuit';
 import type { SolveForm } from '../../types/forms';
 import { AimChoice } from '../circuit/SignalFields';
 import { Choice } from '../controls/Choice';
-import { Toggle } from '../controls/Toggle';
 import { useWords } from '../controls/words';
 import { useDesigner } from '../state/hooks';
 
@@ -50,35 +49,25 @@ const useParts = (
 /** What may change, and the answer to aim at. Typing a target does not render these again. */
 export function Options({ topology, ask }: Asking & { readonly topology: Topology }): ReactNode {
   const { t } = useWords();
-  const [isRange, aim, changesC] = [useAsked('kind') === 'range', useAsked('aim'), useAsked('changesC')];
+  const [isRange, aim] = [useAsked('kind') === 'range', useAsked('aim')];
   const parts = useParts((form, start) => partChoices(form, start).flat()) ?? [];
   const chosen = useParts(chosenParts);
   const isFixed = isRange && topology.ownPot !== undefined;
   return (
-    <>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        {!isFixed && (
-          <View className="grow">
-            <Choice<PartName | 'any'>
-              id="solve"
-              label={t(isRange ? 'designer.potOn' : 'solve.change')}
-              options={isRange ? parts : ['any', ...parts]}
-              value={chosen ?? 'any'}
-              name={(part) => (part === 'any' ? t('solve.any') : refOf(part, topology))}
-              onChange={(part) => ask({ part: part === 'any' ? undefined : part })}
-            />
-          </View>
-        )}
-        <AimChoice id="solve-aim" value={aim} onChange={(answer) => ask({ aim: answer })} />
-      </View>
-      {isRange && !isFixed && (
-        <Toggle
-          testID="solve-c"
-          label={t('solve.changesC')}
-          value={changesC}
-          onChange={(on) => ask({ changesC: on })}
-        />
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+      {!isFixed && (
+        <View className="grow">
+          <Choice<PartName | 'any'>
+            id="solve"
+            label={t(isRange ? 'designer.potOn' : 'solve.change')}
+            options={isRange ? parts : ['any', ...parts]}
+            value={chosen ?? 'any'}
+            name={(part) => (part === 'any' ? t('solve.any') : refOf(part, topology))}
+            onChange={(part) => ask({ part: part === 'any' ? undefined : part })}
+          />
+        </View>
       )}
-    </>
+      <AimChoice id="solve-aim" value={aim} onChange={(answer) => ask({ aim: answer })} />
+    </View>
   );
 }

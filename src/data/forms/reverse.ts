@@ -1,7 +1,7 @@
 import type { Topology } from '../../types/circuit';
 import type { Outcome, ReverseForm } from '../../types/forms';
 import type { ReverseQuery } from '../../types/reverse';
-import { entryOf } from '../values/entry';
+import { EMPTY, entryOf } from '../values/entry';
 import { mapOutcome, readForm } from './outcome';
 import { WINDOW } from './rules';
 import { readSignal } from './signal';
@@ -9,7 +9,7 @@ import { readSignal } from './signal';
 export const STARTING_REVERSE: ReverseForm = {
   rate: entryOf(1000, 'frequency'),
   pulse: entryOf(1, 'time'),
-  duty: entryOf(50, 'percent'),
+  duty: EMPTY,
   window: entryOf(5, 'percent'),
   aim: 'real',
   junkboxOnly: false,

@@ -2,9 +2,8 @@ import type { PartName, Topology } from '../../types/circuit';
 import type { DesignerForm, GoalForm, Outcome, SolveForm } from '../../types/forms';
 import type { Solution } from '../../types/solve';
 import type { Target } from '../../types/target';
-import type { Span } from '../solving/cover';
 import { type Problem, problemOf, type Start } from '../solving/problem';
-import { solveRange } from '../solving/range';
+import { solveRange, type Span } from '../solving/range';
 import { solveValue } from '../solving/value';
 import { fittedParts, quantityOf } from '../timer/parts';
 import { cycleOf, phasesOf } from '../timer/target';
@@ -74,7 +73,7 @@ export function solveForm(form: SolveForm, problem: Problem): Outcome<Solved> {
   };
   return {
     kind: 'ready',
-    value: { target, solution: solveRange(problem, span, form.changesC || ownPot !== undefined) },
+    value: { target, solution: solveRange(problem, span) },
   };
 }
 

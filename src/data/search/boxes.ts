@@ -1,25 +1,36 @@
-import type { Circuit, Parts, Setup, Topology } from '../../types/circuit';
-import type { Capacitor, ReverseQuery, ReverseRow } from '../../types/reverse';
-import type { Times, TimingModel } from '../../types/timer';
+import type { Circuit, Parts, ResistorName, Setup } from '../../types/circuit';
+import type { Capacitor, ReverseRow } from '../../types/reverse';
+import type { Answer, Times, TimingModel } from '../../types/timer';
 import { formulaModel } from '../timer/formula';
-import { MAX_OHMS, MIN_USUAL_OHMS, NO_PARTS } from '../timer/parts';
+import { leakageWarnings } from '../timer/leakage';
+import { MIN_USUAL_OHMS, NO_PARTS } from '../timer/parts';
 import { realModel } from '../timer/realParts';
-import { standardValues } from '../values/series';
-import { errorBound } from './ranking';
+import { speedWarning } from '../timer/warnings';
 
-/** Every resistor pair of one circuit, with the model that the search aims at. */
-interface Space {
+/** The values to try for each resistor, in rising order. */
+export type ResistorLists = Readonly<Record<ResistorName, readonly number[]>>;
+
+/** The least error, in percent, of any circuit whose high and low times lie between two pairs. */
+export type ErrorBound = (leastDuty: Times, mostDuty: Times) => number;
+
+/** One wiring on one chip and supply, with the model that the search aims at. */
+export interface Models {
   readonly setup: Setup;
-  readonly parts: (r1: number, r2: number, c: number) => Parts;
   readonly onMeasuredC: boolean;
   readonly formula: TimingModel;
   readonly real: TimingModel;
   readonly times: TimingModel['times'];
-  readonly leastError: ReturnType<typeof errorBound>;
-  readonly r1: readonly number[];
-  readonly r2: readonly number[];
+  /** The bounds take only the second list to slow the discharge, so a lone resistor that does so goes there. */
+  readonly swapsLists: boolean;
   /** 1 where R2 is in the charging path, or else 0. */
   readonly r2Charges: number;
+}
+
+/** Every resistor pair from two lists. */
+interface Space extends ResistorLists {
+  readonly models: Models;
+  readonly parts: (r1: number, r2: number, c: number) => Parts;
+  readonly leastError: ErrorBound;
 }
 
 /** One capacitor, with a range of positions in each resistor list. */
@@ -36,22 +47,21 @@ export interface Box {
   /** No circuit inside has less error. For a single circuit, this is its error. */
   readonly bound: number;
   /** These are kept, so that a later pass over the same boxes costs almost nothing. */
-  halves?: readonly Box[];
-  allWarn?: boolean;
-  /** Its smallest circuit is known to raise no leakage warning that counts. */
-  tight?: boolean;
-  /** Its largest circuit is known not to be too fast. */
-  slowEnough?: boolean;
+  lower?: Box;
+  upper?: Box;
+  /** How many leakage warnings its smallest circuit has, and whether its largest is too fast. */
+  leaks?: number;
+  tooFast?: boolean;
   row?: ReverseRow;
 }
 
 export const isSingle = (box: Box): boolean => box.first1 === box.last1 && box.first2 === box.last2;
 
-export function smallestCircuit({ space, capacitor, first1, first2 }: Box): Circuit {
-  const { c, dielectric, measuredC } = capacitor;
-  const { r1, r2, pot, wiper, potOn } = space.parts(space.r1[first1]!, space.r2[first2]!, c);
+export function smallestCircuit(box: Box): Circuit {
+  const { c, dielectric, measuredC } = box.capacitor;
+  const { r1, r2, pot, wiper, potOn } = smallestParts(box);
   // Spreading takes a third of a whole search without a JIT.
-  const { topology, chip, half, vcc, vctl, trigger, load, loadTo, led, coil } = space.setup;
+  const { topology, chip, half, vcc, vctl, trigger, load, loadTo, led, coil } = box.space.models.setup;
   return {
     topology,
     chip,
@@ -74,6 +84,9 @@ export function smallestCircuit({ space, capacitor, first1, first2 }: Box): Circ
   } satisfies Record<Exclude<keyof Circuit, 'cTolPct'>, unknown>;
 }
 
+export const smallestParts = ({ space, capacitor, first1, first2 }: Box): Parts =>
+  space.parts(space.r1[first1]!, space.r2[first2]!, capacitor.c);
+
 export const largestParts = ({ space, capacitor, last1, last2 }: Box): Parts =>
   space.parts(space.r1[last1]!, space.r2[last2]!, capacitor.c);
 
@@ -92,7 +105,8 @@ function boxOf(
   knownLeast?: Times,
   knownMost?: Times,
 ): Box {
-  const { r1, r2, times, parts: partsOf, onMeasuredC } = space;
+  const { r1, r2, parts: partsOf } = space;
+  const { times, onMeasuredC } = space.models;
   const c = (onMeasuredC && capacitor.measuredC) || capacitor.c;
   const oneR2 = first2 === last2;
   const leastDuty =
@@ -111,53 +125,76 @@ function boxOf(
 const R2_WEIGHTS = [0.6, 2];
 
 /** Whether R1's range is the one to cut. R1 hardly counts in series with a large R2. */
-function widestInR1({ space: { r1, r2, r2Charges }, first1, last1, first2, last2 }: Box): boolean {
+function widestInR1({ space: { r1, r2, models }, first1, last1, first2, last2 }: Box): boolean {
   if (first2 === last2) return true;
+  const { r2Charges } = models;
   const inSeries = r2Charges * r2[first2]!;
   return (
     (r1[last1]! + inSeries) / (r1[first1]! + inSeries) > (r2[last2]! / r2[first2]!) ** R2_WEIGHTS[r2Charges]!
   );
 }
 
-/** A cut across R1 leaves each half with one of the whole box's extremes. */
-export function halvesOf(box: Box): readonly Box[] {
+/** Keeps the box's smallest circuit and, if the cut is across R1, its least duty. */
+export function lowerHalf(box: Box): Box {
   const { space, capacitor, first1, last1, first2, last2 } = box;
-
-  const middle1 = (first1 + last1) >> 1;
-  const middle2 = (first2 + last2) >> 1;
-  return (box.halves ??= widestInR1(box)
-    ? [
-        boxOf(space, capacitor, first1, middle1, first2, last2, box.leastDuty),
-        boxOf(space, capacitor, middle1 + 1, last1, first2, last2, undefined, box.mostDuty),
-      ]
-    : [
-        boxOf(space, capacitor, first1, last1, first2, middle2),
-        boxOf(space, capacitor, first1, last1, middle2 + 1, last2),
-      ]);
+  box.lower ??= widestInR1(box)
+    ? boxOf(space, capacitor, first1, (first1 + last1) >> 1, first2, last2, box.leastDuty)
+    : boxOf(space, capacitor, first1, last1, first2, (first2 + last2) >> 1);
+  box.lower.leaks ??= box.leaks;
+  return box.lower;
 }
 
-export function rootBoxes(query: ReverseQuery, topology: Topology): Box[] {
-  const setup = { ...query.setup, topology };
-  const models = { formula: formulaModel(setup), real: realModel(setup) };
-  const { pot, wiper, potOn } = query.pot ?? topology.defaults;
-  // The bounds take only the second list to slow the discharge, so a lone resistor that does so goes there.
-  const inBothPaths = topology.ohms({ ...NO_PARTS, r1: 1 }).discharge > 0;
-  const parts: Space['parts'] = inBothPaths
+/** Keeps the box's largest circuit and, if the cut is across R1, its greatest duty. */
+export function upperHalf(box: Box): Box {
+  const { space, capacitor, first1, last1, first2, last2 } = box;
+  box.upper ??= widestInR1(box)
+    ? boxOf(space, capacitor, ((first1 + last1) >> 1) + 1, last1, first2, last2, undefined, box.mostDuty)
+    : boxOf(space, capacitor, first1, last1, ((first2 + last2) >> 1) + 1, last2);
+  box.upper.tooFast ??= box.tooFast;
+  return box.upper;
+}
+
+/** No circuit inside has fewer warnings. A pot's count at the end of its travel where each is worst. */
+export function leastWarnings(box: Box): number {
+  const { setup, formula } = box.space.models;
+  const { resistors, ownPot } = setup.topology;
+  const largest = largestParts(box);
+  const withPot = largest.pot > 0;
+  box.tooFast ??= speedWarning(setup, formula.times(withPot ? { ...largest, wiper: 0 } : largest)) !== false;
+  box.leaks ??= leakageWarnings(
+    withPot ? { ...smallestCircuit(box), wiper: 1 } : smallestCircuit(box),
+  ).length;
+  const tooLow = resistors.some((name) => largest[name] < MIN_USUAL_OHMS && !ownPot?.optional.includes(name));
+  return box.leaks + Number(box.tooFast) + Number(tooLow);
+}
+
+export function modelsOf(setup: Setup, aim: Answer): Models {
+  const { ohms } = setup.topology;
+  const [formula, real] = [formulaModel(setup), realModel(setup)];
+  return {
+    setup,
+    formula,
+    real,
+    times: (aim === 'real' ? real : formula).times,
+    onMeasuredC: aim === 'real',
+    swapsLists: ohms({ ...NO_PARTS, r1: 1 }).discharge > 0,
+    r2Charges: ohms({ ...NO_PARTS, r2: 1 }).charge,
+  };
+}
+
+/** Every resistor pair from two lists, on one capacitor and pot. */
+export function rootBox(
+  models: Models,
+  leastError: ErrorBound,
+  lists: ResistorLists,
+  capacitor: Capacitor,
+  { pot, wiper, potOn }: Pick<Parts, 'pot' | 'wiper' | 'potOn'>,
+): Box {
+  const { swapsLists } = models;
+  const parts: Space['parts'] = swapsLists
     ? (r2, r1, c) => ({ r1, r2, c, pot, wiper, potOn })
     : (r1, r2, c) => ({ r1, r2, c, pot, wiper, potOn });
-  const all = standardValues(query.series, MIN_USUAL_OHMS, MAX_OHMS);
-  const lists = query.resistors ?? { r1: all, r2: topology.resistors.includes('r2') ? all : [0] };
-  const [r1, r2] = inBothPaths ? [lists.r2, lists.r1] : [lists.r1, lists.r2];
-  const space: Space = {
-    ...models,
-    setup,
-    times: models[query.aim].times,
-    parts,
-    onMeasuredC: query.aim === 'real',
-    leastError: errorBound(query.target, topology, query.duties),
-    r1,
-    r2,
-    r2Charges: topology.ohms({ ...NO_PARTS, r2: 1 }).charge,
-  };
-  return query.capacitors.map((capacitor) => boxOf(space, capacitor, 0, r1.length - 1, 0, r2.length - 1));
+  const r1 = swapsLists ? lists.r2 : lists.r1;
+  const r2 = swapsLists ? lists.r1 : lists.r2;
+  return boxOf({ models, leastError, parts, r1, r2 }, capacitor, 0, r1.length - 1, 0, r2.length - 1);
 }

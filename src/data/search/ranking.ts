@@ -6,6 +6,7 @@ import type { Times } from '../../types/timer';
 import type { Range } from '../../types/tolerance';
 import { inTermsOf, phasesOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
+import type { ErrorBound } from './boxes';
 
 /** The duties that will do where the target gives none. */
 export const OPEN_DUTY: Range = { min: 45, max: 70 };
@@ -16,13 +17,10 @@ const DUTY_RESOLUTION = 1e-9;
 export const ERROR_RESOLUTION = 1e-7;
 
 /** Mid-range resistors draw little current and are little affected by leakage. */
-export const COMFORTABLE_OHMS = 33e3;
+const COMFORTABLE_OHMS = 33e3;
 
-export const discomfort = ({ r1, r2, pot }: Parts): number =>
-  Math.abs(
-    Math.log((r1 || 1) * (r2 || 1) * (pot || 1)) / (Math.sign(r1) + Math.sign(r2) + Math.sign(pot)) -
-      Math.log(COMFORTABLE_OHMS),
-  );
+const discomfort = ({ r1, r2 }: Parts): number =>
+  Math.abs(Math.log(r1 * (r2 || r1)) / 2 - Math.log(COMFORTABLE_OHMS));
 
 const gap = (min: number, max: number, wanted: number): number =>
   min > wanted ? min / wanted - 1 : max < wanted ? 1 - max / wanted : 0;
@@ -35,7 +33,7 @@ export function errorBound(
   target: Target,
   { oneShot }: Topology,
   duties: readonly Range[] = [OPEN_DUTY],
-): (leastDuty: Times, mostDuty: Times) => number {
+): ErrorBound {
   const phases = phasesOf(target);
   const { value } = target;
   const inTime = target.quantity === 'time';

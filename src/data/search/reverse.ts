@@ -1,14 +1,22 @@
 import FlatQueue from 'flatqueue';
-import type { CircuitId, Mode } from '../../types/circuit';
+import type { CircuitId, Mode, Topology } from '../../types/circuit';
 import type { Capacitor, ReverseQuery, ReverseResult, ReverseRow } from '../../types/reverse';
-import type { Warning } from '../../types/timer';
 import { TOPOLOGIES } from '../circuits/table';
-import { leakageWarnings } from '../timer/leakage';
+import { MAX_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
 import { phasesOf } from '../timer/target';
-import { speedWarning, warningsOf } from '../timer/warnings';
+import { warningsOf } from '../timer/warnings';
 import { standardValues } from '../values/series';
-import { type Box, halvesOf, isSingle, largestParts, rootBoxes, smallestCircuit } from './boxes';
-import { bestRows, ERROR_RESOLUTION } from './ranking';
+import {
+  type Box,
+  isSingle,
+  leastWarnings,
+  lowerHalf,
+  modelsOf,
+  rootBox,
+  smallestCircuit,
+  upperHalf,
+} from './boxes';
+import { bestRows, ERROR_RESOLUTION, errorBound } from './ranking';
 
 export const STANDARD_CAPACITORS: readonly Capacitor[] = standardValues('E6', 1e-9, 1e-3).map((c) => ({ c }));
 /** The circuit that is searched for each tab. */
@@ -26,15 +34,10 @@ interface Pass {
   readonly withoutWarnings: boolean;
 }
 
-const allWarn = (box: Box, counts: (warning: Warning | false) => boolean): boolean =>
-  (box.allWarn ??=
-    (!box.slowEnough && counts(speedWarning(box.space.setup, box.space.formula.times(largestParts(box))))) ||
-    (!box.tight && leakageWarnings(smallestCircuit(box)).some(counts)));
-
 function rowAt(box: Box): ReverseRow {
   if (box.row) return box.row;
   const circuit = smallestCircuit(box);
-  const warnings = warningsOf(circuit, box.space.real);
+  const warnings = warningsOf(circuit, box.space.models.real);
   return (box.row = { circuit, errorPct: box.bound, times: box.leastDuty, warnings });
 }
 
@@ -52,10 +55,7 @@ interface Hand {
  * for every capacitor, or for as many as the list still has room for.
  */
 function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass): ReverseRow[] {
-  const { mostRows = MAX_ROWS, tolerated = [] } = query;
-  const counts = (warning: Warning | false): boolean =>
-    warning && (warning.code === 'stalls' || (withoutWarnings && !tolerated.includes(warning.code)));
-  const wanted = inWindow ? mostRows : CLOSEST_ROWS;
+  const wanted = inWindow ? MAX_ROWS : CLOSEST_ROWS;
   let cutoff = inWindow ? query.windowPct + ERROR_RESOLUTION : Number.MAX_VALUE;
   const hands = new Map(
     query.capacitors.map((capacitor): [Capacitor, Hand] => [capacitor, { errors: [], waiting: [] }]),
@@ -72,13 +72,9 @@ function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass)
       const box = queue.pop()!;
       const { errors, waiting } = hands.get(box.capacitor)!;
       if (errors.length >= depth && box.bound > tiedWith(errors[depth - 1]!)) waiting.push(box);
-      else if (withoutWarnings && allWarn(box, counts)) continue;
-      else if (!isSingle(box)) {
-        const halves = halvesOf(box);
-        // The first half has the same smallest circuit, and the second the same largest.
-        if (withoutWarnings) halves[0]!.tight = halves[1]!.slowEnough = true;
-        halves.forEach(enqueue);
-      } else if (!rowAt(box).warnings.some(counts)) {
+      else if (withoutWarnings && leastWarnings(box) > 0) continue;
+      else if (!isSingle(box)) [lowerHalf(box), upperHalf(box)].forEach(enqueue);
+      else if (!rowAt(box).warnings.some(({ code }) => withoutWarnings || code === 'stalls')) {
         rows.push(rowAt(box));
         // A row that tied in an earlier round takes no room here, which can only make the search look further.
         if (errors.push(box.bound) === depth && (room -= 1) === 0)
@@ -88,6 +84,13 @@ function search(query: ReverseQuery, { roots, inWindow, withoutWarnings }: Pass)
     for (const hand of hands.values()) hand.waiting.splice(0).forEach(enqueue);
   }
   return bestRows(rows, wanted);
+}
+
+function rootBoxes({ setup, aim, series, target, capacitors }: ReverseQuery, topology: Topology): Box[] {
+  const [models, leastError] = [modelsOf({ ...setup, topology }, aim), errorBound(target, topology)];
+  const all = standardValues(series, MIN_USUAL_OHMS, MAX_OHMS);
+  const lists = { r1: all, r2: topology.resistors.includes('r2') ? all : [0] };
+  return capacitors.map((capacitor) => rootBox(models, leastError, lists, capacitor, topology.defaults));
 }
 
 /** From the most useful kind of answer to the least. */
@@ -105,19 +108,10 @@ function passesOf(query: ReverseQuery): Pass[] {
   ];
 }
 
-function firstFound(query: ReverseQuery, passes: readonly Pass[]): ReverseResult {
-  for (const pass of passes) {
+export function reverseSearch(query: ReverseQuery): ReverseResult {
+  for (const pass of passesOf(query)) {
     const rows = search(query, pass);
     if (rows.length > 0) return { rows, inWindow: pass.inWindow };
   }
   return { rows: [], inWindow: false };
 }
-
-export const reverseSearch = (query: ReverseQuery): ReverseResult => firstFound(query, passesOf(query));
-
-/** Only rows inside the window and with no warning. */
-export const cleanSearch = (query: ReverseQuery): ReverseResult =>
-  firstFound(
-    query,
-    passesOf(query).filter((pass) => pass.withoutWarnings),
-  );

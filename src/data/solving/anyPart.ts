@@ -1,36 +1,103 @@
-import { groups, min, sort, sum } from 'd3-array';
+import { sum } from 'd3-array';
+import type { Parts } from '../../types/circuit';
 import type { Offer } from '../../types/solve';
 import type { Target } from '../../types/target';
-import { discomfort, ERROR_RESOLUTION, worstMiss } from '../search/ranking';
-import { isPart } from '../timer/parts';
+import { TOPOLOGIES } from '../circuits/table';
+import type { ResistorLists } from '../search/boxes';
+import { errorBound } from '../search/ranking';
+import { MAX_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
 import { cycleOf, phasesOf } from '../timer/target';
-import { cycleTime } from '../timer/times';
-import { STANDING_WARNINGS } from '../timer/warnings';
+import { dutyPct } from '../timer/times';
 import { recordOf } from '../values/recordOf';
-import { snap, twoInSeries } from '../values/series';
-import { openDutyOf } from './duty';
+import { POTS, snap, standardValues, twoInSeries } from '../values/series';
+import { bestOffers, capacitorsFor, type Demand, type Family, resistorListsFor } from './bestOffers';
+import { proportionateOhms, totalOhms } from './dimmerRange';
+import { ANY_DUTY, openDutyOf } from './duty';
 import { solvePart } from './onePart';
 import { solvePair } from './pair';
-import { changesSomething, CLOSE_PCT, MOST_ROWS, type Problem } from './problem';
-import { scaledChanges } from './scaled';
-import {
-  LEAST_THRIFTY_OHMS,
-  MOST_HANDY_FARADS,
-  onAnyParts,
-  onFittedC,
-  onFittedResistors,
-  onLikelyParts,
-  WIDE_PCT,
-} from './searched';
+import { changesSomething, CLOSE_PCT, missPct, type Problem, problemOf, WIDE_PCT } from './problem';
+import { reachOf } from './reach';
 import { wiperChange } from './wiper';
 
-export const missPct = (target: Target, { circuit, times }: Offer): number =>
-  Math.abs(worstMiss(target, circuit.topology, times).pct);
+/** For a target that is too fast for any pot with its resistors in proportion. */
+const SMALL_POT = 5e3;
 
-const bringsAwkwardPart = ({ circuit, changed }: Offer): boolean =>
-  changed.some((part) =>
-    part === 'c' ? circuit.c > MOST_HANDY_FARADS : part !== 'wiper' && circuit[part] < LEAST_THRIFTY_OHMS,
-  );
+/** Each capacitor, with the series pot and without it. Under 50 % duty the circuit may also gain a diode. */
+function familiesOf(problem: Problem, target: Target, values: ResistorLists): Family[] {
+  const { circuit, empty, aim, series, builtC } = problem;
+  const { topology, potOn } = circuit;
+  const phases = phasesOf(target);
+  const cure = phases && phases.high < phases.low && topology.lowDutyCure && TOPOLOGIES[topology.lowDutyCure];
+  const cured =
+    cure &&
+    problemOf({ circuit: { ...circuit, topology: cure }, empty: [...empty, ...cure.resistors] }, aim, series);
+  return (cured ? [problem, cured] : [problem]).flatMap((wired) => {
+    const reach = reachOf(wired, target, openDutyOf(problem).ranges);
+    return [...new Set([circuit.pot, 0])].flatMap((pot) => {
+      const lists = resistorListsFor(problem, values, pot ? potOn : undefined);
+      return capacitorsFor(problem).map((c) => ({
+        wired,
+        c,
+        pot,
+        potOn,
+        lists,
+        limits: reach(c ?? builtC, pot),
+      }));
+    });
+  });
+}
+
+/** Each pot with its resistors in proportion, which keep its ends. On the fitted pot or C, any resistors may serve. */
+function dimmerFamiliesOf(problem: Problem, target: Target, values: ResistorLists): Family[] {
+  const { circuit, builtC } = problem;
+  const lists = resistorListsFor(problem, values);
+  const [capacitors, reach] = [capacitorsFor(problem), reachOf(problem, target, ANY_DUTY)];
+  const phases = phasesOf(target);
+  const [least = 0, most = 100] = problem.fitted().ends.map(dutyPct);
+  const inRange = !phases || (dutyPct(phases) >= least && dutyPct(phases) <= most);
+  return [...new Set([circuit.pot, ...POTS])].flatMap((pot) => {
+    const inProportion = recordOf(['r1', 'r2'], (name) => proportionateOhms(circuit, pot, name));
+    return capacitors.flatMap((c): Family[] => {
+      // By the formula, the shares of the period that the pot takes, and the pot with resistors in proportion.
+      const travel = (Math.LN2 * (c ?? builtC) * pot) / cycleOf(target);
+      const whole = (travel * totalOhms(circuit)) / circuit.pot;
+      const keepsEnds = inRange && whole > 0.5 && whole < 1.3;
+      const mayServe =
+        (!c && pot === circuit.pot) ||
+        ((!c || pot === circuit.pot || pot === SMALL_POT) && travel > 0.2 && travel < 1.3);
+      if (!keepsEnds && !mayServe) return [];
+      const family = { wired: problem, c, pot, potOn: circuit.potOn, lists };
+      return [
+        ...(keepsEnds ? [{ ...family, limits: inProportion }] : []),
+        ...(mayServe ? [{ ...family, limits: reach(c ?? builtC, pot), travel, cramped: true }] : []),
+      ];
+    });
+  });
+}
+
+function demandOf(problem: Problem, target: Target, windowPct: number): Demand {
+  const { topology, wiper } = problem.circuit;
+  const phases = phasesOf(target);
+  if (!topology.ownPot || !phases) {
+    const duties = topology.ownPot ? ANY_DUTY : openDutyOf(problem).ranges;
+    const probes = [{ wiper, leastError: errorBound(target, topology, duties) }];
+    return { probes, windowPct, offer: (wired, changes) => wired.offer(changes) };
+  }
+  // A dimmer's wiper sets the duty, which must therefore lie between its ends.
+  const duty = dutyPct(phases);
+  return {
+    probes: [
+      { wiper: duty / 100, leastError: errorBound({ ...target, duty: undefined }, topology, ANY_DUTY) },
+      { wiper: 0, leastError: (least) => (dutyPct(least) > duty ? Infinity : 0) },
+      { wiper: 1, leastError: (_, most) => (dutyPct(most) < duty ? Infinity : 0) },
+    ],
+    windowPct,
+    offer(wired: Problem, changes: Partial<Parts>) {
+      const offer = wired.offer(wiperChange(wired, target, changes));
+      return missPct(target, offer) <= windowPct ? offer : undefined;
+    },
+  };
+}
 
 /** The exact resistors, each made of two standard ones. */
 function inSeries(problem: Problem, target: Target): Offer[] {
@@ -52,63 +119,39 @@ function inSeries(problem: Problem, target: Target): Offer[] {
 export function solveAny(problem: Problem, asked: Target): Offer[] {
   const { circuit, empty, measured } = problem;
   const { ownPot } = circuit.topology;
-  const { kept, ranges } = openDutyOf(problem);
+  const { kept } = openDutyOf(problem);
   const target: Target =
     asked.duty || !kept || ownPot ? asked : { ...asked, duty: { quantity: 'percent', value: kept } };
-  const wanted = { target, duties: ranges, tolerated: STANDING_WARNINGS };
-  const fitted = problem.fitted();
+  const all = standardValues(problem.series, MIN_USUAL_OHMS, MAX_OHMS);
+  const families = (ownPot ? dimmerFamiliesOf : familiesOf)(problem, target, { r1: all, r2: all });
+  const within = (windowPct: number, among = families): Offer[] =>
+    bestOffers(problem, among, demandOf(problem, target, windowPct));
+
   // A warning that the build has already is no reason to take it apart.
-  const livedWith = fitted.warnings.map(({ code }) => code);
-  const serves =
-    (goal: Target) =>
-    (offer: Offer): boolean =>
-      missPct(goal, offer) <= CLOSE_PCT && offer.warnings.every(({ code }) => livedWith.includes(code));
-
-  const turned =
-    circuit.pot > 0 && empty.length === 0
-      ? [problem.offer(wiperChange(problem, asked))].filter(serves(asked))
-      : [];
-  const tierOf = (offer: Offer): number => {
-    const miss = missPct(target, offer);
-    if (miss > WIDE_PCT + ERROR_RESOLUTION) return 3;
-    return offer.warnings.length > 0 ? 2 : Number(miss > CLOSE_PCT + ERROR_RESOLUTION);
-  };
-
-  function onMeasuredC(): Offer[] {
-    const standard = onFittedC(problem, { ...wanted, tolerated: [...STANDING_WARNINGS, ...livedWith] });
-    return standard.length > 0 ? standard : inSeries(problem, target).filter(serves(target));
-  }
-
-  function candidates(): Offer[] {
-    if (ownPot) return scaledChanges(problem, target).map(problem.offer);
-    const near = [onFittedC, onFittedResistors, onLikelyParts].flatMap((find) => find(problem, wanted));
-    return near.some((offer) => tierOf(offer) === 0) ? near : [...near, ...onAnyParts(problem, wanted)];
-  }
-
-  function ranked(offers: Offer[]): Offer[] {
-    const tier = min(offers, tierOf);
-    const best = offers.filter(
-      (offer) => tierOf(offer) === tier && cycleTime(circuit.topology, offer.times) < Infinity,
+  const livedWith = problem.fitted().warnings.map(({ code }) => code);
+  const serving = (offers: Offer[], goal = target): Offer[] =>
+    offers.filter(
+      (offer) =>
+        changesSomething(offer) &&
+        missPct(goal, offer) <= CLOSE_PCT &&
+        offer.warnings.every(({ code }) => livedWith.includes(code)),
     );
-    return tier === 0
-      ? sort(
-          best,
-          bringsAwkwardPart,
-          ({ changed }) => changed.filter(isPart).length,
-          (offer) => discomfort(offer.circuit),
-        )
-      : sort(
-          best,
-          ({ warnings }) => (tier === 3 ? 0 : warnings.length),
-          (offer) => missPct(target, offer),
-        );
-  }
 
-  const keeping = measured ? onMeasuredC() : [];
-  // Resistors narrow the range of a circuit's own pot, so there a new C stays on offer.
-  const others = keeping.length > 0 && !ownPot ? [] : candidates();
-  const rows = [...turned, ...ranked(keeping), ...ranked(others)].filter(changesSomething);
-  return groups(rows, (offer) => offer.changed.map((part) => `${part} ${offer.circuit[part]}`).join())
-    .slice(0, MOST_ROWS)
-    .map(([, [first]]) => first!);
+  const sources = [CLOSE_PCT, WIDE_PCT, Infinity].map((windowPct) => () => within(windowPct));
+  // A measured C stays while any resistors reach the target. On a dimmer those would move the pot's ends.
+  if (measured && !ownPot)
+    sources.unshift(
+      () =>
+        serving(
+          within(
+            CLOSE_PCT,
+            families.filter(({ c }) => !c),
+          ),
+        ),
+      () => serving(inSeries(problem, target)),
+    );
+  const rows = sources.reduce((found: Offer[], next) => (found.length > 0 ? found : next()), []);
+  const turned =
+    circuit.pot > 0 && empty.length === 0 ? serving([problem.offer(wiperChange(problem, asked))], asked) : [];
+  return [...turned, ...rows.filter(({ changed }) => turned.length === 0 || changed.join() !== 'wiper')];
 }

@@ -1,11 +1,12 @@
 import type { Circuit, PartName, Parts } from '../../types/circuit';
 import type { Obstacle, Offer } from '../../types/solve';
-import type { Answer, Times } from '../../types/timer';
+import type { Target } from '../../types/target';
+import type { Answer, Times, Warning } from '../../types/timer';
 import type { ResistorSeries } from '../../types/values';
-import { formulaModel } from '../timer/formula';
+import { type Models, modelsOf } from '../search/boxes';
+import { worstMiss } from '../search/ranking';
 import { controlTooLow } from '../timer/levels';
 import { MAX_FARADS, MAX_OHMS, MIN_FARADS, MIN_OHMS, PART_NAMES, potEnds, withParts } from '../timer/parts';
-import { realModel } from '../timer/realParts';
 import { cycleTime } from '../timer/times';
 import { STANDING_WARNINGS, warningsOf } from '../timer/warnings';
 
@@ -15,9 +16,9 @@ const MET = 5e-4;
 export const limitsOf = (part: PartName): [min: number, max: number] =>
   part === 'c' ? [MIN_FARADS, MAX_FARADS] : [MIN_OHMS, MAX_OHMS];
 
-/** Standard parts this near a target are as good as exact. */
-export const CLOSE_PCT = 3;
-export const MOST_ROWS = 5;
+/** Standard parts within the first of a target are as good as exact, and within the second will do. */
+export const [CLOSE_PCT, WIDE_PCT] = [3, 5];
+export const MOST_ROWS = 4;
 
 /** Where solving starts. A usual value stands in for each `empty` part, and every row must find it. */
 export interface Start {
@@ -31,6 +32,9 @@ export interface Problem extends Start {
   readonly series: ResistorSeries;
   /** The answer aimed at uses a measured C. */
   readonly measured: boolean;
+  /** The fitted C, as the answer aimed at takes it. */
+  readonly builtC: number;
+  readonly models: Models;
   /** Why no target can be met, or none as short as `cycle`. */
   readonly blocked: (cycle: number) => Obstacle | undefined;
   readonly times: (changes: Partial<Parts>) => Times;
@@ -42,12 +46,11 @@ export interface Problem extends Start {
 
 export function problemOf({ circuit, empty }: Start, aim: Answer, series: ResistorSeries): Problem {
   const { topology, r1, r2, c, pot, wiper, potOn, trigger = 0 } = circuit;
-  const real = realModel(circuit);
-  const model = aim === 'real' ? real : formulaModel(circuit);
+  const models = modelsOf(circuit, aim);
   const measured = aim === 'real' && circuit.measuredC !== undefined;
   const builtC = measured ? circuit.measuredC! : c;
   const times = (changes: Partial<Parts>): Times =>
-    model.times({
+    models.times({
       r1: changes.r1 ?? r1,
       r2: changes.r2 ?? r2,
       c: changes.c ?? builtC,
@@ -69,7 +72,7 @@ export function problemOf({ circuit, empty }: Start, aim: Answer, series: Resist
       changed: [...PART_NAMES.filter(differs), ...(next.wiper === wiper ? [] : (['wiper'] as const))],
       times: times(changes),
       ends: potEnds(next).map((end) => times({ ...changes, wiper: end.wiper })),
-      warnings: warningsOf(next, real).filter(({ code }) => !STANDING_WARNINGS.includes(code)),
+      warnings: warningsOf(next, models.real),
     };
   }
 
@@ -80,6 +83,8 @@ export function problemOf({ circuit, empty }: Start, aim: Answer, series: Resist
     aim,
     series,
     measured,
+    models,
+    builtC,
     times,
     offer,
     fitted: () => (fitted ??= offer({})),
@@ -93,6 +98,13 @@ export function problemOf({ circuit, empty }: Start, aim: Answer, series: Resist
 }
 
 export const changesSomething = ({ changed }: Offer): boolean => changed.length > 0;
+
+export const missPct = (target: Target, { circuit, times }: Offer): number =>
+  Math.abs(worstMiss(target, circuit.topology, times).pct);
+
+/** The warnings that other timing parts might clear. */
+export const avoidable = ({ warnings }: Offer): Warning[] =>
+  warnings.filter(({ code }) => !STANDING_WARNINGS.includes(code));
 
 /** The fewest digits, from four up, at which the values still meet the target. */
 export function tidied(
