@@ -82,7 +82,6 @@ export interface GoalForm extends SignalForm {
 export interface SolveForm extends GoalForm {
   /** Until one is chosen, any may change. */
   readonly part?: PartName;
-  readonly changesC: boolean;
   readonly aim: Answer;
 }
 

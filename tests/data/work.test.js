@@ -68,10 +68,9 @@ const pathsIn = (value) =>
 
 test('any one bad field of the stored work is lost alone, and the original is set aside', async () => {
   const { classic, twin } = third.work.designer.circuits;
-  for (const path of pathsIn(classic)) {
+  for (const path of pathsIn(classic).filter((each) => !each.includes('changesC'))) {
     const work = structuredClone(third.work);
-    path.slice(0, -1).reduce((inner, key) => inner[key], work.designer.circuits.classic)[path.at(-1)] =
-      path.includes('changesC') ? 0 : false;
+    path.slice(0, -1).reduce((inner, key) => inner[key], work.designer.circuits.classic)[path.at(-1)] = false;
     const { designer, troubles } = await openWork(memoryStorage({ work }));
     const { [path[0]]: _, ...others } = classic;
     expect(designer.getState().circuits).toMatchObject({ classic: others, twin });

@@ -4,13 +4,12 @@ import { draftOf } from '../../data/forms/draft';
 import { resultsOf } from '../../data/forms/results';
 import { pinText } from '../../data/locales/findingText';
 import { setupText } from '../../data/locales/names';
-import { warningText } from '../../data/locales/warningText';
 import { checklistOf } from '../../data/measuring/checklist';
 import { pinReadings } from '../../data/measuring/pins';
 import { limitCouldStall } from '../../data/timer/leakage';
 import { refOf } from '../../data/timer/parts';
 import type { PinReading } from '../../types/measuring';
-import { Caution } from '../controls/Caution';
+import { WarningNote } from '../circuit/WarningNote';
 import { FormScroll } from '../controls/FormScroll';
 import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
@@ -47,7 +46,9 @@ export function NotRunning(): ReactNode {
                 {t(`fault.${fault}`, { r: refOf('r1', circuit.topology) })}
               </Txt>
             ))}
-            {symptom === 'hot' && warning && <Caution text={warningText(warning, circuit, words)} />}
+            {symptom === 'hot' && warning && (
+              <WarningNote testID="not-running-warning" warning={warning} circuit={circuit} />
+            )}
           </View>
         ))}
         <View>

@@ -16,7 +16,6 @@ export const STARTING_SOLVE: SolveForm = {
   ...NO_SIGNAL,
   kind: 'value',
   end: EMPTY,
-  changesC: true,
   aim: 'real',
 };
 

@@ -37,7 +37,6 @@ const solve = {
   ...signal,
   end: entry,
   part: maybe(v.picklist(PART_NAMES)),
-  changesC: v.boolean(),
   aim: answer,
 };
 const reading = filled<SignalForm>(signal, NO_SIGNAL);

@@ -18,7 +18,7 @@ export const limitsOf = (part: PartName): [min: number, max: number] =>
 
 /** Standard parts within the first of a target are as good as exact, and within the second will do. */
 export const [CLOSE_PCT, WIDE_PCT] = [3, 5];
-export const MOST_ROWS = 4;
+export const MOST_ROWS = 3;
 
 /** Where solving starts. A usual value stands in for each `empty` part, and every row must find it. */
 export interface Start {

@@ -63,7 +63,7 @@ export function solveValue(problem: Problem, target: Target, part?: PartName): S
       ? []
       : solveAny(problem, target)
           .filter((offer) => !obstacleFor(target, offer))
-          .slice(0, exact ? 2 : MOST_ROWS);
+          .slice(0, exact ? 1 : MOST_ROWS);
   return {
     already,
     rows,
