@@ -232,3 +232,8 @@ test('the checklist starts with a hot chip, and names only this circuit’s part
     [],
   ]);
 });
+
+test('a reading that a sound electrolytic’s leak explains is within tolerance', () => {
+  const timer = circuit({ circuit: 'mono', vcc: 12, r1: 1e6, c: 470e-6 });
+  expect(diagnose(timer, { quantity: 'time', value: 720 }).finding).toBe('sound');
+});

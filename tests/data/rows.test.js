@@ -169,3 +169,8 @@ test('one part gets its exact value on both answers', () => {
   expect(errorPct(otherExact.circuit.r1, 2 / Math.log(3) / 10e-6)).toBeLessThan(0.05);
   expect(errorPct(figures(exact.circuit).high, 2)).toBeLessThan(0.05);
 });
+
+test('a duty that a control voltage puts out of the classic circuit’s reach gains a diode', () => {
+  const [first] = rowsFor({ vctl: 7.5 }, hertz(100, 50));
+  expect([first.topology.id, errorPct(figures(first).duty, 50) < 3]).toEqual(['diode', true]);
+});

@@ -4,6 +4,7 @@ import { circuitFormOf } from '../../data/forms/designer';
 import { withMeasuredC } from '../../data/forms/goal';
 import { partText } from '../../data/locales/names';
 import { usableC } from '../../data/measuring/diagnose';
+import { leakMatters } from '../../data/timer/leakage';
 import { refOf } from '../../data/timer/parts';
 import { formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
@@ -48,6 +49,11 @@ function UseIt({ circuit, diagnosis }: CheckProps): ReactNode {
               {t(`measured.still.${name}`, { chip: circuit.chip.name })}
             </Txt>
           ),
+      )}
+      {leakMatters(circuit) && (
+        <Txt testID="note-leak" size="small">
+          {t('measured.still.leak')}
+        </Txt>
       )}
       <Button testID="measured-use" look="primary" label={t('measured.use')} onPress={takeIt} />
     </>

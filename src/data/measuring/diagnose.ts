@@ -4,6 +4,7 @@ import type { Diagnosis, Reading, Suspect, SuspectName } from '../../types/measu
 import type { Parasitics } from '../../types/physics';
 import { crossing } from '../solving/roots';
 import { tolerancePctOf } from '../timer/capacitors';
+import { soundLeakSiemens } from '../timer/leakage';
 import { controlTooLow } from '../timer/levels';
 import { parasiticsOf } from '../timer/parasitics';
 import { MAX_FARADS, MIN_FARADS, PART_NAMES } from '../timer/parts';
@@ -90,7 +91,9 @@ export function diagnose(designed: Circuit, reading: Reading): Diagnosis {
   if (isMatch(circuit, reading)) return { ...sound, matches: true, suspects: named('tolerance') };
 
   const onChip = restsOnChip(circuit);
-  const fit = fitWithin(circuit, reading);
+  // A measured C already holds whatever its leak added.
+  const leaks = [0, designed.measuredC ? 0 : soundLeakSiemens(circuit)];
+  const fit = [...new Set(leaks)].map((siemens) => fitWithin(circuit, reading, siemens)).find(fits);
   // Where the chip sets much of the period, a small miss takes a large change in C.
   const furthest = onChip ? tolerancePctOf(circuit) / 100 + OTHER_TOLERANCE : Infinity;
   if (fits(fit) && impliedC && Math.abs(impliedC / circuit.c - 1) <= furthest) {

@@ -5,7 +5,7 @@ import type { Target } from '../../types/target';
 import { TOPOLOGIES } from '../circuits/table';
 import type { ResistorLists } from '../search/boxes';
 import { errorBound } from '../search/ranking';
-import { MAX_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
+import { MAX_OHMS, MIN_USUAL_OHMS, NO_PARTS } from '../timer/parts';
 import { cycleOf, phasesOf } from '../timer/target';
 import { dutyPct } from '../timer/times';
 import { recordOf } from '../values/recordOf';
@@ -22,12 +22,14 @@ import { wiperChange } from './wiper';
 /** For a target that is too fast for any pot with its resistors in proportion. */
 const SMALL_POT = 5e3;
 
-/** Each capacitor, with the series pot and without it. Under 50 % duty the circuit may also gain a diode. */
+/** Each capacitor, with the series pot and without it. For a duty under its least, the circuit may also gain a diode. */
 function familiesOf(problem: Problem, target: Target, values: ResistorLists): Family[] {
   const { circuit, empty, aim, series, builtC } = problem;
   const { topology, potOn } = circuit;
   const phases = phasesOf(target);
-  const cure = phases && phases.high < phases.low && topology.lowDutyCure && TOPOLOGIES[topology.lowDutyCure];
+  const leastDuty = dutyPct(problem.models.formula.times({ ...NO_PARTS, r2: 1, c: 1 }));
+  const cure =
+    phases && dutyPct(phases) < leastDuty && topology.lowDutyCure && TOPOLOGIES[topology.lowDutyCure];
   const cured =
     cure &&
     problemOf({ circuit: { ...circuit, topology: cure }, empty: [...empty, ...cure.resistors] }, aim, series);
@@ -79,7 +81,7 @@ function demandOf(problem: Problem, target: Target, windowPct: number): Demand {
   const { topology, wiper } = problem.circuit;
   const phases = phasesOf(target);
   if (!topology.ownPot || !phases) {
-    const duties = topology.ownPot ? ANY_DUTY : openDutyOf(problem).ranges;
+    const duties = openDutyOf(problem).ranges;
     const probes = [{ wiper, leastError: errorBound(target, topology, duties) }];
     return { probes, windowPct, offer: (wired, changes) => wired.offer(changes) };
   }
@@ -115,13 +117,16 @@ function inSeries(problem: Problem, target: Target): Offer[] {
   return [problem.offer(recordOf(exact.changed, (part) => buildable(exact.circuit[part])))];
 }
 
+const firstFound = (searches: (() => Offer[])[]): Offer[] =>
+  searches.reduce((found: Offer[], next) => (found.length > 0 ? found : next()), []);
+
 /** Standard parts for a target, with any part free to change. The best comes first. */
 export function solveAny(problem: Problem, asked: Target): Offer[] {
   const { circuit, empty, measured } = problem;
   const { ownPot } = circuit.topology;
   const { kept } = openDutyOf(problem);
   const target: Target =
-    asked.duty || !kept || ownPot ? asked : { ...asked, duty: { quantity: 'percent', value: kept } };
+    asked.duty || !kept ? asked : { ...asked, duty: { quantity: 'percent', value: kept } };
   const all = standardValues(problem.series, MIN_USUAL_OHMS, MAX_OHMS);
   const families = (ownPot ? dimmerFamiliesOf : familiesOf)(problem, target, { r1: all, r2: all });
   const within = (windowPct: number, among = families): Offer[] =>
@@ -137,20 +142,21 @@ export function solveAny(problem: Problem, asked: Target): Offer[] {
         offer.warnings.every(({ code }) => livedWith.includes(code)),
     );
 
-  const sources = [CLOSE_PCT, WIDE_PCT, Infinity].map((windowPct) => () => within(windowPct));
-  // A measured C stays while any resistors reach the target. On a dimmer those would move the pot's ends.
-  if (measured && !ownPot)
-    sources.unshift(
-      () =>
-        serving(
-          within(
-            CLOSE_PCT,
-            families.filter(({ c }) => !c),
-          ),
+  const standard = [CLOSE_PCT, WIDE_PCT, Infinity].map((windowPct) => () => within(windowPct));
+  const onMeasuredC = [
+    () =>
+      serving(
+        within(
+          CLOSE_PCT,
+          families.filter(({ c }) => !c),
         ),
-      () => serving(inSeries(problem, target)),
-    );
-  const rows = sources.reduce((found: Offer[], next) => (found.length > 0 ? found : next()), []);
+      ),
+    () => serving(inSeries(problem, target)),
+  ];
+  // A measured C stays while any resistors reach the target. Those move a dimmer's ends, so there a new C is offered too.
+  const keeping = measured ? firstFound(onMeasuredC).slice(0, ownPot ? 1 : undefined) : [];
+  const others = keeping.length > 0 && !ownPot ? [] : firstFound(standard);
+  const rows = [...keeping, ...others.filter(({ changed }) => keeping.length === 0 || changed.includes('c'))];
   const turned =
     circuit.pot > 0 && empty.length === 0 ? serving([problem.offer(wiperChange(problem, asked))], asked) : [];
   return [...turned, ...rows.filter(({ changed }) => turned.length === 0 || changed.join() !== 'wiper')];

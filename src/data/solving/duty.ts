@@ -14,11 +14,10 @@ export interface OpenDuty {
 }
 
 export function openDutyOf({ circuit, empty, times }: Problem): OpenDuty {
-  const { resistors, filtered } = circuit.topology;
-  if (resistors.length === 1) return { ranges: ANY_DUTY };
+  const { resistors, filtered, ownPot } = circuit.topology;
+  if (resistors.length === 1 || ownPot) return { ranges: ANY_DUTY };
   const present = Number(dutyPct(times({})).toPrecision(3));
-  if (empty.some((part) => part !== 'c') || !(present > 0 && present < 100))
-    return { ranges: circuit.topology.ownPot ? ANY_DUTY : [OPEN_DUTY] };
+  if (empty.some((part) => part !== 'c') || !(present > 0 && present < 100)) return { ranges: [OPEN_DUTY] };
   const near = {
     min: Math.max(Math.round(present) - NEAR_POINTS, 0),
     max: Math.min(Math.round(present) + NEAR_POINTS, 100),

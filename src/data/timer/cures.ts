@@ -73,7 +73,10 @@ export function withCures(circuit: Circuit, warnings: readonly Warning[]): reado
   function firstToClear(cleared: readonly Warning[], candidates: Cure[]): Cure | undefined {
     const mayStay = warnings.filter((warning) => !cleared.includes(warning)).map(kindOfWarning);
     return candidates.find((cure) =>
-      warningsAfter(circuit, cure).every((warning) => mayStay.includes(kindOfWarning(warning))),
+      warningsAfter(circuit, cure).every(
+        // Another chip could make an overload worse.
+        (warning) => mayStay.includes(kindOfWarning(warning)) && !(cure.chip && warning.code === 'power'),
+      ),
     );
   }
 

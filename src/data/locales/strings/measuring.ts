@@ -34,6 +34,7 @@ export const en = {
     checkedTrigger: 'These and the wiring are right, and the trigger is brief',
     still: {
       chip: 'The {{chip}} may still be the cause.',
+      leak: 'C’s leak may be part of this time, so measure again after any change.',
       load: 'A load may still be the cause.',
     },
     use: 'Use it',
@@ -131,6 +132,7 @@ export const es: Translated<typeof en> = {
     checkedTrigger: 'Esto y el cableado están bien, y el disparo es breve',
     still: {
       chip: 'La causa aún puede ser el {{chip}}.',
+      leak: 'La fuga de C puede ser parte de este tiempo: mide de nuevo tras cualquier cambio.',
       load: 'La causa aún puede ser una carga.',
     },
     use: 'Usarlo',

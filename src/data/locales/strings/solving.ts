@@ -38,12 +38,12 @@ export const en = {
       dutyTooLow: 'With this C the duty cannot be that low.',
       dutyTooHigh: 'With this C the duty cannot be that high.',
       beyondTravel: 'That duty is outside the pot’s range. To move its ends, choose “A range on a pot”.',
-      outOfReach: 'No standard parts come within 5 %. Try another target or another chip.',
+      outOfReach: 'No standard parts come within 5 %.',
       stalls: 'The circuit stalls with any value of this part. Clear the Designer’s warning first.',
       control: 'Real parts give no figure at this control voltage. Raise it, or aim at the formula.',
       trigger:
         'The trigger lasts longer than that, and holds the output high. Use the Button or Edge circuit.',
-      noPot: 'No standard pot covers this range. Try a narrower one, or a faster chip such as the TLC555.',
+      noPot: 'No standard parts cover this range in this circuit. Try a narrower one.',
     },
   },
 } as const;
@@ -92,13 +92,12 @@ export const es: Translated<typeof en> = {
       dutyTooHigh: 'Con este C el ciclo no puede ser tan alto.',
       beyondTravel:
         'Ese ciclo queda fuera del rango del potenciómetro. Para mover sus extremos, elige «Un rango ajustable».',
-      outOfReach: 'Ninguna pieza estándar queda a menos del 5 %. Prueba otro objetivo u otro chip.',
+      outOfReach: 'Ninguna pieza estándar queda a menos del 5 %.',
       stalls:
         'El circuito se detiene con cualquier valor de esta pieza. Resuelve antes el aviso del Diseñador.',
       control: 'Las piezas reales no dan cifra con esta tensión de control. Súbela o ajusta a la fórmula.',
       trigger: 'El disparo dura más que eso y mantiene la salida en alto. Usa el circuito Pulsador o Flanco.',
-      noPot:
-        'Ningún potenciómetro estándar cubre este rango. Prueba uno más estrecho, o un chip más rápido como el TLC555.',
+      noPot: 'Ninguna pieza estándar cubre este rango en este circuito. Prueba uno más estrecho.',
     },
   },
 };
