@@ -11,6 +11,7 @@ import * as reverse from './strings/reverse';
 import * as running from './strings/running';
 import * as saved from './strings/saved';
 import * as solving from './strings/solving';
+import * as steps from './strings/steps';
 import * as tolerance from './strings/tolerance';
 import * as typing from './strings/typing';
 import * as warnings from './strings/warnings';
@@ -29,6 +30,7 @@ export const en = {
   ...privacy.en,
   ...solving.en,
   ...typing.en,
+  ...steps.en,
   ...measuring.en,
   ...warnings.en,
 };
@@ -49,6 +51,7 @@ export const es: Strings = {
   ...privacy.es,
   ...solving.es,
   ...typing.es,
+  ...steps.es,
   ...measuring.es,
   ...warnings.es,
 };
