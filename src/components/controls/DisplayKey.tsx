@@ -21,7 +21,7 @@ export function DisplayKey({ icon, label, open, ...props }: DisplayKeyProps): Re
       {...props}
       role="button"
       aria-expanded={open}
-      className={`min-h-11 min-w-11 grow items-center justify-center active:bg-tint ${open ? 'bg-tint' : ''} ${props.disabled ? 'opacity-40' : ''}`}
+      className={`h-11 flex-1 items-center justify-center active:bg-tint ${open ? 'bg-tint' : ''} ${props.disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} ink="accent" size={18} />
       <Txt

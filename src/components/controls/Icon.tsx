@@ -29,6 +29,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Sigma from 'lucide-react-native/icons/sigma';
+import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -59,6 +60,7 @@ const ICONS = {
   save: Save,
   play: Play,
   pause: Pause,
+  stop: Square,
   fire: Pointer,
   speed: FastForward,
   working: Sigma,

@@ -78,7 +78,7 @@ export function Instrument({
             </View>
           </View>
         )}
-        <DisplayKeys width={width} topology={topology} cramped={cramped} drawable={drawable} />
+        <DisplayKeys topology={topology} cramped={cramped} drawable={drawable} />
       </Display>
     </Pane>
   );

@@ -1,39 +1,68 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { speedText } from '../../data/locales/storyText';
 import type { Topology } from '../../types/circuit';
 import { DisplayKey } from '../controls/DisplayKey';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
+import { useRoutes } from '../state/routes';
 
-/** Play or pause, a monostable's trigger, and the speed while it runs. */
-export function PlayKeys({
-  topology,
-  disabled,
-}: {
+interface PlayKeysProps {
   readonly topology: Topology;
   readonly disabled?: boolean;
-}): ReactNode {
+  readonly withSchematic: boolean;
+  readonly onFlip: () => void;
+}
+
+/** The five slots along the foot of a display. A run changes what two of them hold, and moves none. */
+export function PlayKeys({ topology, disabled, withSchematic, onFlip }: PlayKeysProps): ReactNode {
   const { t } = useWords();
-  const { store, toggle, fire, stepSpeed } = useAppState().player;
+  const routes = useRoutes();
+  const { store, toggle, fire, stepSpeed, stop } = useAppState().player;
   const status = useStore(store, (state) => state.status);
   const speed = speedText(useStore(store, (state) => state.speed));
   const next = status === 'playing' ? 'pause' : 'play';
+  const pageKey = (page: 'working' | 'solve' | 'measured', label: string): ReactNode => (
+    <DisplayKey testID={`open-${page}`} icon={page} label={label} onPress={() => routes.navigate(page)} />
+  );
   return (
-    <>
-      <DisplayKey testID="play" icon={next} label={t(`play.${next}`)} disabled={disabled} onPress={toggle} />
-      {topology.oneShot && (
+    <View className="flex-row border-t border-line">
+      {topology.oneShot ? (
         <DisplayKey testID="fire" icon="fire" label={t('play.fire')} disabled={disabled} onPress={fire} />
+      ) : (
+        <DisplayKey
+          testID="play"
+          icon={next}
+          label={t(`play.${next}`)}
+          disabled={disabled}
+          onPress={toggle}
+        />
       )}
-      {status !== 'off' && (
+      <DisplayKey
+        testID="flip"
+        icon="schematic"
+        label={t('play.circuit')}
+        open={withSchematic}
+        onPress={onFlip}
+      />
+      {status === 'off' ? (
+        pageKey('working', t('play.working'))
+      ) : (
         <DisplayKey
           testID="play-speed"
           icon="speed"
           label={speed}
-          aria-label={`${t('play.speed')} ${speed}`}
+          aria-label={`${t('play.speed')}: ${speed}`}
           onPress={stepSpeed}
         />
       )}
-    </>
+      {pageKey('solve', t('designer.solve'))}
+      {status === 'off' ? (
+        pageKey('measured', t('play.measured'))
+      ) : (
+        <DisplayKey testID="play-stop" icon="stop" label={t('play.stop')} onPress={stop} />
+      )}
+    </View>
   );
 }

@@ -8,7 +8,6 @@ import { unbroken } from '../../data/values/format';
 import type { Circuit, LedColour } from '../../types/circuit';
 import type { Frame, Scope } from '../../types/scope';
 import { Adjustable } from '../controls/Adjustable';
-import { IconButton } from '../controls/Button';
 import { Pane } from '../controls/Pane';
 import { OWN_LAYER, usePalette } from '../controls/theme';
 import { Txt } from '../controls/Txt';
@@ -95,15 +94,12 @@ function Line({ scope }: { readonly scope: Scope }): ReactNode {
 
 /** The lamp, and what is happening in words. */
 export function Story({ scope }: { readonly scope: Scope }): ReactNode {
-  const { t } = useWords();
-  const { stop } = useAppState().player;
   return (
-    <View className="h-12 flex-row items-center gap-2 pl-3">
+    <View className="h-8 flex-row items-center gap-2 px-3">
       <Lamp circuit={scope.circuit} />
       <Pane className="flex-1 self-stretch">
         <Line scope={scope} />
       </Pane>
-      <IconButton testID="play-stop" icon="close" ink="muted" label={t('play.stop')} onPress={stop} />
     </View>
   );
 }

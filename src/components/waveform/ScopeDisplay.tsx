@@ -10,7 +10,6 @@ import type { Scope } from '../../types/scope';
 import { Graph } from '../circuit/Graph';
 import { RunningSchematic } from '../circuit/RunningSchematic';
 import { Display } from '../controls/Display';
-import { DisplayKey } from '../controls/DisplayKey';
 import { Pane } from '../controls/Pane';
 import { Picture } from '../controls/Picture';
 import { SMALL, Txt } from '../controls/Txt';
@@ -84,16 +83,11 @@ export function ScopeDisplay({ scope, band, wide, withSchematic }: ScopeDisplayP
         </View>
       )}
       {running && <Story scope={scope} />}
-      <View className="flex-row border-t border-line">
-        <PlayKeys topology={scope.circuit.topology} />
-        <DisplayKey
-          testID="flip"
-          icon="schematic"
-          label={t('play.circuit')}
-          open={withSchematic}
-          onPress={() => app.viewport.setState({ withSchematic: !withSchematic })}
-        />
-      </View>
+      <PlayKeys
+        topology={scope.circuit.topology}
+        withSchematic={withSchematic}
+        onFlip={() => app.viewport.setState({ withSchematic: !withSchematic })}
+      />
     </Display>
   );
 }
