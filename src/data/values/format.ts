@@ -1,6 +1,6 @@
 import { format } from 'd3-format';
 import type { DecimalMark, NumberStyle, Quantity, Unit, UnitStyle } from '../../types/values';
-import { BASE_UNITS, PREFIXED_UNITS, unitSize } from './units';
+import { BASE_UNITS, HOUR, MINUTE, PREFIXED_UNITS, unitSize } from './units';
 
 export const DASH = '—';
 
@@ -19,12 +19,24 @@ export function unitFor(value: number, quantity: Quantity, units: UnitStyle): Un
   return choices.findLast((unit) => Math.abs(value) >= unitSize(unit)) ?? choices[0] ?? BASE_UNITS[quantity];
 }
 
+/** The unit that was asked for, but never less than one of it: nobody says 0.95 min or 0.99 h. */
+const spokenUnit = (value: number, asked?: Unit): Unit | undefined =>
+  asked?.factor ? [HOUR, MINUTE].find((unit) => unitSize(unit) <= Math.min(value, unitSize(asked))) : asked;
+
+export type Format = (
+  value: number | null | undefined,
+  quantity: Quantity,
+  style: NumberStyle,
+  asked?: Unit,
+) => string;
+
 const formatWith =
-  (digits: (value: number) => string, precision: number) =>
-  (value: number | null | undefined, quantity: Quantity, style: NumberStyle, inUnit?: Unit): string => {
+  (digits: (value: number) => string, precision: number): Format =>
+  (value, quantity, style, asked) => {
     if (value == null || !Number.isFinite(value)) return DASH;
     // Round first, so that 999.96 Hz becomes 1.000 kHz.
     const rounded = Number(value.toPrecision(precision));
+    const inUnit = spokenUnit(rounded, asked);
     const unit = inUnit ?? unitFor(rounded, quantity, style.units);
     return `${withMark(digits((inUnit ? value : rounded) / unitSize(unit)), style.mark)} ${unit.symbol}`.trim();
   };
@@ -40,6 +52,25 @@ export const formatPart = formatWith(partDigits, PART_DIGITS);
 
 /** Three significant digits, for figures that are only estimates: 5.63 Hz. */
 export const formatRough = formatWith(format('.3~r'), 3);
+
+const SHARED_WITHIN = 100;
+
+/** The two ends of a range, in the order given. They share a unit unless they are very far apart. */
+export function formatEnds(
+  ends: readonly (number | undefined)[],
+  quantity: Quantity,
+  style: NumberStyle,
+  formatEnd = formatRough,
+  asked?: Unit,
+): [string, string] {
+  const [from = NaN, to = NaN] = ends;
+  const [least, most] = [Math.min(from, to), Math.max(from, to)];
+  const unit =
+    most <= SHARED_WITHIN * least
+      ? (spokenUnit(least, asked) ?? unitFor(Math.sqrt(least * most), quantity, style.units))
+      : asked;
+  return [formatEnd(from, quantity, style, unit), formatEnd(to, quantity, style, unit)];
+}
 
 /** Every digit, in a unit of the caller's choice. */
 export const formatInUnit = (value: number, unit: Unit, mark: DecimalMark): string =>
