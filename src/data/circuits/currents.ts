@@ -5,6 +5,7 @@ import { DIODE, junctionVolts } from '../timer/diode';
 import { atLeastContact } from '../timer/drive';
 import { thresholdVolts } from '../timer/levels';
 import { drivenWhile } from '../timer/load';
+import { glows } from '../timer/output';
 import { wiringOf } from './wiring';
 
 /** One part that a current passes through. Either net may be a pot's wiper. */
@@ -67,7 +68,7 @@ export function currentsOf(circuit: Circuit, isHigh: boolean): Currents {
     isHigh ? far : 'cap',
     isHigh ? 'cap' : far,
   );
-  const conducts = isHigh === (drivenWhile(circuit) === 'high');
+  const conducts = isHigh === (drivenWhile(circuit) === 'high') && glows(circuit);
   const [load = []] = conducts
     ? waysBetween(through('load', 'ledResistor', 'led'), isHigh ? 'out' : 'vcc', isHigh ? 'gnd' : 'out')
     : [];

@@ -79,3 +79,8 @@ export const dropAt = ({ chip, vcc }: Setup, level: keyof Levels, amps: number):
     chip.output[level](vcc).map(([drop, current]) => [current, drop]),
     amps,
   );
+
+const LEAST_GLOW_AMPS = 50e-6;
+
+/** False for an LED with too little current to be seen. The lamp and the load's lit path both follow it. */
+export const glows = (setup: Setup): boolean => !setup.led || drivenAmps(setup) > LEAST_GLOW_AMPS;
