@@ -50,6 +50,8 @@ export interface CircuitForm extends Readonly<Record<DesignerField, Entry>> {
 
 export interface DesignerForm {
   readonly mode: Mode;
+  /** Until the user chooses, the display shows the schematic where there is room for it. */
+  readonly withSchematic?: boolean;
   /** The circuit chosen on each tab. */
   readonly tabs: Readonly<Record<Mode, CircuitId>>;
   readonly circuits: Readonly<Record<CircuitId, CircuitForm>>;

@@ -70,6 +70,7 @@ export interface RecordSet<Item> {
 /** Formats 1.1 and 1.2 had one chip, half and supply for all circuits, and 1.1 one lead. */
 export interface StoredDesigner extends Partial<Pick<CircuitForm, 'chipId' | 'half' | 'vcc' | 'lead'>> {
   readonly mode?: Mode;
+  readonly withSchematic?: boolean;
   readonly tabs?: Partial<DesignerForm['tabs']>;
   readonly circuits?: Readonly<Partial<Record<CircuitId, Partial<CircuitForm>>>>;
 }

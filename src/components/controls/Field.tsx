@@ -18,8 +18,6 @@ export interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** Beside the label, and beside the box. */
   readonly aside?: ReactNode;
   readonly after?: ReactNode;
-  /** What is beside the label is a key, and needs a thumb's height. */
-  readonly asideIsKey?: boolean;
 }
 
 /** The web's own `selectTextOnFocus` comes a moment late, and would swallow a quick first keystroke. */
@@ -37,7 +35,6 @@ export function Field({
   onLeave,
   aside,
   after,
-  asideIsKey,
   selectTextOnFocus,
   ...props
 }: FieldProps): ReactNode {
@@ -47,7 +44,7 @@ export function Field({
   const border = error ? 'border-danger' : focused ? 'border-accent' : 'border-edge';
   return (
     <View>
-      <FieldLabel label={label} echo={{ testID: `reading-${id}`, text: echo }} tall={asideIsKey}>
+      <FieldLabel label={label} echo={{ testID: `reading-${id}`, text: echo }}>
         {aside}
       </FieldLabel>
       <View className="flex-row gap-2">

@@ -6,7 +6,6 @@ interface FieldLabelProps {
   readonly label: string;
   /** How the field's text was read. A long label gives way to it. */
   readonly echo?: { readonly testID: string; readonly text: string };
-  readonly tall?: boolean;
 }
 
 /** About what fits across half a small phone. */
@@ -16,10 +15,10 @@ const MOST_CHARACTERS = 18;
  * The label alone sizes this row. What changes with typing is laid over it, so the box below never moves:
  * Android would select the whole text again, and the next digit would replace it.
  */
-export function FieldLabel({ label, echo, tall, children }: PropsWithChildren<FieldLabelProps>): ReactNode {
+export function FieldLabel({ label, echo, children }: PropsWithChildren<FieldLabelProps>): ReactNode {
   const givesWay = echo?.text && label.length > 3 && label.length + echo.text.length > MOST_CHARACTERS;
   return (
-    <View className={`flex-row items-end ${tall ? 'min-h-11' : 'min-h-5'}`}>
+    <View className="min-h-5 flex-row items-end">
       <Txt size="small" bold className="shrink" style={{ opacity: givesWay ? 0 : 1 }}>
         {label}
       </Txt>

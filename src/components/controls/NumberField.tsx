@@ -15,16 +15,7 @@ import { useWords } from './words';
 
 export interface NumberFieldProps extends Pick<
   FieldProps,
-  | 'id'
-  | 'ref'
-  | 'testID'
-  | 'label'
-  | 'placeholder'
-  | 'aside'
-  | 'asideIsKey'
-  | 'after'
-  | 'onEnter'
-  | 'autoFocus'
+  'id' | 'ref' | 'testID' | 'label' | 'placeholder' | 'aside' | 'after' | 'onEnter' | 'autoFocus'
 > {
   readonly entry: Entry;
   readonly rule: FieldRule;

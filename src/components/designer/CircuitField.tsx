@@ -39,7 +39,7 @@ export function useFieldState(field: DesignerField): FieldState {
 }
 
 interface CircuitFieldProps extends Partial<
-  Pick<NumberFieldProps, 'label' | 'placeholder' | 'aside' | 'asideIsKey' | 'after'>
+  Pick<NumberFieldProps, 'label' | 'placeholder' | 'aside' | 'after'>
 > {
   readonly field: DesignerField;
 }

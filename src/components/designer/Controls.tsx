@@ -41,7 +41,7 @@ export function Controls({ topology }: { readonly topology: Topology }): ReactNo
   const fieldsOf = (names: Topology['resistors']): ReactNode =>
     names.map((part) => <ResistorField key={part} part={part} />);
   return (
-    <View className="gap-0.5">
+    <View className="gap-1">
       {wiperFirst && <WiperField />}
       {ownPot && <PotField />}
       {fieldsOf(resistors.filter((part) => !optional.includes(part)))}

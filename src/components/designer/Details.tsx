@@ -2,38 +2,61 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf } from '../../data/forms/designer';
 import { figureLabel } from '../../data/locales/names';
+import { spreadText } from '../../data/locales/resultText';
 import { figureNames } from '../../data/timer/figures';
 import type { Topology } from '../../types/circuit';
+import type { Answer, Figures } from '../../types/timer';
+import { ANSWERS, useLeads } from '../circuit/LeadKey';
 import { CELL, TableHead, TableRow } from '../controls/TableRow';
+import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { useDesigner, useResults, useTerms } from '../state/hooks';
+import { useDesigner, useResults } from '../state/hooks';
 import { Figure } from './Figure';
-import { type Density, figuresOnDisplay } from './room';
+import { figuresOnDisplay } from './room';
 
-/** The figures that the display has no room for. */
+function SpreadText(): string | undefined {
+  const words = useWords();
+  return useResults(({ analysis, terms }) => analysis && spreadText(analysis, words, terms));
+}
+
+/** The range, and every figure that the display does not give for both answers. */
 export function Details({
   topology,
-  density,
+  cramped,
 }: {
   readonly topology: Topology;
-  readonly density: Density;
+  readonly cramped: boolean;
 }): ReactNode {
   const words = useWords();
   const { t } = words;
   const loaded = useDesigner((form) => circuitFormOf(form).loadKind !== 'none');
-  const shown: readonly string[] = figuresOnDisplay(useTerms().main, density);
+  const main = useResults(({ terms }) => terms.main);
+  const lead = useLeads('real') ? 'real' : 'formula';
+  const isShown = (answer: Answer, name: keyof Figures): boolean =>
+    figuresOnDisplay(main, answer === lead, cramped).some((shown) => shown === name);
   if (useResults(({ outcome }) => outcome.kind === 'invalid')) return null;
   return (
     <View>
       <TableHead titles={[t('answer.formula'), t('answer.real')]} />
       {figureNames(topology, loaded)
-        .filter((name) => !shown.includes(name))
+        .filter((name) => !ANSWERS.every((answer) => isShown(answer, name)))
         .map((name) => (
           <TableRow key={name} label={figureLabel(name, topology, words)}>
-            <Figure {...CELL} answer="formula" name={name} />
-            <Figure {...CELL} answer="real" name={name} ink="real" />
+            {ANSWERS.map((answer) => (
+              <Figure
+                {...CELL}
+                key={answer}
+                answer={answer}
+                name={name}
+                ink={answer === 'real' ? 'real' : 'text'}
+                isRepeat={isShown(answer, name)}
+              />
+            ))}
           </TableRow>
         ))}
+      <Txt testID="spread" size="small" ink="real" className="py-2">
+        <SpreadText />
+      </Txt>
     </View>
   );
 }

@@ -18,6 +18,8 @@ export function useFigureText(answer: Answer, name: keyof Figures): string {
 interface FigureProps extends TxtProps {
   readonly answer: Answer;
   readonly name: keyof Figures;
+  /** It is on the display too, which has its test ID. */
+  readonly isRepeat?: boolean;
 }
 
 /** Bare text, so that an edit changes the characters without rendering the styled view around them. */
@@ -25,9 +27,9 @@ const FigureText = ({ answer, name }: Pick<FigureProps, 'answer' | 'name'>): str
   useFigureText(answer, name);
 
 /** One live result: its number and unit, or a dash. */
-export function Figure({ answer, name, ...look }: FigureProps): ReactNode {
+export function Figure({ answer, name, isRepeat, ...look }: FigureProps): ReactNode {
   return (
-    <Txt {...look} testID={`${answer}-${name}`} figures numberOfLines={1}>
+    <Txt {...look} testID={isRepeat ? undefined : `${answer}-${name}`} figures numberOfLines={1}>
       <FigureText answer={answer} name={name} />
     </Txt>
   );

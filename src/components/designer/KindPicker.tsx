@@ -62,12 +62,15 @@ export function KindPicker(): ReactNode {
           Keyboard.dismiss();
           setOpen(true);
         }}
-        className="ml-auto min-h-11 shrink flex-row items-end gap-0.5 pb-0.5 pl-2 active:opacity-60"
+        className="ml-auto min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
       >
+        <Txt size="small" bold>
+          C
+        </Txt>
         <Txt
           testID="capacitor-note"
           numberOfLines={2}
-          size="caption"
+          size="small"
           ink={wrong ? 'danger' : measuredC ? 'real' : 'accent'}
           className="shrink text-right"
         >

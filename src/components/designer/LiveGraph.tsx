@@ -13,6 +13,8 @@ import { type AppState, useAppState } from '../state/appState';
 import { useRoutes } from '../state/routes';
 
 const CLICK_AFTER_MS = 50;
+/** Fit is offered once the time scale is out by half again. */
+const FITS_OCTAVES = Math.log2(1.5);
 
 function FitKey(): ReactNode {
   const { t } = useWords();
@@ -21,14 +23,14 @@ function FitKey(): ReactNode {
       testID="fit"
       role="button"
       onPress={useAppState().view.fit}
-      className="absolute h-11 w-11 active:opacity-60"
+      className="absolute bottom-0 h-11 w-11 justify-end active:opacity-60"
     >
       <Txt
         size="custom"
         ink="accent"
         numberOfLines={1}
         allowFontScaling={false}
-        className="mr-0.5 rounded-br bg-tint text-center text-[11px] leading-4"
+        className="mr-1 rounded-tr bg-tint text-center text-[11px] leading-[13px]"
       >
         {t('play.fit')}
       </Txt>
@@ -60,7 +62,10 @@ export function LiveGraph(size: Size): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
   const app = useAppState();
-  const isFitted = useStore(app.view.store, ({ graph }) => !graph || graph.span === heldSpan(graph.scope));
+  const isFitted = useStore(
+    app.view.store,
+    ({ graph }) => !graph || Math.abs(Math.log2(graph.span / heldSpan(graph.scope))) < FITS_OCTAVES,
+  );
   const drag = useMemo(() => scrubbing(app, size.width), [app, size.width]);
   return (
     <View style={size}>

@@ -17,6 +17,7 @@ import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
 import { optionalFields } from './askFor';
 import { CircuitField } from './CircuitField';
+import { KindPicker } from './KindPicker';
 import { LoadFields } from './LoadFields';
 import { PotField, WiperField } from './PartFields';
 import { SliderEnds } from './SliderEnds';
@@ -37,7 +38,7 @@ function SeriesPot({ topology, withWiper }: MorePartsProps): ReactNode {
     <>
       <PotField optional />
       {fitted && withWiper && <WiperField />}
-      {topology.resistors.length > 1 && (
+      {fitted && topology.resistors.length > 1 && (
         <Choice
           id="pot"
           label={t('designer.potOn')}
@@ -96,20 +97,23 @@ export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
   return (
     <View className="gap-1">
       {!open && <Warnings />}
-      <Pressable
-        testID="more"
-        role="button"
-        aria-expanded={open}
-        onPress={() => store.setState({ moreOpen: !open })}
-        className="min-h-11 flex-row items-center gap-2 active:opacity-60"
-      >
-        <Txt size="small" ink="accent" bold className="shrink">
-          {inUse && !open
-            ? t('designer.inUse', { parts: inUse })
-            : t(topology.ownPot ? 'designer.moreWithoutPot' : 'designer.more')}
-        </Txt>
-        <Icon name={open ? 'fold' : 'open'} ink="accent" size={18} />
-      </Pressable>
+      <View className="flex-row gap-3">
+        <Pressable
+          testID="more"
+          role="button"
+          aria-expanded={open}
+          onPress={() => store.setState({ moreOpen: !open })}
+          className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
+        >
+          <Txt size="small" ink="accent" bold className="shrink">
+            {inUse && !open
+              ? t('designer.inUse', { parts: inUse })
+              : t(topology.ownPot ? 'designer.moreWithoutPot' : 'designer.more')}
+          </Txt>
+          <Icon name={open ? 'fold' : 'open'} ink="accent" size={18} />
+        </Pressable>
+        <KindPicker />
+      </View>
       {open && (
         <>
           <LoadFields />

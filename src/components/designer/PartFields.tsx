@@ -6,7 +6,6 @@ import { Bands } from '../circuit/Bands';
 import { useWords } from '../controls/words';
 import { useDesigner } from '../state/hooks';
 import { CircuitField, useFieldState } from './CircuitField';
-import { KindPicker } from './KindPicker';
 import { SliderEnds } from './SliderEnds';
 import { LevelTuner, PartTuner } from './Tuners';
 
@@ -29,7 +28,7 @@ export function ResistorField({ part }: { readonly part: ResistorName }): ReactN
 }
 
 export function CapacitorField(): ReactNode {
-  return <CircuitField field="c" aside={<KindPicker />} asideIsKey after={<PartTuner part="c" />} />;
+  return <CircuitField field="c" after={<PartTuner part="c" />} />;
 }
 
 export function PotField({ optional }: { readonly optional?: boolean }): ReactNode {

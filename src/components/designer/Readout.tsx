@@ -1,106 +1,121 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { textWidth } from '../../data/drawings/shapes';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
 import { formatClock } from '../../data/values/format';
-import type { Topology } from '../../types/circuit';
-import type { Answer, Figures } from '../../types/timer';
+import type { Answer, Terms } from '../../types/timer';
 import { ANSWERS, LeadKey, useLeads } from '../circuit/LeadKey';
-import { SMALL, Txt } from '../controls/Txt';
+import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
-import { useResults, useTerms } from '../state/hooks';
+import { useResults } from '../state/hooks';
 import { Figure, useFigureText } from './Figure';
-import { type Density, figuresOnDisplay } from './room';
+import { figuresOnDisplay } from './room';
 
-const CELL = { ...SMALL, figures: true, numberOfLines: 1, className: 'flex-1' } as const;
-const LABEL_WIDTH = 52;
+const MARGIN = 12;
+/** The width of the answer that does not lead. */
+const OTHER_WIDTH = 104;
+/** With less than this, the lead's period goes by its symbol. */
+const ROOM_FOR_NAMES = 215;
+const SYMBOLS = { period: 'T', frequency: 'f' } as const;
+const DETAIL = { size: 'custom', allowFontScaling: false, className: 'text-[12px] leading-4' } as const;
 
-interface ReadoutProps {
-  readonly topology: Topology;
+interface AnswerProps {
+  readonly answer: Answer;
+  readonly leads: boolean;
   readonly width: number;
-  readonly density: Density;
-}
-
-function Line({ label = '', children }: PropsWithChildren<{ readonly label?: string }>): ReactNode {
-  return (
-    <View className="flex-row items-end">
-      <Txt
-        size="custom"
-        ink="muted"
-        allowFontScaling={false}
-        className="text-[12px] leading-4"
-        style={{ width: LABEL_WIDTH }}
-      >
-        {label}
-      </Txt>
-      {children}
-    </View>
-  );
+  readonly cramped: boolean;
 }
 
 function MainFigure({
   answer,
+  leads,
+  width,
+  cramped,
   name,
-  room,
-}: {
-  readonly answer: Answer;
-  readonly name: keyof Figures;
-  readonly room: number;
-}): ReactNode {
+}: AnswerProps & { readonly name: Terms['main'] }): ReactNode {
   const text = useFigureText(answer, name);
+  const [largest, lineHeight] = cramped ? [24, 26] : [32, 34];
   return (
     <Txt
       testID={`${answer}-${name}`}
       size="custom"
       ink={ANSWER_INKS[answer]}
-      bold={useLeads(answer)}
+      bold={leads}
       figures
       numberOfLines={1}
       allowFontScaling={false}
-      style={{ fontSize: Math.min(26, room / textWidth(text, 1.05)), lineHeight: 30 }}
+      style={{ fontSize: Math.min(leads ? largest : 16, width / textWidth(text, 1.1)), lineHeight }}
     >
       {text}
     </Txt>
   );
 }
 
-/** A long pulse in minutes or hours. */
-function Clock({ answer }: { readonly answer: Answer }): ReactNode {
-  return <Txt {...CELL}>{useResults(({ answers }) => formatClock(answers?.[answer]?.high ?? 0))}</Txt>;
+/** A long pulse in minutes or hours, or else what the lead's figure is. */
+function PulseNote({ answer, leads }: AnswerProps): ReactNode {
+  const { t } = useWords();
+  const clock = useResults(({ answers, terms }) => !terms.unit && formatClock(answers?.[answer]?.high ?? 0));
+  return (
+    <Txt {...DETAIL} ink="muted" figures numberOfLines={1}>
+      {clock || (leads ? t('designer.onePulse') : '')}
+    </Txt>
+  );
 }
 
-/** Both answers side by side. */
-export function Readout({ topology, width, density }: ReadoutProps): ReactNode {
+function Figures({
+  answer,
+  total,
+  cramped,
+}: {
+  readonly answer: Answer;
+  readonly total: number;
+  readonly cramped: boolean;
+}): ReactNode {
   const { t } = useWords();
-  const isLong = useResults(
-    ({ answers, terms }) =>
-      topology.oneShot && !terms.unit && formatClock(answers?.formula.high ?? 0) !== undefined,
+  const leads = useLeads(answer);
+  const width = leads ? total - OTHER_WIDTH : OTHER_WIDTH;
+  const props = { answer, leads, width, cramped };
+  const [main, ...details] = figuresOnDisplay(
+    useResults(({ terms }) => terms.main),
+    leads,
+    cramped,
   );
-  const [main, ...others] = figuresOnDisplay(useTerms().main, density);
   return (
-    <View className="px-3 pt-1">
-      <Line label={t(topology.oneShot ? 'designer.short.pulse' : `designer.short.${main}`)}>
-        <View role="radiogroup" className="flex-1 flex-row">
-          {ANSWERS.map((answer) => (
-            <LeadKey key={answer} answer={answer}>
-              <MainFigure answer={answer} name={main} room={(width - LABEL_WIDTH) / 2 - 16} />
-            </LeadKey>
-          ))}
-        </View>
-      </Line>
-      {isLong && (
-        <Line>
-          {ANSWERS.map((answer) => (
-            <Clock key={answer} answer={answer} />
-          ))}
-        </Line>
-      )}
-      {others.map((name) => (
-        <Line key={name} label={t(`designer.short.${name}`)}>
-          {ANSWERS.map((answer) => (
-            <Figure key={answer} {...CELL} answer={answer} name={name} ink={ANSWER_INKS[answer]} />
-          ))}
-        </Line>
+    <View className="flex-row" style={{ width }}>
+      <LeadKey answer={answer}>
+        <MainFigure {...props} name={main} />
+        {!cramped && (
+          <View className="h-4 flex-row gap-1">
+            {main === 'high' && <PulseNote {...props} />}
+            {details.map((name, index) => (
+              <Fragment key={name}>
+                <Txt {...DETAIL} ink="muted" style={{ marginLeft: 6 * index }}>
+                  {(name === 'period' || name === 'frequency') && width < ROOM_FOR_NAMES
+                    ? SYMBOLS[name]
+                    : t(`designer.short.${name}`)}
+                </Txt>
+                <Figure {...DETAIL} answer={answer} name={name} ink={leads ? 'text' : 'muted'} />
+              </Fragment>
+            ))}
+          </View>
+        )}
+      </LeadKey>
+    </View>
+  );
+}
+
+/** The lead's figures, large, beside the other answer's. A tap swaps their sizes, and not their places. */
+export function Readout({
+  width,
+  cramped,
+}: {
+  readonly width: number;
+  readonly cramped: boolean;
+}): ReactNode {
+  return (
+    <View role="radiogroup" className="flex-row pt-1" style={{ paddingHorizontal: MARGIN }}>
+      {ANSWERS.map((answer) => (
+        <Figures key={answer} answer={answer} total={width - 2 * MARGIN} cramped={cramped} />
       ))}
     </View>
   );

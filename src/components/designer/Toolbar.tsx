@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { chipOf, circuitFormOf } from '../../data/forms/designer';
 import { resultsOf } from '../../data/forms/results';
@@ -29,14 +29,14 @@ interface PickerProps {
   readonly testID: string;
   readonly label: string;
   readonly text: string;
+  readonly withArrow: boolean;
   readonly onPress: () => void;
 }
 
 /** Under these widths, Save is an icon and the pickers lose their arrows. */
 const [NARROW, NARROWEST] = [375, 350];
 
-function Picker({ label, text, ...props }: PickerProps): ReactNode {
-  const withArrow = useWindowDimensions().width >= NARROWEST;
+function Picker({ label, text, withArrow, ...props }: PickerProps): ReactNode {
   return (
     <Pressable
       {...props}
@@ -81,8 +81,10 @@ function UndoKey(): ReactNode {
 /** When `cramped`, the keys give their room to the field being edited, and an open sheet stays open. */
 export function Toolbar({
   topology,
+  width,
   cramped,
 }: {
+  readonly width: number;
   readonly topology: Topology;
   readonly cramped: boolean;
 }): ReactNode {
@@ -94,7 +96,7 @@ export function Toolbar({
   const chip = useDesigner((form) => chipText({ chip: chipOf(form), half: circuitFormOf(form).half }));
   const circuit = t(`circuit.${topology.id}.name`);
   const [sheet, setSheet] = useState<OpenSheet>();
-  const narrow = useWindowDimensions().width < NARROW;
+  const narrow = width < NARROW;
   const close = (): void => setSheet(undefined);
   const open = (kind: 'chip' | 'circuit' | 'menu'): void => {
     Keyboard.dismiss();
@@ -120,12 +122,14 @@ export function Toolbar({
             testID="chip-picker"
             label={t('chip.choose', { chip })}
             text={chip}
+            withArrow={width >= NARROWEST}
             onPress={() => open('chip')}
           />
           <Picker
             testID="circuit-picker"
             label={t('designer.chooseCircuit', { circuit })}
             text={circuit}
+            withArrow={width >= NARROWEST}
             onPress={() => open('circuit')}
           />
           <View className="flex-1" />

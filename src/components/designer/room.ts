@@ -4,63 +4,67 @@ import type { Terms } from '../../types/timer';
 
 export const TOOLBAR_HEIGHT = 48;
 const CONTROLS_WIDTH = 390;
-const [ONE_FIELD, THREE_FIELDS] = [84, 244];
+/** A labelled field, with the gap after it, and the row that leads to the optional parts. */
+const [FIELD_ROW, MORE_ROW] = [68, 44];
+const MAIN_FIELDS = 4 * FIELD_ROW + 6;
+/** The readout, the slot and the keys. */
+export const AROUND_GRAPH = 164;
+const [LEAST_GRAPH, AMPLE_GRAPH] = [140, 240];
 /** Enough for a whole schematic over a graph. */
-const WITH_SCHEMATIC = 490;
-/** The main figures, a line or two, the keys, and 140 points of graph. */
-const LEAST_DISPLAY = 302;
-
-/** How many figures there is room for. `tight` has only the main one. */
-export type Density = 'full' | 'compact' | 'tight';
+const WITH_SCHEMATIC = 540;
+const MOST_DISPLAY = 760;
+/** Under these heights the readout has only its main figures, and then the slot goes. */
+const [LEAST_FULL, LEAST_WITH_SLOT] = [300, 220];
 
 export interface DisplayRoom extends Size {
-  /** The controls sit beside the display, and not under it. */
+  /** The toolbar and the controls sit beside the display, and not above and under it. */
   readonly wide: boolean;
-  readonly density: Density;
-  /** A small phone in landscape, or with its keyboard open. */
+  /** A small phone in landscape, or any with its keyboard open. */
   readonly cramped: boolean;
+  readonly hasSlot: boolean;
+  readonly withSchematic: boolean;
 }
 
-/** The display's size never depends on the results, so the controls stay under the thumb. */
-export function displayRoom({ width, height }: Size, window: Size, withSchematic: boolean): DisplayRoom {
+/** Whether the schematic and the graph both fit without hiding a field, as on a tablet. */
+const hasRoomForBoth = ({ width, height }: Size): boolean => Math.min(width, height) >= 700;
+
+/** Over the controls, the display takes what R1, R2, C and Vcc leave. */
+function heightOver(height: number, withSchematic: boolean): number {
+  if (height < 480) return clamp(height - 160, 130, 270);
+  const free = height - TOOLBAR_HEIGHT;
+  const left = free - MAIN_FIELDS;
+  const own = left - MORE_ROW >= AROUND_GRAPH + AMPLE_GRAPH ? left - MORE_ROW : left;
+  const least = withSchematic ? Math.min(free - FIELD_ROW - 16, WITH_SCHEMATIC) : AROUND_GRAPH + LEAST_GRAPH;
+  return clamp(own, least, MOST_DISPLAY);
+}
+
+/** The display's size never depends on the circuit or its results, so the controls stay under the thumb. */
+export function displayRoom(
+  { width, height }: Size,
+  window: Size,
+  withSchematic = hasRoomForBoth(window),
+): DisplayRoom {
   const wide = width >= 560 && window.width > window.height;
-  const least = withSchematic ? Math.min(height - TOOLBAR_HEIGHT - ONE_FIELD, WITH_SCHEMATIC) : LEAST_DISPLAY;
   const size = wide
-    ? { width: width - Math.min(CONTROLS_WIDTH, width / 2), height: height - TOOLBAR_HEIGHT }
-    : {
-        width,
-        height:
-          height < 480
-            ? clamp(height - 160, 130, 270)
-            : clamp(height - TOOLBAR_HEIGHT - THREE_FIELDS, least, 620),
-      };
+    ? { width: width - Math.min(CONTROLS_WIDTH, width / 2), height }
+    : { width, height: heightOver(height, withSchematic) };
   return {
     ...size,
     wide,
-    cramped: size.height <= 270,
-    density: withSchematic || size.height < 320 ? 'tight' : size.height < 370 ? 'compact' : 'full',
+    withSchematic,
+    cramped: size.height < LEAST_FULL,
+    hasSlot: size.height >= LEAST_WITH_SLOT,
   };
 }
 
 type ShownFigure = Terms['main'] | 'duty';
 
-/** The figures on the display, with the main one first. The rest are in the table under the controls. */
+/** One answer's figures on the display, with the main one first. The rest are in the table under the controls. */
 export function figuresOnDisplay(
   main: Terms['main'],
-  density: Density,
+  leads: boolean,
+  cramped: boolean,
 ): readonly [Terms['main'], ...ShownFigure[]] {
-  if (main === 'high' || density === 'tight') return [main];
-  return density === 'compact'
-    ? [main, 'duty']
-    : [main, 'duty', main === 'period' ? 'frequency' : 'period', 'high'];
-}
-
-/** The schematic stands over the graph, or beside it where the room is low and wide. In the least room it is alone. */
-export function shared({ width, height }: Size): { schematic: Size; graph?: Size } {
-  if (height >= 205) {
-    const beneath = Math.floor(Math.max(clamp(0.38 * height, 88, 118), height - 290));
-    return { schematic: { width, height: height - beneath }, graph: { width, height: beneath } };
-  }
-  const half = { width: Math.floor(width / 2), height };
-  return width >= 320 ? { schematic: half, graph: half } : { schematic: { width, height } };
+  if (main === 'high' || cramped) return [main];
+  return leads ? [main, 'duty', main === 'period' ? 'frequency' : 'period'] : [main, 'duty'];
 }

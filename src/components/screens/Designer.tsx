@@ -11,7 +11,7 @@ import { Details } from '../designer/Details';
 import { Instrument } from '../designer/Instrument';
 import { OpenDesign } from '../designer/OpenDesign';
 import { PwmAdvice } from '../designer/PwmAdvice';
-import { displayRoom } from '../designer/room';
+import { displayRoom, TOOLBAR_HEIGHT } from '../designer/room';
 import { Toolbar } from '../designer/Toolbar';
 import { TAB_BAR_HEIGHT } from '../frame/ModeTabs';
 import { SafeFrame } from '../frame/Page';
@@ -30,21 +30,24 @@ export function Designer(): ReactNode {
   const room = displayRoom(
     size,
     window,
-    useStore(useAppState().view.store, ({ shows }) => shows === 'schematic'),
+    useDesigner((form) => form.withSchematic),
   );
+  const controlsWidth = room.wide ? size.width - room.width : size.width;
 
   return (
     <SafeFrame aboveTabs>
       <View onLayout={onLayout} className="flex-1 overflow-hidden">
-        <Toolbar topology={topology} cramped={room.cramped && !room.wide} />
+        <View className={room.wide ? 'absolute right-0 z-10' : ''} style={{ width: controlsWidth }}>
+          <Toolbar topology={topology} width={controlsWidth} cramped={room.cramped && !room.wide} />
+        </View>
         <View className={`flex-1 ${room.wide ? 'flex-row' : ''}`}>
           <Instrument topology={topology} {...room} />
-          <Pane className="flex-1">
-            <FormScroll key={topology.id} className="gap-2 px-3 pt-1">
+          <Pane className="flex-1" style={{ marginTop: room.wide ? TOOLBAR_HEIGHT : 0 }}>
+            <FormScroll key={topology.id} className="gap-2 px-3 pt-1.5">
               <OpenDesign />
               <Controls key={renewals} topology={topology} />
               <AdBanner />
-              <Details topology={topology} density={room.density} />
+              <Details topology={topology} cramped={room.cramped} />
               {topology.filtered && <PwmAdvice />}
             </FormScroll>
           </Pane>

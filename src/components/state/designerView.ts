@@ -9,7 +9,6 @@ import type { Scope } from '../../types/scope';
 
 /** How the Designer is being looked at. It outlasts a visit to another screen. */
 export interface DesignerViewState {
-  readonly shows: 'graph' | 'schematic';
   /** The last graph that there was, the time that it spans, and whether a field was being typed in. */
   readonly graph?: { readonly scope: Scope; readonly span: number; readonly draft: boolean };
   /** The field that was touched last, and one that is asked to take focus. */
@@ -36,7 +35,7 @@ const isBeingTyped = (form: DesignerForm): boolean =>
 
 /** Holds the time scale through edits, so that the trace moves. */
 export function createDesignerView(designer: DesignerStore): DesignerView {
-  const store = createStore<DesignerViewState>(() => ({ shows: 'graph', renewals: 0 }));
+  const store = createStore<DesignerViewState>(() => ({ renewals: 0 }));
   /** The span from before the typing began. On the way from 10 to 22 lies 2, which must not cost the scale. */
   let rested: number | undefined;
 

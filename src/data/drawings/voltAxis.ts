@@ -3,8 +3,7 @@ import type { Label } from '../../types/drawing';
 import type { Scope, Trace } from '../../types/scope';
 import type { Answer } from '../../types/timer';
 import type { NumberStyle } from '../../types/values';
-import { STANDS_OUT_PCT } from '../timer/departure';
-import { LEVELS, thresholdVolts, triggerVolts } from '../timer/levels';
+import { thresholdVolts, triggerVolts } from '../timer/levels';
 import { formatRough } from '../values/format';
 import { AXIS_TEXT } from './axis';
 import type { Lanes } from './lanes';
@@ -24,20 +23,15 @@ export function switchingLevels({ circuit }: Scope): { volts: number; name: stri
 }
 
 /** The answers whose output levels are worth a label, the formula's first. */
-export function outputTraces({ lead, other, stalls, circuit }: Scope): Trace[] {
-  const differs =
-    other &&
-    !stalls &&
-    LEVELS.some(
-      (level) => 100 * Math.abs(lead.volts[level] - other.volts[level]) > STANDS_OUT_PCT * circuit.vcc,
-    );
-  return differs ? sort([lead, other], ({ answer }) => answer) : [lead];
-}
+const labelled = ([lead, other]: readonly Trace[], vcc: number): Trace[] =>
+  other && Math.abs(lead!.volts.high - other.volts.high) > 0.02 * vcc
+    ? sort([lead!, other], ({ answer }) => answer)
+    : [lead!];
 
 /** The labels that end at `x`, left of the lanes. Where two would collide, the earlier has the place. */
 export function voltLabels(
   scope: Scope,
-
+  traces: readonly Trace[],
   { titled, trigger, output, capacitor }: Lanes,
   x: number,
   style: NumberStyle,
@@ -49,7 +43,7 @@ export function voltLabels(
   }));
   const inked = (answer: Answer, volts: number, y: number): Label =>
     labelStyle(AXIS_TEXT, ANSWER_INKS[answer])(text(volts), x, y, 'end');
-  const highs = titled ? outputTraces(scope) : [scope.lead];
+  const highs = titled ? labelled(traces, scope.circuit.vcc) : [scope.lead];
   const wanted = [
     ...levels.map(({ volts, y }) => note(text(volts), x, y + 11, 'end')),
     ...levels.map((level) => name(level.name, x, level.y - 1, 'end')),

@@ -11,7 +11,7 @@ import { phaseMarks } from './phaseMarks';
 import { labelStyle, line, polyline, textWidth } from './shapes';
 import { ANSWER_INKS, traceStyle } from './traceKey';
 import { curvePoints, squarePoints, type TimeWindow } from './traces';
-import { outputTraces, switchingLevels, voltLabels } from './voltAxis';
+import { switchingLevels, voltLabels } from './voltAxis';
 
 export interface WaveformFrame extends LaneOptions {
   /** The stretch of time to show. Without it, three periods. */
@@ -126,13 +126,6 @@ export function drawWaveform(scope: Scope, frame: WaveformFrame, words: Words): 
       dash: '2 3',
     },
     { d: marks.d, stroke: 'muted' },
-    ...outputTraces(scope)
-      .filter((trace) => !traces.includes(trace))
-      .map(({ answer, volts }) => ({
-        d: across(output.y(volts.high)),
-        stroke: ANSWER_INKS[answer],
-        dash: '2 3',
-      })),
     { d: `${drawn[0]!.d}V${output.bottom}H${LEFT}z`, fill: ANSWER_INKS[scope.lead.answer], opacity: 0.13 },
     ...(scope.envelope ? envelopeStrokes(scope.envelope, window, lanes) : []),
     ...(frame.fullScale
@@ -162,7 +155,7 @@ export function drawWaveform(scope: Scope, frame: WaveformFrame, words: Words): 
   // What changes least comes first, so that an edit leaves most labels where they were.
   const labels: Label[] = [
     ...(titled ? titles : []),
-    ...voltLabels(scope, lanes, LEFT - 5, style),
+    ...voltLabels(scope, traces, lanes, LEFT - 5, style),
     ...marks.labels,
     ...times
       .filter(({ value, text }) => fitsAcross(text, x(value), width))

@@ -1,13 +1,14 @@
 import type { Circuit } from '../../types/circuit';
 import type { Scope } from '../../types/scope';
-import type { Analysis, Terms, Times, Timing } from '../../types/timer';
+import type { Analysis, Terms, Timing } from '../../types/timer';
 import { wiringOf } from '../circuits/wiring';
 import { timesAcrossTolerance } from '../timer/analyse';
 import { tolerancePctOf } from '../timer/capacitors';
 import { leakMatters } from '../timer/leakage';
 import { filteredVolts, pwmFilter } from '../timer/pwmFilter';
+import { inTermsOf } from '../timer/target';
 import { cycleTime, timesOf, usualTerms } from '../timer/times';
-import { formatPart, formatResult, formatRough, formatRounded } from '../values/format';
+import { formatEnds, formatPart, formatResult, formatRough, formatRounded } from '../values/format';
 import { mainFigureText, partText } from './names';
 import { stallText } from './warningText';
 import type { Words } from './words';
@@ -31,7 +32,7 @@ export function verdictText({ circuit, real, departure }: Analysis, words: Words
       : `${formatRough(1 + size / 100, 'count', style)}×`;
   const name = circuit.topology.oneShot ? 'pulse' : figure;
   const way = pct === Infinity ? 'notZero' : pct > 0 ? 'up' : 'down';
-  return `${t(`verdict.${name}.${way}`, { change })}: ${t(`cause.${cause}`)}`;
+  return t(`verdict.${name}.${way}`, { change, cause: t(`cause.${cause}`) });
 }
 
 /** What the capacitor's tolerance and leak do to real parts, or the measurement that has replaced it. */
@@ -41,12 +42,18 @@ export function spreadText({ circuit, real }: Analysis, words: Words, terms?: Te
   if (measuredC) return t('verdict.measured', { c: partText('c', measuredC, words) });
   if (real.kind !== 'running') return '';
   const told = terms ?? usualTerms(topology, timesOf(real));
-  const figure = (times: Times): string => mainFigureText(told, times, style, formatRough);
+  const quantity = told.main === 'frequency' ? 'frequency' : 'time';
   const { quickest, slowest } = timesAcrossTolerance(circuit);
   const pct = formatPart(tolerancePctOf(circuit), 'count', style);
-  if (cycleTime(topology, slowest) === Infinity) return t('leak.toStall', { pct, from: figure(quickest) });
-  const [from = '', to = ''] = (told.main === 'frequency' ? [slowest, quickest] : [quickest, slowest]).map(
-    figure,
+  if (cycleTime(topology, slowest) === Infinity)
+    return t('leak.toStall', { pct, from: mainFigureText(told, quickest, style, formatRough) });
+  const ends = told.main === 'frequency' ? [slowest, quickest] : [quickest, slowest];
+  const [from, to] = formatEnds(
+    ends.map((times) => inTermsOf({ quantity }, cycleTime(topology, times))),
+    quantity,
+    style,
+    formatRough,
+    told.unit,
   );
   return from === to ? '' : t(leakMatters(circuit) ? 'leak.spread' : 'verdict.spread', { pct, from, to });
 }

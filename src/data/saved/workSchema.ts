@@ -70,6 +70,7 @@ export const workSchema = sparse<StoredWork>({
     ...chipAndSupply,
     lead: answer,
     mode: v.picklist(MODES),
+    withSchematic: v.boolean(),
     tabs: sparse<DesignerForm['tabs']>(
       recordOf(MODES, (mode) => v.picklist(circuitsOn(mode).map(({ id }) => id))),
     ),

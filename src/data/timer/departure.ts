@@ -7,8 +7,10 @@ import { NO_PARASITICS, leakageAlone } from './parasitics';
 import { asBuilt } from './parts';
 import { realModel } from './realParts';
 
-/** Past this, the answer that does not lead is drawn too. */
-export const STANDS_OUT_PCT = 2;
+export const STANDS_OUT_PCT = 5;
+
+/** Whether the display gives the cause, and draws the answer that does not lead. */
+export const standsOut = ({ pct }: Departure): boolean => Math.abs(pct) > STANDS_OUT_PCT;
 
 const FIGURES: Readonly<Record<Departure['figure'], (times: Times) => number>> = {
   frequency: ({ high, low }) => 1 / (high + low),

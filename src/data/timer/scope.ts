@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Interval, Scope, Timeline } from '../../types/scope';
 import type { Analysis, Answer, Stall, Times, Timing } from '../../types/timer';
-import { STANDS_OUT_PCT } from './departure';
+import { standsOut } from './departure';
 import { atLeastContact } from './drive';
 import { asBuilt } from './parts';
 import { leadOf, otherAnswer, timingOf } from './times';
@@ -116,7 +116,7 @@ export function scopeOf(analysis: Analysis, options: ScopeOptions = {}): Scope |
     duration: PERIODS * period + longerStart,
     lead: { ...timelineOf(lead), answer },
     other: other && { ...timelineOf(other), answer: otherAnswer(answer) },
-    standsOut: circuit.load !== undefined || Math.abs(departure?.pct ?? 0) > STANDS_OUT_PCT,
+    standsOut: departure !== undefined && standsOut(departure),
     envelope: envelope && [timelineOf(envelope[0]), timelineOf(envelope[1])],
     trigger: trigger?.timeline,
   };

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { spreadText, verdictText } from '../../data/locales/resultText';
+import { standsOut } from '../../data/timer/departure';
+import { Icon } from '../controls/Icon';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
+import { Story } from '../running/Story';
+import { useAppState } from '../state/appState';
+import { useIsRunning, useResults } from '../state/hooks';
+
+/** Its lines have fixed heights, so the text cannot grow. The table and Steps say the same at any size. */
+const LINE = { size: 'custom', allowFontScaling: false, className: 'shrink text-[12px] leading-4' } as const;
+
+/** The gravest warning by name. Its advice is under the fields. */
+function Gravest(): ReactNode {
+  const { t } = useWords();
+  const code = useResults(({ analysis }) => analysis?.warnings[0]?.code);
+  const others = useResults(({ analysis }) => (analysis?.warnings.length ?? 0) - 1);
+  return (
+    code && (
+      <View testID="gravest" className="mx-3 flex-row items-center gap-1.5">
+        <Icon name="warning" ink="caution" size={13} />
+        <Txt {...LINE} ink="caution" bold numberOfLines={1}>
+          {t(`warningName.${code}`) + (others > 0 ? `  +${others}` : '')}
+        </Txt>
+      </View>
+    )
+  );
+}
+
+/** Why the two answers differ, where that is by enough to matter, or else how far a build may stray. */
+function Remark(): ReactNode {
+  const words = useWords();
+  const differs = useResults(
+    ({ analysis }) => analysis && (!analysis.departure || standsOut(analysis.departure)),
+  );
+  const text = useResults(
+    ({ analysis, terms }) =>
+      analysis && (differs ? verdictText(analysis, words) : spreadText(analysis, words, terms)),
+  );
+  return (
+    <View className="mx-3 h-8 justify-center">
+      <Txt
+        {...LINE}
+        testID={differs ? 'verdict' : 'range'}
+        ink={differs ? 'real' : 'muted'}
+        numberOfLines={2}
+      >
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
+function CurrentStory(): ReactNode {
+  const scope = useStore(useAppState().view.store, ({ graph }) => graph?.scope);
+  return scope && <Story scope={scope} />;
+}
+
+/** Three lines under the readout, whose height never changes. */
+export function Slot(): ReactNode {
+  return (
+    <View className="h-12">
+      {useIsRunning() ? <CurrentStory /> : <Remark />}
+      <Gravest />
+    </View>
+  );
+}
