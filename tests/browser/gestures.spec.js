@@ -29,6 +29,18 @@ test('a tap catches on an edge, two fingers zoom, and a double tap resets', asyn
   await expect(page.getByTestId('zoom')).toHaveText('1×');
 });
 
+test('another lead leaves placed cursors and a zoomed view at their times', async ({ page, launch }) => {
+  const app = await launch();
+  await open(app, 'waveform');
+  await page.getByTestId('graph').click({ position: { x: 208, y: 120 } });
+  await app.tap('zoom-in', 'zoom-in', 'zoom-in', 'zoom-in', 'zoom-in', 'zoom-in');
+  const across = async () => parseFloat((await app.path('cursor')).slice(1));
+  const [time, place] = [await app.text('cursor-a'), await across()];
+  await app.tap('lead-real');
+  expect(await app.text('cursor-a')).toBe(time);
+  expect(await across()).toBeCloseTo(place, 0);
+});
+
 test('a wheel takes 12 points for each value, and scrolling from it is only a scroll', async ({
   page,
   launch,

@@ -114,6 +114,25 @@ test('the capacitor’s swing fills most of its lane', () => {
   }
 });
 
+test.each([70, 100, 140, 200, 300])(
+  'at %d points, C’s lane is taller than all the others together',
+  (height) => {
+    for (const changes of [{}, { circuit: 'mono' }]) {
+      const scope = scopeOf(analyse(circuit(changes)));
+      const banded = { ...scope, envelope: [scope.lead, scope.lead] };
+      const { capacitor, output, trigger, units } = lanesOf(banded, [scope.lead], {
+        width: 360,
+        height,
+        cursors: [],
+      });
+      const others = [output, trigger ?? [], units]
+        .flat()
+        .reduce((all, { top, bottom }) => all + bottom - top, 0);
+      expect(capacitor.bottom - capacitor.top).toBeGreaterThan(Math.max(others, height / 6));
+    }
+  },
+);
+
 test('a cursor catches on a near edge, and on no other', () => {
   const scope = scopeOf(analyse(circuit()));
   expect([0.075, 0.07].map((time) => caughtOnEdge(scope, time, 0.002))).toEqual([

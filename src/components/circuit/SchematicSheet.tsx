@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { wiringOf } from '../../data/circuits/wiring';
+import { GRID } from '../../data/drawings/layouts/layout';
 import { LAYOUTS } from '../../data/drawings/layouts/table';
 import { drawSchematic } from '../../data/drawings/schematic';
 import { partValue, setupText } from '../../data/locales/names';
+import { clamp } from '../../data/values/clamp';
 import type { Circuit } from '../../types/circuit';
 import { Plate } from '../controls/Plate';
 import { useWords } from '../controls/words';
@@ -24,7 +26,10 @@ export function SchematicSheet({ circuit }: { readonly circuit: Circuit }): Reac
         draw={(width) =>
           drawSchematic(
             circuit,
-            { width: Math.min(width, 440), height: STRETCH * LAYOUTS[circuit.topology.id](circuit).height },
+            {
+              width: clamp(width, GRID.width, 440),
+              height: STRETCH * LAYOUTS[circuit.topology.id](circuit).height,
+            },
             words,
           )
         }

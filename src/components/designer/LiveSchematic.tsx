@@ -11,8 +11,6 @@ import { useAppState } from '../state/appState';
 import { askFor } from './askFor';
 
 const TARGET = 44;
-/** On a smaller sheet the parts are too close to tap. */
-const LEAST_SCALE = 0.7;
 
 /** The circuit as it stands. The part being edited is ringed, and a tap on a part edits it. */
 export function LiveSchematic({ circuit, ...room }: Size & { readonly circuit: Circuit }): ReactNode {
@@ -24,7 +22,6 @@ export function LiveSchematic({ circuit, ...room }: Size & { readonly circuit: C
   return (
     <RunningSchematic {...room} circuit={circuit} ringed={ringed && refOf(ringed, circuit.topology)}>
       {(places, scale) =>
-        scale >= LEAST_SCALE &&
         parts.map((part) => {
           const [x, y] = places[refOf(part, circuit.topology)]!;
           return (

@@ -1,8 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { currentsOf } from '../../data/circuits/currents';
 import { drawLitPaths } from '../../data/drawings/litPaths';
-import { fittedParts } from '../../data/timer/parts';
 import type { Circuit } from '../../types/circuit';
 import type { Size } from '../../types/drawing';
 import { Picture } from '../controls/Picture';
@@ -16,7 +14,8 @@ interface LitPathProps {
   readonly width: number;
 }
 
-function Paths({ circuit, isHigh, sheet, width }: LitPathProps): ReactNode {
+/** One phase's currents, shown only in that phase. */
+export function LitPaths({ circuit, isHigh, sheet, width }: LitPathProps): ReactNode {
   const { frame } = useAppState().player;
   const shown = useAnimatedStyle(() => ({ opacity: frame.get().isHigh === isHigh ? 1 : 0 }));
   return (
@@ -29,20 +28,3 @@ function Paths({ circuit, isHigh, sheet, width }: LitPathProps): ReactNode {
     </Animated.View>
   );
 }
-
-/** All that the drawing rests on. A part's value is not among it. */
-function shapeOf({ circuit, isHigh, sheet, width }: LitPathProps): string {
-  const { timing, load } = currentsOf(circuit, isHigh);
-  return [
-    circuit.topology.id,
-    fittedParts(circuit),
-    circuit.potOn,
-    sheet.width,
-    sheet.height,
-    width,
-    [...timing, ...load].map(({ part }) => part.ref),
-  ].join();
-}
-
-/** One phase's currents, drawn once and shown only in that phase. */
-export const LitPaths = memo(Paths, (before, after) => shapeOf(before) === shapeOf(after));

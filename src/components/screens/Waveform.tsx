@@ -6,7 +6,6 @@ import { envelopeText } from '../../data/locales/toleranceSummary';
 import { scopeOf } from '../../data/timer/scope';
 import { cornersOf, envelopeOf } from '../../data/tolerance/corners';
 import type { Analysis } from '../../types/timer';
-import { RunningSchematic } from '../circuit/RunningSchematic';
 import { Caution } from '../controls/Caution';
 import { Display } from '../controls/Display';
 import { FormScroll } from '../controls/FormScroll';
@@ -35,7 +34,6 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
   const { width, height } = useWindowDimensions();
   const wide = width > height;
   const fullScale = useStore(viewport, (state) => state.fullScale);
-  const withSchematic = useStore(viewport, (state) => state.withSchematic) ?? Math.max(width, height) >= 640;
 
   const modelled = analysis.real.kind !== 'unknown';
   const { corners, scope } = useMemo(() => {
@@ -50,18 +48,8 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
 
   return (
     <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
-      <ScopeDisplay
-        scope={scope}
-        wide={wide}
-        withSchematic={withSchematic}
-        band={corners && envelopeText(circuit, corners, words)}
-      />
+      <ScopeDisplay scope={scope} wide={wide} band={corners && envelopeText(circuit, corners, words)} />
       <View className={wide ? 'w-72' : 'h-[20%] min-h-[124px]'}>
-        {wide && withSchematic && (
-          <Display>
-            <RunningSchematic circuit={circuit} width={288} height={0.4 * height} />
-          </Display>
-        )}
         <FormScroll typed={false} className="px-3 py-2">
           <ViewControls scope={scope} />
           {wide && (

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { WHOLE_VIEW } from '../../data/drawings/timeView';
+import { stretchedView, WHOLE_VIEW } from '../../data/drawings/timeView';
 import { formulaTimes } from '../../data/timer/formula';
 import type { CircuitId } from '../../types/circuit';
 import type { TimeView } from '../../types/drawing';
@@ -7,14 +7,21 @@ import type { Scope } from '../../types/scope';
 
 export const CURSORS = ['A', 'B'] as const;
 export type CursorName = (typeof CURSORS)[number];
+/** In seconds, so that a cursor keeps its time through zoom. */
+type Cursors = Readonly<Record<CursorName, number>>;
 
 /** How one circuit's graph is zoomed and measured. */
 interface Framing {
-  /** The zoom lasts as long as the circuit's timing, and the cursors as long as its solid trace. */
-  readonly setFor?: { readonly id: CircuitId; readonly timing: string; readonly trace: string };
+  /** The zoom and the cursors last as long as the circuit's `timing`. */
+  readonly setFor?: {
+    readonly id: CircuitId;
+    readonly timing: string;
+    readonly duration: number;
+    /** Where the cursors stand until the user moves them. */
+    readonly onePeriod: Cursors;
+  };
   readonly view: TimeView;
-  /** In seconds, so that a cursor keeps its time through zoom. */
-  readonly cursors: Readonly<Record<CursorName, number>>;
+  readonly cursors: Cursors;
 }
 
 interface ViewportState extends Framing {
@@ -42,29 +49,40 @@ export const createViewport = (): Viewport =>
     fullScale: false,
   }));
 
-/** Another trace opens on three periods, with the cursors around one period or pulse. */
+/** What the user set up in `framing`, for a trace that lasts `duration`. */
+function keptOf(framing: Framing | undefined, timing: string, duration: number): Partial<Framing> {
+  if (framing?.setFor?.timing !== timing) return {};
+  const { setFor, view, cursors } = framing;
+  if (view.zoom === 1 && cursors === setFor.onePeriod) return {};
+  return {
+    view: stretchedView(view, duration / setFor.duration),
+    cursors: { A: Math.min(cursors.A, duration), B: Math.min(cursors.B, duration) },
+  };
+}
+
+/**
+ * New timing opens on three periods, with the cursors around one period or pulse. While only the trace
+ * changes, as with the lead, a zoomed view and placed cursors keep their times.
+ */
 export function openOn(
   viewport: Viewport,
   { circuit, lead, trigger, period, duration, stalls }: Scope,
 ): void {
   const { setFor: last, view, cursors, earlier: others } = viewport.getState();
   const earlier = last ? { ...others, [last.id]: { setFor: last, view, cursors } } : others;
-  const setFor = {
-    id: circuit.topology.id,
-    timing: JSON.stringify([formulaTimes(circuit), circuit.trigger, circuit.measuredC]),
-    trace: JSON.stringify(lead.cycle),
-  };
-  const own = earlier[setFor.id];
+  const { id } = circuit.topology;
+  const timing = JSON.stringify([formulaTimes(circuit), circuit.trigger, circuit.measuredC]);
   const onePeriod = stalls
     ? { A: duration, B: duration }
     : trigger
       ? { A: 0, B: lead.cycle[0]!.duration }
       : { A: duration - 2 * period, B: duration - period };
   viewport.setState({
-    setFor,
+    setFor: { id, timing, duration, onePeriod },
     earlier,
-    view: own?.setFor?.timing === setFor.timing ? own.view : WHOLE_VIEW,
-    cursors: own?.setFor?.trace === setFor.trace ? own.cursors : onePeriod,
+    view: WHOLE_VIEW,
+    cursors: onePeriod,
+    ...keptOf(earlier[id], timing, duration),
   });
 }
 

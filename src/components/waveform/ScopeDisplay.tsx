@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { UNITS } from '../../data/drawings/envelope';
+import { sharedRoom } from '../../data/drawings/sharedRoom';
 import { timeAt } from '../../data/drawings/timeView';
 import { drawLineKey } from '../../data/drawings/traceKey';
 import type { Size } from '../../types/drawing';
@@ -25,49 +26,63 @@ import { CursorReadout } from './CursorReadout';
 import { createGestures } from './gestures';
 
 function ViewedGraph({ scope, ...size }: Size & { readonly scope: Scope }): ReactNode {
-  const { view, cursors, fullScale } = useStore(useAppState().viewport);
+  const app = useAppState();
+  const { view, cursors, fullScale } = useStore(app.viewport);
+  const gesture = useMemo(() => createGestures(app, scope, size.width), [app, scope, size.width]);
   return (
-    <Graph
-      {...size}
-      scope={scope}
-      fullScale={fullScale}
-      from={timeAt(scope.duration, view, 0)}
-      to={timeAt(scope.duration, view, 1)}
-      cursors={CURSORS.map((name) => ({ name, time: cursors[name] }))}
-    />
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="flex-1 web:select-none">
+        <Graph
+          {...size}
+          scope={scope}
+          fullScale={fullScale}
+          from={timeAt(scope.duration, view, 0)}
+          to={timeAt(scope.duration, view, 1)}
+          cursors={CURSORS.map((name) => ({ name, time: cursors[name] }))}
+        />
+      </View>
+    </GestureDetector>
   );
 }
 
-/** The schematic's share of the room that it has with the graph. */
-const SCHEMATIC_SHARE = 0.43;
+const STORY_HEIGHT = 32;
+/** Until the user asks for it, the schematic shows only where it leaves the graph this high. */
+const ROOMY_GRAPH = 150;
 
 interface ScopeDisplayProps {
   readonly scope: Scope;
   /** The envelope's two figures, while it is shown. */
   readonly band?: string;
-  /** In landscape, the screen has the schematic and the cursors' figures beside the display. */
+  /** In landscape, the screen has the cursors' figures beside the display. */
   readonly wide: boolean;
-  readonly withSchematic: boolean;
 }
 
-export function ScopeDisplay({ scope, band, wide, withSchematic }: ScopeDisplayProps): ReactNode {
+export function ScopeDisplay({ scope, band, wide }: ScopeDisplayProps): ReactNode {
   const { t } = useWords();
   const app = useAppState();
   const running = useIsRunning();
   const [{ width, height }, onLayout] = useSize((window) => ({ ...window, height: window.height / 2 }));
-  const gesture = useMemo(() => createGestures(app, scope, width), [app, scope, width]);
-  const above = withSchematic && !wide ? Math.round(SCHEMATIC_SHARE * height) : 0;
+  // The story's room is set aside first, so that a run never moves the schematic or takes the graph away.
+  const shared = sharedRoom(scope.circuit, { width, height: height - STORY_HEIGHT });
+  const withSchematic =
+    useStore(app.viewport, (state) => state.withSchematic) ?? (shared.graph?.height ?? 0) >= ROOMY_GRAPH;
+  const graph = withSchematic ? shared.graph : { width, height: height - STORY_HEIGHT };
   return (
     <Display className="flex-1">
       <Playback scope={scope} span={scope.duration} />
       {!wide && <CursorReadout scope={scope} />}
       <Pane onLayout={onLayout} className="flex-1">
-        {above > 0 && <RunningSchematic circuit={scope.circuit} width={width} height={above} />}
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false} className="flex-1 web:select-none">
-            <ViewedGraph scope={scope} width={width} height={height - above} />
-          </View>
-        </GestureDetector>
+        <View className={`flex-1 ${shared.schematic.width < width ? 'flex-row' : 'flex-col'}`}>
+          {withSchematic && <RunningSchematic circuit={scope.circuit} {...shared.schematic} />}
+          {graph && (
+            <ViewedGraph
+              scope={scope}
+              width={graph.width}
+              height={graph.height + (running ? 0 : STORY_HEIGHT)}
+            />
+          )}
+        </View>
+        {running && <Story scope={scope} />}
       </Pane>
       {band && (
         <View className="flex-row flex-wrap items-center gap-x-3 px-3 py-1">
@@ -82,7 +97,6 @@ export function ScopeDisplay({ scope, band, wide, withSchematic }: ScopeDisplayP
           </Txt>
         </View>
       )}
-      {running && <Story scope={scope} />}
       <PlayKeys
         topology={scope.circuit.topology}
         withSchematic={withSchematic}

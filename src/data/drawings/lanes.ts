@@ -3,13 +3,14 @@ import type { Size } from '../../types/drawing';
 import type { Scope, Timeline } from '../../types/scope';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
 import { momentAt } from '../timer/timeline';
-import { clamp } from '../values/clamp';
 
 const TIME_AXIS = 18;
 const MARK_ROW = 24;
 const TITLE_ROW = 18;
 const CURSOR_ROW = 13;
 const BARE_GAP = 9;
+/** The gaps between bare lanes take at most this share of the room. */
+const MOST_GAPS = 0.25;
 /** A graph with less than this for each lane has no titles or marks. */
 const LEAST_TITLED = 56;
 const LEAST_TITLED_WIDTH = 260;
@@ -57,7 +58,7 @@ function swingOf(
   return [most + margin, Math.max(least - margin, 0)];
 }
 
-/** From the top down. The capacitor takes all that the others leave. */
+/** From the top down. The capacitor takes all that the others leave, which is over half. */
 export function lanesOf(
   scope: Scope,
   drawn: readonly Timeline[],
@@ -71,10 +72,11 @@ export function lanesOf(
   const room = height - TIME_AXIS - next;
   const count = 2 + Number(scope.trigger !== undefined) + envelope.length;
   const titled = width >= LEAST_TITLED_WIDTH && room >= LEAST_TITLED * (count - envelope.length / 2);
-  const free = Math.max(room - count * (titled ? TITLE_ROW + 2 : BARE_GAP), 20);
+  const gap = Math.min(BARE_GAP, (MOST_GAPS * room) / count);
+  const free = Math.max(room - count * (titled ? TITLE_ROW + 2 : gap), 20);
 
   function lane(title: number, size?: number, [topVolts, bottomVolts] = [vcc, 0]): Lane {
-    const top = next + (titled ? title : BARE_GAP);
+    const top = next + (titled ? title : gap);
     const bottom = (next = size ? top + size : Math.max(height - TIME_AXIS, top + 1));
     return {
       top,
@@ -86,7 +88,7 @@ export function lanesOf(
     };
   }
 
-  const thin = clamp(free * 0.09, 8, 28);
+  const thin = Math.min(free * 0.1, 28);
   return {
     titled,
     trigger: scope.trigger && lane(TITLE_ROW - 2, thin),

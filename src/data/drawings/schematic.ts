@@ -2,13 +2,12 @@ import { pairs } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Drawing, Label, Point, Size } from '../../types/drawing';
 import type { ChipPin, Net, Ref, WiredPart } from '../../types/wiring';
-import { currentsOf } from '../circuits/currents';
 import { wiringOf } from '../circuits/wiring';
 import { partValue } from '../locales/names';
 import type { Words } from '../locales/words';
 import { clamp } from '../values/clamp';
 import { formatRounded } from '../values/format';
-import { CHIP_BODY, GRID, liesOn, type Place, stretchedTo, SUPPLY } from './layouts/layout';
+import { CHIP_BODY, liesOn, type Place, stretchedTo, SUPPLY } from './layouts/layout';
 import { LAYOUTS } from './layouts/table';
 import { circle, labelStyle, polyline, rectangle, textWidth } from './shapes';
 import { groundSymbol, middleOf, partSymbol, supplySymbol } from './symbols';
@@ -28,6 +27,8 @@ const onBody = ([x, y]: Point): Point => [
   clamp(x, CHIP_BODY.left, CHIP_BODY.right),
   clamp(y, CHIP_BODY.top, CHIP_BODY.bottom),
 ];
+
+const inputName = ([x, y]: Point): Label => reference('IN', x - 7, y + 4, 'end');
 
 function pinLabels({ name, number }: ChipPin, end: Point, [x, y]: Point): Label[] {
   if (end[1] !== y) {
@@ -75,12 +76,15 @@ function junctions(lines: readonly (readonly Point[])[]): Point[] {
   );
 }
 
-/** The circuit stretched to fill `room`, with the `active` part ringed. In less room than it needs, scale it. */
-export function drawSchematic(circuit: Circuit, room: Size, words: Words, active?: Ref): Schematic {
+/** The circuit stretched to fill a sheet, with the `active` part ringed. */
+export function drawSchematic(
+  circuit: Circuit,
+  { width, height }: Size,
+  words: Words,
+  active?: Ref,
+): Schematic {
   const wiring = wiringOf(circuit);
   const layout = LAYOUTS[circuit.topology.id](circuit);
-  const shrink = Math.min(1, room.width / GRID.width, room.height / layout.height);
-  const [width, height] = [room.width / shrink, room.height / shrink];
   const at = stretchedTo({ width, height }, layout);
   const volts = (figure: number | undefined): string => formatRounded(figure, 'voltage', words.style);
 
@@ -105,6 +109,7 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
     const [x, y] = at(layout.ports[net]!);
     if (net === 'ctl')
       return [reference('Vctl', x + 13, y + 19, 'end'), value(volts(circuit.vctl), x + 13, y + 32, 'end')];
+    if (net === 'in') return [inputName([x, y])];
     const below = net !== 'out' || x > left;
     return [reference(net.toUpperCase(), x, y + (below ? 17 : -9), 'middle')];
   };
@@ -137,7 +142,7 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
       },
     ],
     labels: [
-      value(`Vcc ${volts(circuit.vcc)}`, supply[0] - 13, supply[1] - 8, 'end'),
+      value(`Vcc ${volts(circuit.vcc)}`, supply[0] - 13, supply[1] - 6, 'end'),
       chipName(
         `U1${circuit.chip.dual ? circuit.half : ''} ${circuit.chip.name}`,
         (left + right) / 2,
@@ -147,28 +152,8 @@ export function drawSchematic(circuit: Circuit, room: Size, words: Words, active
       ...pins.flatMap(({ pin, end, root }) => pinLabels(pin, end, root)),
       ...placed.flatMap(({ part, place }) => partLabels(part, place, words)),
       ...wiring.ports.flatMap(portLabels),
-      ...layout.links.map(at).map(([x, y]) => reference('IN', x - 7, y + 4, 'end')),
+      ...layout.links.map(at).map(inputName),
       ...layout.supplies.map(at).map(([x, y]) => value('Vcc', x, y + 14, 'middle')),
     ],
   };
-}
-
-const LEAST_TEXT = 9;
-
-/** For a sheet shown at `scale`. Text too small to read is left out, but for what C's currents pass, which grows. */
-export function legible(sheet: Schematic, scale: number, circuit: Circuit): Schematic {
-  const isLegible = ({ size }: Label): boolean => size * scale >= LEAST_TEXT;
-  if (sheet.labels.every(isLegible)) return sheet;
-  const [up, down] = [currentsOf(circuit, true), currentsOf(circuit, false)];
-  const refs: string[] = ['C', ...[...up.timing, ...down.timing].map(({ part }) => part.ref)];
-  const grown = (label: Label): Label[] => {
-    const { text, bold, y, anchor } = label;
-    const size = LEAST_TEXT / scale;
-    if (refs.includes(text)) return [{ ...label, size, y: y + (anchor === 'middle' ? 11 : 7) }];
-    if (text.startsWith('U1')) return [{ ...label, size, text: circuit.chip.name, y: y + 12 }];
-    return text === `${down.pin!.number}` || text.startsWith('Vcc ') || (bold && text === 'OUT')
-      ? [{ ...label, size, y: Math.max(y, size) }]
-      : [];
-  };
-  return { ...sheet, labels: sheet.labels.flatMap((label) => (isLegible(label) ? label : grown(label))) };
 }

@@ -73,7 +73,8 @@ export function partSymbol(part: Look, place: Omit<Place, 'label'>): string {
   const [half, body] = bodyOf(part);
   const lines = [[from, at([-half, 0])], [at([half, 0]), to], ...body.map((points) => points.map(at))];
   if (wiper) {
-    const loop = dy === 0 ? [] : [at([0, 14]), at([15, 14]), at([15, 0])];
+    const back = Math.min(15, Math.abs(to[1] - y));
+    const loop = dy === 0 ? [] : [at([0, 14]), at([back, 14]), at([back, 0])];
     lines.push([at([0, 6]), ...loop, wiper]);
   }
   return lines.map(polyline).join('');

@@ -32,6 +32,10 @@ export function moveView(view: TimeView, scale: number, grabbed: number, heldAt:
   return { zoom, start: clamp(view.start + grabbed / view.zoom - heldAt / zoom, 0, 1 - 1 / zoom) };
 }
 
+/** A zoomed view of the same moments, once the whole span is `times` as long. */
+export const stretchedView = (view: TimeView, times: number): TimeView =>
+  view.zoom === 1 ? view : moveView({ ...view, start: view.start / times }, times, 0);
+
 export const timeAt = (duration: number, { zoom, start }: TimeView, fraction: number): number =>
   duration * (start + fraction / zoom);
 

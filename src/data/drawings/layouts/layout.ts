@@ -6,7 +6,7 @@ import { refOf } from '../../timer/parts';
 /** Layouts are drawn on this grid, which is then stretched to the room there is. Symbols and text keep their size. */
 export const GRID = { width: 320, height: 230 };
 export const CHIP_BODY = { left: 186, right: 266, top: 58, bottom: 182 };
-export const [RAIL, FLOOR] = [22, 216];
+export const [RAIL, FLOOR] = [22, 208];
 /** The three pins on the chip's left, and how far out they reach. */
 export const [UPPER, MIDDLE, LOWER, LEFT_PINS] = [84, 146, 168, 176];
 const RIGHT_PINS = 276;
@@ -67,6 +67,8 @@ export function legAt(
 
 export const SUPPLY: Point = [240, RAIL];
 const [OUTER, PORTS, RESET] = [304, 296, 204];
+/** Where the control pin's wire ends. */
+const CONTROL = 176;
 /** A row under the sheet, for the load and a button. */
 export const STRIP = 252;
 export const OUT_PIN: Point = [RIGHT_PINS, UPPER];
@@ -92,7 +94,7 @@ function loadAt(
   // An LED points along the current, and a coil's diode against it.
   const [anode, cathode] = toSupply === Boolean(led) ? [far, near] : [near, far];
   return {
-    height: STRIP + (coil ? 44 : 18),
+    height: STRIP + (coil ? 46 : 21),
     parts: {
       RL: { from: corner, to: middle, label: 'inline' },
       D3: { from: anode, to: cathode, label: 'inline' },
@@ -139,14 +141,14 @@ export function around(circuit: Circuit, side: Side): Layout {
       ...load.parts,
       C: upright(capacitorAt, LOWER, FLOOR, 'left'),
       C2: upright(OUTER, RAIL, 50, 'left'),
-      C3: upright(PORTS, 182, FLOOR, 'left'),
+      C3: upright(PORTS, CONTROL, FLOOR, 'left'),
       ...side.parts,
     },
     wires: [
       wire(railFrom, RAIL, OUTER, RAIL),
       wire(RESET, RAIL, ...pins.RESET),
       wire(...SUPPLY, ...pins.VCC),
-      wire(...pins.CONT, PORTS, pins.CONT[1], PORTS, 182),
+      wire(...pins.CONT, PORTS, pins.CONT[1], PORTS, CONTROL),
       wire(...pins.GND, pins.GND[0], FLOOR),
       wire(LEFT_PINS, LOWER, capacitorAt, LOWER),
       ...(side.ports?.out ? [] : [wire(...OUT_PIN, PORTS, UPPER)]),
@@ -160,7 +162,7 @@ export function around(circuit: Circuit, side: Side): Layout {
       ...(driven ? [] : wire(PORTS, FLOOR)),
       ...load.grounds,
     ],
-    ports: { out: [PORTS, UPPER], ctl: [PORTS, 182], ...side.ports },
+    ports: { out: [PORTS, UPPER], ctl: [PORTS, CONTROL], ...side.ports },
   };
 }
 

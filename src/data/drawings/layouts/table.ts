@@ -51,11 +51,11 @@ function oneShot(circuit: Circuit, column: number, trigger: Trigger): Layout {
 const IN: Point = [118, 124];
 const COUPLING: Trigger = {
   parts: {
-    D1: upright(88, 62, RAIL, 'right'),
-    R3: upright(152, RAIL, 62, 'right'),
+    D1: upright(88, 56, RAIL, 'right'),
+    R3: upright(152, RAIL, 56, 'right'),
     C4: upright(IN[0], UPPER, IN[1], 'right'),
   },
-  wires: [wire(LEFT_PINS, UPPER, 88, UPPER, 88, 62), wire(152, 62, 152, UPPER)],
+  wires: [wire(LEFT_PINS, UPPER, 88, UPPER, 88, 56), wire(152, 56, 152, UPPER)],
 };
 
 export const LAYOUTS: Readonly<Record<CircuitId, (circuit: Circuit) => Layout>> = {
@@ -83,17 +83,17 @@ export const LAYOUTS: Readonly<Record<CircuitId, (circuit: Circuit) => Layout>> 
   button(circuit) {
     const [left, middle, right, foot] = [14, 92, 124, STRIP + 34];
     const layout = oneShot(circuit, 66, {
-      height: foot + 10,
+      height: foot + 12,
       parts: {
         ...COUPLING.parts,
         R4: { from: [left + 16, STRIP], to: [middle, STRIP], label: 'inline' },
-        C5: upright(middle, STRIP, foot, 'left'),
+        C5: upright(middle, STRIP + 12, foot, 'left'),
         S1: upright(right, STRIP, foot, 'right'),
       },
       wires: [
         ...COUPLING.wires,
         wire(left, STRIP, left + 16, STRIP),
-        wire(middle, STRIP, right, STRIP, right, STRIP - 12),
+        wire(middle, STRIP + 12, middle, STRIP, right, STRIP, right, STRIP - 12),
       ],
       supplies: [[left, STRIP]],
       links: [IN, [right, STRIP - 12]],
@@ -106,17 +106,17 @@ export const LAYOUTS: Readonly<Record<CircuitId, (circuit: Circuit) => Layout>> 
       railFrom: right,
       capacitorAt: left,
       parts: {
-        ...legAt(circuit, 'r1', right, RAIL, 72, 'right'),
+        ...legAt(circuit, 'r1', right, RAIL, UPPER, 'right'),
         ...legAt(circuit, 'r2', left, UPPER, MIDDLE),
         D1: upright(right, UPPER, MIDDLE, 'right'),
         D2: { from: [left, UPPER], to: [92, UPPER], label: 'above' },
       },
-      wires: [wire(LEFT_PINS, UPPER, 92, UPPER), wire(right, 72, right, UPPER), toCapacitor(left)],
+      wires: [wire(LEFT_PINS, UPPER, 92, UPPER), toCapacitor(left)],
     });
   },
 
   dimmer(circuit) {
-    const [left, middle, right, pot, between] = [58, 84, 110, 150, 116];
+    const [left, middle, right, pot, between] = [54, 84, 114, 150, 116];
     return around(circuit, {
       railFrom: right,
       capacitorAt: middle,
