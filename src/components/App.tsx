@@ -35,6 +35,7 @@ function Launch(): ReactNode {
     purchase.refresh();
     // The system may end an app in the background without another word.
     const changes = AppState.addEventListener('change', (state) => {
+      player.store.setState({ away: state === 'background' });
       if (state === 'active') return purchase.refresh();
       player.pause();
       loaded.writeAll();

@@ -1,5 +1,6 @@
 import type { Circuit } from './circuit';
 import type { Answer, Levels, Phase } from './timer';
+import type { Ref } from './wiring';
 
 export interface Interval extends Phase {
   readonly isHigh: boolean;
@@ -53,13 +54,37 @@ export interface Track {
   /** It halts at the end of each period instead: a monostable, or a stall. */
   readonly halts: boolean;
   readonly lampWhileHigh: boolean;
+  /** Circuit time for each unit of real time. */
+  readonly speed: number;
+  /** Set where the cycle plays too fast to follow: the lamp's steady brightness. */
+  readonly blur?: number;
 }
 
-export interface Frame extends Moment {
+export interface Frame extends Pick<Moment, 'index' | 'output' | 'capacitor'> {
   /** In periods, so that an edit leaves the playhead at the same point of the cycle. */
   readonly position: number;
   readonly time: number;
-  readonly lamp: boolean;
-  /** How much longer the lamp stays on for a flash too brief to see. */
-  readonly afterglowMs: number;
+  /** The phase that is lit. One too brief to see stays for `holdMs` more, and in a blur there is none. */
+  readonly isHigh?: boolean;
+  readonly holdMs: number;
+  /** From 0 to 1. */
+  readonly lamp: number;
+}
+
+export interface Pace {
+  readonly speed: number;
+  /** The user chose it. */
+  readonly picked: boolean;
+}
+
+/** What goes on in one phase. */
+export interface PhaseStory {
+  readonly kind: 'charges' | 'empties' | 'waits' | 'held' | 'ignoresHold' | 'stopsShort' | 'stopsAbove';
+  /** What C's current passes through. */
+  readonly parts: readonly Ref[];
+  readonly pin?: number;
+  /** The voltage that ends the phase. */
+  readonly level: number;
+  /** Where C stops, in a stall. */
+  readonly stopsAt?: number;
 }

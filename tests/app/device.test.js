@@ -7,7 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createLocalBilling } from '../../src/data/device/localBilling';
 import { fill, open } from '../acceptance/steps';
 import { designs, PRO } from '../support/records';
-import { fire, launch, loseFocusUntold } from './phone';
+import { changeAppState, fire, launch, loseFocusUntold } from './phone';
 
 const action = (actionName) => ({ nativeEvent: { actionName } });
 const gesture = (id, events) => act(async () => fireGestureHandler(getByGestureTestId(id), events));
@@ -217,6 +217,16 @@ test('a screen reader is told the line when it steps, and not while the circuit 
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   await fire('play-step', 'accessibilityAction', action('increment'));
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    expect.stringMatching(/^C (charges|empties) through/),
+    expect.stringMatching(/^(High|Low): C .* V\. C is at \d\.\d\d V$/),
   );
+});
+
+test('a run pauses in the background, and no view that moves outlives it', async () => {
+  const app = await launch();
+  const moving = () => Promise.all(['playhead', 'lamp', 'lit-high', 'lit-charge'].map((id) => app.has(id)));
+  await app.tap('flip', 'play');
+  await changeAppState('background');
+  expect(await moving()).toEqual([false, false, false, false]);
+  await changeAppState('active');
+  expect([(await moving()).slice(1), await app.text('play')]).toEqual([[true, true, true], 'Play']);
 });

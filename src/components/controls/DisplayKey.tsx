@@ -6,6 +6,8 @@ import { Txt } from './Txt';
 interface DisplayKeyProps {
   readonly testID: string;
   readonly icon: IconName;
+  /** Stands in the icon's place, and reads on into the label. */
+  readonly figure?: string;
   readonly label: string;
   readonly 'aria-label'?: string;
   /** Set for a key that shows and hides something. */
@@ -15,7 +17,7 @@ interface DisplayKeyProps {
 }
 
 /** A key along the foot of a display, with its name under its icon. */
-export function DisplayKey({ icon, label, open, ...props }: DisplayKeyProps): ReactNode {
+export function DisplayKey({ icon, figure, label, open, ...props }: DisplayKeyProps): ReactNode {
   return (
     <Pressable
       {...props}
@@ -23,7 +25,13 @@ export function DisplayKey({ icon, label, open, ...props }: DisplayKeyProps): Re
       aria-expanded={open}
       className={`h-11 flex-1 items-center justify-center active:bg-tint ${open ? 'bg-tint' : ''} ${props.disabled ? 'opacity-40' : ''}`}
     >
-      <Icon name={icon} ink="accent" size={18} />
+      {figure ? (
+        <Txt size="custom" ink="accent" bold allowFontScaling={false} className="text-[14px] leading-[18px]">
+          {`${figure} `}
+        </Txt>
+      ) : (
+        <Icon name={icon} ink="accent" size={18} />
+      )}
       <Txt
         size="custom"
         ink="accent"

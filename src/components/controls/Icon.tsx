@@ -11,7 +11,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import FastForward from 'lucide-react-native/icons/fast-forward';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Lock from 'lucide-react-native/icons/lock';
@@ -30,6 +29,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Square from 'lucide-react-native/icons/square';
+import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -62,7 +62,7 @@ const ICONS = {
   pause: Pause,
   stop: Square,
   fire: Pointer,
-  speed: FastForward,
+  speed: Timer,
   working: Sigma,
   minus: Minus,
   plus: Plus,

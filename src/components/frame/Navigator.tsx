@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { circuitIdOf } from '../../data/forms/designer';
 import { usePalette } from '../controls/theme';
 import { Designer } from '../screens/Designer';
 import { Export } from '../screens/Export';
@@ -18,6 +19,7 @@ import { Tolerance } from '../screens/Tolerance';
 import { Upgrade } from '../screens/Upgrade';
 import { Waveform } from '../screens/Waveform';
 import { Working } from '../screens/Working';
+import { useAppState } from '../state/appState';
 import type { Routes } from '../state/routes';
 import { ModeTabs } from './ModeTabs';
 
@@ -43,6 +45,9 @@ const SCREENS: Readonly<Record<keyof Routes, ReactNode>> = {
   historyFull: <Upgrade historyFull />,
 };
 
+/** A run carries on between these. Any other screen, or another circuit, stops it. */
+const RUNS_ON: readonly string[] = ['designer', 'waveform'];
+
 /** Tab screens stay mounted by default. Hidden ones must not recompute, so they are emptied. */
 function WhileFocused({ children }: PropsWithChildren): ReactNode {
   return useIsFocused() ? children : null;
@@ -50,11 +55,18 @@ function WhileFocused({ children }: PropsWithChildren): ReactNode {
 
 export function Navigator(): ReactNode {
   const sceneStyle = { backgroundColor: usePalette().page };
+  const { forms, player } = useAppState();
+  useEffect(
+    () =>
+      forms.designer.subscribe((form, before) => circuitIdOf(form) !== circuitIdOf(before) && player.stop()),
+    [forms, player],
+  );
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, sceneStyle }}
+        screenListeners={({ route }) => ({ focus: () => RUNS_ON.includes(route.name) || player.stop() })}
         tabBar={(props) => <ModeTabs {...props} />}
       >
         {(Object.keys(SCREENS) as (keyof Routes)[]).map((name) => (

@@ -6,6 +6,7 @@ import type { Topology } from '../../types/circuit';
 import { DisplayKey } from '../controls/DisplayKey';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
+import { isPlaying } from '../state/player';
 import { useRoutes } from '../state/routes';
 
 interface PlayKeysProps {
@@ -17,12 +18,16 @@ interface PlayKeysProps {
 
 /** The five slots along the foot of a display. A run changes what two of them hold, and moves none. */
 export function PlayKeys({ topology, disabled, withSchematic, onFlip }: PlayKeysProps): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const routes = useRoutes();
   const { store, toggle, fire, stepSpeed, stop } = useAppState().player;
-  const status = useStore(store, (state) => state.status);
-  const speed = speedText(useStore(store, (state) => state.speed));
-  const next = status === 'playing' ? 'pause' : 'play';
+  const isOff = useStore(store, ({ status }) => status === 'off');
+  const speed = speedText(
+    useStore(store, (state) => state.speed),
+    words,
+  );
+  const next = useStore(store, isPlaying) ? 'pause' : 'play';
   const pageKey = (page: 'working' | 'solve' | 'measured', label: string): ReactNode => (
     <DisplayKey testID={`open-${page}`} icon={page} label={label} onPress={() => routes.navigate(page)} />
   );
@@ -46,19 +51,19 @@ export function PlayKeys({ topology, disabled, withSchematic, onFlip }: PlayKeys
         open={withSchematic}
         onPress={onFlip}
       />
-      {status === 'off' ? (
+      {isOff ? (
         pageKey('working', t('play.working'))
       ) : (
         <DisplayKey
           testID="play-speed"
           icon="speed"
-          label={speed}
-          aria-label={`${t('play.speed')}: ${speed}`}
+          {...speed}
+          aria-label={`${t('play.speed')}: ${[speed.figure, speed.label].join(' ').trim()}`}
           onPress={stepSpeed}
         />
       )}
       {pageKey('solve', t('designer.solve'))}
-      {status === 'off' ? (
+      {isOff ? (
         pageKey('measured', t('play.measured'))
       ) : (
         <DisplayKey testID="play-stop" icon="stop" label={t('play.stop')} onPress={stop} />

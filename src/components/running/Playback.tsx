@@ -1,44 +1,37 @@
-import { type ReactNode, useCallback, useLayoutEffect } from 'react';
-import { type FrameInfo, useFrameCallback, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, useCallback, useEffect, useLayoutEffect } from 'react';
+import { type FrameInfo, useFrameCallback } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { isHalted, nextFrame, trackOf } from '../../data/timer/playback';
-import type { Frame, Scope } from '../../types/scope';
+import { WHOLE_VIEW } from '../../data/drawings/timeView';
+import type { Scope } from '../../types/scope';
 import { useAppState } from '../state/appState';
-
-const TELL_EVERY_MS = 100;
+import { isPlaying } from '../state/player';
+import { useRoutes } from '../state/routes';
 
 function Clock(): ReactNode {
-  const { store, track, frame } = useAppState().player;
-  const speed = useStore(store, (state) => state.speed);
-  const toldAt = useSharedValue(0);
-  const tell = useCallback(
-    (told: Frame): void => void (store.getState().status === 'playing' && store.setState({ told })),
-    [store],
+  const { player, viewport } = useAppState();
+  const { advance } = player;
+  // A zoomed graph would leave the playhead off screen.
+  useEffect(() => viewport.setState({ view: WHOLE_VIEW }), [viewport]);
+  useFrameCallback(
+    useCallback(
+      ({ timeSincePreviousFrame }: FrameInfo): void => {
+        'worklet';
+        advance(timeSincePreviousFrame ?? 0);
+      },
+      [advance],
+    ),
   );
-  const tick = useCallback(
-    ({ timestamp, timeSincePreviousFrame }: FrameInfo): void => {
-      'worklet';
-      const last = frame.get();
-      const next = nextFrame(track.get()!, last, timeSincePreviousFrame ?? 0, speed);
-
-      frame.set(next);
-      if (
-        !isHalted(track.get()!, next) &&
-        next.isHigh === last.isHigh &&
-        timestamp - toldAt.get() < TELL_EVERY_MS
-      )
-        return;
-      toldAt.set(timestamp);
-      scheduleOnRN(tell, next);
-    },
-    [frame, track, speed, toldAt, tell],
-  );
-  useFrameCallback(tick);
   return null;
 }
 
-/** Gives the player what a screen shows, runs its clock while it plays, and stops it when the screen goes. */
+function Playing(): ReactNode {
+  // A browser may refuse the lock, and then there is none to give back.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return useStore(useAppState().player.store, ({ blurs }) => !blurs) && <Clock />;
+}
+
+/** Gives the player what a screen shows, and runs its clock. The run stops if the screen stays but its graph goes. */
 export function Playback({
   scope,
   span,
@@ -48,12 +41,9 @@ export function Playback({
   readonly span: number;
   readonly draft?: boolean;
 }): ReactNode {
+  const routes = useRoutes();
   const { store, load, stop } = useAppState().player;
   useLayoutEffect(() => load(scope, span, draft), [load, scope, span, draft]);
-  useLayoutEffect(() => stop, [stop]);
-  return (
-    useStore(store, ({ status, told }) => status === 'playing' && !isHalted(trackOf(scope, span), told)) && (
-      <Clock />
-    )
-  );
+  useEffect(() => () => void (routes.isFocused() && stop()), [routes, stop]);
+  return useStore(store, isPlaying) && <Playing />;
 }

@@ -1,29 +1,36 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import type { Lane } from '../../data/drawings/lanes';
 import { plotOf, type WaveformFrame } from '../../data/drawings/waveform';
+import { capacitorText } from '../../data/locales/storyText';
 import type { Scope } from '../../types/scope';
 import { OWN_LAYER, usePalette } from '../controls/theme';
+import { Txt } from '../controls/Txt';
+import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
+import { pausedFrame } from '../state/player';
 
 const DOT = 10;
+const TAG = { width: 52, height: 18, gap: 14 };
 
 function Dot({
   lane,
   of,
   colour,
-}: {
+  children,
+}: PropsWithChildren<{
   readonly lane: Lane;
   readonly of: 'output' | 'capacitor';
   readonly colour: string;
-}): ReactNode {
+}>): ReactNode {
   const { frame } = useAppState().player;
   const { top, topVolts } = lane;
   const perVolt = (lane.bottom - top) / (topVolts - lane.bottomVolts);
-  const moved = useAnimatedStyle(() => ({
-    transform: [{ translateY: top + perVolt * (topVolts - frame.get()[of]) }],
-  }));
+  // Derived, so that a dot that stays level is not styled again.
+  const y = useDerivedValue(() => top + perVolt * (topVolts - frame.get()[of]));
+  const moved = useAnimatedStyle(() => ({ transform: [{ translateY: y.get() }] }));
   return (
     <Animated.View
       testID={`dot-${of}`}
@@ -40,7 +47,35 @@ function Dot({
         OWN_LAYER,
         moved,
       ]}
-    />
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+/** C's voltage while paused, on the side of the dot that has more room. */
+function Reading({ middle }: { readonly middle: number }): ReactNode {
+  const words = useWords();
+  const pausedAt = useStore(useAppState().player.store, pausedFrame);
+  if (!pausedAt) return null;
+  const { gap, ...size } = TAG;
+  return (
+    <View
+      className="absolute items-center justify-center rounded bg-caution"
+      style={{ ...size, top: (DOT - size.height) / 2, [pausedAt.time < middle ? 'left' : 'right']: gap }}
+    >
+      <Txt
+        testID="dot-volts"
+        size="caption"
+        ink="onAccent"
+        bold
+        figures
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {capacitorText(pausedAt.capacitor, words)}
+      </Txt>
+    </View>
   );
 }
 
@@ -68,7 +103,9 @@ export function Playhead({ scope, ...graph }: WaveformFrame & { readonly scope: 
     >
       <View className="flex-1 bg-caution" style={{ marginTop: top }} />
       <Dot lane={output} of="output" colour={colour} />
-      <Dot lane={capacitor} of="capacitor" colour={colour} />
+      <Dot lane={capacitor} of="capacitor" colour={colour}>
+        <Reading middle={(from + to) / 2} />
+      </Dot>
     </Animated.View>
   );
 }

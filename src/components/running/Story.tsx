@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { storyText } from '../../data/locales/storyText';
+import { capacitorText, storyText } from '../../data/locales/storyText';
 import { drivenAmps } from '../../data/timer/output';
-import { unbroken } from '../../data/values/format';
+import { storyOf } from '../../data/circuits/story';
 import type { Circuit, LedColour } from '../../types/circuit';
 import type { Frame, Scope } from '../../types/scope';
 import { Adjustable } from '../controls/Adjustable';
@@ -12,8 +12,10 @@ import { Pane } from '../controls/Pane';
 import { OWN_LAYER, usePalette } from '../controls/theme';
 import { Txt } from '../controls/Txt';
 import { useAnnouncement } from '../controls/useAnnouncement';
+import { useSize } from '../controls/useSize';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
+import { pausedFrame } from '../state/player';
 
 const LAMP = 18;
 const LED_PAINTS: Readonly<Record<LedColour, string>> = {
@@ -24,12 +26,14 @@ const LED_PAINTS: Readonly<Record<LedColour, string>> = {
 /** Under this an LED is dark. */
 const LEAST_GLOW_AMPS = 50e-6;
 const STEPS_PER_PERIOD = 12;
+/** In points. A letter's is a little over these sentences' average. */
+const [LETTER_WIDTH, LINE_INSETS] = [6.05, 12];
 
 function Lamp({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const { frame } = useAppState().player;
   const { caution } = usePalette();
   const glows = !circuit.led || drivenAmps(circuit) > LEAST_GLOW_AMPS;
-  const shown = useAnimatedStyle(() => ({ opacity: glows && frame.get().lamp ? 1 : 0 }));
+  const shown = useAnimatedStyle(() => ({ opacity: glows ? frame.get().lamp : 0 }));
   return (
     <View className="rounded-full border border-edge p-px">
       <Animated.View
@@ -49,56 +53,61 @@ function Lamp({ circuit }: { readonly circuit: Circuit }): ReactNode {
   );
 }
 
-/** Bare text, so that ten changes a second render nothing around it. */
-function Told({ scope }: { readonly scope: Scope }): string {
-  const words = useWords();
-  return unbroken(
-    storyText(
-      scope,
-      useStore(useAppState().player.store, ({ told }) => told),
-      words,
-    ),
+/** One phase's sentence, lit in the colour of its path on the schematic. */
+function Line({ isHigh, text }: { readonly isHigh: boolean; readonly text: string }): ReactNode {
+  const { frame } = useAppState().player;
+  const shown = useAnimatedStyle(() => ({ opacity: frame.get().isHigh === isHigh ? 1 : 0 }));
+  const phase = isHigh ? 'high' : 'low';
+  return (
+    <View className="h-4 max-w-full self-start px-1.5">
+      <Animated.View testID={`lit-${phase}`} style={[StyleSheet.absoluteFill, OWN_LAYER, shown]}>
+        <View className={`flex-1 rounded opacity-30 ${isHigh ? 'bg-caution' : 'bg-accent'}`} />
+      </Animated.View>
+      <Txt testID={`story-${phase}`} size="caption" numberOfLines={1} allowFontScaling={false}>
+        {text}
+      </Txt>
+    </View>
   );
 }
 
-/** A screen reader steps through the cycle here, and is told the line only while it is paused. */
-function Line({ scope }: { readonly scope: Scope }): ReactNode {
+/** A screen reader steps through the cycle here, and is told the moment only while it is paused. */
+function Lines({ scope, width }: { readonly scope: Scope; readonly width: number }): ReactNode {
   const words = useWords();
-  const { store, seek } = useAppState().player;
-  const pausedAt = useStore(store, ({ status, told }) => (status === 'paused' ? told : undefined));
-  const spoken = pausedAt && storyText(scope, pausedAt, words);
+  const { store, frame, seek } = useAppState().player;
+  const pausedAt = useStore(store, pausedFrame);
+  const lineOf = (isHigh: boolean): string =>
+    storyText(storyOf(scope, isHigh), words, (width - LINE_INSETS) / LETTER_WIDTH);
+  const [high, low] = [lineOf(true), lineOf(false)];
+  const spoken =
+    pausedAt &&
+    `${pausedAt.isHigh ? high : low}. ${words.t('story.now', { volts: capacitorText(pausedAt.capacitor, words) })}`;
   const stopOf = ({ position }: Frame): number => Math.round(STEPS_PER_PERIOD * position);
   useAnnouncement(spoken);
   return (
     <Adjustable
       testID="play-step"
       label={words.t('play.moment')}
-      valueText={spoken ?? ''}
+      valueText={spoken ?? `${high}. ${low}`}
       stop={pausedAt ? stopOf(pausedAt) % STEPS_PER_PERIOD : 0}
       last={STEPS_PER_PERIOD}
-      onStep={(steps) => seek(((stopOf(store.getState().told) + steps) * scope.period) / STEPS_PER_PERIOD)}
-      className="flex-1 justify-center"
+      onStep={(steps) => seek(((stopOf(frame.get()) + steps) * scope.period) / STEPS_PER_PERIOD)}
     >
-      <Txt
-        testID="play-story"
-        size="caption"
-        allowFontScaling={false}
-        figures
-        aria-live={pausedAt ? 'polite' : 'off'}
-      >
-        <Told scope={scope} />
-      </Txt>
+      <View testID="play-story">
+        <Line isHigh text={high} />
+        <Line isHigh={false} text={low} />
+      </View>
     </Adjustable>
   );
 }
 
-/** The lamp, and what is happening in words. */
+/** The lamp, and a fixed sentence for each phase. It is 32 points high. */
 export function Story({ scope }: { readonly scope: Scope }): ReactNode {
+  const [{ width }, onLayout] = useSize((window) => window);
   return (
-    <View className="h-8 flex-row items-center gap-2 px-3">
+    <View className="h-8 flex-row items-center gap-1 pl-3 pr-1">
       <Lamp circuit={scope.circuit} />
-      <Pane className="flex-1 self-stretch">
-        <Line scope={scope} />
+      <Pane onLayout={onLayout} className="flex-1 self-stretch">
+        <Lines scope={scope} width={width} />
       </Pane>
     </View>
   );

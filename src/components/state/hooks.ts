@@ -35,6 +35,9 @@ export function useTolerances(circuit: Circuit): Tolerances | undefined {
 
 export const useTerms = (): Terms => useResults(useShallow(({ terms }) => terms));
 
-/** Whether the circuit is playing or paused. */
+/**
+ * Whether to show a run, playing or paused. Its views are made anew after the background, where Android lets
+ * Reanimated 4.5.1 drop a view's last style and bring back an older one.
+ */
 export const useIsRunning = (): boolean =>
-  useStore(useAppState().player.store, ({ status }) => status !== 'off');
+  useStore(useAppState().player.store, ({ status, away }) => status !== 'off' && !away);

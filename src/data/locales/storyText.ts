@@ -1,39 +1,36 @@
 import { format } from 'd3-format';
-import type { Moment, Scope } from '../../types/scope';
-import { currentsOf } from '../circuits/currents';
-import { thresholdVolts, triggerVolts } from '../timer/levels';
-import { formatRough, unitFor, withMark } from '../values/format';
-import { unitSize } from '../values/units';
+import type { PhaseStory } from '../../types/scope';
+import { formatRough, formatRounded, withMark } from '../values/format';
 import type { Words } from './words';
 
-/** One line on what the circuit is doing at a moment. */
-export function storyText(scope: Scope, { index, isHigh, capacitor, elapsed }: Moment, words: Words): string {
-  const { t, style } = words;
-  const { circuit, lead, stalls } = scope;
-  const { timing, pin } = currentsOf(circuit, isHigh);
-  const refs = timing.map(({ part }) => part.ref);
-  const level = isHigh ? thresholdVolts(circuit) : triggerVolts(circuit);
+/** One phase in a line. It drops the parts' names if it would have over `most` letters. */
+export function storyText(
+  { kind, parts, pin, level, stopsAt }: PhaseStory,
+  { t, style }: Words,
+  most = Infinity,
+): string {
+  const volts = stopsAt?.toPrecision(3) === level.toPrecision(3) ? formatRounded : formatRough;
   const values = {
-    parts: [refs.slice(0, -1).join(', '), refs.at(-1)].filter(Boolean).join(t('schematic.and')),
-    pin: pin?.number ?? '',
-    now: `${withMark(capacitor.toFixed(level < 2 || stalls ? 2 : 1), style.mark)} V`,
-    level: formatRough(level, 'voltage', style),
+    pin: pin ?? '',
+    level: volts(level, 'voltage', style),
+    stopsAt: volts(stopsAt, 'voltage', style),
   };
-  const { oneShot, triggerHolds } = circuit.topology;
-  const doing = t(isHigh ? 'story.charges' : oneShot ? 'story.rests' : 'story.empties', values);
-  if (stalls && index >= lead.opening.length) return `${doing} ${t('story.stalls', values)}`;
-  if (!oneShot) return `${doing} ${t(isHigh ? 'story.goesLow' : 'story.goesHigh', values)}`;
-  const pulse = lead.cycle[0]!.duration;
-  if (!isHigh)
-    return triggerHolds && lead.answer === 'formula' && (circuit.trigger ?? 0) > pulse + elapsed
-      ? t('story.ignoresHold')
-      : `${doing} ${t('story.waits')}`;
-  const unit = unitFor(pulse, 'time', 'prefixed');
-  const count = `${withMark((elapsed / unitSize(unit)).toFixed(pulse / unitSize(unit) < 100 ? 1 : 0), style.mark)} ${unit.symbol}`;
-  const held = capacitor > level && elapsed < (circuit.trigger ?? 0);
-  return `${count}: ${doing} ${t(held ? 'story.held' : 'story.goesLow', values)}`;
+  const line = (through: string): string => t(`story.${kind}`, { ...values, through });
+  const names = [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(t('schematic.and'));
+  const whole = line(t('story.through', { parts: names }));
+  return whole.length <= most ? whole : line('');
 }
 
-/** "1×", "10×" or "÷100". */
-export const speedText = (speed: number): string =>
-  speed < 1 ? `÷${format('~s')(Math.round(1 / speed))}` : `${speed}×`;
+/** "4.50 V": its length holds as the playhead is dragged. */
+export const capacitorText = (volts: number, { style }: Words): string =>
+  `${withMark(volts.toFixed(volts < 10 ? 2 : 1), style.mark)} V`;
+
+/** "10×" and "slower", or "Real time" alone. */
+export function speedText(speed: number, { t }: Words): { figure?: string; label: string } {
+  if (speed === 1) return { label: t('play.realTime') };
+  const times = Math.round(Math.max(speed, 1 / speed));
+  return {
+    figure: `${times > 1000 ? format('~s')(times) : times}×`,
+    label: t(speed < 1 ? 'play.slower' : 'play.faster'),
+  };
+}

@@ -1,0 +1,28 @@
+import type { PhaseStory, Scope } from '../../types/scope';
+import { currentsOf } from './currents';
+import { thresholdVolts, triggerVolts } from '../timer/levels';
+import { capacitorVolts } from '../timer/timeline';
+
+/** What the lead does in one phase. */
+export function storyOf({ circuit, lead, stalls }: Scope, isHigh: boolean): PhaseStory {
+  const { topology, trigger } = circuit;
+  const { timing, pin } = currentsOf(circuit, isHigh);
+  const first = lead.cycle[0]!;
+  const path = {
+    parts: timing.map(({ part }) => part.ref),
+    pin: pin?.number,
+    level: isHigh ? thresholdVolts(circuit) : triggerVolts(circuit),
+  };
+  if (stalls && first.isHigh === isHigh)
+    return {
+      ...path,
+      kind: isHigh ? 'stopsShort' : 'stopsAbove',
+      stopsAt: capacitorVolts(first, first.duration),
+    };
+  if (!topology.oneShot) return { ...path, kind: isHigh ? 'charges' : 'empties' };
+
+  const outlasts =
+    !stalls && topology.triggerHolds && trigger && capacitorVolts(first, trigger) > thresholdVolts(circuit);
+  if (isHigh) return { ...path, kind: outlasts && lead.answer === 'real' ? 'held' : 'charges' };
+  return { ...path, kind: outlasts && lead.answer === 'formula' ? 'ignoresHold' : 'waits' };
+}
