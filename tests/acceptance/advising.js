@@ -1,4 +1,4 @@
-import { chooseCircuit, enter, figure, fill, solveFor } from './steps';
+import { chooseCircuit, enter, figure, fill, open, solveFor } from './steps';
 
 /** Advice that can be followed. */
 export function advising(expect) {
@@ -47,7 +47,15 @@ export function advising(expect) {
       await enter(app, 'solve-target', '50');
       await enter(app, 'solve-duty', '1 ms');
       await enter(app, 'solve-end', '2 ms');
-      await app.tap('solve-row');
+      expect(await app.text('solve-row')).toMatch(/[\d.]+ ms to 2[\d.]* ms .*Covers your range/);
+      await app.tap('solve-row', 'save', 'save-confirm', 'open-menu', 'new-design');
+      await open(app, 'history');
+      await app.tap('history-row');
+      expect([await app.text('real-end-0'), await app.text('real-end-100')]).toEqual([
+        expect.stringMatching(/%\sHigh 0\.\d+ ms$/),
+        expect.stringMatching(/%\sHigh 2[\d.]* ms$/),
+      ]);
+      expect(await app.has('pwm-filter')).toBe(false);
       for (const [wiper, least, most] of [
         ['0', 0.88e-3, 1e-3],
         ['100', 2e-3, 2.25e-3],
@@ -65,8 +73,16 @@ export function advising(expect) {
       await chooseCircuit(app, 'dimmer');
       await solveFor(app, '1k', '50');
       for (const row of await app.texts('solve-row'))
-        expect(row).toMatch(/P: [0-5]\.\d+ % to (9[5-9]|100).*Hz to .*Hz/);
+        expect(row).toMatch(/The pot gives [0-5]\.\d+ % to (9[5-9]|100).*Hz to .*Hz/);
       await expectBuilt(app, 'real-frequency', 1000);
+    },
+
+    async 'the control voltage’s slider gives its ends only with a value'(launch) {
+      const app = await launch();
+      await app.tap('more');
+      expect(await app.has('real-control-end-100')).toBe(false);
+      await fill(app, { vctl: '4' });
+      expect(await app.has('real-control-end-100')).toBe(true);
     },
 
     async 'empty parts are found, and a range leaves a whole circuit'(launch) {

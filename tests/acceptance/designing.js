@@ -50,11 +50,11 @@ export const designing = (expect) => ({
     expect(await rows()).toEqual(['210.0 ms', '200.0 ms', '230.7 ms']);
     expect(await app.label('graph')).toMatch(/145\.6 ms.*138\.6 ms/);
 
-    // For 1 % ripple, RC must pass 100·high·low/period: 37 ms on 100 nF, and ten times that on 1 µF.
+    // For 1 % ripple, RC must pass 100·high·low/period: 37 ms on 100 nF, and a tenth of that on 10 nF.
     await app.tap('tab-pwm');
     expect(await app.text('pwm-filter')).toMatch(/12 kΩ.*3\.3 µF/);
-    await app.type('input-c', '1');
-    expect(await app.text('pwm-filter')).toMatch(/12 kΩ.*33 µF/);
+    await app.type('input-c', '0.01');
+    expect(await app.text('pwm-filter')).toMatch(/12 kΩ.*330 nF/);
   },
 
   async 'a value on its way keeps its error for a pause, and a gap is named'(launch) {

@@ -91,7 +91,7 @@ export const measuring = (expect) => ({
       false,
     ]);
     expect(await app.text('measured-check')).toMatch(
-      /^Put right any resistor that differs, and measure again/,
+      /^Compare your resistors with these\. Replace any that differs, and measure again/,
     );
     await app.tap('checked', 'back', 'open-measured');
     expect(await offered()).toBe(false);
@@ -140,7 +140,7 @@ export const measuring = (expect) => ({
     await fill(app, { trigger: '3' });
     await app.tap('open-measured');
     await read(app, '1.1');
-    expect(await app.text('suspect-tolerance')).toBe('It matches real parts, on a brief trigger');
+    expect(await app.text('suspect-tolerance')).toBe('It matches the design, on a brief trigger');
   },
 
   async 'It doesn’t run opens from the menu with no result, and follows the circuit'(launch) {
@@ -159,7 +159,7 @@ export const measuring = (expect) => ({
     await fill(app, { r1: '1M', c: '470' });
     await open(app, 'notRunning');
     expect([await app.text('symptom-high'), await app.has('fault-timingPins')]).toEqual([
-      expect.stringMatching(/TRIG may be held low.*datasheet allows would stall this circuit\.$/),
+      expect.stringMatching(/Pin 2 may be stuck at 0 V.*datasheet allows would stall this circuit\.$/),
       false,
     ]);
   },

@@ -1,5 +1,5 @@
 import { PRO } from '../support/records';
-import { appears, chooseChip, enter, open } from './steps';
+import { appears, chooseChip, enter, figure, fill, open } from './steps';
 
 /** Buying Pro, and what it unlocks. */
 export const pro = (expect) => ({
@@ -78,6 +78,18 @@ export const pro = (expect) => ({
       spread,
     ]);
     expect(await app.path('histogram-nominal')).toMatch(/^M/);
+  },
+
+  async 'Tolerance gives a slow astable as a period too'(launch) {
+    const app = await launch({ stored: { settings: PRO } });
+    await fill(app, { r2: '430k', c: '100' });
+    await open(app, 'tolerance');
+    await app.tap('tolerance-run');
+    await appears(app, 'tolerance-nominal');
+    // ln 2 × 861 kΩ × 100 µF is 59.7 s.
+    expect(await app.text('tolerance-period')).toMatch(/^Period (59|6[01])\.\d\d s$/);
+    expect((await figure(app, 'period-min')) * (await figure(app, 'corner-max'))).toBeCloseTo(1, 2);
+    expect((await figure(app, 'period-max')) * (await figure(app, 'corner-min'))).toBeCloseTo(1, 2);
   },
 
   async 'a design’s tolerances are saved with it, and give the same report'(launch) {

@@ -32,6 +32,9 @@ export function CircuitSheet({
   const { designer } = useAppState().forms;
   return (
     <Sheet title={t('designer.circuit')} onClose={onClose}>
+      <Txt testID="circuit-about" size="small">
+        {t(`modeAbout.${chosen.mode}`)}
+      </Txt>
       <View role="radiogroup" aria-label={t('designer.circuit')}>
         {circuitsOn(chosen.mode).map((topology) => (
           <Row

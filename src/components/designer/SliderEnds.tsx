@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
-import { rulesOf, topologyOf } from '../../data/forms/designer';
+import { entryAt, rulesOf, topologyOf } from '../../data/forms/designer';
 import { resultsOf } from '../../data/forms/results';
 import { stopsOf } from '../../data/forms/stops';
-import { partStyle, timesText } from '../../data/locales/names';
+import { endsLines, partStyle } from '../../data/locales/names';
 import { formulaTimes } from '../../data/timer/formula';
 import { controlTooLow } from '../../data/timer/levels';
 import { asBuilt } from '../../data/timer/parts';
 import { realModel } from '../../data/timer/realParts';
-import { cycleTime } from '../../data/timer/times';
-import { DASH, formatRough } from '../../data/values/format';
+import { formatRough } from '../../data/values/format';
 import type { DesignerForm } from '../../types/forms';
 import type { Answer, Times } from '../../types/timer';
 import { ANSWERS } from '../circuit/LeadKey';
@@ -37,16 +36,9 @@ interface EndProps {
 function EndText({ field, end, answer }: EndProps & { readonly answer: Answer }): string {
   const words = useWords();
   const form = useDesigner((state) => state);
-  const [times, topology] = [timesAtEnd(form, field, end, answer), topologyOf(form)];
-  if (!times) return DASH;
-  if (cycleTime(topology, times) === Infinity) return words.t('tolerance.stalls');
-  return timesText(
-    topology,
-    times,
-    { ...words, style: partStyle(words.style) },
-    formatRough,
-    resultsOf(form).terms,
-  );
+  const ends = [0, 1].map((each) => timesAtEnd(form, field, each, answer));
+  const prefixed = { ...words, style: partStyle(words.style) };
+  return endsLines(topologyOf(form), ends, prefixed, formatRough, resultsOf(form).terms)[end]!.join('\n');
 }
 
 function End({ field, end }: EndProps): ReactNode {
@@ -58,7 +50,8 @@ function End({ field, end }: EndProps): ReactNode {
           testID={`${answer}-${field === 'wiper' ? 'end' : 'control-end'}-${100 * end}`}
           {...SMALL}
           figures
-          numberOfLines={1}
+          numberOfLines={2}
+          className={end ? 'text-right' : ''}
           ink={ANSWER_INKS[answer]}
         >
           <EndText field={field} end={end} answer={answer} />
@@ -68,8 +61,10 @@ function End({ field, end }: EndProps): ReactNode {
   );
 }
 
-/** What the circuit gives at each end of a slider, under that end. */
+/** What the circuit gives at each end of a slider, under that end, once its field has a value. */
 export function SliderEnds({ field }: { readonly field: SliderField }): ReactNode {
+  const hasValue = useDesigner((form) => entryAt(form, field).text !== '');
+  if (!hasValue) return null;
   return (
     <View className="min-w-[63%] flex-row justify-between gap-3 self-end">
       <End field={field} end={0} />

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { draftOf } from '../../data/forms/draft';
 import { resultsOf } from '../../data/forms/results';
-import { pinText } from '../../data/locales/findingText';
+import { faultText, pinText } from '../../data/locales/findingText';
 import { setupText } from '../../data/locales/names';
 import { checklistOf } from '../../data/measuring/checklist';
 import { pinReadings } from '../../data/measuring/pins';
 import { limitCouldStall } from '../../data/timer/leakage';
-import { refOf } from '../../data/timer/parts';
 import type { PinReading } from '../../types/measuring';
 import { WarningNote } from '../circuit/WarningNote';
 import { FormScroll } from '../controls/FormScroll';
@@ -43,7 +42,7 @@ export function NotRunning(): ReactNode {
             <Heading>{t(`symptom.${symptom}`)}</Heading>
             {faults.map((fault) => (
               <Txt key={fault} testID={`fault-${fault}`} size="small">
-                {t(`fault.${fault}`, { r: refOf('r1', circuit.topology) })}
+                {faultText(fault, circuit, hasVolts, words)}
               </Txt>
             ))}
             {symptom === 'hot' && warning && (

@@ -97,7 +97,7 @@ function Search({ setup }: { readonly setup: Setup }): ReactNode {
         </View>
         <Choice
           id="reverse-series"
-          label={t('reverse.series')}
+          label={t('series.label')}
           options={SERIES}
           value={series}
           onChange={(chosen) => reverse.setState({ series: chosen })}

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { figureLabel } from '../../data/locales/names';
 import { spreadText, verdictText } from '../../data/locales/resultText';
-import { workingSteps } from '../../data/locales/workingText';
-import { STANDS_OUT_PCT } from '../../data/timer/departure';
+import { symbolsText, workingSteps } from '../../data/locales/workingText';
 import { unbroken } from '../../data/values/format';
 import type { Analysis } from '../../types/timer';
 import { SchematicSheet } from '../circuit/SchematicSheet';
@@ -21,7 +19,6 @@ function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { circuit, departure, warnings } = analysis;
   const { topology } = circuit;
   const spread = spreadText(analysis, words, useTerms());
-  const agrees = departure && Math.abs(departure.pct) <= STANDS_OUT_PCT;
   return (
     <FormScroll typed={false} className="gap-2 py-4">
       <View className="gap-5 px-4">
@@ -32,9 +29,12 @@ function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
         </View>
         <View testID="working-steps">
           <Heading>{t('working.formulaTitle')}</Heading>
-          {workingSteps(analysis, words).map(({ name, symbols, values, result }) => (
+          <Txt testID="working-symbols" size="small" className="py-1">
+            {symbolsText(circuit, words)}
+          </Txt>
+          {workingSteps(analysis, words).map(({ name, label, symbols, values, result }) => (
             <View key={name} accessible className="border-b border-line py-1.5">
-              <Hint>{`${figureLabel(name, topology, words)} = ${symbols} `}</Hint>
+              <Hint>{`${label}: ${symbols} `}</Hint>
               <Txt size="small" figures>
                 {unbroken(`= ${values} = `)}
                 <Txt size="small" ink="accent" bold>{`${result} `}</Txt>
@@ -48,11 +48,7 @@ function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
             <Prose
               testID="working-why"
               size="small"
-              text={
-                agrees
-                  ? t('working.agree')
-                  : `${verdictText(analysis, words)}. ${t(`why.${departure.cause}`)}`
-              }
+              text={`${verdictText(analysis, words)}. ${t(`why.${departure.cause}`)}`}
             />
           ) : (
             <WarningNote testID="working-why" warning={warnings[0]!} circuit={circuit} />

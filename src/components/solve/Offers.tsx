@@ -63,7 +63,7 @@ function OfferRow({ offer, isExact, target, problem, isRange, said }: OfferRowPr
       parts={changed}
       aim={problem.aim}
       gives={isRange ? endsText(target, offer, words) : achievedText(target, topology, times, words)}
-      miss={isRange || isExact ? undefined : missText(target, topology, times, words)}
+      miss={isRange ? t('solve.covers') : isExact ? undefined : missText(target, topology, times, words)}
       notes={[
         topology !== problem.circuit.topology && t('solve.toDiode'),
         problem.measured && changed.includes('c') && t('solve.newC'),
@@ -71,7 +71,7 @@ function OfferRow({ offer, isExact, target, problem, isRange, said }: OfferRowPr
         isRange &&
           circuit.potOn !== problem.circuit.potOn &&
           t('solve.potOn', { part: refOf(circuit.potOn, topology) }),
-        !isRange && ends.length > 0 && `P: ${endsText(target, offer, words)}`,
+        !isRange && ends.length > 0 && t('solve.potGives', { ends: endsText(target, offer, words) }),
       ]}
       caution={
         topology.ownPot && !isRange && !keepsRange(problem.circuit, circuit)

@@ -38,7 +38,7 @@ export function TargetFields({ form, problem, ask }: TargetFieldsProps): ReactNo
     <NumberField
       id="solve-end"
       testID="solve-end"
-      label={t('solve.to')}
+      label={t(ofDuties ? 'solve.longest' : 'solve.to')}
       entry={form.end}
       rule={ofDuties ? dutyRule(form) : mainRule(topology)}
       onChange={(entry) => ask({ end: entry })}
@@ -67,11 +67,11 @@ export function TargetFields({ form, problem, ask }: TargetFieldsProps): ReactNo
       </Pair>
       {ofDuties && (
         <Pair>
-          <DutyField id="solve-duty" form={form} label={t('solve.dutyFrom')} placeholder="" onChange={ask} />
+          <DutyField id="solve-duty" form={form} label={t('solve.shortest')} placeholder="" onChange={ask} />
           {end}
         </Pair>
       )}
-      {isRange && !ofDuties && !topology.oneShot && <Hint>{t('solve.ends')}</Hint>}
+      {isRange && !topology.oneShot && <Hint>{t(ofDuties ? 'solve.pulses' : 'solve.ends')}</Hint>}
     </>
   );
 }

@@ -24,7 +24,11 @@ export function RunResults({
 }): ReactNode {
   const words = useWords();
   const { t, style } = words;
-  const { nominal, spread, conditions, corners, stalls, leak, drift } = toleranceSummary(circuit, run, words);
+  const { nominal, period, spread, conditions, corners, stalls, leak, drift } = toleranceSummary(
+    circuit,
+    run,
+    words,
+  );
   const histogram = t('tolerance.histogram', { runs: run.tolerances.runs });
 
   return (
@@ -33,6 +37,11 @@ export function RunResults({
         <Txt testID="tolerance-spread" figures>
           {spread}
         </Txt>
+        {period && (
+          <Txt testID="tolerance-period" figures>
+            {period}
+          </Txt>
+        )}
         {circuit.measuredC !== undefined && (
           <Hint testID="tolerance-marked">{markedText(circuit, words)}</Hint>
         )}
@@ -41,10 +50,10 @@ export function RunResults({
         <Heading>{t('tolerance.corners')}</Heading>
         <View>
           <TableHead titles={[t('tolerance.min'), t('tolerance.max')]} />
-          {corners.map((row, index) => (
+          {corners.map((row) => (
             <TableRow key={row.label} label={row.label}>
               {(['min', 'max'] as const).map((end) => (
-                <Txt key={end} {...CELL} testID={`${index === 0 ? 'corner' : 'duty'}-${end}`}>
+                <Txt key={end} {...CELL} testID={`${row.id}-${end}`}>
                   {row[end]}
                 </Txt>
               ))}

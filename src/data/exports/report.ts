@@ -12,12 +12,12 @@ import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
 import {
   chipText,
   fieldLabel,
+  endsLines,
   figureLabel,
   figureText,
   loadText,
   partStyle,
   setupText,
-  timesText,
 } from '../locales/names';
 import { buildNotes, filterText, markedText, spreadText, verdictText } from '../locales/resultText';
 import { envelopeText, toleranceSummary, variableLabel } from '../locales/toleranceSummary';
@@ -26,9 +26,9 @@ import type { Words } from '../locales/words';
 import { answersOf, figureNames } from '../timer/figures';
 import { fittedParts, quantityOf } from '../timer/parts';
 import { scopeOf } from '../timer/scope';
-import { mainQuantity } from '../timer/times';
+import { mainQuantity, timesOf, usualTerms } from '../timer/times';
 import { envelopeOf } from '../tolerance/corners';
-import { DASH, formatPart } from '../values/format';
+import { formatPart, formatResult } from '../values/format';
 import { oneLine } from '../values/name';
 import { bomOf } from './bom';
 import { type Markup, markup, svgOf } from './markup';
@@ -94,9 +94,20 @@ function results(analysis: Analysis, words: Words): Markup {
     figureLabel(name, topology, words),
     ...[formula, real].map((figures) => figureText(name, figures?.[name], style)),
   ]);
-  const ends = (analysis.ends ?? []).map((end, index) => [
+  const terms = usualTerms(topology, timesOf(analysis.formula));
+  const potEnds = analysis.ends ?? [];
+  const columns = (['formula', 'real'] as const).map((answer) =>
+    endsLines(
+      topology,
+      potEnds.map((end) => end[answer]),
+      words,
+      formatResult,
+      terms,
+    ),
+  );
+  const ends = potEnds.map((_, index) => [
     t('designer.potAt', { pct: 100 * index }),
-    ...[end.formula, end.real].map((times) => (times ? timesText(topology, times, words) : DASH)),
+    ...columns.map((column) => column[index]!.join(' · ')),
   ]);
   const notes = paragraphs(verdictText(analysis, words), spreadText(analysis, words), t('export.estimate'));
   return section(
@@ -128,7 +139,11 @@ function waveform(
 
 function tolerance(circuit: Circuit, run: ToleranceRun, words: Words): Markup[] {
   const { t } = words;
-  const { nominal, spread, conditions, corners, stalls, leak, drift } = toleranceSummary(circuit, run, words);
+  const { nominal, period, spread, conditions, corners, stalls, leak, drift } = toleranceSummary(
+    circuit,
+    run,
+    words,
+  );
   const bars = run.sensitivities.map(
     (row) =>
       markup`<div><b style="display:inline-block;width:40px">${variableLabel(row, circuit, words)}</b>${svgOf(
@@ -139,7 +154,7 @@ function tolerance(circuit: Circuit, run: ToleranceRun, words: Words): Markup[] 
     section(
       t('tolerance.corners'),
       paragraphs(
-        [`${t('tolerance.nominal')} ${nominal}`, spread].filter(Boolean).join(' · '),
+        [`${t('tolerance.nominal')} ${nominal}`, spread, period].filter(Boolean).join(' · '),
         markedText(circuit, words),
       ),
       table(

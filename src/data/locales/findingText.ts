@@ -1,7 +1,10 @@
 import type { Circuit } from '../../types/circuit';
-import type { Diagnosis, PinVolts, Suspect } from '../../types/measuring';
+import type { Diagnosis, Fault, PinVolts, Suspect } from '../../types/measuring';
+import { PIN_NAMES, wiringOf } from '../circuits/wiring';
+import { triggerVolts } from '../timer/levels';
 import { refOf } from '../timer/parts';
 import { formatChange, formatRough } from '../values/format';
+import { recordOf } from '../values/recordOf';
 import { partText } from './names';
 import type { Words } from './words';
 
@@ -37,6 +40,16 @@ export function offText(farads: number, { c }: Circuit, words: Words): string {
   return factor < 2
     ? t('measured.off', { change: formatChange(Number((100 * (factor - 1)).toFixed(1)), style), marked })
     : t('measured.times', { factor: formatRough(factor, 'count', style), marked });
+}
+
+/** Something to check, by the pin numbers of this chip. */
+export function faultText(fault: Fault, circuit: Circuit, hasVolts: boolean, { t, style }: Words): string {
+  const { pins } = wiringOf(circuit);
+  return t(`fault.${fault}`, {
+    ...recordOf(PIN_NAMES, (name) => pins.find((pin) => pin.name === name)?.number ?? name),
+    r: refOf('r1', circuit.topology),
+    level: hasVolts ? formatRough(triggerVolts(circuit), 'voltage', style) : t('notRunning.usualLevel'),
+  });
 }
 
 export function pinText(pin: PinVolts, { t, style }: Words): string {

@@ -7,8 +7,16 @@ import type { WiredPart } from '../../types/wiring';
 import { CIRCUIT_IDS } from '../circuits/table';
 import { FIGURE_QUANTITIES } from '../timer/figures';
 import { isPart, quantityOf, refOf } from '../timer/parts';
-import { dutyPct, leadOf, timesOf, timingOf, usualTerms } from '../timer/times';
-import { formatPart, formatResult, formatRounded, formatVolts } from '../values/format';
+import { cycleTime, dutyPct, leadOf, timesOf, timingOf, usualTerms } from '../timer/times';
+import {
+  DASH,
+  type Format,
+  formatEnds,
+  formatPart,
+  formatResult,
+  formatRounded,
+  formatVolts,
+} from '../values/format';
 import { HOUR } from '../values/units';
 import { en, es } from './languages';
 import type { Words } from './words';
@@ -84,19 +92,15 @@ export const setupText = (setup: Setup, { t, style }: Words): string =>
     ' · ',
   );
 
-export function mainFigureText(
-  { main, unit }: Terms,
-  { high, low }: Times,
+const figureIn = ({ main }: Terms, { high, low }: Times): number =>
+  ({ frequency: 1 / (high + low), period: high + low, high })[main];
+
+export const mainFigureText = (
+  terms: Terms,
+  times: Times,
   style: NumberStyle,
   format = formatResult,
-): string {
-  return format(
-    { frequency: 1 / (high + low), period: high + low, high }[main],
-    FIGURE_QUANTITIES[main],
-    style,
-    unit,
-  );
-}
+): string => format(figureIn(terms, times), FIGURE_QUANTITIES[terms.main], style, terms.unit);
 
 /** "6.870 Hz · 52.38 %", or a monostable's pulse. */
 export function timesText(
@@ -109,6 +113,32 @@ export function timesText(
   const main = mainFigureText(terms, times, style, format);
   if (topology.oneShot) return main;
   return `${main} · ${terms.byHighTime ? format(times.high, 'time', style) : format(dutyPct(times), 'percent', style)}`;
+}
+
+/** The lines for each end of a slider. A circuit's own pot may drive a servo, so it gives the high time too. */
+export function endsLines(
+  topology: Topology,
+  ends: readonly (Times | undefined)[],
+  { t, style }: Words,
+  format: Format,
+  terms: Terms,
+): string[][] {
+  const figures = ends.map((times) => times && figureIn(terms, times));
+  const mains = formatEnds(figures, FIGURE_QUANTITIES[terms.main], style, format, terms.unit);
+  const highs = formatEnds(
+    ends.map((times) => times?.high),
+    'time',
+    style,
+    format,
+  );
+  return ends.map((times, end) => {
+    if (!times) return [DASH];
+    if (cycleTime(topology, times) === Infinity) return [t('tolerance.stalls')];
+    const [main, high, duty] = [mains[end]!, highs[end]!, format(dutyPct(times), 'percent', style)];
+    if (topology.oneShot) return [main];
+    if (topology.ownPot) return [`${main} · ${duty}`, `${t('graph.high')} ${high}`];
+    return [`${main} · ${terms.byHighTime ? high : duty}`];
+  });
 }
 
 export const bandsText = ({ bands }: ColourCode, { t }: Words): string =>

@@ -9,7 +9,7 @@ import { asBuilt, refOf } from '../timer/parts';
 import { realModel } from '../timer/realParts';
 import { inTermsOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
-import { formatChange, formatResult, formatRough, formatRounded } from '../values/format';
+import { formatEnds, formatResult, formatRough, formatRounded } from '../values/format';
 import { snap, twoInSeries } from '../values/series';
 import { fieldLabel, namedPartsText, partStyle, partText, settingText } from './names';
 import type { Words } from './words';
@@ -28,27 +28,28 @@ export function achievedText(target: Target, topology: Topology, times: Times, w
     : `${main} · ${formatResult(dutyPct(times), 'percent', style)}`;
 }
 
-/** Which figure is furthest off, and which way: "High +1.2 %". */
+/** Which figure is furthest off, and which way: "Low time 1.8 % short". */
 export function missText(target: Target, topology: Topology, times: Times, { t, style }: Words): string {
   const { figure, pct } = worstMiss(target, topology, times);
   const main = topology.oneShot ? 'pulse' : target.quantity === 'time' ? 'period' : 'frequency';
-  return `${t(`miss.${figure === 'main' ? main : figure}`)} ${formatChange(Number(pct.toFixed(2)), style)}`;
+  const size = Math.abs(pct);
+  const rounded = Number(size.toFixed(size < 1 ? 2 : 1));
+  if (rounded === 0) return t('miss.none');
+  return t(`miss.${figure === 'main' ? main : figure}.${pct > 0 ? 'over' : 'under'}`, {
+    pct: formatRough(rounded, 'percent', style),
+  });
 }
 
 /** A pot's two ends. A circuit's own pot moves the duty, and may move the frequency too. */
 export function endsText(target: Target, { circuit: { topology }, ends }: Offer, words: Words): string {
   const { t, style } = words;
-  const span = (text: (times: Times) => string): string => {
-    const [from, to] = [text(ends[0]!), text(ends[1]!)];
-    return from === to ? from : t('solve.span', { from, to });
-  };
-  const main = span((times) => mainText(target, topology, times, words));
+  const span = ([from, to]: [string, string]): string => (from === to ? from : t('solve.span', { from, to }));
+  const figures = ends.map((times) => inTermsOf(target, cycleTime(topology, times)));
+  const main = span(formatEnds(figures, target.quantity, style, formatResult, target.unit));
   if (!topology.ownPot) return main;
-  const duty = span((times) =>
-    target.duty?.quantity === 'time'
-      ? formatRough(times.high, 'time', style)
-      : formatRough(dutyPct(times), 'percent', style),
-  );
+  const quantity = target.duty?.quantity ?? 'percent';
+  const duties = ends.map((times) => (quantity === 'time' ? times.high : dutyPct(times)));
+  const duty = span(formatEnds(duties, quantity, style));
   return `${duty} · ${main}`;
 }
 

@@ -4,9 +4,9 @@ import type { Quantity } from '../../types/values';
 import { figureNames } from '../timer/figures';
 import { leakMatters, limitCouldStall } from '../timer/leakage';
 import { refOf } from '../timer/parts';
-import { mainQuantity } from '../timer/times';
+import { isSlow, mainQuantity } from '../timer/times';
 import { chipErrorPct } from '../tolerance/units';
-import { formatChange, formatPart, formatResult } from '../values/format';
+import { formatChange, formatEnds, formatPart, formatResult } from '../values/format';
 import { figureLabel } from './names';
 import { markedText } from './resultText';
 import type { Words } from './words';
@@ -19,8 +19,10 @@ interface Limits {
 interface ToleranceSummary {
   readonly nominal: string;
   readonly spread?: string;
+  /** The nominal again, where a period is easier to picture. */
+  readonly period?: string;
   readonly conditions: string;
-  readonly corners: readonly (Limits & { readonly label: string })[];
+  readonly corners: readonly (Limits & { readonly id: string; readonly label: string })[];
   readonly stalls?: string;
   readonly leak?: string;
   readonly drift?: string;
@@ -29,17 +31,31 @@ interface ToleranceSummary {
 export const variableLabel = ({ variable }: Sensitivity, { topology }: Circuit, { t }: Words): string =>
   variable === 'chip' ? t('chip.label') : refOf(variable, topology);
 
-/** A range in words. If any corner stalls, that is the slow limit. */
-function limitsText(
-  { topology }: Circuit,
-  { running, stalled }: ToleranceRun['corners'],
-  { t }: Words,
-  format: (figure: number) => string,
-): Limits {
-  const slow = (figure?: number): string => (stalled > 0 ? t('tolerance.stalls') : format(figure!));
-  const fast = (figure?: number): string => (figure === undefined ? t('tolerance.stalls') : format(figure));
+/** The least and the most of a figure. An end that stalls is absent. */
+type Ends = readonly (number | undefined)[];
+
+/** If any corner stalls, that is the slow end. */
+function mainEnds({ topology }: Circuit, { running, stalled }: ToleranceRun['corners']): Ends {
   const { min, max } = running?.main ?? {};
-  return topology.oneShot ? { min: fast(min), max: slow(max) } : { min: slow(min), max: fast(max) };
+  if (stalled === 0) return [min, max];
+  return topology.oneShot ? [min, undefined] : [undefined, max];
+}
+
+function limitsOf(ends: Ends, texts: readonly string[], { t }: Words): Limits {
+  const [min = '', max = ''] = texts.map((text, end) =>
+    ends[end] === undefined ? t('tolerance.stalls') : text,
+  );
+  return { min, max };
+}
+
+const limitsText = (ends: Ends, quantity: Quantity, words: Words): Limits =>
+  limitsOf(ends, formatEnds(ends, quantity, words.style, formatResult), words);
+
+/** An oscillator's periods, where they are easier to picture than its frequencies. */
+function periodLimits({ topology }: Circuit, [slowest, fastest]: Ends, words: Words): Limits | undefined {
+  const hertz = slowest ?? fastest;
+  if (topology.oneShot || !hertz || !isSlow(1 / hertz)) return undefined;
+  return limitsText([fastest && 1 / fastest, slowest && 1 / slowest], 'time', words);
 }
 
 const spanText = ({ min, max }: Limits, { t }: Words): string =>
@@ -47,8 +63,10 @@ const spanText = ({ min, max }: Limits, { t }: Words): string =>
 
 /** The two figures that bound the envelope. */
 export function envelopeText(circuit: Circuit, corners: ToleranceRun['corners'], words: Words): string {
-  const figure = (value: number): string => formatResult(value, mainQuantity(circuit.topology), words.style);
-  const span = spanText(limitsText(circuit, corners, words, figure), words);
+  const ends = mainEnds(circuit, corners);
+  const limits =
+    periodLimits(circuit, ends, words) ?? limitsText(ends, mainQuantity(circuit.topology), words);
+  const span = spanText(limits, words);
   return [words.t('waveform.band', { span }), markedText(circuit, words)].filter(Boolean).join('. ');
 }
 
@@ -81,21 +99,34 @@ export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Wor
   const { topology } = circuit;
   const { tolerances, corners, nominal, driftPctPerC } = run;
   const figure = figureLabel(figureNames(topology)[0], topology, words);
-  const result = (value?: number): string => formatResult(value, mainQuantity(topology), style);
   const duty = (end: keyof Range): string => formatResult(corners.running?.duty?.[end], 'percent', style);
   const span = (limits: Limits): string => spanText(limits, words);
   const change = (pct: number): string => formatChange(pct, style);
+  const ends = mainEnds(circuit, corners);
+  const periods = periodLimits(circuit, ends, words);
 
   return {
-    nominal: nominal === undefined ? t('tolerance.stalls') : result(nominal),
+    nominal:
+      nominal === undefined ? t('tolerance.stalls') : formatResult(nominal, mainQuantity(topology), style),
     spread:
       nominal === undefined
         ? undefined
-        : span(limitsText(circuit, corners, words, (end) => change(100 * (end / nominal - 1)))),
+        : span(
+            limitsOf(
+              ends,
+              ends.map((end = nominal) => change(100 * (end / nominal - 1))),
+              words,
+            ),
+          ),
+    period:
+      periods && nominal ? `${t('figure.period')} ${formatResult(1 / nominal, 'time', style)}` : undefined,
     conditions: conditionsText(circuit, run, words),
     corners: [
-      { label: figure, ...limitsText(circuit, corners, words, result) },
-      ...(topology.oneShot ? [] : [{ label: t('figure.duty'), min: duty('min'), max: duty('max') }]),
+      { id: 'corner', label: figure, ...limitsText(ends, mainQuantity(topology), words) },
+      ...(periods ? [{ id: 'period', label: t('figure.period'), ...periods }] : []),
+      ...(topology.oneShot
+        ? []
+        : [{ id: 'duty', label: t('figure.duty'), min: duty('min'), max: duty('max') }]),
     ],
     stalls:
       corners.stalled > 0

@@ -1,74 +1,72 @@
+import type { Circuit } from '../../types/circuit';
 import type { Analysis, Figures } from '../../types/timer';
-import { figuresOf } from '../timer/figures';
-import { fittedParts, refOf } from '../timer/parts';
-import { formatPart, formatResult, formatRounded } from '../values/format';
-import { figureText, partText } from './names';
+import { refOf } from '../timer/parts';
+import { type CycleStep, type PhaseStep, stepsOf } from '../timer/steps';
+import { formatPart, formatTo, unitFor } from '../values/format';
+import { figureLabel, figureText, partText } from './names';
 import type { Words } from './words';
 
-interface Step {
-  readonly name: keyof Figures;
+interface Sum {
   readonly symbols: string;
   readonly values: string;
+}
+
+interface StepText extends Sum {
+  readonly name: keyof Figures;
+  readonly label: string;
   readonly result: string;
 }
 
-/** The formula's steps, with the circuit's own values in them. */
-export function workingSteps({ circuit, formula }: Analysis, words: Words): Step[] {
-  const { t, style } = words;
-  const { topology, vcc, vctl, c } = circuit;
-  const figures = figuresOf(circuit, formula);
-  const shown = (name: keyof Figures): string => figureText(name, figures[name], style);
-  const step = (name: keyof Figures, symbols: string, values: string): Step => ({
-    name,
-    symbols,
-    values,
-    result: shown(name),
-  });
-  const grouped = (terms: string[]): string =>
-    terms.length > 1 ? `(${terms.join(' + ')})` : (terms[0] ?? '0');
-  const logOf = (ratio: number): [string, string] => [
-    `ln ${ratio}`,
-    formatResult(Math.log(ratio), 'count', style),
-  ];
+const grouped = (terms: string[]): string =>
+  terms.length > 1 ? `(${terms.join(' + ')})` : (terms[0] ?? '0');
 
-  function phase(
-    name: 'high' | 'low',
-    path: 'charge' | 'discharge',
-    [symbol, value]: [string, string],
-  ): Step {
-    const terms = fittedParts(circuit).flatMap((part) => {
-      const share = topology.ohms({ ...circuit, r1: 0, r2: 0, pot: 0, [part]: 1 })[path];
-      const of = share < 1 ? `${formatRounded(share, 'count', style)} × ` : '';
-      return share > 0
-        ? { symbol: of + refOf(part, topology), value: of + partText(part, circuit[part], words) }
-        : [];
-    });
-    return step(
-      name,
-      `${symbol} × ${grouped(terms.map((term) => term.symbol))} × C`,
-      `${value} × ${grouped(terms.map((term) => term.value))} × ${partText('c', c, words)}`,
-    );
-  }
-
+function logarithmText({ ratio, operands, digits }: PhaseStep, circuit: Circuit, { style }: Words): Sum {
+  if (ratio) return { symbols: `ln ${ratio}`, values: formatTo(digits)(operands[0], 'count', style) };
   const driven = (supply: string, control: string): string =>
-    `ln(${topology.oneShot ? supply : `(${supply} − ${control} / 2)`} / (${supply} − ${control}))`;
-  const high = phase(
-    'high',
-    'charge',
-    vctl === undefined
-      ? logOf(topology.oneShot ? 3 : 2)
-      : [
-          driven('Vcc', 'Vctl'),
-          driven(formatPart(vcc, 'voltage', style), formatPart(vctl, 'voltage', style)),
-        ],
-  );
-  if (topology.oneShot) return [high];
-  const [tHigh, tLow] = [`t${t('graph.high')}`, `t${t('graph.low')}`];
-  return [
-    high,
-    phase('low', 'discharge', logOf(2)),
-    step('period', `${tHigh} + ${tLow}`, `${shown('high')} + ${shown('low')}`),
-    step('frequency', '1 / T', `1 / ${shown('period')}`),
-    step('duty', `${tHigh} / T`, `${shown('high')} / ${shown('period')}`),
-  ];
+    `ln(${circuit.topology.oneShot ? supply : `(${supply} − ${control} / 2)`} / (${supply} − ${control}))`;
+  const volts = (value?: number): string => formatPart(value, 'voltage', style);
+  return { symbols: driven('Vcc', 'Vctl'), values: driven(volts(circuit.vcc), volts(circuit.vctl)) };
 }
+
+function phaseText(step: PhaseStep, circuit: Circuit, words: Words): Sum {
+  const { topology, c } = circuit;
+  const log = logarithmText(step, circuit, words);
+  const terms = step.resistors.map(({ part, share }) => {
+    const of = share < 1 ? `${formatPart(share, 'count', words.style)} × ` : '';
+    return { symbol: of + refOf(part, topology), value: of + partText(part, circuit[part], words) };
+  });
+  const symbol = topology.oneShot ? 'T' : words.t(`working.${step.name}`);
+  return {
+    symbols: `${symbol} = ${log.symbols} × ${grouped(terms.map((term) => term.symbol))} × C`,
+    values: `${log.values} × ${grouped(terms.map((term) => term.value))} × ${partText('c', c, words)}`,
+  };
+}
+
+function cycleText({ name, operands, digits }: CycleStep, { t, style }: Words): Sum {
+  // In one unit, the times can be typed as they stand.
+  const unit = unitFor(Math.max(...operands), 'time', style.units);
+  const [first, second] = operands.map((time) => formatTo(digits)(time, 'time', style, unit));
+  return {
+    period: { symbols: `T = ${t('working.high')} + ${t('working.low')}`, values: `${first} + ${second}` },
+    frequency: { symbols: 'f = 1 / T', values: `1 / ${first}` },
+    duty: { symbols: `${t('working.high')} / T`, values: `${first} / ${second}` },
+  }[name];
+}
+
+/** The formula's steps, with the circuit's own values in them. */
+export const workingSteps = (analysis: Analysis, words: Words): StepText[] =>
+  stepsOf(analysis).map((step) => ({
+    name: step.name,
+    label: figureLabel(step.name, analysis.circuit.topology, words),
+    ...('resistors' in step ? phaseText(step, analysis.circuit, words) : cycleText(step, words)),
+    result: figureText(step.name, step.result, words.style),
+  }));
+
+/** What the steps' symbols stand for. */
+export const symbolsText = ({ topology, vctl }: Circuit, { t }: Words): string =>
+  [
+    t(topology.oneShot ? 'working.pulseSymbols' : 'working.symbols'),
+    vctl !== undefined && t('working.control'),
+  ]
+    .filter(Boolean)
+    .join(' ');

@@ -6,8 +6,8 @@ import { outputLevel } from './output';
 import { dutyPct } from './times';
 
 const RIPPLE = 0.01;
-/** A slower signal is seen to flash, and its filter would take seconds to settle. */
-const LEAST_HERTZ = 20;
+/** A slower signal is used as pulses, by a flasher or a servo at 50 Hz, and a filter would ruin it. */
+const LEAST_HERTZ = 100;
 /** At 10 kΩ or more, even a CMOS output's own resistance hardly moves the average. */
 const PREFERRED_OHMS = 10e3;
 const CAPACITORS = standardValues('E6', 100e-12, 100e-6);

@@ -30,6 +30,8 @@ export const leadOf = (analysis: Analysis, chosen: Answer): Answer =>
   timingOf(analysis, chosen) || !timingOf(analysis, otherAnswer(chosen)) ? chosen : otherAnswer(chosen);
 
 /** Under 1 Hz, a period is easier to picture than a frequency. */
+export const isSlow = (period: number): boolean => period > 1;
+
 export const usualTerms = ({ oneShot }: Topology, { high, low }: Times): Terms => ({
-  main: oneShot ? 'high' : high + low > 1 ? 'period' : 'frequency',
+  main: oneShot ? 'high' : isSlow(high + low) ? 'period' : 'frequency',
 });

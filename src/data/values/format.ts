@@ -4,9 +4,8 @@ import { BASE_UNITS, HOUR, MINUTE, PREFIXED_UNITS, unitSize } from './units';
 
 export const DASH = '—';
 
-const RESULT_DIGITS = 4;
+export const RESULT_DIGITS = 4;
 const PART_DIGITS = 12;
-const resultDigits = format(`.${RESULT_DIGITS}r`);
 const roundedDigits = format(`.${RESULT_DIGITS}~r`);
 const partDigits = format(`.${PART_DIGITS}~r`);
 const changeDigits = format('+.3~r');
@@ -41,8 +40,11 @@ const formatWith =
     return `${withMark(digits((inUnit ? value : rounded) / unitSize(unit)), style.mark)} ${unit.symbol}`.trim();
   };
 
+/** So many significant digits, trailing zeros included. */
+export const formatTo = (digits: number): Format => formatWith(format(`.${digits}r`), digits);
+
 /** Four significant digits: 6.870 Hz. */
-export const formatResult = formatWith(resultDigits, RESULT_DIGITS);
+export const formatResult = formatTo(RESULT_DIGITS);
 
 /** At most four significant digits, for limits and labels: 3.333 V, 6 V. */
 export const formatRounded = formatWith(roundedDigits, RESULT_DIGITS);
@@ -93,7 +95,7 @@ export function formatClock(seconds: number): string | undefined {
 /** A time on a graph, with one more digit for each tenfold zoom. */
 export function formatMoment(seconds: number, zoom: number, style: NumberStyle): string {
   const digits = RESULT_DIGITS + Math.floor(Math.log10(zoom));
-  return formatWith(format(`.${digits}r`), digits)(seconds, 'time', style);
+  return formatTo(digits)(seconds, 'time', style);
 }
 
 const NUMBER_THEN_UNIT = /(\d) (?=(?:[pnµmkMG]?(?:Hz|Ω|[FVAWs])|%|°C|ppm|bpm|min|h|Vcc|MB)(?![a-zá-ú]))/g;

@@ -9,17 +9,17 @@ export const en = {
     classic: {
       name: 'Classic',
       title: 'Astable',
-      about: 'Two resistors. The duty is over 50 %.',
+      about: 'To blink an LED or sound a tone. The usual circuit, with two resistors.',
       note: 'C charges through R1 and R2, and discharges through R2.',
       formula:
         'tHigh = ln 2 · (R1 + R2) · C\ntLow = ln 2 · R2 · C\nT = tHigh + tLow,  f = 1 / T\nduty = tHigh / T',
       guide:
-        'C charges through R1 and R2 and discharges through R2 alone, so the formula’s duty is always over 50 %.',
+        'C charges through R1 and R2 and discharges through R2 alone. With no control voltage, that makes the formula’s high time the longer one.',
     },
     square: {
       name: 'Square',
       title: 'Square wave',
-      about: 'One resistor, fed from the output. 50 % on a CMOS chip.',
+      about: 'For a clock with equal high and low times. Best on a CMOS chip.',
       note: 'Leave DISCH open. A load on OUT changes the timing, so keep it light.',
       formula: 'tHigh = tLow = ln 2 · R · C',
       guide:
@@ -28,7 +28,7 @@ export const en = {
     mono: {
       name: 'Basic',
       title: 'Monostable',
-      about: 'One pulse for each short trigger.',
+      about: 'For a timer that a short trigger starts.',
       note: 'Pull TRIG below ⅓ Vcc to start the pulse, and release it before the pulse ends.',
       formula: 'T = ln 3 · R · C ≈ 1.1 · R · C',
       guide:
@@ -37,7 +37,7 @@ export const en = {
     edge: {
       name: 'Edge',
       title: 'Edge monostable',
-      about: 'The same pulse, however long the trigger is held.',
+      about: 'For a timer that another circuit starts, however long its signal lasts.',
       note: 'Take IN from Vcc to ground to start the pulse. For a push button, use the Button circuit.',
       formula: 'T = ln 3 · R · C',
       guide:
@@ -46,7 +46,7 @@ export const en = {
     button: {
       name: 'Button',
       title: 'Button monostable',
-      about: 'One pulse for each press, however long or bouncy.',
+      about: 'For a timer that a push button starts, such as a stair light.',
       note: 'Join the two points marked IN. Each press of S1 gives one pulse.',
       formula: 'T = ln 3 · R · C',
       guide:
@@ -55,7 +55,7 @@ export const en = {
     diode: {
       name: 'Diode',
       title: 'PWM',
-      about: 'R1 sets the high time, and R2 the low time.',
+      about: 'For short flashes or any fixed duty. R1 sets the high time, and R2 the low.',
       note: 'The band on D1 points to C.',
       formula: 'tHigh = ln 2 · R1 · C\ntLow = ln 2 · R2 · C',
       guide: 'A diode carries the charging current past R2, so any duty can be set.',
@@ -63,7 +63,7 @@ export const en = {
     twin: {
       name: '2 diodes',
       title: 'Two-diode PWM',
-      about: 'One diode for each phase, with fixed resistors.',
+      about: 'For a fixed duty that stays close to the formula’s.',
       note: 'The band on D1 points to C, and the band on D2 to DISCH.',
       formula: 'tHigh = ln 2 · R1 · C\ntLow = ln 2 · R2 · C',
       guide:
@@ -72,7 +72,7 @@ export const en = {
     dimmer: {
       name: 'Dimmer',
       title: 'Dimmer',
-      about: 'A pot sets the duty, for motors and LEDs.',
+      about: 'To dim an LED, slow a motor or move a servo by turning a pot.',
       note: 'At 0 % the wiper is at the D1 end of P, and the duty is lowest.',
       formula: 'tHigh = ln 2 · (R1 + w · P) · C\ntLow = ln 2 · (R2 + (1 − w) · P) · C',
       guide:
@@ -86,17 +86,17 @@ export const es: Translated<typeof en> = {
     classic: {
       name: 'Clásico',
       title: 'Astable',
-      about: 'Dos resistencias. El ciclo supera el 50 %.',
+      about: 'Para hacer parpadear un LED o dar un tono. El circuito habitual, con dos resistencias.',
       note: 'C se carga por R1 y R2, y se descarga por R2.',
       formula:
         'tAlto = ln 2 · (R1 + R2) · C\ntBajo = ln 2 · R2 · C\nT = tAlto + tBajo,  f = 1 / T\nciclo = tAlto / T',
       guide:
-        'C se carga por R1 y R2 y se descarga solo por R2, así que el ciclo de la fórmula siempre supera el 50 %.',
+        'C se carga por R1 y R2 y se descarga solo por R2. Sin tensión de control, la fórmula da por eso más tiempo en alto que en bajo.',
     },
     square: {
       name: 'Cuadrada',
       title: 'Onda cuadrada',
-      about: 'Una resistencia, desde la salida. 50 % con un chip CMOS.',
+      about: 'Para un reloj con el mismo tiempo en alto y en bajo. Mejor con un chip CMOS.',
       note: 'Deja DISCH sin conectar. Una carga en OUT cambia los tiempos: que sea ligera.',
       formula: 'tAlto = tBajo = ln 2 · R · C',
       guide:
@@ -105,7 +105,7 @@ export const es: Translated<typeof en> = {
     mono: {
       name: 'Básico',
       title: 'Monoestable',
-      about: 'Un pulso por cada disparo corto.',
+      about: 'Para un temporizador que arranca con un disparo corto.',
       note: 'Lleva TRIG por debajo de ⅓ Vcc para iniciar el pulso y suéltalo antes de que termine.',
       formula: 'T = ln 3 · R · C ≈ 1,1 · R · C',
       guide:
@@ -114,7 +114,7 @@ export const es: Translated<typeof en> = {
     edge: {
       name: 'Flanco',
       title: 'Monoestable por flanco',
-      about: 'El mismo pulso, dure lo que dure el disparo.',
+      about: 'Para un temporizador que arranca con la señal de otro circuito, dure lo que dure.',
       note: 'Lleva IN de Vcc a masa para iniciar el pulso. Para un pulsador, usa el circuito Pulsador.',
       formula: 'T = ln 3 · R · C',
       guide:
@@ -123,7 +123,7 @@ export const es: Translated<typeof en> = {
     button: {
       name: 'Pulsador',
       title: 'Monoestable con pulsador',
-      about: 'Un pulso por pulsación, por larga que sea o mucho que rebote.',
+      about: 'Para un temporizador que arranca con un pulsador, como una luz de escalera.',
       note: 'Une los dos puntos marcados IN. Cada pulsación de S1 da un pulso.',
       formula: 'T = ln 3 · R · C',
       guide:
@@ -132,7 +132,7 @@ export const es: Translated<typeof en> = {
     diode: {
       name: 'Diodo',
       title: 'PWM',
-      about: 'R1 fija el tiempo en alto y R2 el tiempo en bajo.',
+      about: 'Para destellos o cualquier ciclo fijo. R1 fija el tiempo en alto y R2 el tiempo en bajo.',
       note: 'La franja de D1 apunta hacia C.',
       formula: 'tAlto = ln 2 · R1 · C\ntBajo = ln 2 · R2 · C',
       guide:
@@ -141,7 +141,7 @@ export const es: Translated<typeof en> = {
     twin: {
       name: '2 diodos',
       title: 'PWM con dos diodos',
-      about: 'Un diodo por fase, con resistencias fijas.',
+      about: 'Para un ciclo fijo que quede cerca del de la fórmula.',
       note: 'La franja de D1 apunta hacia C, y la de D2 hacia DISCH.',
       formula: 'tAlto = ln 2 · R1 · C\ntBajo = ln 2 · R2 · C',
       guide:
@@ -150,7 +150,7 @@ export const es: Translated<typeof en> = {
     dimmer: {
       name: 'Atenuador',
       title: 'Atenuador',
-      about: 'Un potenciómetro fija el ciclo, para motores y LED.',
+      about: 'Para atenuar un LED, frenar un motor o mover un servo con un potenciómetro.',
       note: 'Al 0 % el cursor está en el extremo de P que da a D1, y el ciclo es mínimo.',
       formula: 'tAlto = ln 2 · (R1 + w · P) · C\ntBajo = ln 2 · (R2 + (1 − w) · P) · C',
       guide:
