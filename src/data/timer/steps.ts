@@ -54,9 +54,11 @@ export function stepsOf({ circuit, formula }: Analysis): (PhaseStep | CycleStep)
   const usualRatio = oneShot ? 3 : 2;
   const charging = phase(circuit, 'high', high, circuit.vctl === undefined ? usualRatio : undefined);
   if (oneShot) return [charging];
+  const phases = [charging, phase(circuit, 'low', low!, 2)];
+  // A pot at its end can leave no resistance at all, and so no period to divide by.
+  if (period === 0) return phases;
   return [
-    charging,
-    phase(circuit, 'low', low!, 2),
+    ...phases,
     { name: 'period', ...line(period!, [high, low!], (up, down) => up + down) },
     { name: 'frequency', ...line(frequency!, [period!], (whole) => 1 / whole) },
     { name: 'duty', ...line(duty!, [high, period!], (up, whole) => (100 * up) / whole) },
