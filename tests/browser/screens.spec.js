@@ -200,7 +200,15 @@ for (const mode of ['astable', 'mono', 'pwm']) {
     const expectInView = async (...ids) => {
       for (const id of ids) await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.98 });
     };
-    await expectInView(result, 'graph', 'input-r1', 'input-c', 'slider-c', 'real-high', 'spread');
+    await expectInView(
+      result,
+      'graph',
+      'input-r1',
+      'input-c',
+      'slider-c',
+      'input-vcc',
+      mode === 'pwm' ? 'verdict' : 'range',
+    );
     await fill(app, { r1: '470' });
     await expectInView('gravest', 'input-r1', 'input-c');
 

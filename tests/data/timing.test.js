@@ -159,22 +159,22 @@ describe('the cause line', () => {
 
   test('names the largest departure: a 1.525 ms pulse that is really 1.918 ms', () => {
     expect(line({ circuit: 'diode', chip: 'TLC555', vcc: 5, r1: 22e3, r2: 270e3, c: 100e-9 })).toBe(
-      'High 26 % longer: the diode’s forward drop',
+      'The diode keeps it high 26 % longer',
     );
   });
 
   test('names the opening circuit’s low time, and promises nothing', () => {
-    expect(line()).toMatch(/^Low 3\.5[56] % longer: discharge/);
+    expect(line()).toMatch(/^The discharge pin keeps it low 3\.5[56] % longer$/);
     expect(line({ circuit: 'mono', r1: 56e3, c: 100e-6 })).not.toMatch(/within/i);
   });
 
   test('has a figure where the formula gives no low time', () => {
-    expect(line({ circuit: 'dimmer', wiper: 1 })).toMatch(/^Low is not zero: /);
+    expect(line({ circuit: 'dimmer', wiper: 1 })).toMatch(/keeps it low for a moment$/);
   });
 
   test('the range for a 20 % capacitor holds the 7.4 s that a 56 kΩ, 100 µF build measured', () => {
     const text = spreadText(analyse(circuit({ circuit: 'mono', r1: 56e3, c: 100e-6 })), wordsIn('en'));
-    expect(text).toMatch(/^With C ±20 %: 4\.9\d s to 7\.4\d? s$/);
+    expect(text).toMatch(/^With C ±20 %, expect 4\.9\d s to 7\.4\d? s$/);
   });
 });
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf } from '../../data/forms/designer';
 import { figureLabel } from '../../data/locales/names';
-import { spreadText } from '../../data/locales/resultText';
 import { figureNames } from '../../data/timer/figures';
 import type { Topology } from '../../types/circuit';
 import type { Answer, Figures } from '../../types/timer';
@@ -11,13 +10,8 @@ import { CELL, TableHead, TableRow } from '../controls/TableRow';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useDesigner, useResults } from '../state/hooks';
-import { Figure } from './Figure';
+import { Figure, SpreadText } from './Figure';
 import { figuresOnDisplay } from './room';
-
-function SpreadText(): string | undefined {
-  const words = useWords();
-  return useResults(({ analysis, terms }) => analysis && spreadText(analysis, words, terms));
-}
 
 /** The range, and every figure that the display does not give for both answers. */
 export function Details({

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { figureText } from '../../data/locales/names';
+import { spreadText } from '../../data/locales/resultText';
+import { unbroken } from '../../data/values/format';
 import type { Answer, Figures } from '../../types/timer';
 import { Txt, type TxtProps } from '../controls/Txt';
 import { useWords } from '../controls/words';
@@ -33,4 +35,11 @@ export function Figure({ answer, name, isRepeat, ...look }: FigureProps): ReactN
       <FigureText answer={answer} name={name} />
     </Txt>
   );
+}
+
+/** How far a build may stray, as bare text. */
+export function SpreadText(): string | undefined {
+  const words = useWords();
+  const { analysis, terms } = useResults((results) => results);
+  return analysis && unbroken(spreadText(analysis, words, terms));
 }

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { spreadText, verdictText } from '../../data/locales/resultText';
+import { verdictText } from '../../data/locales/resultText';
 import { standsOut } from '../../data/timer/departure';
+import { unbroken } from '../../data/values/format';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { Story } from '../running/Story';
 import { useAppState } from '../state/appState';
 import { useIsRunning, useResults } from '../state/hooks';
+import { SpreadText } from './Figure';
 
 /** Its lines have fixed heights, so the text cannot grow. The table and Steps say the same at any size. */
 const LINE = { size: 'custom', allowFontScaling: false, className: 'shrink text-[12px] leading-4' } as const;
@@ -30,15 +32,16 @@ function Gravest(): ReactNode {
   );
 }
 
+function VerdictText(): string | undefined {
+  const words = useWords();
+  const analysis = useResults((results) => results.analysis);
+  return analysis && unbroken(verdictText(analysis, words));
+}
+
 /** Why the two answers differ, where that is by enough to matter, or else how far a build may stray. */
 function Remark(): ReactNode {
-  const words = useWords();
   const differs = useResults(
     ({ analysis }) => analysis && (!analysis.departure || standsOut(analysis.departure)),
-  );
-  const text = useResults(
-    ({ analysis, terms }) =>
-      analysis && (differs ? verdictText(analysis, words) : spreadText(analysis, words, terms)),
   );
   return (
     <View className="mx-3 h-8 justify-center">
@@ -48,7 +51,7 @@ function Remark(): ReactNode {
         ink={differs ? 'real' : 'muted'}
         numberOfLines={2}
       >
-        {text}
+        {differs ? <VerdictText /> : <SpreadText />}
       </Txt>
     </View>
   );

@@ -5,7 +5,7 @@ import type { Terms } from '../../types/timer';
 export const TOOLBAR_HEIGHT = 48;
 const CONTROLS_WIDTH = 390;
 /** A labelled field, with the gap after it, and the row that leads to the optional parts. */
-const [FIELD_ROW, MORE_ROW] = [68, 44];
+const [FIELD_ROW, MORE_ROW] = [70, 44];
 const MAIN_FIELDS = 4 * FIELD_ROW + 6;
 /** The readout, the slot and the keys. */
 export const AROUND_GRAPH = 164;
