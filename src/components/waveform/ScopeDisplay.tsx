@@ -46,8 +46,8 @@ function ViewedGraph({ scope, ...size }: Size & { readonly scope: Scope }): Reac
 }
 
 const STORY_HEIGHT = 32;
-/** Until the user asks for it, the schematic shows only where it leaves the graph this high. */
-const ROOMY_GRAPH = 150;
+/** Until the user asks for it, the schematic shows only where it leaves the graph this much. */
+const isRoomy = (graph?: Size): boolean => graph !== undefined && graph.width >= 320 && graph.height >= 150;
 
 interface ScopeDisplayProps {
   readonly scope: Scope;
@@ -64,8 +64,7 @@ export function ScopeDisplay({ scope, band, wide }: ScopeDisplayProps): ReactNod
   const [{ width, height }, onLayout] = useSize((window) => ({ ...window, height: window.height / 2 }));
   // The story's room is set aside first, so that a run never moves the schematic or takes the graph away.
   const shared = sharedRoom(scope.circuit, { width, height: height - STORY_HEIGHT });
-  const withSchematic =
-    useStore(app.viewport, (state) => state.withSchematic) ?? (shared.graph?.height ?? 0) >= ROOMY_GRAPH;
+  const withSchematic = useStore(app.viewport, (state) => state.withSchematic) ?? isRoomy(shared.graph);
   const graph = withSchematic ? shared.graph : { width, height: height - STORY_HEIGHT };
   return (
     <Display className="flex-1">

@@ -2,7 +2,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Size } from '../../types/drawing';
 import { leastRoom } from './sheet';
 
-const LEAST_GRAPH_WIDTH = 300;
+const LEAST_GRAPH_WIDTH = 280;
 /** A monostable's graph has a lane more. */
 const LEAST_GRAPH_HEIGHT = { astable: 130, oneShot: 150 };
 /** The schematic's share of the room that neither needs. */

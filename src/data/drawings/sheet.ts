@@ -10,6 +10,8 @@ const [LEAST_SCALE, MOST_SCALE] = [0.82, 1.3];
 const TIGHTEST = 0.8;
 /** A sheet stretched further would be a few long wires. */
 const [WIDEST, TALLEST] = [1.5 * GRID.width, 1.3];
+/** Points kept clear at each side, where the room allows. */
+const MARGIN = 8;
 
 /** A schematic's size in its own units, and the points that each unit is shown at. */
 export interface Sheet extends Size {
@@ -19,10 +21,11 @@ export interface Sheet extends Size {
 /** The sheet that best fills `room`. It stays legible, so it is larger than a room that is too small. */
 export function sheetFor(circuit: Circuit, room: Size): Sheet {
   const { height } = LAYOUTS[circuit.topology.id](circuit);
-  const scale = clamp(Math.min(room.width / GRID.width, room.height / height), LEAST_SCALE, MOST_SCALE);
+  const across = room.width - 2 * MARGIN;
+  const scale = clamp(Math.min(across / GRID.width, room.height / height), LEAST_SCALE, MOST_SCALE);
   return {
     scale,
-    width: clamp(room.width / scale, GRID.width, WIDEST),
+    width: clamp(across / scale, GRID.width, WIDEST),
     height: clamp(room.height / scale, TIGHTEST * height, TALLEST * height),
   };
 }
