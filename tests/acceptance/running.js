@@ -54,7 +54,7 @@ export const running = (expect) => ({
   async 'the working has the user’s values, and figures follow the unit asked in'(launch) {
     const app = await launch();
     await app.tap('open-working');
-    expect(await app.text('working-steps')).toContain('0.6931 × (1 kΩ + 10 kΩ) × 10 µF = 76.25 ms');
+    expect(await app.text('working-steps')).toContain('0.69315 × (1 kΩ + 10 kΩ) × 10 µF = 76.25 ms');
     await app.tap('back');
     await fill(app, { c: '100' });
     expect([await app.text('formula-frequency'), await app.text('lead-formula')]).toEqual([

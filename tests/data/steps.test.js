@@ -51,12 +51,12 @@ test.each(CIRCUIT_IDS)(
   },
 );
 
-test('a line takes more digits only where four would not add up', () => {
+test('times carry a fifth digit, since four would not add up', () => {
   // ln 2 × 11 kΩ × 470 nF is 3.58357 ms, and ln 2 × 10 kΩ × 470 nF is 3.25779 ms.
   const lines = workingSteps(analyse(circuit({ c: 470e-9 })), wordsIn('en'));
   expect(lines.slice(2, 4).map(({ symbols, values, result }) => [symbols, values, result])).toEqual([
     ['T = tHigh + tLow', '3.5836 ms + 3.2578 ms', '6.841 ms'],
-    ['f = 1 / T', '1 / 6.841 ms', '146.2 Hz'],
+    ['f = 1 / T', '1 / 6.8414 ms', '146.2 Hz'],
   ]);
 });
 

@@ -14,7 +14,7 @@ interface PartsRowProps {
   readonly testID: string;
   readonly circuit: Circuit;
   readonly parts: readonly Tunable[];
-  /** What the parts give on the answer aimed at, and how that misses the target. */
+  /** What the parts give on the answer aimed at, and how that compares with the target. */
   readonly aim: Answer;
   readonly gives: string;
   readonly miss?: string;
@@ -67,10 +67,8 @@ export function PartsRow({
             />
           ))}
         </View>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Txt size="small" ink={ANSWER_INKS[aim]} bold figures>{`${gives} `}</Txt>
-          {miss && <Txt size="small" figures>{`${miss} `}</Txt>}
-        </View>
+        <Txt size="small" ink={ANSWER_INKS[aim]} bold figures>{`${gives} `}</Txt>
+        {miss && <Txt size="small" figures>{`${miss} `}</Txt>}
         <Txt
           size="caption"
           ink="muted"

@@ -32,7 +32,7 @@ export function CircuitSheet({
   const { designer } = useAppState().forms;
   return (
     <Sheet title={t('designer.circuit')} onClose={onClose}>
-      <Txt testID="circuit-about" size="small">
+      <Txt testID="circuit-about" size="small" className="px-4 py-2">
         {t(`modeAbout.${chosen.mode}`)}
       </Txt>
       <View role="radiogroup" aria-label={t('designer.circuit')}>

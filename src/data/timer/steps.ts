@@ -33,7 +33,7 @@ function line(result: number, exact: number[], calculate: (first: number, second
     const [first = 0, second = 0] = rounded(digits);
     return calculate(first, second).toPrecision(RESULT_DIGITS) === result.toPrecision(RESULT_DIGITS);
   };
-  const digits = range(RESULT_DIGITS, MOST_DIGITS).find(holds) ?? MOST_DIGITS;
+  const digits = range(RESULT_DIGITS + 1, MOST_DIGITS).find(holds) ?? MOST_DIGITS;
   return { result, operands: rounded(digits), digits };
 }
 
