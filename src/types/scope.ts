@@ -79,12 +79,13 @@ export interface Pace {
 
 /** What goes on in one phase. */
 export interface PhaseStory {
-  readonly kind: 'charges' | 'empties' | 'waits' | 'held' | 'ignoresHold' | 'stopsShort' | 'stopsAbove';
+  readonly kind:
+    'charges' | 'empties' | 'waits' | 'waitsAt' | 'held' | 'ignoresHold' | 'stopsShort' | 'stopsAbove';
   /** What C's current passes through. */
   readonly parts: readonly Ref[];
   readonly pin?: number;
   /** The voltage that ends the phase. */
   readonly level: number;
-  /** Where C stops, in a stall. */
+  /** Where C stops in a stall, or rests if the chip cannot empty it. */
   readonly stopsAt?: number;
 }

@@ -224,9 +224,10 @@ test('a screen reader is told the line when it steps, and not while the circuit 
 test('a run pauses in the background, and no view that moves outlives it', async () => {
   const app = await launch();
   const moving = () => Promise.all(['playhead', 'lamp', 'lit-high', 'lit-charge'].map((id) => app.has(id)));
-  await app.tap('flip', 'play');
+  await open(app, 'waveform');
+  await app.tap('play');
   await changeAppState('background');
   expect(await moving()).toEqual([false, false, false, false]);
   await changeAppState('active');
-  expect([(await moving()).slice(1), await app.text('play')]).toEqual([[true, true, true], 'Play']);
+  expect([await moving(), await app.text('play')]).toEqual([[true, true, true, true], 'Play']);
 });

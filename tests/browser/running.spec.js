@@ -65,7 +65,7 @@ test('a pulse keeps the screen awake until it ends, and a stall then waits for T
   await app.tap('tab-mono', 'fire');
   await expect.poll(() => page.evaluate(() => window.locks)).toEqual(['taken', 'released']);
   await expect(page.getByTestId('lit-low')).toHaveCSS('opacity', '1');
-  await fill(app, { r: '22' });
+  await fill(app, { r1: '1' });
   await expect(page.getByTestId('playhead')).toBeHidden();
   await app.tap('fire');
   await expect(page.getByTestId('play-story')).toContainText('C stops at');

@@ -102,6 +102,11 @@ test('a circuit that stalls is played up to its stall, and says so', () => {
   expect(linesOf(scope)[1]).toMatch(/^Low: C stops at [\d.]+ V, above 3 V$/);
 });
 
+test('a monostable whose chip cannot empty C does not say that it is empty', () => {
+  const scope = scopeOf(analyse(circuit({ circuit: 'mono', r1: 22, vcc: 5 })), { lead: 'real' });
+  expect(linesOf(scope)[1]).toMatch(/^Waiting: pin 7 holds C at [\d.]+ V$/);
+});
+
 test('a line drops the parts’ names only where it would overflow', () => {
   expect(linesOf(scopeWith(), 40)).toEqual([
     'High: C charges up to 6 V',

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { capacitorText, storyText } from '../../data/locales/storyText';
-import { drivenAmps } from '../../data/timer/output';
 import { storyOf } from '../../data/circuits/story';
+import { capacitorText, storyText } from '../../data/locales/storyText';
+import { glows } from '../../data/timer/output';
 import type { Circuit, LedColour } from '../../types/circuit';
 import type { Frame, Scope } from '../../types/scope';
 import { Adjustable } from '../controls/Adjustable';
@@ -23,8 +23,6 @@ const LED_PAINTS: Readonly<Record<LedColour, string>> = {
   green: '#3DDC5A',
   white: '#FFFFFF',
 };
-/** Under this an LED is dark. */
-const LEAST_GLOW_AMPS = 50e-6;
 const STEPS_PER_PERIOD = 12;
 /** In points. A letter's is a little over these sentences' average. */
 const [LETTER_WIDTH, LINE_INSETS] = [6.05, 12];
@@ -32,8 +30,8 @@ const [LETTER_WIDTH, LINE_INSETS] = [6.05, 12];
 function Lamp({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const { frame } = useAppState().player;
   const { caution } = usePalette();
-  const glows = !circuit.led || drivenAmps(circuit) > LEAST_GLOW_AMPS;
-  const shown = useAnimatedStyle(() => ({ opacity: glows ? frame.get().lamp : 0 }));
+  const lights = glows(circuit);
+  const shown = useAnimatedStyle(() => ({ opacity: lights ? frame.get().lamp : 0 }));
   return (
     <View className="rounded-full border border-edge p-px">
       <Animated.View

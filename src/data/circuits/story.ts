@@ -1,7 +1,10 @@
 import type { PhaseStory, Scope } from '../../types/scope';
-import { currentsOf } from './currents';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
 import { capacitorVolts } from '../timer/timeline';
+import { currentsOf } from './currents';
+
+/** C counts as empty under this share of the threshold. */
+const EMPTY = 0.05;
 
 /** What the lead does in one phase. */
 export function storyOf({ circuit, lead, stalls }: Scope, isHigh: boolean): PhaseStory {
@@ -24,5 +27,7 @@ export function storyOf({ circuit, lead, stalls }: Scope, isHigh: boolean): Phas
   const outlasts =
     !stalls && topology.triggerHolds && trigger && capacitorVolts(first, trigger) > thresholdVolts(circuit);
   if (isHigh) return { ...path, kind: outlasts && lead.answer === 'real' ? 'held' : 'charges' };
-  return { ...path, kind: outlasts && lead.answer === 'formula' ? 'ignoresHold' : 'waits' };
+  if (outlasts && lead.answer === 'formula') return { ...path, kind: 'ignoresHold' };
+  const stopsAt = capacitorVolts(first, 0);
+  return { ...path, kind: stopsAt < EMPTY * thresholdVolts(circuit) ? 'waits' : 'waitsAt', stopsAt };
 }
