@@ -18,9 +18,11 @@ export function unitFor(value: number, quantity: Quantity, units: UnitStyle): Un
   return choices.findLast((unit) => Math.abs(value) >= unitSize(unit)) ?? choices[0] ?? BASE_UNITS[quantity];
 }
 
-/** The unit that was asked for, but never less than one of it: nobody says 0.95 min or 0.99 h. */
+/** The unit that was asked for, but only from two of it: people say 57 s and 62 s, not 0.95 min and 1.03 min. */
 const spokenUnit = (value: number, asked?: Unit): Unit | undefined =>
-  asked?.factor ? [HOUR, MINUTE].find((unit) => unitSize(unit) <= Math.min(value, unitSize(asked))) : asked;
+  asked?.factor
+    ? [HOUR, MINUTE].find((unit) => unitSize(unit) <= Math.min(value / 2, unitSize(asked)))
+    : asked;
 
 export type Format = (
   value: number | null | undefined,

@@ -108,7 +108,7 @@ export const es: Translated<typeof en> = {
     goal: 'Quieres',
     goalDuty: 'con {{duty}}',
     goalEnd: 'hasta {{end}}',
-    expected: 'Con piezas reales, espera {{times}}',
+    expected: 'Con piezas reales debería dar {{times}}',
     match: 'Coincide con el diseño',
     matchMeasured: 'Coincide con el diseño, con el C medido',
     sound: 'Dentro de la tolerancia',
