@@ -257,7 +257,8 @@ export const designing = (expect) => ({
     const zoomed = await app.path('trace-capacitor');
     await app.tap('back');
     await open(app, 'waveform');
-    expect(await read()).toEqual(['4×', '145.6 ms', '145.6 ms', '6.870 Hz']);
+    // From power-on, a whole period starts after the first high of 120.85 ms and a low of 69.31 ms.
+    expect(await read()).toEqual(['4×', '190.2 ms', '145.6 ms', '6.870 Hz']);
     expect((await app.path('trace-capacitor')).split('L')).toHaveLength(zoomed.split('L').length);
     await app.tap('back', 'tab-mono');
     await fill(app, { r1: '270k', c: '100' });

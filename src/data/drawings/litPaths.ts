@@ -23,8 +23,9 @@ function routeOn({ wires }: Layout, from: Point, to: Point): Point[] | undefined
   for (const route of routes) {
     const end = route.at(-1)!;
     if (isAt(end, to)) return route;
+    const touching = segments.filter((segment) => liesOn(end, segment));
     for (const point of stops) {
-      const joined = segments.some((segment) => liesOn(end, segment) && liesOn(point, segment));
+      const joined = touching.some((segment) => liesOn(point, segment));
       if (joined && !routes.some((other) => isAt(other.at(-1)!, point))) routes.push([...route, point]);
     }
   }
