@@ -59,7 +59,7 @@ export const running = (expect) => ({
     await fill(app, { c: '100' });
     expect([await app.text('formula-frequency'), await app.text('lead-formula')]).toEqual([
       '0.6870 Hz',
-      'Formula1.456 s',
+      'Formula1.456 sDuty52.38 %Freq.0.6870 Hz',
     ]);
     await solveFor(app, '40 bpm');
     await app.tap('back');

@@ -43,3 +43,6 @@ jest.mock('expo-sharing', () => ({
 }));
 
 require('react-native-reanimated').setUpTests();
+
+// The presets' own window is a tablet's.
+require('react-native').Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });

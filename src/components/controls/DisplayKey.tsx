@@ -37,7 +37,7 @@ export function DisplayKey({ icon, figure, label, open, ...props }: DisplayKeyPr
         ink="accent"
         numberOfLines={1}
         allowFontScaling={false}
-        className="text-[11px] leading-4"
+        className="text-[11px] leading-4 tracking-[-0.2px]"
       >
         {label}
       </Txt>

@@ -14,7 +14,7 @@ const [LEAST_GRAPH, AMPLE_GRAPH] = [140, 240];
 const WITH_SCHEMATIC = 540;
 const MOST_DISPLAY = 760;
 /** Under these heights the readout has only its main figures, and then the slot goes. */
-const [LEAST_FULL, LEAST_WITH_SLOT] = [300, 220];
+const [LEAST_FULL, LEAST_FULL_WITH_SCHEMATIC, LEAST_WITH_SLOT] = [300, 360, 220];
 
 export interface DisplayRoom extends Size {
   /** The toolbar and the controls sit beside the display, and not above and under it. */
@@ -52,7 +52,7 @@ export function displayRoom(
     ...size,
     wide,
     withSchematic,
-    cramped: size.height < LEAST_FULL,
+    cramped: size.height < (withSchematic ? LEAST_FULL_WITH_SCHEMATIC : LEAST_FULL),
     hasSlot: size.height >= LEAST_WITH_SLOT,
   };
 }

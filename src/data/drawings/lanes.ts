@@ -92,7 +92,7 @@ export function lanesOf(
   return {
     titled,
     trigger: scope.trigger && lane(TITLE_ROW - 2, thin),
-    output: lane(MARK_ROW, Math.min(free * (envelope.length > 0 ? 0.16 : 0.27), 90)),
+    output: lane(MARK_ROW, Math.min(free * (count > 2 ? 0.17 : 0.27), 90)),
     units: envelope.map(() => lane(TITLE_ROW, thin)),
     capacitor: lane(TITLE_ROW, undefined, fullScale ? [vcc, 0] : swingOf(scope, [...drawn, ...envelope])),
   };

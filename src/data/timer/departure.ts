@@ -7,7 +7,7 @@ import { NO_PARASITICS, leakageAlone } from './parasitics';
 import { asBuilt } from './parts';
 import { realModel } from './realParts';
 
-export const STANDS_OUT_PCT = 5;
+const STANDS_OUT_PCT = 5;
 
 /** Whether the display gives the cause, and draws the answer that does not lead. */
 export const standsOut = ({ pct }: Departure): boolean => Math.abs(pct) > STANDS_OUT_PCT;

@@ -52,7 +52,7 @@ export const en = {
     tooHigh: 'Takes at most {{limit}}',
     hint: 'Each row shows your circuit on that chip: its timing, the current that it draws, and how long a 1000 mAh battery lasts.',
   },
-  series: { label: 'Standard values', none: 'Off' },
+  series: { label: 'Standard values', none: 'None' },
   dielectric: {
     label: 'Capacitor kind',
     ceramic: 'Ceramic',
@@ -133,7 +133,7 @@ export const es: Translated<typeof en> = {
     tooHigh: 'Admite como mucho {{limit}}',
     hint: 'Cada fila muestra tu circuito con ese chip: sus tiempos, su consumo y cuánto dura una batería de 1000 mAh.',
   },
-  series: { label: 'Valores estándar', none: 'No' },
+  series: { label: 'Valores estándar', none: 'Ninguno' },
   dielectric: {
     label: 'Tipo de condensador',
     ceramic: 'Cerámico',
