@@ -70,7 +70,7 @@ test('the range of ten minutes runs from a tight, small C to a leaky, large one'
   const { quickest, slowest } = timesAcrossTolerance(pulse(600));
   expect(quickest.high / 480).toBeCloseTo(1, 2);
   expect(slowest.high / 1068).toBeCloseTo(1, 2);
-  expect(spreadText(analyse(pulse(1200)), wordsIn('en'))).toMatch(/and its leak: .* to a stall$/);
+  expect(spreadText(analyse(pulse(1200)), wordsIn('en'))).toMatch(/and its leak: .* and it may stall$/);
 });
 
 test('the range shows that a leak shortens the diode circuit’s period', () => {

@@ -13,14 +13,19 @@ import { useDesigner } from '../state/hooks';
 
 export const ANSWERS = ['formula', 'real'] as const;
 
+/** A stall has a trace and no figures, so there the formula's figures lead. */
 export const useLeads = (answer: Answer): boolean =>
-  useDesigner((form) => (resultsOf(form).scope?.lead.answer ?? circuitFormOf(form).lead) === answer);
+  useDesigner((form) => {
+    const { scope } = resultsOf(form);
+    return (scope?.stalls ? 'formula' : (scope?.lead.answer ?? circuitFormOf(form).lead)) === answer;
+  });
 
 /** An answer's name, with a sample of its trace while that is on the graph. A tap makes it lead. */
 export function LeadKey({ answer, children }: PropsWithChildren<{ readonly answer: Answer }>): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState().forms;
   const leads = useLeads(answer);
+  const isSolid = useDesigner((form) => resultsOf(form).scope?.lead.answer === answer);
   const standsOut = useDesigner((form) => resultsOf(form).scope?.standsOut);
   return (
     <Pressable
@@ -35,7 +40,7 @@ export function LeadKey({ answer, children }: PropsWithChildren<{ readonly answe
           {t(`answer.${answer}`)}
         </Txt>
         <View className="w-0 grow overflow-hidden">
-          {(leads || standsOut) && <Picture drawing={drawTraceKey(answer, leads)} />}
+          {(isSolid || standsOut) && <Picture drawing={drawTraceKey(answer, isSolid)} />}
         </View>
       </View>
       {children}

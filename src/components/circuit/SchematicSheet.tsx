@@ -11,6 +11,8 @@ import { Plate } from '../controls/Plate';
 import { useWords } from '../controls/words';
 
 const STRETCH = 1.45;
+/** Leaves the longest values clear of a dual timer's two-digit pin numbers. */
+const LEAST_WIDTH = GRID.width + 24;
 
 /** The whole schematic, across the screen. */
 export function SchematicSheet({ circuit }: { readonly circuit: Circuit }): ReactNode {
@@ -27,7 +29,7 @@ export function SchematicSheet({ circuit }: { readonly circuit: Circuit }): Reac
           drawSchematic(
             circuit,
             {
-              width: clamp(width, GRID.width, 440),
+              width: clamp(width, LEAST_WIDTH, 440),
               height: STRETCH * LAYOUTS[circuit.topology.id](circuit).height,
             },
             words,

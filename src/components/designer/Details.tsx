@@ -27,7 +27,7 @@ export function Details({
   const main = useResults(({ terms }) => terms.main);
   const lead = useLeads('real') ? 'real' : 'formula';
   const isShown = (answer: Answer, name: keyof Figures): boolean =>
-    figuresOnDisplay(main, answer === lead, cramped).some((shown) => shown === name);
+    figuresOnDisplay(main, answer === lead, cramped, words.style.units).some((shown) => shown === name);
   if (useResults(({ outcome }) => outcome.kind === 'invalid')) return null;
   return (
     <View>

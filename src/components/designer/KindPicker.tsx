@@ -64,17 +64,11 @@ export function KindPicker(): ReactNode {
         }}
         className="ml-auto min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
       >
-        <Txt size="small" bold>
-          C
-        </Txt>
-        <Txt
-          testID="capacitor-note"
-          numberOfLines={2}
-          size="small"
-          ink={wrong ? 'danger' : measuredC ? 'real' : 'accent'}
-          className="shrink text-right"
-        >
-          {text}
+        <Txt size="small" bold className="shrink text-right">
+          {'C '}
+          <Txt testID="capacitor-note" size="small" ink={wrong ? 'danger' : measuredC ? 'real' : 'accent'}>
+            {text}
+          </Txt>
         </Txt>
         <Icon name="open" ink="accent" size={16} />
       </Pressable>

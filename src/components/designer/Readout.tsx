@@ -71,7 +71,7 @@ function Figures({
   readonly total: number;
   readonly cramped: boolean;
 }): ReactNode {
-  const { t } = useWords();
+  const { t, style } = useWords();
   const leads = useLeads(answer);
   const width = leads ? total - OTHER_WIDTH : OTHER_WIDTH;
   const props = { answer, leads, width, cramped };
@@ -79,6 +79,7 @@ function Figures({
     useResults(({ terms }) => terms.main),
     leads,
     cramped,
+    style.units,
   );
   return (
     <View className="flex-row" style={{ width }}>

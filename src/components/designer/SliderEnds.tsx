@@ -38,7 +38,10 @@ function EndText({ field, end, answer }: EndProps & { readonly answer: Answer })
   const form = useDesigner((state) => state);
   const ends = [0, 1].map((each) => timesAtEnd(form, field, each, answer));
   const prefixed = { ...words, style: partStyle(words.style) };
-  return endsLines(topologyOf(form), ends, prefixed, formatRough, resultsOf(form).terms)[end]!.join('\n');
+  const topology = topologyOf(form);
+  const [first, second] = endsLines(topology, ends, prefixed, formatRough, resultsOf(form).terms)[end]!;
+  // The second line keeps its room while there is no figure for it.
+  return topology.ownPot ? `${first}\n${second ?? '\u00a0'}` : first!;
 }
 
 function End({ field, end }: EndProps): ReactNode {
@@ -61,9 +64,12 @@ function End({ field, end }: EndProps): ReactNode {
   );
 }
 
-/** What the circuit gives at each end of a slider, under that end, once its field has a value. */
+/**
+ * What the circuit gives at each end of a slider, under that end, once its field has a value. A wiper's keep
+ * their room, since the pot's field may be under them.
+ */
 export function SliderEnds({ field }: { readonly field: SliderField }): ReactNode {
-  const hasValue = useDesigner((form) => entryAt(form, field).text !== '');
+  const hasValue = useDesigner((form) => field === 'wiper' || entryAt(form, field).text !== '');
   if (!hasValue) return null;
   return (
     <View className="min-w-[63%] flex-row justify-between gap-3 self-end">

@@ -1,6 +1,7 @@
 import { clamp } from '../../data/values/clamp';
 import type { Size } from '../../types/drawing';
 import type { Terms } from '../../types/timer';
+import type { UnitStyle } from '../../types/values';
 
 export const TOOLBAR_HEIGHT = 48;
 const CONTROLS_WIDTH = 390;
@@ -64,7 +65,11 @@ export function figuresOnDisplay(
   main: Terms['main'],
   leads: boolean,
   cramped: boolean,
+  units: UnitStyle,
 ): readonly [Terms['main'], ...ShownFigure[]] {
   if (main === 'high' || cramped) return [main];
-  return leads ? [main, 'duty', main === 'period' ? 'frequency' : 'period'] : [main, 'duty'];
+  // Without prefixes, a third figure may be too long for the line.
+  return leads && units === 'prefixed'
+    ? [main, 'duty', main === 'period' ? 'frequency' : 'period']
+    : [main, 'duty'];
 }

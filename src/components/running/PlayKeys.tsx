@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { speedText } from '../../data/locales/storyText';
 import type { Topology } from '../../types/circuit';
 import { DisplayKey } from '../controls/DisplayKey';
+import { useShield } from '../controls/TapGuard';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { isPlaying } from '../state/player';
@@ -13,21 +14,27 @@ interface PlayKeysProps {
   readonly topology: Topology;
   readonly disabled?: boolean;
   readonly withSchematic: boolean;
-  readonly onFlip: () => void;
 }
 
 /** The five slots along the foot of a display. A run changes what two of them hold, and moves none. */
-export function PlayKeys({ topology, disabled, withSchematic, onFlip }: PlayKeysProps): ReactNode {
+export function PlayKeys({ topology, disabled, withSchematic }: PlayKeysProps): ReactNode {
   const words = useWords();
   const { t } = words;
   const routes = useRoutes();
-  const { store, toggle, fire, stepSpeed, stop } = useAppState().player;
+  const { player, forms } = useAppState();
+  const { store, toggle, fire, stepSpeed, stop } = player;
   const isOff = useStore(store, ({ status }) => status === 'off');
   const speed = speedText(
     useStore(store, (state) => state.speed),
     words,
   );
   const next = useStore(store, isPlaying) ? 'pause' : 'play';
+  const shield = useShield();
+  // Another key takes Stop's place under the finger.
+  const stopOnce = (): void => {
+    shield();
+    stop();
+  };
   const pageKey = (page: 'working' | 'solve' | 'measured', label: string): ReactNode => (
     <DisplayKey testID={`open-${page}`} icon={page} label={label} onPress={() => routes.navigate(page)} />
   );
@@ -49,7 +56,7 @@ export function PlayKeys({ topology, disabled, withSchematic, onFlip }: PlayKeys
         icon="schematic"
         label={t('play.circuit')}
         open={withSchematic}
-        onPress={onFlip}
+        onPress={() => forms.designer.amend((form) => ({ ...form, withSchematic: !withSchematic }))}
       />
       {isOff ? (
         pageKey('working', t('play.working'))
@@ -66,7 +73,7 @@ export function PlayKeys({ topology, disabled, withSchematic, onFlip }: PlayKeys
       {isOff ? (
         pageKey('measured', t('play.measured'))
       ) : (
-        <DisplayKey testID="play-stop" icon="stop" label={t('play.stop')} onPress={stop} />
+        <DisplayKey testID="play-stop" icon="stop" label={t('play.stop')} onPress={stopOnce} />
       )}
     </View>
   );

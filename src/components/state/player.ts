@@ -109,8 +109,8 @@ export function createPlayer(): Player {
       if (isHalted(played, next)) scheduleOnRN(tell, next, true);
     },
     load(scope, span, draft) {
-      // A stall is drawn from its trigger on, so it has no moment at which to wait for one.
-      if (store.getState().halted && scope.stalls && !loaded?.scope.stalls) stop();
+      // A run that has ended does not start again because a stall has come or gone.
+      if (store.getState().halted && scope.stalls !== loaded?.scope.stalls) stop();
       loaded = { scope, span, draft };
       if (!is('off')) move(store.getState().status);
     },

@@ -31,8 +31,6 @@ interface ViewportState extends Framing {
   readonly fromPowerOn: boolean;
   readonly withEnvelope: boolean;
   readonly fullScale: boolean;
-  /** Until the user chooses, the schematic shows where the screen has room for it. */
-  readonly withSchematic?: boolean;
 }
 
 /** The Waveform screen's view. A store, so that a gesture renders only what it moves. */

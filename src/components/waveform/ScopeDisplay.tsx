@@ -20,7 +20,7 @@ import { Playback } from '../running/Playback';
 import { PlayKeys } from '../running/PlayKeys';
 import { Story } from '../running/Story';
 import { useAppState } from '../state/appState';
-import { useIsRunning } from '../state/hooks';
+import { useDesigner, useIsRunning } from '../state/hooks';
 import { CURSORS } from '../state/viewport';
 import { CursorReadout } from './CursorReadout';
 import { createGestures } from './gestures';
@@ -59,12 +59,11 @@ interface ScopeDisplayProps {
 
 export function ScopeDisplay({ scope, band, wide }: ScopeDisplayProps): ReactNode {
   const { t } = useWords();
-  const app = useAppState();
   const running = useIsRunning();
   const [{ width, height }, onLayout] = useSize((window) => ({ ...window, height: window.height / 2 }));
   // The story's room is set aside first, so that a run never moves the schematic or takes the graph away.
   const shared = sharedRoom(scope.circuit, { width, height: height - STORY_HEIGHT });
-  const withSchematic = useStore(app.viewport, (state) => state.withSchematic) ?? isRoomy(shared.graph);
+  const withSchematic = useDesigner((form) => form.withSchematic) ?? isRoomy(shared.graph);
   const graph = withSchematic ? shared.graph : { width, height: height - STORY_HEIGHT };
   return (
     <Display className="flex-1">
@@ -96,11 +95,7 @@ export function ScopeDisplay({ scope, band, wide }: ScopeDisplayProps): ReactNod
           </Txt>
         </View>
       )}
-      <PlayKeys
-        topology={scope.circuit.topology}
-        withSchematic={withSchematic}
-        onFlip={() => app.viewport.setState({ withSchematic: !withSchematic })}
-      />
+      <PlayKeys topology={scope.circuit.topology} withSchematic={withSchematic} />
     </Display>
   );
 }

@@ -24,6 +24,12 @@ const spokenUnit = (value: number, asked?: Unit): Unit | undefined =>
     ? [HOUR, MINUTE].find((unit) => unitSize(unit) <= Math.min(value / 2, unitSize(asked)))
     : asked;
 
+/** From here on, nobody counts in seconds. */
+const LONGEST_SECONDS = 1000;
+
+const unaskedUnit = (value: number, quantity: Quantity, { units }: NumberStyle): Unit | undefined =>
+  quantity === 'time' && units === 'prefixed' && value >= LONGEST_SECONDS ? HOUR : undefined;
+
 export type Format = (
   value: number | null | undefined,
   quantity: Quantity,
@@ -37,7 +43,10 @@ const formatWith =
     if (value == null || !Number.isFinite(value)) return DASH;
     // Round first, so that 999.96 Hz becomes 1.000 kHz.
     const rounded = Number(value.toPrecision(precision));
-    const inUnit = spokenUnit(rounded, asked);
+    const inUnit = spokenUnit(
+      rounded,
+      asked ?? (precision < PART_DIGITS ? unaskedUnit(rounded, quantity, style) : undefined),
+    );
     const unit = inUnit ?? unitFor(rounded, quantity, style.units);
     return `${withMark(digits((inUnit ? value : rounded) / unitSize(unit)), style.mark)} ${unit.symbol}`.trim();
   };
@@ -71,7 +80,8 @@ export function formatEnds(
   const [least, most] = [Math.min(from, to), Math.max(from, to)];
   const unit =
     most <= SHARED_WITHIN * least
-      ? (spokenUnit(least, asked) ?? unitFor(Math.sqrt(least * most), quantity, style.units))
+      ? (spokenUnit(least, asked ?? unaskedUnit(most, quantity, style)) ??
+        unitFor(Math.sqrt(least * most), quantity, style.units))
       : asked;
   return [formatEnd(from, quantity, style, unit), formatEnd(to, quantity, style, unit)];
 }

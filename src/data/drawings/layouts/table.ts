@@ -101,7 +101,7 @@ export const LAYOUTS: Readonly<Record<CircuitId, (circuit: Circuit) => Layout>> 
     return { ...layout, grounds: [...layout.grounds, [middle, foot], [right, foot]] };
   },
   twin(circuit) {
-    const [left, right] = [66, 110];
+    const [left, right] = [60, 102];
     return around(circuit, {
       railFrom: right,
       capacitorAt: left,
@@ -109,9 +109,9 @@ export const LAYOUTS: Readonly<Record<CircuitId, (circuit: Circuit) => Layout>> 
         ...legAt(circuit, 'r1', right, RAIL, UPPER, 'right'),
         ...legAt(circuit, 'r2', left, UPPER, MIDDLE),
         D1: upright(right, UPPER, MIDDLE, 'right'),
-        D2: { from: [left, UPPER], to: [92, UPPER], label: 'above' },
+        D2: { from: [left, UPPER], to: [86, UPPER], label: 'above' },
       },
-      wires: [wire(LEFT_PINS, UPPER, 92, UPPER), toCapacitor(left)],
+      wires: [wire(LEFT_PINS, UPPER, 86, UPPER), toCapacitor(left)],
     });
   },
 

@@ -65,7 +65,7 @@ export const en = {
   },
   leak: {
     spread: 'With C ±{{pct}} % and its leak: {{from}} to {{to}}',
-    toStall: 'With C ±{{pct}} % and its leak: {{from}} to a stall',
+    toStall: 'With C ±{{pct}} % and its leak: {{from}} at the quickest, and it may stall',
     leftOut: 'These corners leave out C’s leak.',
     limit: 'A C that leaks as much as its datasheet allows could stall this circuit.',
   },
@@ -136,7 +136,7 @@ export const es: Translated<typeof en> = {
   },
   leak: {
     spread: 'Con C ±{{pct}} % y su fuga: de {{from}} a {{to}}',
-    toStall: 'Con C ±{{pct}} % y su fuga: de {{from}} a detenerse',
+    toStall: 'Con C ±{{pct}} % y su fuga: {{from}} como más rápido, y puede detenerse',
     leftOut: 'Estos casos extremos no incluyen la fuga de C.',
     limit: 'Un C con toda la fuga que admite su hoja de datos podría detener este circuito.',
   },
