@@ -142,6 +142,31 @@ export const saving = (expect) => ({
     );
   },
 
+  async 'a name that is in use is pointed out, in saving and in renaming'(launch) {
+    const app = await launch({ stored: { designs: designs(2) } });
+    await open(app, 'history');
+    await app.tap('history-more');
+    expect(await app.has('name-in-use')).toBe(false);
+    await app.type('input-name', ' Design  0');
+    expect(await app.text('name-in-use')).toContain('Another design already has this name');
+    await app.type('input-name', 'Clock');
+    await app.tap('save-confirm', 'history-row', 'save');
+    expect(await app.text('name-in-use')).toContain('If you save as new, change it');
+    await app.type('input-name', 'Design 0');
+    expect(await app.text('name-in-use')).toContain('Another design already has this name');
+    await app.type('input-name', 'Buzzer');
+    expect(await app.has('name-in-use')).toBe(false);
+  },
+
+  async 'a restore that changes the language reports in the new one'(launch) {
+    const app = await launch();
+    await open(app, 'settings');
+    const file = { app: 'timer-555-calculator', designs: designs(1), junkcaps: [], damaged: {} };
+    await app.pick('restore-backup', JSON.stringify({ ...file, settings: { language: 'es' } }));
+    await appears(app, 'toast-restored');
+    expect(await app.text('toast-restored')).toMatch(/^Copia restaurada\. Diseños añadidos: 1\..*Idioma/);
+  },
+
   async 'a name suggested in Spanish is still a suggestion in English'(launch) {
     const app = await launch({ stored: { designs: [design(0, { name: 'Astable 6,87 Hz (fórmula)' })] } });
     await open(app, 'history');

@@ -231,3 +231,17 @@ test('a run pauses in the background, and no view that moves outlives it', async
   await changeAppState('active');
   expect([await moving(), await app.text('play')]).toEqual([[true, true, true, true], 'Play']);
 });
+
+test('a paused run is where it was on returning to the app, and plays on', async () => {
+  const app = await launch();
+  await app.tap('play');
+  await fire('play-step', 'accessibilityAction', action('increment'));
+  const place = async () => [await app.text('play'), propsOf('play-step')['aria-valuetext']];
+  const paused = await place();
+  expect(paused).toEqual(['Play', expect.stringContaining('C is at')]);
+  await changeAppState('background');
+  await changeAppState('active');
+  expect([await place(), await app.has('playhead')]).toEqual([paused, true]);
+  await app.tap('play');
+  expect(await app.text('play')).toBe('Pause');
+});

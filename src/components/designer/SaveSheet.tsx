@@ -78,6 +78,8 @@ export function SaveSheet({
     <NameSheet
       title={t('history.saveTitle')}
       name={unsaved?.id === id && !isSuggestedName(unsaved.name) ? unsaved.name : offered}
+      own={opened}
+      ownNameHint={t('history.sameName')}
       actionsFor={actionsFor}
       onClose={() => {
         view.store.setState({ unsaved: undefined });

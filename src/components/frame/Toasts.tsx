@@ -29,9 +29,13 @@ interface ToastProps {
 }
 
 function Toast({ notices, action, onClose }: ToastProps): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const [first] = notices as [Notice];
-  const texts = notices.map(({ name, values }) => t(`notice.${name}`, values as never) as unknown as string);
+  const texts = notices.map(({ name, values }) => {
+    const filled = typeof values === 'function' ? values(words) : values;
+    return t(`notice.${name}`, filled as never) as unknown as string;
+  });
   const close = useStable(onClose);
   const shield = useShield();
   const once = (act: () => void) => (): void => {

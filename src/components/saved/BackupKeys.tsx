@@ -10,8 +10,7 @@ import { useShare } from '../state/useShare';
 import { ConflictSheet } from './ConflictSheet';
 
 export function BackupKeys(): ReactNode {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const app = useAppState();
   const { designs, junkbox, notices } = app;
   const { storage, sharer, now, pickFile } = app.services;
@@ -31,7 +30,7 @@ export function BackupKeys(): ReactNode {
       const restored = await restoreBackup(opened, conflicts, app, storage);
       const name = restored.left.limit > 0 ? 'restoredInPart' : 'restored';
       const tell = (): void => {
-        notices.show(name, { text: restoredText(restored, words) });
+        notices.show(name, (words) => ({ text: restoredText(restored, words) }));
         if (restored.replaced > 0) notices.offerUndo('replaced', String(restored.replaced), restored.undo);
       };
       designs.whenStored(() => junkbox.whenStored(tell));
@@ -56,6 +55,7 @@ export function BackupKeys(): ReactNode {
   const backUp = (): Promise<void> =>
     share(async () => {
       const outcome = await sharer.shareFile(await backupOf(app, storage, now()));
+      // The share sheet answers the same whether the file was kept or the sheet was cancelled.
       if (outcome === 'shared')
         notices.show('backedUp', {
           designs: designs.store.getState().records.length,

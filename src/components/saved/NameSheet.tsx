@@ -1,10 +1,15 @@
 import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { useStore } from 'zustand';
 import { MAX_NAME_LENGTH, nameProblem, oneLine } from '../../data/values/name';
+import type { Design } from '../../types/saved';
 import { Button } from '../controls/Button';
 import { Field } from '../controls/Field';
 import { Sheet } from '../controls/Sheet';
+import { Hint } from '../controls/Txt';
+import { useAnnouncement } from '../controls/useAnnouncement';
 import { useWords } from '../controls/words';
+import { useAppState } from '../state/appState';
 
 export interface NameAction {
   readonly testID: string;
@@ -15,6 +20,9 @@ export interface NameAction {
 interface NameSheetProps {
   readonly title: string;
   readonly name: string;
+  /** The saved design that is being renamed or saved again, and what to say while it keeps its name. */
+  readonly own?: Design;
+  readonly ownNameHint?: string;
   /** For the name as typed. The first is the main one, which the return key takes. */
   readonly actionsFor: (name: string) => readonly NameAction[];
   readonly onClose: () => void;
@@ -23,6 +31,8 @@ interface NameSheetProps {
 export function NameSheet({
   title,
   name,
+  own,
+  ownNameHint,
   actionsFor,
   onClose,
   children,
@@ -30,12 +40,18 @@ export function NameSheet({
   const { t } = useWords();
   const [text, setText] = useState(name);
   const input = useRef<TextInput>(null);
-  const actions = actionsFor(oneLine(text));
+  const typed = oneLine(text);
+  const actions = actionsFor(typed);
+  const inUse = useStore(useAppState().designs.store, ({ records }) =>
+    records.some((design) => design.name === typed && design.id !== own?.id),
+  );
+  const hint = inUse ? t('history.nameInUse') : typed === own?.name ? ownNameHint : undefined;
+  useAnnouncement(hint);
   const problem = nameProblem(text);
   const save = ({ onSave }: NameAction): void => {
     if (problem) return;
     onClose();
-    onSave(oneLine(text));
+    onSave(typed);
   };
   return (
     <Sheet title={title} onClose={onClose} holds="text" firstField={input}>
@@ -53,6 +69,11 @@ export function NameSheet({
           (problem === 'empty' ? t('problem.noName') : t('problem.tooLong', { limit: MAX_NAME_LENGTH }))
         }
       />
+      {hint !== undefined && (
+        <Hint testID="name-in-use" role="status">
+          {hint}
+        </Hint>
+      )}
       {actions.map((action, index) => (
         <Button
           key={action.testID}

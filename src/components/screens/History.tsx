@@ -60,6 +60,7 @@ export function History(): ReactNode {
         <NameSheet
           title={t('history.rename')}
           name={renaming.name}
+          own={renaming}
           actionsFor={() => [
             {
               testID: 'save-confirm',

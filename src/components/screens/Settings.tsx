@@ -33,7 +33,13 @@ export function Settings(): ReactNode {
 
   return (
     <Page name="settings">
-      <FormScroll typed={false}>
+      <FormScroll typed={false} className="gap-4 p-4 pb-32">
+        {/* First, so that the toasts which answer these keys do not cover them. */}
+        <View className="gap-2 border-b border-line pb-4">
+          <Heading>{t('settings.data')}</Heading>
+          <BackupKeys />
+          <Hint>{t('settings.backupHint')}</Hint>
+        </View>
         <Choice
           {...bind('language')}
           id="language"
@@ -64,16 +70,11 @@ export function Settings(): ReactNode {
           options={CHIP_IDS}
         />
         <Hint>{t('settings.defaults')}</Hint>
-        <View className="gap-2 border-t border-line pt-4">
-          <Heading>{t('settings.data')}</Heading>
-          <Hint>{t('settings.backupHint')}</Hint>
-          <BackupKeys />
-          <Button
-            testID="open-privacy"
-            label={t('screen.privacy')}
-            onPress={() => routes.navigate('privacy')}
-          />
-        </View>
+        <Button
+          testID="open-privacy"
+          label={t('screen.privacy')}
+          onPress={() => routes.navigate('privacy')}
+        />
       </FormScroll>
     </Page>
   );

@@ -68,7 +68,7 @@ export function createAppState(services: Services): AppState {
     forms,
     notices,
     view,
-    purchase: createPurchase(services.billing, settings, notices.show),
+    purchase: createPurchase(services.billing, settings, notices.show, notices.withdraw),
     viewport: createViewport(),
     player: createPlayer(),
     lastRun: createStore(() => ({})),

@@ -1,9 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Strings } from '../../data/locales/languages';
+import type { Words } from '../../data/locales/words';
+
+type Values = Readonly<Record<string, string | number>>;
 
 export interface Notice {
   readonly name: keyof Strings['notice'];
-  readonly values?: Readonly<Record<string, string | number>>;
+  /** A function where they hold words, so that those follow the language. */
+  readonly values?: Values | ((words: Words) => Values);
   readonly retry?: () => void;
   readonly brief?: boolean;
 }

@@ -5,7 +5,8 @@ import type { PersistedStore } from './persistedStore';
 
 /** Owned is `isPro` in the settings, so it is not repeated here. */
 export type PurchaseState = 'idle' | 'pending' | 'awaitingApproval' | 'failed';
-type PurchaseNotice = 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore' | 'storeSilent';
+const NOTICES = ['purchaseFailed', 'restoreFailed', 'nothingToRestore', 'storeSilent'] as const;
+type PurchaseNotice = (typeof NOTICES)[number];
 
 export interface Purchase {
   readonly store: StoreApi<PurchaseState>;
@@ -27,8 +28,15 @@ export function createPurchase(
   billing: Billing,
   settings: PersistedStore<Settings>,
   notify: (notice: PurchaseNotice) => void,
+  withdraw: (notice: PurchaseNotice) => void,
 ): Purchase {
   const store = createStore<PurchaseState>(() => 'idle');
+
+  /** What was said of an earlier attempt would contradict the new state. */
+  function moveTo(state: PurchaseState): void {
+    NOTICES.forEach((notice) => withdraw(notice));
+    store.setState(state);
+  }
 
   /** Gives false for a result that changes nothing. */
   function accept(result: BillingResult): boolean {
@@ -37,11 +45,11 @@ export function createPurchase(
       if (!isPro || proReceiptId !== result.receiptId) {
         settings.update((old) => ({ ...old, isPro: true, proReceiptId: result.receiptId }));
       }
-      store.setState('idle');
+      moveTo('idle');
       return true;
     }
     const waiting = result.status === 'failed' && result.reason === 'awaitingApproval';
-    if (waiting) store.setState('awaitingApproval');
+    if (waiting) moveTo('awaitingApproval');
     return waiting;
   }
 
@@ -51,7 +59,7 @@ export function createPurchase(
     missing: PurchaseNotice,
   ): Promise<void> {
     if (store.getState() === 'pending') return;
-    store.setState('pending');
+    moveTo('pending');
     let abandoned = false;
     const timer = setTimeout(() => {
       abandoned = true;
@@ -62,7 +70,9 @@ export function createPurchase(
     const result = await call().catch(() => UNREACHABLE);
     clearTimeout(timer);
     if (accept(result) || abandoned) return;
-    if (result.status === 'failed' && result.reason === 'cancelled') return store.setState('idle');
+    const cancelled = result.status === 'failed' && result.reason === 'cancelled';
+    // The store may have granted Pro while this call was failing.
+    if (cancelled || settings.store.getState().isPro) return store.setState('idle');
     store.setState('failed');
     notify(result.status === 'failed' ? failed : missing);
   }

@@ -22,6 +22,8 @@ export const en = {
     more: 'Rename or delete {{name}}',
     update: 'Update “{{name}}”',
     saveAsNew: 'Save as new',
+    nameInUse: 'Another design already has this name. Change it to tell them apart.',
+    sameName: 'This is the open design’s name. If you save as new, change it to tell them apart.',
     foreign: 'Records that this version cannot read: {{total}}. They are kept as they are.',
     overLimit:
       'You have {{used}} designs, and all are kept. The free version saves a new one while you have fewer than {{limit}}.',
@@ -75,7 +77,8 @@ export const en = {
     tooLarge: 'That file is over {{limit}} MB, too large for a backup. Nothing was changed.',
     unreadableFile: 'That file could not be read. Save it on this device and try again.',
     notRestored: 'Could not write to this device, so nothing was restored. Free some space and try again.',
-    backedUp: 'Backup file made. Designs: {{designs}}. Capacitors: {{capacitors}}.',
+    backedUp:
+      'You have a backup only if you saved or sent the file. Designs: {{designs}}. Capacitors: {{capacitors}}.',
   },
   restore: {
     whole: 'Restored.',
@@ -122,6 +125,8 @@ export const es: Translated<typeof en> = {
     more: 'Renombrar o eliminar {{name}}',
     update: 'Actualizar «{{name}}»',
     saveAsNew: 'Guardar como nuevo',
+    nameInUse: 'Otro diseño ya tiene este nombre. Cámbialo para distinguirlos.',
+    sameName: 'Es el nombre del diseño abierto. Si guardas como nuevo, cámbialo para distinguirlos.',
     foreign: 'Registros que esta versión no puede leer: {{total}}. Se conservan tal cual.',
     overLimit:
       'Tienes {{used}} diseños y se conservan todos. La versión gratuita guarda uno nuevo mientras tengas menos de {{limit}}.',
@@ -139,7 +144,7 @@ export const es: Translated<typeof en> = {
     prefixed: 'Prefijos',
     base: 'Unidades base',
     data: 'Tus datos',
-    backup: 'Hacer una copia',
+    backup: 'Crear copia',
     restore: 'Restaurar',
     backupHint:
       'La copia del teléfono no incluye esta app. Guarda el archivo en un lugar seguro. Restaurar añade a lo que hay y pregunta antes de sustituir algo.',
@@ -178,7 +183,8 @@ export const es: Translated<typeof en> = {
     unreadableFile: 'No se pudo leer ese archivo. Guárdalo en este dispositivo e inténtalo de nuevo.',
     notRestored:
       'No se pudo escribir en el dispositivo y no se ha restaurado nada. Libera espacio y reinténtalo.',
-    backedUp: 'Copia creada. Diseños: {{designs}}. Condensadores: {{capacitors}}.',
+    backedUp:
+      'Solo tienes una copia si guardaste o enviaste el archivo. Diseños: {{designs}}. Condensadores: {{capacitors}}.',
   },
   restore: {
     whole: 'Copia restaurada.',
