@@ -1,8 +1,19 @@
 import { capacitor, designs, PRO } from '../support/records';
-import { addCapacitor, appears, enter, keyIn, open } from './steps';
+import { addCapacitor, appears, chooseChip, enter, keyIn, open } from './steps';
 
 /** What is ordered, kept in the drawer and saved stays what the user said. */
 export const ordering = (expect) => ({
+  async 'the schematic has the pinout of its chip’s package under it'(launch) {
+    const app = await launch();
+    const pinouts = async () => [await app.has('pinout'), await app.has('pinout-dual')];
+    await open(app, 'schematic');
+    expect(await pinouts()).toEqual([true, false]);
+    await app.tap('back');
+    await chooseChip(app, 'NE556');
+    await open(app, 'schematic');
+    expect(await pinouts()).toEqual([false, true]);
+  },
+
   async 'a wrong run count leaves the BOM its tolerances, and a retyped tempco its ±'(launch) {
     const app = await launch({ stored: { settings: PRO } });
     await open(app, 'tolerance');

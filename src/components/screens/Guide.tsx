@@ -4,7 +4,7 @@ import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { CIRCUIT_IDS } from '../../data/circuits/table';
 import { PIN_NAMES } from '../../data/circuits/wiring';
 import { LOAD_DRAWINGS } from '../../data/drawings/loads';
-import { drawPinout, DUAL_PIN_NAMES } from '../../data/drawings/pinout';
+import { Pinout } from '../circuit/Pinout';
 import { FormScroll } from '../controls/FormScroll';
 import { Plate } from '../controls/Plate';
 import { Prose } from '../controls/Prose';
@@ -61,12 +61,7 @@ export function Guide(): ReactNode {
         <Section topic="real" />
         <Section topic="misses" />
         <Section topic="pinout">
-          <Plate
-            testID="pinout"
-            label={t('guide.pinout.label')}
-            draw={() => drawPinout(PIN_NAMES)}
-            maxWidth={340}
-          />
+          <Pinout />
           {PIN_NAMES.map((pin, index) => (
             <View key={pin} accessible>
               <Txt bold>{`${index + 1} ${pin}`}</Txt>
@@ -74,12 +69,7 @@ export function Guide(): ReactNode {
             </View>
           ))}
           <Txt className="pt-2">{t('guide.pinout.dual')}</Txt>
-          <Plate
-            testID="pinout-dual"
-            label={DUAL_PIN_NAMES.map((name, index) => `${index + 1} ${name}`).join(', ')}
-            draw={() => drawPinout(DUAL_PIN_NAMES)}
-            maxWidth={340}
-          />
+          <Pinout dual />
         </Section>
         <Section topic="load" onLayout={showIfAsked}>
           {(Object.keys(LOAD_DRAWINGS) as (keyof typeof LOAD_DRAWINGS)[]).map((id) => (

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { buildNotes } from '../../data/locales/resultText';
 import type { Circuit } from '../../types/circuit';
 import { HalfChoice } from '../circuit/HalfChoice';
+import { Pinout } from '../circuit/Pinout';
 import { SchematicSheet } from '../circuit/SchematicSheet';
 import { FormScroll } from '../controls/FormScroll';
-import { Hint } from '../controls/Txt';
+import { Heading, Hint } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { CircuitPage } from '../frame/CircuitPage';
 
@@ -20,6 +21,8 @@ function Diagram({ circuit }: { readonly circuit: Circuit }): ReactNode {
         {buildNotes(circuit, words).map((note) => (
           <Hint key={note}>{note}</Hint>
         ))}
+        <Heading>{words.t('schematic.pinout', { chip: circuit.chip.name })}</Heading>
+        <Pinout dual={circuit.chip.dual} />
       </View>
     </FormScroll>
   );

@@ -3,6 +3,7 @@ import type { Translated } from '../../../types/words';
 export const en = {
   schematic: {
     label: 'Schematic: {{setup}}. {{parts}}',
+    pinout: 'The {{chip}} from above',
     and: ' and ',
     spareHalf: 'Unused half: tie pins {{ground}} to ground and pin {{supply}} to Vcc.',
     control: 'Drive Vctl from a low-impedance source.',
@@ -43,6 +44,7 @@ export const en = {
     unusualValue: 'seldom sold in this value',
     polarised: 'polarised',
     rated: 'rated {{rating}} or more',
+    tempco: 'tempco {{tempco}}',
     pot: 'Potentiometer',
     linear: 'linear',
     clamp: 'Clamp diode',
@@ -70,6 +72,7 @@ export const en = {
 export const es: Translated<typeof en> = {
   schematic: {
     label: 'Esquema: {{setup}}. {{parts}}',
+    pinout: 'El {{chip}} visto desde arriba',
     and: ' y ',
     spareHalf: 'Mitad sin usar: conecta los pines {{ground}} a masa y el pin {{supply}} a Vcc.',
     control: 'Aplica Vctl desde una fuente de baja impedancia.',
@@ -110,6 +113,7 @@ export const es: Translated<typeof en> = {
     unusualValue: 'rara vez se vende en este valor',
     polarised: 'polarizado',
     rated: 'de {{rating}} o más',
+    tempco: 'coef. térmico {{tempco}}',
     pot: 'Potenciómetro',
     linear: 'lineal',
     clamp: 'Diodo de recorte',
