@@ -16,6 +16,19 @@ export const pro = (expect) => ({
     }
   },
 
+  async 'the envelope is on after Pro is bought from its switch, around the real parts'(launch) {
+    const app = await launch();
+    const real = await app.text('real-frequency');
+    await open(app, 'waveform');
+    await app.tap('envelope', 'purchase');
+    await appears(app, 'pro-owned');
+    await app.tap('back');
+    await appears(app, 'envelope-band');
+    expect(await app.text('cursor-rate')).toBe(real);
+    await app.tap('lead-formula');
+    expect([await app.has('envelope-band'), await app.text('cursor-rate')]).toEqual([false, '6.870 Hz']);
+  },
+
   ...Object.fromEntries(
     [
       ['purchase', 'failed', 'toast-purchaseFailed'],

@@ -225,3 +225,18 @@ for (const mode of ['astable', 'mono', 'pwm']) {
     }
   });
 }
+
+test('the envelope’s switch is in view on a small phone, upright and on its side', async ({
+  page,
+  launch,
+}) => {
+  await open(await launch(), 'waveform');
+  for (const [width, height] of [
+    [320, 568],
+    [640, 336],
+  ]) {
+    await page.setViewportSize({ width, height });
+    for (const id of ['graph', 'cursor-slider', 'envelope'])
+      await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.98 });
+  }
+});

@@ -20,19 +20,30 @@ export const useLeads = (answer: Answer): boolean =>
     return (scope?.stalls ? 'formula' : (scope?.lead.answer ?? circuitFormOf(form).lead)) === answer;
   });
 
+interface LeadKeyProps {
+  readonly answer: Answer;
+  /** The only answer drawn, where a graph sets the design's lead aside. */
+  readonly alone?: Answer;
+  readonly onPress?: () => void;
+}
+
 /** An answer's name, with a sample of its trace while that is on the graph. A tap makes it lead. */
-export function LeadKey({ answer, children }: PropsWithChildren<{ readonly answer: Answer }>): ReactNode {
+export function LeadKey({ answer, alone, onPress, children }: PropsWithChildren<LeadKeyProps>): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState().forms;
-  const leads = useLeads(answer);
-  const isSolid = useDesigner((form) => resultsOf(form).scope?.lead.answer === answer);
-  const standsOut = useDesigner((form) => resultsOf(form).scope?.standsOut);
+  const leadsDesign = useLeads(answer);
+  const leads = alone ? alone === answer : leadsDesign;
+  const isSolid = useDesigner((form) => (alone ?? resultsOf(form).scope?.lead.answer) === answer);
+  const standsOut = useDesigner((form) => !alone && resultsOf(form).scope?.standsOut);
   return (
     <Pressable
       testID={`lead-${answer}`}
       role="radio"
       aria-checked={leads}
-      onPress={() => designer.edit((form) => withOwn(form, { lead: answer }))}
+      onPress={() => {
+        designer.edit((form) => withOwn(form, { lead: answer }));
+        onPress?.();
+      }}
       className="min-h-11 flex-1 justify-center active:opacity-60"
     >
       <View className="flex-row items-center gap-2">

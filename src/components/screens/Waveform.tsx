@@ -30,7 +30,7 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
   const tolerances = useTolerances(circuit);
   const lead = useDesigner((form) => circuitFormOf(form).lead);
   const fromPowerOn = useStore(viewport, (state) => state.fromPowerOn);
-  const withEnvelope = useStore(viewport, (state) => state.withEnvelope);
+  const withEnvelope = useStore(viewport, (state) => state.withEnvelope) && isPro;
   const { width, height } = useWindowDimensions();
   const wide = width > height;
   const fullScale = useStore(viewport, (state) => state.fullScale);
@@ -46,12 +46,28 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
   useLayoutEffect(() => scope && openOn(viewport, scope), [viewport, scope]);
   if (!scope) return <ToDesigner />;
 
+  // A free user's wish is kept, so that the envelope is on once Pro is bought.
+  function askForEnvelope(on: boolean): void {
+    viewport.setState({ withEnvelope: on });
+    if (!isPro) routes.navigate('upgrade');
+  }
+
   return (
     <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
       <ScopeDisplay scope={scope} wide={wide} band={corners && envelopeText(circuit, corners, words)} />
-      <View className={wide ? 'w-72' : 'h-[20%] min-h-[124px]'}>
-        <FormScroll typed={false} className="px-3 py-2">
+      <View className={wide ? 'w-72' : 'h-[20%] min-h-[160px]'}>
+        <FormScroll typed={false} className="px-3 py-1">
           <ViewControls scope={scope} />
+          <Toggle
+            testID="envelope"
+            label={t('waveform.envelope')}
+            value={withEnvelope}
+            locked={!isPro}
+            onChange={askForEnvelope}
+          />
+          {withEnvelope && !tolerances && <Caution text={t('waveform.badTolerances')} />}
+          {withEnvelope && !modelled && <Caution text={t('verdict.unknown')} />}
+          {corners && corners.stalled > 0 && <Caution text={t('waveform.stalledCorners')} />}
           {wide && (
             <Display className="-mx-3 my-2">
               <CursorReadout scope={scope} />
@@ -66,21 +82,11 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
             />
           )}
           <Toggle
-            testID="envelope"
-            label={t('waveform.envelope')}
-            value={withEnvelope}
-            locked={!isPro}
-            onChange={(on) => (isPro ? viewport.setState({ withEnvelope: on }) : routes.navigate('upgrade'))}
-          />
-          <Toggle
             testID="full-scale"
             label={t('waveform.fullScale')}
             value={fullScale}
             onChange={(on) => viewport.setState({ fullScale: on })}
           />
-          {withEnvelope && !tolerances && <Caution text={t('waveform.badTolerances')} />}
-          {withEnvelope && !modelled && <Caution text={t('verdict.unknown')} />}
-          {corners && corners.stalled > 0 && <Caution text={t('waveform.stalledCorners')} />}
         </FormScroll>
       </View>
     </View>

@@ -59,12 +59,18 @@ function CursorTimes(): ReactNode {
 
 /** Both cursors' times, and what each answer reads under the one that moves. */
 export function CursorReadout({ scope }: { readonly scope: Scope }): ReactNode {
+  const { viewport } = useAppState();
+  // The envelope belongs to the real parts, so choosing the other answer puts it away.
+  const alone = scope.envelope && scope.lead.answer;
+  const choose = (answer: Answer): void => {
+    if (alone && answer !== alone) viewport.setState({ withEnvelope: false });
+  };
   return (
     <View className="gap-1 border-b border-line px-3 py-1">
       <CursorTimes />
       <View role="radiogroup" className="flex-row">
         {ANSWERS.map((answer) => (
-          <LeadKey key={answer} answer={answer}>
+          <LeadKey key={answer} answer={answer} alone={alone} onPress={() => choose(answer)}>
             <Volts scope={scope} answer={answer} />
           </LeadKey>
         ))}

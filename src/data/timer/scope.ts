@@ -99,7 +99,8 @@ export function scopeOf(analysis: Analysis, options: ScopeOptions = {}): Scope |
   const { circuit, departure, real } = analysis;
   if (real.kind === 'stalled') return stalledScope(analysis, real);
   const { fromPowerOn = false, envelope } = options;
-  const answer = leadOf(analysis, options.lead ?? 'formula');
+  // The envelope spreads around the real parts, so they lead while it is shown.
+  const answer = leadOf(analysis, envelope ? 'real' : (options.lead ?? 'formula'));
   const [lead, other] = [timingOf(analysis, answer), timingOf(analysis, otherAnswer(answer))];
   if (!lead) return undefined;
 
