@@ -2,7 +2,7 @@ import { randomLcg } from 'd3-random';
 import { parse } from 'papaparse';
 import { fileName, textFile } from '../../src/data/exports/files';
 import { reportOf } from '../../src/data/exports/report';
-import { usualTolerances } from '../../src/data/forms/tolerance';
+import { toleranceFormOf, toleranceOverrides, usualTolerances } from '../../src/data/forms/tolerance';
 import { analyse } from '../../src/data/timer/analyse';
 import { runTolerance } from '../../src/data/tolerance/monteCarlo';
 import { circuit, randomCircuit, wordsIn } from '../support/circuits';
@@ -49,14 +49,45 @@ test.each([
 
 test('a BOM line holds the kind, tolerance, voltage, wattage and leakage to order', () => {
   // 12 V across 100 Ω, for half the time, is 0.72 W.
-  expect(described({ vcc: 12, r1: 100 }, 'R1')).toBe('Timing resistor, ±5 %, rated 1 W or more');
-  expect(described({}, 'R1')).toBe('Timing resistor, ±5 %, rated 0.25 W or more');
-  expect(described({ circuit: 'mono', r1: 1e6, c: 100e-6 }, 'C')).toBe(
-    'Timing capacitor, electrolytic, polarised, ±20 %, rated 16 V or more',
+  expect(described({ vcc: 12, r1: 100 }, 'R1')).toBe(
+    'Timing resistor, ±5 %, tempco ±100 ppm/°C, rated 2 W or more',
   );
-  expect(described({ c: 4.7e-6, dielectric: 'film' }, 'C')).toBe(
-    'Timing capacitor, film, ±10 %, rated 16 V or more',
+  expect(described({}, 'R1')).toBe('Timing resistor, ±5 %, tempco ±100 ppm/°C, rated 0.25 W or more');
+  expect(described({ circuit: 'mono', r1: 1e6, c: 100e-6 }, 'C')).toMatch(
+    /^Timing capacitor, electrolytic, polarised, ±20 %, tempco \d+ ppm\/°C, rated 16 V or more$/,
   );
+  expect(described({ c: 4.7e-6, dielectric: 'film' }, 'C')).toMatch(
+    /^Timing capacitor, film, ±10 %, tempco \d+ ppm\/°C, rated 16 V or more$/,
+  );
+});
+
+test('a resistor just under a quarter watt is given half a watt', () => {
+  // 12 V across 300 Ω, for half the time, is 0.24 W.
+  expect(described({ vcc: 12, r1: 300 }, 'R1')).toContain('rated 0.5 W');
+});
+
+test.each([
+  [{ r2: 16.9e3 }, {}, 1, 100],
+  [{ r2: 16.9e3 }, { rTolPct: 5, tcRppm: 25 }, 5, 25],
+  [{ r2: 18e3 }, {}, 5, 100],
+])('a report of %j with %j orders the resistors that it analyses', async (changes, set, pct, ppm) => {
+  const html = await report(circuit(changes), 'Test', 'en', set);
+  expect(html.match(/Timing resistor, .*?°C/g)).toEqual(
+    Array(2).fill(`Timing resistor, ±${pct} %, tempco ±${ppm} ppm/°C`),
+  );
+  expect(html).toContain(`R ±${pct} %`);
+});
+
+test('setting another tolerance leaves a C0G’s tempco both ways', () => {
+  const usual = usualTolerances(circuit({ c: 1e-9, dielectric: 'c0g' }));
+  expect({ ...usual, ...toleranceOverrides(toleranceFormOf({ rTolPct: 1 })) }.tcCBothWays).toBe(true);
+  expect(described({ c: 1e-9, dielectric: 'c0g' }, 'C')).toContain('tempco ±30 ppm/°C');
+});
+
+test('a report labels its drift, and draws its envelope around the real parts though Formula leads', async () => {
+  const html = await report(circuit(), 'Test', 'en');
+  expect(html).toContain('Thermal drift · Frequency: ');
+  expect(html.match(/<\/svg> (Formula|Real parts) &emsp;/g)).toEqual(['</svg> Real parts &emsp;']);
 });
 
 test('every export of a circuit that stalls says so', () => {

@@ -22,7 +22,7 @@ import { isOnePercent, snap } from '../values/series';
 export interface Exported {
   readonly name: string;
   readonly analysis: Analysis;
-  readonly tolerances: Pick<Tolerances, 'rTolPct' | 'potTolPct' | 'cTolPct'>;
+  readonly tolerances: Tolerances;
 }
 
 interface BomLine {
@@ -31,13 +31,14 @@ interface BomLine {
   readonly description: string;
 }
 
-/** Usual ratings. Each part is given one at least a quarter above what it meets. */
+/** Usual ratings. A part is given one at least a quarter above what it meets, and a resistor twice its heat. */
 const VOLTAGE_RATINGS = [6.3, 10, 16, 25];
-const POWER_RATINGS = [0.5, 1, 2, 3, 5, 10, 25, 50, 100, 250, 500];
+const POWER_RATINGS = [USUAL_WATTS, 0.5, 1, 2, 3, 5, 10, 25, 50, 100, 250, 500, 1000];
 const MARGIN = 1.25;
+const RESISTOR_MARGIN = 2;
 
-const ratingFor = (watts: number): number | undefined =>
-  watts > USUAL_WATTS ? POWER_RATINGS.find((rating) => rating >= MARGIN * watts) : USUAL_WATTS;
+const ratingFor = (watts: number, margin = RESISTOR_MARGIN): number | undefined =>
+  POWER_RATINGS.find((rating) => rating >= margin * watts);
 
 function wattage(circuit: Circuit, part: PartName, { warnings }: Analysis): number | undefined {
   const staysLow = warnings.some(
@@ -56,12 +57,21 @@ function details(
   const timing = fittedParts(circuit).find((name) => refOf(name, circuit.topology) === part.ref);
   const within = (pct: number): string | false =>
     timing !== undefined && pct > 0 && `±${formatPart(pct, 'percent', style)}`;
+  const tempco = (ppm: number, bothWays = false): string | false =>
+    timing !== undefined &&
+    ppm !== 0 &&
+    t('part.tempco', {
+      tempco: (bothWays ? '±' : '') + formatPart(bothWays ? Math.abs(ppm) : ppm, 'tempco', style),
+    });
   const rated = (value: number | undefined, quantity: 'voltage' | 'power'): string | false =>
     value !== undefined && t('part.rated', { rating: formatPart(value, quantity, style) });
   const power =
     timing && timing !== 'c'
       ? rated(wattage(circuit, timing, analysis), 'power')
-      : rated(ratingFor(part.ref === 'RL' ? loadWatts(circuit) : 0), 'power');
+      : rated(
+          ratingFor(part.ref === 'RL' ? loadWatts(circuit) : 0, circuit.coil ? MARGIN : RESISTOR_MARGIN),
+          'power',
+        );
 
   const offSeries = (value: number, series: StandardSeries): string | false =>
     snap(value, series) !== value && t('field.nonStandard');
@@ -72,22 +82,32 @@ function details(
     case 'led':
       return [t(`load.${part.colour}`).toLowerCase()];
     case 'pot':
-      return [t('part.linear'), within(tolerances.potTolPct), power, offSeries(part.value, 'pots')];
+      return [
+        t('part.linear'),
+        within(tolerances.potTolPct),
+        tempco(tolerances.tcRppm, true),
+        power,
+        offSeries(part.value, 'pots'),
+      ];
     case 'resistor':
       if (part.role === 'load')
         return [
           circuit.coil === true && t('part.coil', { volts: formatPart(circuit.vcc, 'voltage', style) }),
           power,
         ];
-      return isOnePercent(part.value)
-        ? [within(Math.min(tolerances.rTolPct, 1)), power]
-        : [within(tolerances.rTolPct), power, offSeries(part.value, 'E24')];
+      return [
+        within(tolerances.rTolPct),
+        tempco(tolerances.tcRppm, true),
+        power,
+        !isOnePercent(part.value) && offSeries(part.value, 'E24'),
+      ];
     case 'capacitor':
       return [
         t(`part.kind.${timing ? dielectricOf(circuit) : 'ceramic'}`),
         part.polarised && t('part.polarised'),
         timing !== undefined && !isUsualValue(circuit) && t('part.unusualValue'),
         within(tolerances.cTolPct),
+        tempco(tolerances.tcCppm, tolerances.tcCBothWays),
         rated(
           VOLTAGE_RATINGS.find((volts) => volts >= MARGIN * circuit.vcc),
           'voltage',

@@ -161,7 +161,7 @@ function tolerance(circuit: Circuit, run: ToleranceRun, words: Words): Markup[] 
         ['', t('tolerance.min'), t('tolerance.max')],
         corners.map(({ label, min, max }) => [label, min, max]),
       ),
-      paragraphs(stalls, conditions, leak, drift),
+      paragraphs(stalls, conditions, leak, drift && `${t('tolerance.drift')} · ${drift}`),
     ),
     ...(run.samples.length === 0
       ? []

@@ -3,7 +3,9 @@ import type { Outcome, ToleranceField, ToleranceForm } from '../../types/forms';
 import type { Tolerances } from '../../types/tolerance';
 import type { Entry, FieldRule } from '../../types/values';
 import { kindOf } from '../timer/capacitors';
+import { fittedParts } from '../timer/parts';
 import { entryOf, readField, valueOf } from '../values/entry';
+import { isOnePercent } from '../values/series';
 import { mapOutcome, readForm } from './outcome';
 
 const TEMPERATURE: FieldRule = { quantity: 'temperature', min: -55, max: 150 };
@@ -38,11 +40,12 @@ export function toleranceFormOf(values: Partial<Tolerances> = {}): ToleranceForm
   );
 }
 
-/** The usual figures for this kind of capacitor. */
+/** The usual figures for this kind of capacitor. One resistor that is sold only at 1 % makes them all 1 %. */
 export function usualTolerances(circuit: Circuit): Tolerances {
   const { tolerancePct, tempco, tempcoBothWays } = kindOf(circuit);
+  const resistors = fittedParts(circuit).filter((part) => part === 'r1' || part === 'r2');
   return {
-    rTolPct: 5,
+    rTolPct: resistors.some((part) => isOnePercent(circuit[part])) ? 1 : 5,
     potTolPct: 20,
     cTolPct: tolerancePct,
     tempMin: 0,
@@ -84,9 +87,9 @@ export function toleranceOverrides(form: ToleranceForm): Partial<Tolerances> | u
     const value = form[field] && valueOf(readField(form[field], RULES[field]));
     return value === undefined ? [] : [[field, value] as const];
   });
-  return values.length > 0
-    ? { ...Object.fromEntries(values), tcCBothWays: statedBothWays(form.tcCppm) }
-    : undefined;
+  if (values.length === 0) return undefined;
+  const overrides = Object.fromEntries(values);
+  return 'tcCppm' in overrides ? { ...overrides, tcCBothWays: statedBothWays(form.tcCppm) } : overrides;
 }
 
 /** C's tolerance and tempco belong to one kind of capacitor. */
