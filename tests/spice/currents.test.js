@@ -14,7 +14,7 @@ test.each(CASES)('each lit part of %j carries most of C’s current, the way tha
   const phases = [true, false].map((isHigh) => ({
     isHigh,
     hops: currentsOf(tried, isHigh).timing,
-    when: `when v(cap)=4.5 ${isHigh ? 'rise' : 'fall'}=2`,
+    when: `when v(cap)=4.5 ${isHigh ? 'rise' : 'fall'}=${tried.topology.oneShot ? 1 : 2}`,
   }));
   const elementOf = ({ part, from, to }) =>
     part.kind === 'pot' ? `RP${[from, to].includes(part.nets[0]) ? 'a' : 'b'}` : part.ref;

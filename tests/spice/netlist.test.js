@@ -51,6 +51,8 @@ test.each(references)('the reference $chip at $frequency Hz agrees with ngspice'
   expectAgreement(circuit(reference)),
 );
 
+const BRIEF = { r1: 1e3, c: 1e-9, vcc: 5 };
+
 test.each([
   ['2 % duty', { circuit: 'diode', r1: 1e3, r2: 56e3, c: 100e-9 }],
   ['98 % duty', { circuit: 'diode', r1: 56e3, r2: 1e3, c: 100e-9 }],
@@ -81,6 +83,14 @@ test.each([
   ['a 2 µs edge one-shot', { circuit: 'edge', chip: 'LMC555', r1: 10e3, c: 180e-12, trigger: 20e-6 }],
   ['a 10-minute button timer', { circuit: 'button', chip: 'TLC555', r1: 2.49e6, c: 220e-6 }],
   ['a 100 µs pulse from a button', { circuit: 'button', c: 1e-9 }],
+  [
+    'a trigger held for 2 s, with 32 Ω to the supply',
+    { circuit: 'mono', r1: 47e3, c: 1e-9, vcc: 6, load: 32, loadTo: 'supply', trigger: 2 },
+  ],
+  ...CHIP_IDS.flatMap((chip) => [
+    [`the ${chip}’s 1 µs pulse from a button`, { ...BRIEF, chip, circuit: 'button', load: 100, led: 'red' }],
+    [`the ${chip}’s 1 µs pulse from a 3 s trigger`, { ...BRIEF, chip, circuit: 'edge', trigger: 3 }],
+  ]),
   ['an LED on the step in the NE555’s low level', { load: 150, led: 'red', loadTo: 'supply' }],
   ['a coil to ground', { circuit: 'mono', load: 400, coil: true }],
   [

@@ -32,7 +32,7 @@ test.each(cross(CIRCUIT_IDS, LOADS))(
     });
     const { real } = answersOf(analyse(tried));
     const at = (name, node, way) =>
-      `.meas tran ${name} find v(${node}) when v(cap)=${tried.vcc * (way === 'rise' ? 0.53 : 0.47)} ${way}=3`;
+      `.meas tran ${name} find v(${node}) when v(cap)=${tried.vcc * (way === 'rise' ? 0.53 : 0.47)} ${way}=${tried.topology.oneShot ? 1 : 3}`;
     const [way, toSupply] = load.loadTo === 'supply' ? ['fall', true] : ['rise', false];
     const { high, period, measured } = run(
       tried,

@@ -3,7 +3,7 @@ import { capacitor, resistor } from './components';
 import { edge } from './edge';
 
 /** After a release, IN takes about 10 ms to rise. A bounce finds it still low, and so makes no edge. */
-export const DEBOUNCE = { ohms: 100e3, farads: 100e-9 };
+const DEBOUNCE = { ohms: 100e3, farads: 100e-9 };
 
 /** The edge monostable behind a push button. */
 export const button: Topology = {

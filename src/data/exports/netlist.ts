@@ -1,8 +1,6 @@
-import { range } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Analysis, Timing } from '../../types/timer';
 import type { Net, WiredPart } from '../../types/wiring';
-import { DEBOUNCE } from '../circuits/button';
 import { wiringOf } from '../circuits/wiring';
 import { DIODE, type DiodeModel, FLYBACK_DIODE } from '../timer/diode';
 import { formulaModel } from '../timer/formula';
@@ -88,17 +86,9 @@ function partLines(part: WiredPart, circuit: Circuit, edge: number): string[] {
   }
 }
 
-/** The rest between pulses: long enough for the chip to react, for C to empty again and for a button's capacitor to fill. */
-const idleTime = (circuit: Circuit, { high, low }: Timing): number =>
-  Math.max(
-    high.duration / 2,
-    8 * low.arcs[0]!.tau,
-    wiringOf(circuit).input ? 0 : 4 * DEBOUNCE.ohms * DEBOUNCE.farads,
-  ) + parasiticsOf(circuit).triggerDelay;
-
 interface Pacing {
-  /** From one cycle or trigger to the next, and the simulator's largest step. */
-  readonly period: number;
+  /** The length of the run, and the simulator's largest step. */
+  readonly length: number;
   readonly step: number;
   /** A monostable's trigger: the wait before it, its length, and the length of each of its edges. */
   readonly idle: number;
@@ -106,32 +96,29 @@ interface Pacing {
   readonly edge: number;
 }
 
-function pacingOf(circuit: Circuit, timing: Timing): Pacing {
-  const { topology, trigger } = circuit;
-  const high = timing.high.duration;
-  const idle = idleTime(circuit, timing);
-  const asked = trigger ?? high / 20;
-  const period = topology.oneShot ? Math.max(high, asked) + idle : high + timing.low.duration;
-  const step = Math.max(Math.min(high, period - high) / STEPS_PER_PHASE, (PERIODS * period) / MAX_STEPS);
+/** A monostable fires once and its run ends soon after the pulse, so that a slow trigger cannot coarsen the step. */
+function pacingOf(circuit: Circuit, { high: { duration: high }, low }: Timing): Pacing {
+  const { topology, trigger = high / 20 } = circuit;
+  // Long enough for the chip to react and for C to settle.
+  const idle = Math.max(high / 2, 8 * low.arcs[0]!.tau) + parasiticsOf(circuit).triggerDelay;
+  const length = topology.oneShot ? high + 2 * idle : PERIODS * (high + low.duration);
+  const step = Math.max(Math.min(high, low.duration) / STEPS_PER_PHASE, length / MAX_STEPS);
   const recovery = topology.triggerRecovery?.(circuit) ?? Infinity;
   const edge = Math.max(
-    Math.min(high / 1000, asked / 50, recovery / EDGES_PER_RECOVERY),
+    Math.min(high / 1000, trigger / 50, recovery / EDGES_PER_RECOVERY),
     MIN_DELAY_STEPS * step,
   );
-  return { period, step, idle, width: Math.max(asked, edge), edge };
+  return { length, step, idle, width: Math.max(trigger, edge), edge };
 }
 
-/** Every corner is listed, since ngspice can step over the edges of a PULSE source late in a long run. */
-function triggerLines(input: string, vcc: number, { period, idle, width, edge }: Pacing): string[] {
-  const corners = range(PERIODS).map((count) =>
-    [0, edge, edge + width, 2 * edge + width]
-      .map((after, corner) => `${n(count * period + idle + after, 14)} ${n(corner % 3 === 0 ? vcc : 0)}`)
-      .join(' '),
+function triggerLine(input: string, vcc: number, { idle, width, edge }: Pacing): string {
+  const corners = [0, edge, edge + width, 2 * edge + width].map(
+    (after, corner) => `${n(idle + after, 14)} ${n(corner % 3 === 0 ? vcc : 0)}`,
   );
-  return [`Vtrig ${input} 0 PWL(0 ${n(vcc)}`, ...corners.map((line) => `+ ${line}`), '+ )'];
+  return `Vtrig ${input} 0 PWL(0 ${n(vcc)} ${corners.join(' ')})`;
 }
 
-/** A netlist that stands alone. It measures the third cycle, well after the long first one. */
+/** A netlist that stands alone. It measures a monostable's pulse, or a cycle after the long first one. */
 export function netlistOf(analysis: Analysis, name: string): string {
   const { circuit, real, warnings } = analysis;
   const { topology, chip, vcc, vctl } = circuit;
@@ -140,7 +127,7 @@ export function netlistOf(analysis: Analysis, name: string): string {
     timingOf(analysis, 'real') ??
     formulaModel(circuit).timing({ ...asBuilt(circuit), r1: circuit.r1 || MIN_OHMS });
   const pacing = pacingOf(circuit, timing);
-  const { period, step, edge } = pacing;
+  const { length, step, idle, edge } = pacing;
   const level = `v(out) val=${n((timing.outputVolts.high + timing.outputVolts.low) / 2)}`;
 
   const diodes = [DIODE, FLYBACK_DIODE].filter((model) =>
@@ -159,16 +146,21 @@ export function netlistOf(analysis: Analysis, name: string): string {
     '',
     `Vcc vcc 0 ${n(vcc)}`,
     ...(vctl === undefined ? [] : [`Vctl ctl 0 ${n(vctl)}`]),
-    ...(topology.oneShot ? triggerLines(input ?? 'press', vcc, pacing) : []),
+    ...(topology.oneShot ? [triggerLine(input ?? 'press', vcc, pacing)] : []),
     `XU1 ${pins.map((pin) => node(pin.net)).join(' ')} ${chip.id}`,
     ...parts.flatMap((part) => partLines(part, circuit, edge)),
     ...(circuit.coil ? ["* RL is the coil's resistance; its inductance is left out"] : []),
     ...diodes.map((model) => diodeModel(model.name, model)),
     '',
     '.options method=gear',
-    `.tran ${n(step)} ${n(PERIODS * period)} 0 ${n(step)} uic`,
-    ...(topology.oneShot ? [] : [`.meas tran period trig ${level} rise=2 targ ${level} rise=3`]),
-    `.meas tran high trig ${level} rise=${topology.oneShot ? 3 : 2} targ ${level} fall=3`,
+    `.tran ${n(step)} ${n(length)} 0 ${n(step)} uic`,
+    ...(topology.oneShot
+      ? // A load can lift the output for a moment at power-on, so edges count from the trigger.
+        [`.meas tran high trig ${level} td=${n(idle)} rise=1 targ ${level} td=${n(idle)} fall=1`]
+      : [
+          `.meas tran period trig ${level} rise=2 targ ${level} rise=3`,
+          `.meas tran high trig ${level} rise=2 targ ${level} fall=3`,
+        ]),
     '.end',
     '',
   ].join('\n');
