@@ -40,4 +40,6 @@ export interface Chip {
   readonly resetV: number;
   readonly dividerLegOhms: number;
   readonly initialErrorPct: { readonly oneShot: number; readonly oscillator: number };
+  /** Of its timing, for each °C, either way. Absent where the datasheet gives none. */
+  readonly driftPpm?: { readonly oneShot: SupplyCurve; readonly oscillator: SupplyCurve };
 }

@@ -60,7 +60,7 @@ export interface Drive {
   readonly outputLow: (c: number, ohms: number) => ChargePath;
 }
 
-/** `ohms` lies between the pin and C. A diode comes after it, with `shuntOhms` across. */
+/** `ohms` lies between the pin and C. A diode comes after it, with `shuntOhms` across. `leakAmps` goes from C to the pin, past both. */
 type PathFrom = (
   c: number,
   pullUp: number,

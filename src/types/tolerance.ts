@@ -21,6 +21,11 @@ export interface Range {
 /** All that differs from one built unit to the next. */
 export type Variable = PartName | 'chip';
 
+/** One built circuit, at one temperature. */
+export interface BuiltUnit extends Parts {
+  readonly celsius: number;
+}
+
 export interface Corners {
   readonly total: number;
   readonly stalled: number;
@@ -29,8 +34,8 @@ export interface Corners {
     /** The frequency, or a monostable's pulse. */
     readonly main: Range;
     readonly duty?: Range;
-    readonly fastest: Parts;
-    readonly slowest: Parts;
+    readonly fastest: BuiltUnit;
+    readonly slowest: BuiltUnit;
   };
 }
 

@@ -1,5 +1,6 @@
 import { randomLcg } from 'd3-random';
-import { toleranceSummary } from '../../src/data/locales/toleranceSummary';
+import { envelopeText, toleranceSummary } from '../../src/data/locales/toleranceSummary';
+import { drawHistogram } from '../../src/data/drawings/charts';
 import { formulaModel } from '../../src/data/timer/formula';
 import { runTolerance } from '../../src/data/tolerance/monteCarlo';
 import { cornersOf, driftPctPerC, sensitivitiesOf } from '../../src/data/tolerance/corners';
@@ -17,7 +18,8 @@ const LIMITS = {
 };
 const controls = (changes) => ({ now: () => 0, ...changes });
 
-// The NE555's initial error is 2.25 % as an astable, and at most 3 % as a monostable.
+// The NE555's initial error is 2.25 % as an astable, and at most 3 % as a monostable. It drifts by 150 and 50 ppm/°C.
+const DRIFT = 150e-6;
 const onFormula = (limits) => cornersOf(circuit(), { ...LIMITS, ...limits }, formulaModel(circuit()));
 
 test('on the formula, 5 % and 10 % parts give 5.948 to 8.035 Hz, and the chip’s error widens that', () => {
@@ -33,19 +35,65 @@ test('on the formula, 5 % and 10 % parts give 5.948 to 8.035 Hz, and the chip’
 test.each([100, -100])('a resistor tempco of %p widens both corners', (tcRppm) => {
   const { main } = onFormula({ tempMin: 0, tempMax: 70, tcRppm, tcCppm: 0 }).running;
   expect(main).toEqual({
-    min: expect.closeTo(5.948 / 1.0225 / 1.0045, 3),
-    max: expect.closeTo(8.035 / 0.9775 / 0.9955, 2),
+    min: expect.closeTo(5.948 / 1.0225 / 1.0045 / (1 + 45 * DRIFT), 3),
+    max: expect.closeTo(8.035 / 0.9775 / 0.9955 / (1 - 45 * DRIFT), 2),
   });
 });
 
 test('a capacitor’s tempco goes one way, unless it is stated both ways', () => {
   const fastest = (tcCBothWays) =>
     onFormula({ tempMin: 25, tempMax: 75, tcRppm: 0, tcCBothWays }).running.main.max;
-  expect(fastest(true) / fastest(false)).toBeCloseTo(1 / 0.99, 9);
+  expect(fastest(true) / fastest(false)).toBeCloseTo(1 / 0.99 / (1 - 50 * DRIFT), 9);
   expect(driftPctPerC(circuit(), LIMITS)).toEqual({
-    min: expect.closeTo(-0.03, 3),
-    max: expect.closeTo(-0.01, 3),
+    min: expect.closeTo(-0.045, 3),
+    max: expect.closeTo(0.005, 3),
   });
+});
+
+test.each([
+  [{ chip: 'NE555' }, 150],
+  [{ chip: 'NE556', circuit: 'mono' }, 50],
+  [{ chip: 'LMC555' }, 75],
+  [{ chip: 'ICM7555', vcc: 10 }, 200],
+  [{ chip: 'TLC555' }, 0],
+])('%j drifts by its datasheet’s %p ppm/°C, and the conditions say so', async (changes, ppm) => {
+  const run = await runTolerance(circuit(changes), { ...LIMITS, tcRppm: 0, tcCppm: 0 }, controls());
+  expect(run.driftPctPerC).toEqual({ min: expect.closeTo(-ppm / 1e4, 4), max: expect.closeTo(ppm / 1e4, 4) });
+  expect(toleranceSummary(circuit(changes), run, wordsIn('en')).conditions).toContain(
+    ppm ? `±${ppm} ppm/°C` : 'gives no drift',
+  );
+});
+
+test('the diode’s temperature widens the duty to what ngspice gives with perfect parts, and beyond', async () => {
+  const tried = circuit({ circuit: 'diode', chip: 'TLC555', vcc: 5, r1: 10e3, r2: 10e3, c: 10e-9 });
+  const limits = {
+    ...LIMITS,
+    rTolPct: 1,
+    cTolPct: 1,
+    tempMin: -10,
+    tempMax: 60,
+    tcCppm: 30,
+    tcCBothWays: true,
+  };
+  const { corners, driftPctPerC: drift } = await runTolerance(tried, limits, controls());
+  expect(corners.running.duty.min).toBeLessThan(54.9);
+  expect(corners.running.duty.max).toBeGreaterThan(57);
+  // 6.153 to 6.452 kHz over 70 °C.
+  expect((drift.min + drift.max) / 2).toBeCloseTo((100 * Math.log(6.452 / 6.153)) / 70, 2);
+});
+
+test.each([
+  [1e6, 220e-6, 's'],
+  [4.7e6, 470e-6, 'min'],
+  [10e6, 2.2e-3, 'h'],
+])('on %p Ω and %p F the corners and the histogram are both in %s', async (r1, c, unit) => {
+  const tried = circuit({ circuit: 'mono', chip: 'TLC555', r1, c });
+  const run = await runTolerance(tried, LIMITS, controls());
+  const { min, max } = toleranceSummary(tried, run, wordsIn('en')).corners[0];
+  const ticks = drawHistogram(run, 'time', 360, wordsIn('en')).labels.map(({ text }) => text);
+  const units = [min, max, ...ticks].flatMap((text) => text.split(' ').slice(1));
+  expect(units.length).toBeGreaterThan(3);
+  expect(new Set(units)).toEqual(new Set([unit]));
 });
 
 test('the tornado ranks C first, and has rows for the chip and a pot', () => {
@@ -75,6 +123,7 @@ test.each([39, 37])('with R1 at %p Ω the slow limit is “stalls”, and one en
     min: 'stalls',
     max: expect.stringMatching(/Hz$/),
   });
+  expect(envelopeText(tried, run.corners, wordsIn('en'))).toMatch(/Hz at the fastest; the slowest stall$/);
   expect(run.sensitivities[0]).toMatchObject({
     variable: 'r1',
     atMinPct: null,

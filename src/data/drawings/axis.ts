@@ -23,8 +23,7 @@ function axisUnit(largest: number, quantity: Quantity, { units }: NumberStyle): 
 }
 
 /** About `count` ticks on steps of 1, 2 or 5, all in one unit. */
-function axisTicks(from: number, to: number, count: number, quantity: Quantity, style: NumberStyle): Tick[] {
-  const unit = axisUnit(to, quantity, style);
+function axisTicks(from: number, to: number, count: number, unit: Unit, style: NumberStyle): Tick[] {
   const size = unitSize(unit);
   const digits = format(`.${precisionFixed(tickStep(from / size, to / size, count))}f`);
   return ticks(from / size, to / size, count).map((tick) => ({
@@ -40,9 +39,10 @@ export function horizontalTicks(
   width: number,
   quantity: Quantity,
   style: NumberStyle,
+  unit = axisUnit(to, quantity, style),
 ): Tick[] {
   for (let count = Math.floor(width / MIN_SPACING); ; count -= 1) {
-    const found = axisTicks(from, to, Math.max(count, 1), quantity, style);
+    const found = axisTicks(from, to, Math.max(count, 1), unit, style);
     if (count <= 1 || found.length < 2) return found;
     const spacing = (width * (found[1]!.value - found[0]!.value)) / (to - from);
     if (spacing >= textWidth(found[found.length - 1]!.text, AXIS_TEXT) + LABEL_GAP) return found;

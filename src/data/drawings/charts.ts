@@ -4,7 +4,7 @@ import type { Sensitivity, ToleranceRun } from '../../types/tolerance';
 import type { Quantity } from '../../types/values';
 import type { Words } from '../locales/words';
 import { clamp } from '../values/clamp';
-import { formatChange } from '../values/format';
+import { formatChange, sharedUnit } from '../values/format';
 import { AXIS_TEXT, fitsAcross, horizontalTicks } from './axis';
 import { labelStyle, line, rectangle, textWidth } from './shapes';
 
@@ -14,7 +14,7 @@ const note = labelStyle(AXIS_TEXT, 'muted');
 const mark = labelStyle(AXIS_TEXT, 'text', true);
 
 export function drawHistogram(
-  { samples, nominal }: Pick<ToleranceRun, 'samples' | 'nominal'>,
+  { samples, nominal, corners }: ToleranceRun,
   quantity: Quantity,
   width: number,
   { t, style }: Words,
@@ -29,7 +29,9 @@ export function drawHistogram(
   const [, fullest] = nice(0, max(bins, ({ length }) => length) || 1, 3);
   const x = (value: number): number => left + ((right - left) * (value - from)) / (to - from);
   const y = (count: number): number => bottom - ((bottom - top) * count) / fullest;
-  const values = horizontalTicks(from, to, right - left, quantity, style);
+  const limits = corners.running?.main;
+  const unit = sharedUnit([limits?.min, limits?.max], quantity, style);
+  const values = horizontalTicks(from, to, right - left, quantity, style, unit);
   const counts = ticks(0, fullest, 3).filter(Number.isInteger);
   const bars = bins.map(({ x0 = 0, x1 = 0, length }) =>
     rectangle(x(x0) + 0.5, y(length), x(x1) - x(x0) - 1, bottom - y(length)),

@@ -5,8 +5,8 @@ import { figureNames } from '../timer/figures';
 import { leakMatters, limitCouldStall } from '../timer/leakage';
 import { refOf } from '../timer/parts';
 import { isSlow, mainQuantity } from '../timer/times';
-import { chipErrorPct } from '../tolerance/units';
-import { formatChange, formatEnds, formatPart, formatResult } from '../values/format';
+import { chipDriftPpm, chipErrorPct } from '../tolerance/units';
+import { formatChange, formatEnds, formatPart, formatResult, formatRough } from '../values/format';
 import { figureLabel } from './names';
 import { markedText } from './resultText';
 import type { Words } from './words';
@@ -58,8 +58,13 @@ function periodLimits({ topology }: Circuit, [slowest, fastest]: Ends, words: Wo
   return limitsText([fastest && 1 / fastest, slowest && 1 / slowest], 'time', words);
 }
 
-const spanText = ({ min, max }: Limits, { t }: Words): string =>
-  min === max ? min : t('tolerance.span', { min, max });
+function spanText({ min, max }: Limits, { t }: Words): string {
+  if (min === max) return min;
+  const running = [min, max].filter((end) => end !== t('tolerance.stalls'));
+  return running.length === 1
+    ? t('tolerance.toStall', { fastest: running[0]! })
+    : t('tolerance.span', { min, max });
+}
 
 /** The two figures that bound the envelope. */
 export function envelopeText(circuit: Circuit, corners: ToleranceRun['corners'], words: Words): string {
@@ -82,9 +87,17 @@ function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, sty
     chip: circuit.chip.name,
     error: part(chipErrorPct(circuit), 'percent'),
   });
-  return circuit.pot > 0
-    ? `${parts} ${t('tolerance.potCondition', { p: part(tolerances.potTolPct, 'percent') })}`
-    : parts;
+  const [chip, drift] = [circuit.chip.name, chipDriftPpm(circuit)];
+  return [
+    parts,
+    circuit.pot > 0 && t('tolerance.potCondition', { p: part(tolerances.potTolPct, 'percent') }),
+    drift
+      ? t('tolerance.chipDrift', { chip, drift: formatRough(drift, 'tempco', style) })
+      : t('tolerance.noChipDrift', { chip }),
+    circuit.topology.mode === 'pwm' && t('tolerance.diodeDrift'),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function leakText(circuit: Circuit, { t }: Words): string | undefined {

@@ -17,6 +17,8 @@ export const HALVES = ['A', 'B'] as const;
 const flat = (figure: number): SupplyCurve => [[5, figure]];
 const curve = (volts: number[], figures: number[], scale = 1): SupplyCurve =>
   volts.map((vcc, index) => [vcc, figures[index]! * scale]);
+/** Over the military range, which is the larger of its two figures. */
+const ICM7555_DRIFT = curve([5, 10, 15], [150, 200, 250]);
 const milliamps = (volts: number[], figures: number[]): Chip['iqCurve'] =>
   curve(volts, figures).map(([vcc, mA]) => ({ vcc, mA }));
 
@@ -69,6 +71,7 @@ const NE555: Chip = {
   // From circuit models.
   dividerLegOhms: 5e3,
   initialErrorPct: { oneShot: 3, oscillator: 2.25 },
+  driftPpm: { oneShot: flat(50), oscillator: flat(150) },
 };
 
 /** A CMOS output with a light load is assumed to reach the rail, and to draw the same current high or low. */
@@ -111,6 +114,7 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     resetV: 0.7,
     // The sheet gives 1.0 to 1.2 ms for a nominal 1.1 ms.
     initialErrorPct: { oneShot: 9, oscillator: 9 },
+    driftPpm: { oneShot: flat(75), oscillator: flat(75) },
   },
   TLC555: {
     ...CMOS,
@@ -168,5 +172,6 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     // The middle of the sheet's 0.4 to 1.0 V.
     resetV: 0.7,
     initialErrorPct: { oneShot: 2, oscillator: 2 },
+    driftPpm: { oneShot: ICM7555_DRIFT, oscillator: ICM7555_DRIFT },
   },
 };

@@ -27,6 +27,21 @@ export const FLYBACK_DIODE: typeof DIODE = {
 /** kT/q at 27 °C, the temperature at which SPICE diode figures are stated. */
 export const THERMAL_VOLTS = 0.025865;
 
+const STATED_KELVIN = 300.15;
+const BAND_GAP_VOLTS = 1.11;
+const SATURATION_EXPONENT = 3;
+
+/** The same diode at another temperature, by SPICE's law with its default constants. `ideality` takes up the change in kT/q. */
+export function diodeAt({ saturationAmps, ideality, seriesOhms }: DiodeModel, celsius: number): DiodeModel {
+  const ratio = (celsius + 273.15) / STATED_KELVIN;
+  const gap = ((1 - 1 / ratio) * BAND_GAP_VOLTS) / THERMAL_VOLTS;
+  return {
+    saturationAmps: saturationAmps * Math.exp((gap + SATURATION_EXPONENT * Math.log(ratio)) / ideality),
+    ideality: ideality * ratio,
+    seriesOhms,
+  };
+}
+
 /** The forward voltage at a current, without the drop in the series resistance. */
 export const junctionVolts = ({ ideality, saturationAmps }: DiodeModel, amps: number): number =>
   ideality * THERMAL_VOLTS * Math.log1p(amps / saturationAmps);

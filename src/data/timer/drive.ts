@@ -39,13 +39,15 @@ export function driveOf(setup: Setup, parasitics: Parasitics): Drive {
 
   return {
     parasitics,
-    dischargeOff: (c, pullUp, ohms, diode, shuntOhms, leakAmps) =>
-      path(c, vcc - pullUp * dischargeLeakAmps, atLeastContact(pullUp) + ohms, diode, shuntOhms, leakAmps),
-    dischargeOn(c, pullUp, ohms, diode, shuntOhms, leakAmps) {
+    dischargeOff(c, pullUp, ohms, diode, shuntOhms, leakAmps = 0) {
+      const source = vcc + pullUp * (leakAmps - dischargeLeakAmps);
+      return path(c, source, atLeastContact(pullUp) + ohms, diode, shuntOhms, leakAmps);
+    },
+    dischargeOn(c, pullUp, ohms, diode, shuntOhms, leakAmps = 0) {
       // The pull-up and the discharge transistor form a divider, so C falls towards a voltage above zero.
       const upper = atLeastContact(pullUp);
       const share = dischargeOhms / (upper + dischargeOhms);
-      return path(c, vcc * share, upper * share + ohms, diode, shuntOhms, leakAmps);
+      return path(c, (vcc + upper * leakAmps) * share, upper * share + ohms, diode, shuntOhms, leakAmps);
     },
     outputHigh: (c, ohms) => path(c, vcc, atLeastContact(ohms), output?.high, output && OPEN_OHMS),
     outputLow: (c, ohms) => path(c, 0, atLeastContact(ohms), output?.low, output && OPEN_OHMS),

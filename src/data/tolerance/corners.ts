@@ -1,10 +1,9 @@
 import { cross, extent, greatest, least, sort } from 'd3-array';
-import type { Circuit, Parts } from '../../types/circuit';
+import type { Circuit } from '../../types/circuit';
 import type { Times, Timing } from '../../types/timer';
-import type { Corners, Range, Sensitivity, Tolerances } from '../../types/tolerance';
-import { realModel } from '../timer/realParts';
+import type { BuiltUnit, Corners, Range, Sensitivity, Tolerances } from '../../types/tolerance';
 import { cycleTime, dutyPct, mainFigure } from '../timer/times';
-import { CENTRED, NOMINAL_CELSIUS, type Offsets, unitAt, variablesOf } from './units';
+import { CENTRED, NOMINAL_CELSIUS, type Offsets, unitAt, unitModel, variablesOf } from './units';
 
 const all = (offset: number): Offsets => ({ r1: offset, r2: offset, pot: offset, c: offset, chip: offset });
 
@@ -14,7 +13,7 @@ function rangeOf(values: number[]): Range {
 }
 
 /** Every combination of each part and the chip at their minimum and maximum, at each extreme of temperature. */
-export function cornersOf(circuit: Circuit, limits: Tolerances, model = realModel(circuit)): Corners {
+export function cornersOf(circuit: Circuit, limits: Tolerances, model = unitModel(circuit)): Corners {
   const { topology } = circuit;
   const offsets = variablesOf(circuit).reduce<Offsets[]>(
     (sofar, variable) => cross(sofar, [-1, 1], (others, end) => ({ ...others, [variable]: end })),
@@ -24,11 +23,11 @@ export function cornersOf(circuit: Circuit, limits: Tolerances, model = realMode
     // Each part drifts the way that takes it further from nominal.
     const way = Math.sign(celsius - NOMINAL_CELSIUS);
     const drifts = {
-      ...offset,
       r1: way * offset.r1,
       r2: way * offset.r2,
       pot: way * offset.pot,
       c: way * offset.c,
+      chip: way * offset.chip,
     };
     const parts = unitAt(circuit, limits, offset, drifts, celsius);
     return { parts, times: model.times(parts) };
@@ -50,33 +49,30 @@ export function cornersOf(circuit: Circuit, limits: Tolerances, model = realMode
 
 /** The fastest and the slowest unit that runs. */
 export function envelopeOf(circuit: Circuit, { running }: Corners): readonly [Timing, Timing] | undefined {
-  const { timing } = realModel(circuit);
+  const { timing } = unitModel(circuit);
   return running && [timing(running.fastest) as Timing, timing(running.slowest) as Timing];
 }
 
-/** The change in the main figure from one unit to another, in percent; `null` if either stalls. */
-function changePct(circuit: Circuit, from: Parts, to: Parts): number | null {
+/** Gives a unit's change in the main figure from the nominal one's, in percent: `null` if it stalls, and infinite if only it runs. */
+function changeFromNominal(circuit: Circuit, limits: Tolerances): (unit: BuiltUnit) => number | null {
   const { topology } = circuit;
-  const { times } = realModel(circuit);
-  const [before, after] = [times(from), times(to)];
-  if (cycleTime(topology, before) + cycleTime(topology, after) === Infinity) return null;
-  // Rounding leaves a trace of change where there is none, as under a held trigger.
-  return Number((100 * (mainFigure(topology, after) / mainFigure(topology, before) - 1)).toFixed(9));
+  const { times } = unitModel(circuit);
+  const before = times(unitAt(circuit, limits, CENTRED, CENTRED, NOMINAL_CELSIUS));
+  return (unit) => {
+    const after = times(unit);
+    if (cycleTime(topology, after) === Infinity) return null;
+    if (cycleTime(topology, before) === Infinity) return Infinity;
+    // Rounding leaves a trace of change where there is none, as under a held trigger.
+    return Number((100 * (mainFigure(topology, after) / mainFigure(topology, before) - 1)).toFixed(9));
+  };
 }
 
-/**
- * Each part across its own tolerance, with the others nominal. One that decides a stall ranks first. An end
- * that runs where the nominal circuit stalls has an infinite change.
- */
+/** Each part across its own tolerance, with the others nominal. One that decides a stall ranks first. */
 export function sensitivitiesOf(circuit: Circuit, limits: Tolerances): Sensitivity[] {
-  const { topology } = circuit;
-  const { times } = realModel(circuit);
+  const change = changeFromNominal(circuit, limits);
   const rows = variablesOf(circuit).map((variable): Sensitivity => {
-    const at = (end: number): number | null => {
-      const unit = unitAt(circuit, limits, { ...CENTRED, [variable]: end }, CENTRED, NOMINAL_CELSIUS);
-      if (cycleTime(topology, times(unit)) === Infinity) return null;
-      return changePct(circuit, circuit, unit) ?? Infinity;
-    };
+    const at = (end: number): number | null =>
+      change(unitAt(circuit, limits, { ...CENTRED, [variable]: end }, CENTRED, NOMINAL_CELSIUS));
     const [atMinPct, atMaxPct] = [at(-1), at(1)];
     return { variable, atMinPct, atMaxPct, pct: Math.abs((atMaxPct ?? 0) - (atMinPct ?? 0)) };
   });
@@ -88,8 +84,9 @@ export function sensitivitiesOf(circuit: Circuit, limits: Tolerances): Sensitivi
 }
 
 export function driftPctPerC(circuit: Circuit, limits: Tolerances): Range | undefined {
+  const change = changeFromNominal(circuit, limits);
   const changes = [-1, 1].map((way) =>
-    changePct(circuit, circuit, unitAt(circuit, limits, CENTRED, all(way), NOMINAL_CELSIUS + 1)),
+    change(unitAt(circuit, limits, CENTRED, all(way), NOMINAL_CELSIUS + 1)),
   );
-  return changes.includes(null) ? undefined : rangeOf(changes as number[]);
+  return changes.every(Number.isFinite) ? rangeOf(changes as number[]) : undefined;
 }

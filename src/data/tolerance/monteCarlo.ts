@@ -3,11 +3,13 @@ import type { MonteCarlo, ToleranceRun, Tolerances } from '../../types/tolerance
 import { realModel } from '../timer/realParts';
 import { cycleTime, mainFigure } from '../timer/times';
 import { cornersOf, driftPctPerC, sensitivitiesOf } from './corners';
-import { type Offsets, unitAt } from './units';
+import { type Offsets, unitAt, unitModel } from './units';
 
 /** A quarter of a frame, so that touches and drawing get their turn between slices. */
 const SLICE_MS = 4;
 const RUNS_PER_CLOCK_CHECK = 20;
+/** Temperatures are drawn from so many even steps, since each needs its own diode curve. */
+const TEMPERATURE_STEPS = 40;
 const MODULUS = 2 ** 31 - 1;
 
 interface RunControls {
@@ -31,7 +33,7 @@ async function monteCarlo(
 ): Promise<MonteCarlo | undefined> {
   const { now, onProgress, signal } = controls;
   const { topology } = circuit;
-  const { times } = realModel(circuit);
+  const { times } = unitModel(circuit);
   const next = offsetSource();
   const draw = (): Offsets => ({ r1: next(), r2: next(), pot: next(), c: next(), chip: next() });
   const samples: number[] = [];
@@ -41,7 +43,8 @@ async function monteCarlo(
     if (signal?.aborted) return undefined;
     const deadline = now() + SLICE_MS;
     do {
-      const celsius = limits.tempMin + ((next() + 1) / 2) * (limits.tempMax - limits.tempMin);
+      const share = (Math.floor((TEMPERATURE_STEPS * (next() + 1)) / 2) + 0.5) / TEMPERATURE_STEPS;
+      const celsius = limits.tempMin + share * (limits.tempMax - limits.tempMin);
       const unit = times(unitAt(circuit, limits, draw(), draw(), celsius));
       if (cycleTime(topology, unit) < Infinity) samples.push(mainFigure(topology, unit));
       done += 1;

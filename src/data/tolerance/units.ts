@@ -1,6 +1,11 @@
-import type { Circuit, Parts } from '../../types/circuit';
-import type { Tolerances, Variable } from '../../types/tolerance';
+import type { Circuit } from '../../types/circuit';
+import type { Stall, Times, Timing, TimingModel } from '../../types/timer';
+import type { BuiltUnit, Tolerances, Variable } from '../../types/tolerance';
+import { held } from '../timer/chipCurves';
+import { DIODE, diodeAt, diodeOf } from '../timer/diode';
+import { parasiticsOf } from '../timer/parasitics';
 import { fittedParts } from '../timer/parts';
+import { realModel } from '../timer/realParts';
 
 export const NOMINAL_CELSIUS = 25;
 
@@ -13,9 +18,29 @@ export const variablesOf = (circuit: Circuit): Variable[] => [...fittedParts(cir
 export const chipErrorPct = ({ chip, topology }: Circuit): number =>
   chip.initialErrorPct[topology.oneShot ? 'oneShot' : 'oscillator'];
 
+export const chipDriftPpm = ({ chip, topology, vcc }: Circuit): number | undefined =>
+  chip.driftPpm && held(chip.driftPpm[topology.oneShot ? 'oneShot' : 'oscillator'], vcc);
+
+interface UnitModel {
+  readonly times: (unit: BuiltUnit) => Times;
+  readonly timing: (unit: BuiltUnit) => Timing | Stall;
+}
+
+/** The real-parts model, with the steering diodes at each unit's temperature. */
+export function unitModel(circuit: Circuit): UnitModel {
+  const parasitics = parasiticsOf(circuit);
+  const models = new Map<number, TimingModel>();
+  function at({ celsius }: BuiltUnit): TimingModel {
+    if (!models.has(celsius))
+      models.set(celsius, realModel(circuit, { ...parasitics, diode: diodeOf(diodeAt(DIODE, celsius)) }));
+    return models.get(celsius)!;
+  }
+  return { times: (unit) => at(unit).times(unit), timing: (unit) => at(unit).timing(unit) };
+}
+
 /**
  * The parts of one built unit. `drifts` places each tempco that is stated both ways. The chip's own error
- * stretches both phases alike, as more capacitance does.
+ * and drift stretch both phases alike, as more capacitance does.
  */
 export function unitAt(
   nominal: Circuit,
@@ -23,11 +48,12 @@ export function unitAt(
   offsets: Offsets,
   drifts: Offsets,
   celsius: number,
-): Parts {
+): BuiltUnit {
   const warming = (celsius - NOMINAL_CELSIUS) / 1e6;
   const resistorDrift = Math.abs(limits.tcRppm) * warming;
   const capacitorDrift = limits.tcCppm * (limits.tcCBothWays ? drifts.c : 1) * warming;
-  const chip = 1 + (offsets.chip * chipErrorPct(nominal)) / 100;
+  const chipDrift = drifts.chip * (chipDriftPpm(nominal) ?? 0) * warming;
+  const chip = (1 + (offsets.chip * chipErrorPct(nominal)) / 100) * (1 + chipDrift);
   return {
     r1: nominal.r1 * (1 + (offsets.r1 * limits.rTolPct) / 100) * (1 + drifts.r1 * resistorDrift),
     r2: nominal.r2 * (1 + (offsets.r2 * limits.rTolPct) / 100) * (1 + drifts.r2 * resistorDrift),
@@ -35,5 +61,6 @@ export function unitAt(
     c: nominal.c * (1 + (offsets.c * limits.cTolPct) / 100) * (1 + capacitorDrift) * chip,
     wiper: nominal.wiper,
     potOn: nominal.potOn,
+    celsius,
   };
 }

@@ -68,7 +68,21 @@ export const formatRough = formatWith(format('.3~r'), 3);
 
 const SHARED_WITHIN = 100;
 
-/** The two ends of a range, in the order given. They share a unit unless they are very far apart. */
+/** The unit that the two ends of a range share, unless they are very far apart. */
+export function sharedUnit(
+  [from = NaN, to = NaN]: readonly (number | undefined)[],
+  quantity: Quantity,
+  style: NumberStyle,
+  asked?: Unit,
+): Unit | undefined {
+  const [least, most] = [Math.min(from, to), Math.max(from, to)];
+  return most <= SHARED_WITHIN * least
+    ? (spokenUnit(least, asked ?? unaskedUnit(most, quantity, style)) ??
+        unitFor(Math.sqrt(least * most), quantity, style.units))
+    : asked;
+}
+
+/** The two ends of a range, in the order given. */
 export function formatEnds(
   ends: readonly (number | undefined)[],
   quantity: Quantity,
@@ -76,14 +90,8 @@ export function formatEnds(
   formatEnd = formatRough,
   asked?: Unit,
 ): [string, string] {
-  const [from = NaN, to = NaN] = ends;
-  const [least, most] = [Math.min(from, to), Math.max(from, to)];
-  const unit =
-    most <= SHARED_WITHIN * least
-      ? (spokenUnit(least, asked ?? unaskedUnit(most, quantity, style)) ??
-        unitFor(Math.sqrt(least * most), quantity, style.units))
-      : asked;
-  return [formatEnd(from, quantity, style, unit), formatEnd(to, quantity, style, unit)];
+  const unit = sharedUnit(ends, quantity, style, asked);
+  return [formatEnd(ends[0], quantity, style, unit), formatEnd(ends[1], quantity, style, unit)];
 }
 
 /** Every digit, in a unit of the caller's choice. */
