@@ -33,7 +33,8 @@ export interface Corners {
   readonly running?: {
     /** The frequency, or a monostable's pulse. */
     readonly main: Range;
-    readonly duty?: Range;
+    /** The least and the most. An end that runs into a stall is absent. */
+    readonly duty?: readonly (number | undefined)[];
     readonly fastest: BuiltUnit;
     readonly slowest: BuiltUnit;
   };

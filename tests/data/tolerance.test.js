@@ -3,7 +3,7 @@ import { envelopeText, toleranceSummary } from '../../src/data/locales/tolerance
 import { drawHistogram } from '../../src/data/drawings/charts';
 import { formulaModel } from '../../src/data/timer/formula';
 import { runTolerance } from '../../src/data/tolerance/monteCarlo';
-import { cornersOf, driftPctPerC, sensitivitiesOf } from '../../src/data/tolerance/corners';
+import { cornersOf, driftPctPerC, envelopeOf, sensitivitiesOf } from '../../src/data/tolerance/corners';
 import { circuit, randomCircuit, wordsIn } from '../support/circuits';
 
 const LIMITS = {
@@ -29,7 +29,7 @@ test('on the formula, 5 % and 10 % parts give 5.948 to 8.035 Hz, and the chip’
     min: expect.closeTo(5.948 / 1.0225, 3),
     max: expect.closeTo(8.035 / 0.9775, 2),
   });
-  expect(running.duty.max).toBeCloseTo((100 * (1050 + 9500)) / (1050 + 19_000), 9);
+  expect(running.duty[1]).toBeCloseTo((100 * (1050 + 9500)) / (1050 + 19_000), 9);
 });
 
 test.each([100, -100])('a resistor tempco of %p widens both corners', (tcRppm) => {
@@ -76,8 +76,8 @@ test('the diode’s temperature widens the duty to what ngspice gives with perfe
     tcCBothWays: true,
   };
   const { corners, driftPctPerC: drift } = await runTolerance(tried, limits, controls());
-  expect(corners.running.duty.min).toBeLessThan(54.9);
-  expect(corners.running.duty.max).toBeGreaterThan(57);
+  expect(corners.running.duty[0]).toBeLessThan(54.9);
+  expect(corners.running.duty[1]).toBeGreaterThan(57);
   // 6.153 to 6.452 kHz over 70 °C.
   expect((drift.min + drift.max) / 2).toBeCloseTo((100 * Math.log(6.452 / 6.153)) / 70, 2);
 });
@@ -94,6 +94,12 @@ test.each([
   const units = [min, max, ...ticks].flatMap((text) => text.split(' ').slice(1));
   expect(units.length).toBeGreaterThan(3);
   expect(new Set(units)).toEqual(new Set([unit]));
+});
+
+test('a resistor sold only at 1 % counts as that, beside one at 5 %', () => {
+  const tried = circuit({ r1: 16.9e3, r2: 10e3 });
+  const { duty } = cornersOf(tried, LIMITS, formulaModel(tried)).running;
+  expect(duty[1]).toBeCloseTo((100 * (17_069 + 9500)) / (17_069 + 19_000), 9);
 });
 
 test('the tornado ranks C first, and has rows for the chip and a pot', () => {
@@ -123,7 +129,14 @@ test.each([39, 37])('with R1 at %p Ω the slow limit is “stalls”, and one en
     min: 'stalls',
     max: expect.stringMatching(/Hz$/),
   });
-  expect(envelopeText(tried, run.corners, wordsIn('en'))).toMatch(/Hz at the fastest; the slowest stall$/);
+  expect(toleranceSummary(tried, run, wordsIn('en')).corners.at(-1)).toMatchObject({
+    id: 'duty',
+    min: 'stalls',
+  });
+  expect(envelopeOf(tried, run.corners)).toBeUndefined();
+  expect(envelopeText(tried, run.corners, wordsIn('en'))).toMatch(
+    /Hz at the fastest; the slowest units stall$/,
+  );
   expect(run.sensitivities[0]).toMatchObject({
     variable: 'r1',
     atMinPct: null,

@@ -14,7 +14,7 @@ export const CELL = {
 export function TableRow({ label, children }: PropsWithChildren<{ readonly label: string }>): ReactNode {
   return (
     <View accessible className="flex-row flex-wrap items-center justify-end border-b border-line py-2">
-      <Txt size="small" ink="muted" className="min-w-[36%] flex-1">
+      <Txt size="small" ink="muted" className="min-w-[28%] flex-1">
         {label}
       </Txt>
       {children}

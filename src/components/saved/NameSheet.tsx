@@ -43,7 +43,7 @@ export function NameSheet({
   const typed = oneLine(text);
   const actions = actionsFor(typed);
   const inUse = useStore(useAppState().designs.store, ({ records }) =>
-    records.some((design) => design.name === typed && design.id !== own?.id),
+    records.some((design) => design.name.toLowerCase() === typed.toLowerCase() && design.id !== own?.id),
   );
   const hint = inUse ? t('history.nameInUse') : typed === own?.name ? ownNameHint : undefined;
   useAnnouncement(hint);

@@ -31,7 +31,7 @@ export function Upgrade({ historyFull }: { readonly historyFull?: boolean }): Re
 
   return (
     <Page name="upgrade">
-      <FormScroll typed={false}>
+      <FormScroll typed={false} className="gap-4 p-4 pb-32">
         {historyFull && !isPro && (
           <Caution testID="upgrade-prompt" text={t('pro.historyFull', { limit: FREE_DESIGNS, excess })} />
         )}

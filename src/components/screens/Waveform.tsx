@@ -6,7 +6,6 @@ import { envelopeText } from '../../data/locales/toleranceSummary';
 import { scopeOf } from '../../data/timer/scope';
 import { cornersOf, envelopeOf } from '../../data/tolerance/corners';
 import type { Analysis } from '../../types/timer';
-import { Caution } from '../controls/Caution';
 import { Display } from '../controls/Display';
 import { FormScroll } from '../controls/FormScroll';
 import { Toggle } from '../controls/Toggle';
@@ -46,6 +45,10 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
   useLayoutEffect(() => scope && openOn(viewport, scope), [viewport, scope]);
   if (!scope) return <ToDesigner />;
 
+  const band = corners
+    ? envelopeText(circuit, corners, words)
+    : t(modelled ? 'waveform.badTolerances' : 'verdict.unknown');
+
   // A free user's wish is kept, so that the envelope is on once Pro is bought.
   function askForEnvelope(on: boolean): void {
     viewport.setState({ withEnvelope: on });
@@ -54,7 +57,7 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
 
   return (
     <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
-      <ScopeDisplay scope={scope} wide={wide} band={corners && envelopeText(circuit, corners, words)} />
+      <ScopeDisplay scope={scope} wide={wide} band={withEnvelope ? band : undefined} />
       <View className={wide ? 'w-72' : 'h-[20%] min-h-[160px]'}>
         <FormScroll typed={false} className="px-3 py-1">
           <ViewControls scope={scope} />
@@ -65,9 +68,6 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
             locked={!isPro}
             onChange={askForEnvelope}
           />
-          {withEnvelope && !tolerances && <Caution text={t('waveform.badTolerances')} />}
-          {withEnvelope && !modelled && <Caution text={t('verdict.unknown')} />}
-          {corners && corners.stalled > 0 && <Caution text={t('waveform.stalledCorners')} />}
           {wide && (
             <Display className="-mx-3 my-2">
               <CursorReadout scope={scope} />

@@ -51,7 +51,7 @@ const isRoomy = (graph?: Size): boolean => graph !== undefined && graph.width >=
 
 interface ScopeDisplayProps {
   readonly scope: Scope;
-  /** The envelope's two figures, while it is shown. */
+  /** The envelope's two figures, or why it has none, while it is switched on. */
   readonly band?: string;
   /** In landscape, the screen has the cursors' figures beside the display. */
   readonly wide: boolean;
@@ -84,12 +84,13 @@ export function ScopeDisplay({ scope, band, wide }: ScopeDisplayProps): ReactNod
       </Pane>
       {band && (
         <View className="flex-row flex-wrap items-center gap-x-3 px-3 py-1">
-          {UNITS.map(({ name, ink, dash }) => (
-            <View key={name} className="flex-row items-center gap-1">
-              <Picture drawing={drawLineKey(ink, dash)} />
-              <Txt {...SMALL}>{t(`graph.${name}`)}</Txt>
-            </View>
-          ))}
+          {scope.envelope &&
+            UNITS.map(({ name, ink, dash }) => (
+              <View key={name} className="flex-row items-center gap-1">
+                <Picture drawing={drawLineKey(ink, dash)} />
+                <Txt {...SMALL}>{t(`graph.${name}`)}</Txt>
+              </View>
+            ))}
           <Txt testID="envelope-figures" {...SMALL} className="shrink">
             {band}
           </Txt>

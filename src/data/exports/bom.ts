@@ -14,6 +14,7 @@ import { dielectricOf, isUsualValue } from '../timer/capacitors';
 import { USUAL_WATTS, wattsIn } from '../timer/dissipation';
 import { loadWatts } from '../timer/loadWarning';
 import { fittedParts, potEnds, refOf } from '../timer/parts';
+import { resistorTolerancePct } from '../tolerance/units';
 import { formatPart } from '../values/format';
 import { oneLine } from '../values/name';
 import { isOnePercent, snap } from '../values/series';
@@ -96,7 +97,7 @@ function details(
           power,
         ];
       return [
-        within(tolerances.rTolPct),
+        within(resistorTolerancePct(part.value, tolerances)),
         tempco(tolerances.tcRppm, true),
         power,
         !isOnePercent(part.value) && offSeries(part.value, 'E24'),

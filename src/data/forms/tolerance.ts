@@ -3,9 +3,7 @@ import type { Outcome, ToleranceField, ToleranceForm } from '../../types/forms';
 import type { Tolerances } from '../../types/tolerance';
 import type { Entry, FieldRule } from '../../types/values';
 import { kindOf } from '../timer/capacitors';
-import { fittedParts } from '../timer/parts';
 import { entryOf, readField, valueOf } from '../values/entry';
-import { isOnePercent } from '../values/series';
 import { mapOutcome, readForm } from './outcome';
 
 const TEMPERATURE: FieldRule = { quantity: 'temperature', min: -55, max: 150 };
@@ -40,12 +38,11 @@ export function toleranceFormOf(values: Partial<Tolerances> = {}): ToleranceForm
   );
 }
 
-/** The usual figures for this kind of capacitor. One resistor that is sold only at 1 % makes them all 1 %. */
+/** The usual figures for this kind of capacitor. */
 export function usualTolerances(circuit: Circuit): Tolerances {
   const { tolerancePct, tempco, tempcoBothWays } = kindOf(circuit);
-  const resistors = fittedParts(circuit).filter((part) => part === 'r1' || part === 'r2');
   return {
-    rTolPct: resistors.some((part) => isOnePercent(circuit[part])) ? 1 : 5,
+    rTolPct: 5,
     potTolPct: 20,
     cTolPct: tolerancePct,
     tempMin: 0,

@@ -1,11 +1,11 @@
 import type { Circuit } from '../../types/circuit';
-import type { Range, Sensitivity, ToleranceRun } from '../../types/tolerance';
+import type { Sensitivity, ToleranceRun } from '../../types/tolerance';
 import type { Quantity } from '../../types/values';
 import { figureNames } from '../timer/figures';
 import { leakMatters, limitCouldStall } from '../timer/leakage';
 import { refOf } from '../timer/parts';
 import { isSlow, mainQuantity } from '../timer/times';
-import { chipDriftPpm, chipErrorPct } from '../tolerance/units';
+import { chipDriftPpm, chipErrorPct, resistorTolerancePct } from '../tolerance/units';
 import { formatChange, formatEnds, formatPart, formatResult, formatRough } from '../values/format';
 import { figureLabel } from './names';
 import { markedText } from './resultText';
@@ -90,6 +90,9 @@ function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, sty
   const [chip, drift] = [circuit.chip.name, chipDriftPpm(circuit)];
   return [
     parts,
+    ...circuit.topology.resistors
+      .filter((name) => resistorTolerancePct(circuit[name], tolerances) !== tolerances.rTolPct)
+      .map((name) => t('tolerance.onePercent', { part: refOf(name, circuit.topology) })),
     circuit.pot > 0 && t('tolerance.potCondition', { p: part(tolerances.potTolPct, 'percent') }),
     drift
       ? t('tolerance.chipDrift', { chip, drift: formatRough(drift, 'tempco', style) })
@@ -112,7 +115,6 @@ export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Wor
   const { topology } = circuit;
   const { tolerances, corners, nominal, driftPctPerC } = run;
   const figure = figureLabel(figureNames(topology)[0], topology, words);
-  const duty = (end: keyof Range): string => formatResult(corners.running?.duty?.[end], 'percent', style);
   const span = (limits: Limits): string => spanText(limits, words);
   const change = (pct: number): string => formatChange(pct, style);
   const ends = mainEnds(circuit, corners);
@@ -139,7 +141,13 @@ export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Wor
       ...(periods ? [{ id: 'period', label: t('figure.period'), ...periods }] : []),
       ...(topology.oneShot
         ? []
-        : [{ id: 'duty', label: t('figure.duty'), min: duty('min'), max: duty('max') }]),
+        : [
+            {
+              id: 'duty',
+              label: t('figure.duty'),
+              ...limitsText(corners.running?.duty ?? [], 'percent', words),
+            },
+          ]),
     ],
     stalls:
       corners.stalled > 0

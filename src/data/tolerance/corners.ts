@@ -1,9 +1,9 @@
 import { cross, extent, greatest, least, sort } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Times, Timing } from '../../types/timer';
-import type { BuiltUnit, Corners, Range, Sensitivity, Tolerances } from '../../types/tolerance';
+import type { Corners, Range, Sensitivity, Tolerances } from '../../types/tolerance';
 import { cycleTime, dutyPct, mainFigure } from '../timer/times';
-import { CENTRED, NOMINAL_CELSIUS, type Offsets, unitAt, unitModel, variablesOf } from './units';
+import { CENTRED, NOMINAL_CELSIUS, type Offsets, unitModel, unitsOf, variablesOf } from './units';
 
 const all = (offset: number): Offsets => ({ r1: offset, r2: offset, pot: offset, c: offset, chip: offset });
 
@@ -15,6 +15,7 @@ function rangeOf(values: number[]): Range {
 /** Every combination of each part and the chip at their minimum and maximum, at each extreme of temperature. */
 export function cornersOf(circuit: Circuit, limits: Tolerances, model = unitModel(circuit)): Corners {
   const { topology } = circuit;
+  const unitAt = unitsOf(circuit, limits);
   const offsets = variablesOf(circuit).reduce<Offsets[]>(
     (sofar, variable) => cross(sofar, [-1, 1], (others, end) => ({ ...others, [variable]: end })),
     [CENTRED],
@@ -29,37 +30,50 @@ export function cornersOf(circuit: Circuit, limits: Tolerances, model = unitMode
       c: way * offset.c,
       chip: way * offset.chip,
     };
-    const parts = unitAt(circuit, limits, offset, drifts, celsius);
+    const parts = unitAt(offset, drifts, celsius);
     return { parts, times: model.times(parts) };
   });
   const duration = ({ times }: { times: Times }): number => cycleTime(topology, times);
   const running = corners.filter((corner) => duration(corner) < Infinity);
   const counts = { total: corners.length, stalled: corners.length - running.length };
   if (running.length === 0) return counts;
+  // On the way to a stall one phase grows without limit, and the duty has no limit on that side.
+  const stalls = (phase: keyof Times): boolean => corners.some(({ times }) => times[phase] === Infinity);
+  const duty = rangeOf(running.map(({ times }) => dutyPct(times)));
   return {
     ...counts,
     running: {
       main: rangeOf(running.map(({ times }) => mainFigure(topology, times))),
-      duty: topology.oneShot ? undefined : rangeOf(running.map(({ times }) => dutyPct(times))),
+      duty: topology.oneShot
+        ? undefined
+        : [stalls('low') ? undefined : duty.min, stalls('high') ? undefined : duty.max],
       fastest: least(running, duration)!.parts,
       slowest: greatest(running, duration)!.parts,
     },
   };
 }
 
-/** The fastest and the slowest unit that runs. */
-export function envelopeOf(circuit: Circuit, { running }: Corners): readonly [Timing, Timing] | undefined {
+/** The fastest and the slowest unit. Where any stalls, there is no slowest. */
+export function envelopeOf(
+  circuit: Circuit,
+  { running, stalled }: Corners,
+): readonly [Timing, Timing] | undefined {
+  if (!running || stalled > 0) return undefined;
   const { timing } = unitModel(circuit);
-  return running && [timing(running.fastest) as Timing, timing(running.slowest) as Timing];
+  return [timing(running.fastest) as Timing, timing(running.slowest) as Timing];
 }
 
-/** Gives a unit's change in the main figure from the nominal one's, in percent: `null` if it stalls, and infinite if only it runs. */
-function changeFromNominal(circuit: Circuit, limits: Tolerances): (unit: BuiltUnit) => number | null {
+/** Gives a unit's change in the main figure from the nominal unit's, in percent: `null` if it stalls, and infinite if only it runs. */
+function changeFromNominal(
+  circuit: Circuit,
+  limits: Tolerances,
+): (offsets: Offsets, drifts: Offsets, celsius: number) => number | null {
   const { topology } = circuit;
   const { times } = unitModel(circuit);
-  const before = times(unitAt(circuit, limits, CENTRED, CENTRED, NOMINAL_CELSIUS));
-  return (unit) => {
-    const after = times(unit);
+  const unitAt = unitsOf(circuit, limits);
+  const before = times(unitAt(CENTRED, CENTRED, NOMINAL_CELSIUS));
+  return (...unit) => {
+    const after = times(unitAt(...unit));
     if (cycleTime(topology, after) === Infinity) return null;
     if (cycleTime(topology, before) === Infinity) return Infinity;
     // Rounding leaves a trace of change where there is none, as under a held trigger.
@@ -72,7 +86,7 @@ export function sensitivitiesOf(circuit: Circuit, limits: Tolerances): Sensitivi
   const change = changeFromNominal(circuit, limits);
   const rows = variablesOf(circuit).map((variable): Sensitivity => {
     const at = (end: number): number | null =>
-      change(unitAt(circuit, limits, { ...CENTRED, [variable]: end }, CENTRED, NOMINAL_CELSIUS));
+      change({ ...CENTRED, [variable]: end }, CENTRED, NOMINAL_CELSIUS);
     const [atMinPct, atMaxPct] = [at(-1), at(1)];
     return { variable, atMinPct, atMaxPct, pct: Math.abs((atMaxPct ?? 0) - (atMinPct ?? 0)) };
   });
@@ -85,8 +99,6 @@ export function sensitivitiesOf(circuit: Circuit, limits: Tolerances): Sensitivi
 
 export function driftPctPerC(circuit: Circuit, limits: Tolerances): Range | undefined {
   const change = changeFromNominal(circuit, limits);
-  const changes = [-1, 1].map((way) =>
-    change(unitAt(circuit, limits, CENTRED, all(way), NOMINAL_CELSIUS + 1)),
-  );
+  const changes = [-1, 1].map((way) => change(CENTRED, all(way), NOMINAL_CELSIUS + 1));
   return changes.every(Number.isFinite) ? rangeOf(changes as number[]) : undefined;
 }

@@ -3,7 +3,7 @@ import type { MonteCarlo, ToleranceRun, Tolerances } from '../../types/tolerance
 import { realModel } from '../timer/realParts';
 import { cycleTime, mainFigure } from '../timer/times';
 import { cornersOf, driftPctPerC, sensitivitiesOf } from './corners';
-import { type Offsets, unitAt, unitModel } from './units';
+import { type Offsets, unitModel, unitsOf } from './units';
 
 /** A quarter of a frame, so that touches and drawing get their turn between slices. */
 const SLICE_MS = 4;
@@ -34,6 +34,7 @@ async function monteCarlo(
   const { now, onProgress, signal } = controls;
   const { topology } = circuit;
   const { times } = unitModel(circuit);
+  const unitAt = unitsOf(circuit, limits);
   const next = offsetSource();
   const draw = (): Offsets => ({ r1: next(), r2: next(), pot: next(), c: next(), chip: next() });
   const samples: number[] = [];
@@ -45,7 +46,7 @@ async function monteCarlo(
     do {
       const share = (Math.floor((TEMPERATURE_STEPS * (next() + 1)) / 2) + 0.5) / TEMPERATURE_STEPS;
       const celsius = limits.tempMin + share * (limits.tempMax - limits.tempMin);
-      const unit = times(unitAt(circuit, limits, draw(), draw(), celsius));
+      const unit = times(unitAt(draw(), draw(), celsius));
       if (cycleTime(topology, unit) < Infinity) samples.push(mainFigure(topology, unit));
       done += 1;
     } while (done < limits.runs && (done % RUNS_PER_CLOCK_CHECK !== 0 || now() < deadline));

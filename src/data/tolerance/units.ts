@@ -6,6 +6,7 @@ import { DIODE, diodeAt, diodeOf } from '../timer/diode';
 import { parasiticsOf } from '../timer/parasitics';
 import { fittedParts } from '../timer/parts';
 import { realModel } from '../timer/realParts';
+import { isOnePercent } from '../values/series';
 
 export const NOMINAL_CELSIUS = 25;
 
@@ -20,6 +21,10 @@ export const chipErrorPct = ({ chip, topology }: Circuit): number =>
 
 export const chipDriftPpm = ({ chip, topology, vcc }: Circuit): number | undefined =>
   chip.driftPpm && held(chip.driftPpm[topology.oneShot ? 'oneShot' : 'oscillator'], vcc);
+
+/** A value that is sold only at 1 % is never taken as looser. */
+export const resistorTolerancePct = (ohms: number, { rTolPct }: Tolerances): number =>
+  rTolPct > 1 && ohms > 0 && isOnePercent(ohms) ? 1 : rTolPct;
 
 interface UnitModel {
   readonly times: (unit: BuiltUnit) => Times;
@@ -39,28 +44,28 @@ export function unitModel(circuit: Circuit): UnitModel {
 }
 
 /**
- * The parts of one built unit. `drifts` places each tempco that is stated both ways. The chip's own error
+ * Gives the parts of one built unit. `drifts` places each tempco that is stated both ways. The chip's own error
  * and drift stretch both phases alike, as more capacitance does.
  */
-export function unitAt(
+export function unitsOf(
   nominal: Circuit,
   limits: Tolerances,
-  offsets: Offsets,
-  drifts: Offsets,
-  celsius: number,
-): BuiltUnit {
-  const warming = (celsius - NOMINAL_CELSIUS) / 1e6;
-  const resistorDrift = Math.abs(limits.tcRppm) * warming;
-  const capacitorDrift = limits.tcCppm * (limits.tcCBothWays ? drifts.c : 1) * warming;
-  const chipDrift = drifts.chip * (chipDriftPpm(nominal) ?? 0) * warming;
-  const chip = (1 + (offsets.chip * chipErrorPct(nominal)) / 100) * (1 + chipDrift);
-  return {
-    r1: nominal.r1 * (1 + (offsets.r1 * limits.rTolPct) / 100) * (1 + drifts.r1 * resistorDrift),
-    r2: nominal.r2 * (1 + (offsets.r2 * limits.rTolPct) / 100) * (1 + drifts.r2 * resistorDrift),
-    pot: nominal.pot * (1 + (offsets.pot * limits.potTolPct) / 100) * (1 + drifts.pot * resistorDrift),
-    c: nominal.c * (1 + (offsets.c * limits.cTolPct) / 100) * (1 + capacitorDrift) * chip,
-    wiper: nominal.wiper,
-    potOn: nominal.potOn,
-    celsius,
+): (offsets: Offsets, drifts: Offsets, celsius: number) => BuiltUnit {
+  const [r1Pct, r2Pct] = [resistorTolerancePct(nominal.r1, limits), resistorTolerancePct(nominal.r2, limits)];
+  const [chipPct, chipPpm] = [chipErrorPct(nominal), chipDriftPpm(nominal) ?? 0];
+  return (offsets, drifts, celsius) => {
+    const warming = (celsius - NOMINAL_CELSIUS) / 1e6;
+    const resistorDrift = Math.abs(limits.tcRppm) * warming;
+    const capacitorDrift = limits.tcCppm * (limits.tcCBothWays ? drifts.c : 1) * warming;
+    const chip = (1 + (offsets.chip * chipPct) / 100) * (1 + drifts.chip * chipPpm * warming);
+    return {
+      r1: nominal.r1 * (1 + (offsets.r1 * r1Pct) / 100) * (1 + drifts.r1 * resistorDrift),
+      r2: nominal.r2 * (1 + (offsets.r2 * r2Pct) / 100) * (1 + drifts.r2 * resistorDrift),
+      pot: nominal.pot * (1 + (offsets.pot * limits.potTolPct) / 100) * (1 + drifts.pot * resistorDrift),
+      c: nominal.c * (1 + (offsets.c * limits.cTolPct) / 100) * (1 + capacitorDrift) * chip,
+      wiper: nominal.wiper,
+      potOn: nominal.potOn,
+      celsius,
+    };
   };
 }

@@ -16,8 +16,7 @@ export const en = {
     max: 'Maximum',
     conditions:
       'R ±{{r}} at ±{{tcR}}, C ±{{c}} at {{tcC}}, and the {{chip}}’s own ±{{error}}, from {{from}} to {{to}}.',
-    stalled:
-      '{{corners}} of {{total}} corners stall, and {{stalled}} of {{runs}} runs. The duty and the histogram cover the rest.',
+    stalled: '{{corners}} of {{total}} corners stall, and {{stalled}} of {{runs}} runs.',
     stalls: 'stalls',
     histogram: 'Monte Carlo, {{runs}} runs',
     tornado: 'Sensitivity',
@@ -26,12 +25,13 @@ export const en = {
     driftValue: '{{figure}}: {{change}} per °C',
     potTolPct: 'P tolerance',
     potCondition: 'P ±{{p}}, with its wiper where it is now.',
+    onePercent: '{{part}} is sold at ±1 %, and counts as that.',
     chipDrift: 'The chip drifts by ±{{drift}}.',
-    noChipDrift: 'The {{chip}}’s datasheet gives no drift with temperature, so the chip’s is left out.',
+    noChipDrift: 'The {{chip}}’s datasheet gives no drift with temperature, so none is counted.',
     diodeDrift: 'The diode’s change with temperature is counted.',
     nominal: 'Nominal',
     span: '{{min}} to {{max}}',
-    toStall: '{{fastest}} at the fastest; the slowest stall',
+    toStall: '{{fastest}} at the fastest; the slowest units stall',
     runsAgain: 'runs',
     bothWays: 'C drifts either way (±)',
     marked: 'This uses C’s marked {{marked}}, not the measured {{measured}}.',
@@ -54,8 +54,7 @@ export const es: Translated<typeof en> = {
     max: 'Máximo',
     conditions:
       'R ±{{r}} con ±{{tcR}}, C ±{{c}} con {{tcC}} y el ±{{error}} del propio {{chip}}, de {{from}} a {{to}}.',
-    stalled:
-      'Se detienen {{corners}} de {{total}} casos extremos y {{stalled}} de {{runs}} pruebas. El ciclo y el histograma cubren el resto.',
+    stalled: 'Se detienen {{corners}} de {{total}} casos extremos y {{stalled}} de {{runs}} pruebas.',
     stalls: 'se detiene',
     histogram: 'Montecarlo, {{runs}} pruebas',
     tornado: 'Sensibilidad',
@@ -64,6 +63,7 @@ export const es: Translated<typeof en> = {
     driftValue: '{{figure}}: {{change}} por °C',
     potTolPct: 'Tolerancia de P',
     potCondition: 'P ±{{p}}, con el cursor donde está ahora.',
+    onePercent: '{{part}} se vende al ±1 %, y así se cuenta.',
     chipDrift: 'El chip deriva ±{{drift}}.',
     noChipDrift: 'La hoja de datos del {{chip}} no da su deriva térmica, así que no se cuenta.',
     diodeDrift: 'Se cuenta el cambio del diodo con la temperatura.',
