@@ -15,7 +15,11 @@ const DATA_LAYERS = [
   'search',
   'tolerance',
   'circuits',
+  'traces',
+  'results',
+  'warnings',
   'timer',
+  'parts',
   'values',
 ];
 

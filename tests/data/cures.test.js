@@ -1,9 +1,9 @@
 import { randomLcg } from 'd3-random';
 import { CIRCUIT_IDS, TOPOLOGIES } from '../../src/data/circuits/table';
 import { warningText } from '../../src/data/locales/warningText';
-import { analyse } from '../../src/data/timer/analyse';
-import { CHIP_IDS, CHIPS } from '../../src/data/timer/chips';
-import { LED_COLOURS, LOAD_ENDS } from '../../src/data/timer/load';
+import { analyse } from '../../src/data/results/analyse';
+import { CHIP_IDS, CHIPS } from '../../src/data/parts/chips';
+import { LED_COLOURS, LOAD_ENDS } from '../../src/data/parts/load';
 import { circuit, logUniform, pickFrom, randomCircuit, wordsIn } from '../support/circuits';
 
 const RUNS = Number(process.env.CURE_RUNS ?? 15);

@@ -3,7 +3,7 @@ import { parse } from 'papaparse';
 import { fileName, textFile } from '../../src/data/exports/files';
 import { reportOf } from '../../src/data/exports/report';
 import { toleranceFormOf, toleranceOverrides, usualTolerances } from '../../src/data/forms/tolerance';
-import { analyse } from '../../src/data/timer/analyse';
+import { analyse } from '../../src/data/results/analyse';
 import { runTolerance } from '../../src/data/tolerance/monteCarlo';
 import { circuit, randomCircuit, wordsIn } from '../support/circuits';
 import { AWKWARD_NAMES } from '../support/records';

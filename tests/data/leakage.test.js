@@ -4,15 +4,15 @@ import { reportOf } from '../../src/data/exports/report';
 import { usualTolerances } from '../../src/data/forms/tolerance';
 import { toleranceSummary } from '../../src/data/locales/toleranceSummary';
 import { runTolerance } from '../../src/data/tolerance/monteCarlo';
-import { analyse, timesAcrossTolerance } from '../../src/data/timer/analyse';
-import { CHIP_IDS } from '../../src/data/timer/chips';
+import { analyse, timesAcrossTolerance } from '../../src/data/results/analyse';
+import { CHIP_IDS } from '../../src/data/parts/chips';
 import {
   leakageWarnings,
   leakMatters,
   leakyTimes,
   limitCouldStall,
   soundLeakSiemens,
-} from '../../src/data/timer/leakage';
+} from '../../src/data/warnings/leakage';
 import { NO_PARASITICS } from '../../src/data/timer/parasitics';
 import { realModel } from '../../src/data/timer/realParts';
 import { circuit, pickFrom, randomCircuit, wordsIn } from '../support/circuits';

@@ -1,7 +1,7 @@
 import { randomLcg } from 'd3-random';
-import { analyse } from '../../src/data/timer/analyse';
-import { answersOf } from '../../src/data/timer/figures';
-import { optionalResistors } from '../../src/data/timer/parts';
+import { analyse } from '../../src/data/results/analyse';
+import { answersOf } from '../../src/data/results/figures';
+import { optionalResistors } from '../../src/data/parts/timingParts';
 import loads from '../fixtures/loads.json';
 import megohms from '../fixtures/megohms.json';
 import { circuit, errorPct, LOADS, logUniform, pickFrom, randomCircuit } from '../support/circuits';

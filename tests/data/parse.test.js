@@ -3,7 +3,7 @@ import { STARTING_REVERSE } from '../../src/data/forms/reverse';
 import { CAPACITOR, controlRule, RESISTOR, supplyRule } from '../../src/data/forms/rules';
 import { readSignal } from '../../src/data/forms/signal';
 import { TOPOLOGIES } from '../../src/data/circuits/table';
-import { CHIPS } from '../../src/data/timer/chips';
+import { CHIPS } from '../../src/data/parts/chips';
 import {
   entryOf,
   fromKeypad,

@@ -3,7 +3,7 @@ import { storyOf } from '../../src/data/circuits/story';
 import { GRID } from '../../src/data/drawings/layouts/layout';
 import { drawLitPaths } from '../../src/data/drawings/litPaths';
 import { storyText } from '../../src/data/locales/storyText';
-import { analyse } from '../../src/data/timer/analyse';
+import { analyse } from '../../src/data/results/analyse';
 import {
   afterTrigger,
   AT_REST,
@@ -14,8 +14,8 @@ import {
   nextSpeed,
   paceFor,
   trackOf,
-} from '../../src/data/timer/playback';
-import { scopeOf } from '../../src/data/timer/scope';
+} from '../../src/data/traces/playback';
+import { scopeOf } from '../../src/data/traces/scope';
 import { circuit, VARIANTS, wordsIn } from '../support/circuits';
 
 const scopeWith = (changes) => scopeOf(analyse(circuit(changes)));

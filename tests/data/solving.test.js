@@ -4,9 +4,9 @@ import { CIRCUIT_IDS } from '../../src/data/circuits/table';
 import { solvePart } from '../../src/data/solving/onePart';
 import { solvePair } from '../../src/data/solving/pair';
 import { problemOf } from '../../src/data/solving/problem';
-import { solveRange } from '../../src/data/solving/range';
-import { solveValue } from '../../src/data/solving/value';
-import { analyse } from '../../src/data/timer/analyse';
+import { solveRange } from '../../src/data/solving/solveRange';
+import { solveValue } from '../../src/data/solving/solveValue';
+import { analyse } from '../../src/data/results/analyse';
 import { circuit, errorPct, logUniform, pickFrom, randomCircuit } from '../support/circuits';
 
 /** As the Designer will show it, once the offer is applied. */

@@ -3,8 +3,8 @@ import { CIRCUIT_IDS } from '../../src/data/circuits/table';
 import { en, es } from '../../src/data/locales/languages';
 import { figureText } from '../../src/data/locales/names';
 import { symbolsText, workingSteps } from '../../src/data/locales/workingText';
-import { analyse } from '../../src/data/timer/analyse';
-import { answersOf } from '../../src/data/timer/figures';
+import { analyse } from '../../src/data/results/analyse';
+import { answersOf } from '../../src/data/results/figures';
 import { formulaModel } from '../../src/data/timer/formula';
 import { circuit, pickFrom, randomCircuit, wordsIn } from '../support/circuits';
 

@@ -1,12 +1,12 @@
 import { randomLcg } from 'd3-random';
 import { spreadText, verdictText } from '../../src/data/locales/resultText';
-import { analyse } from '../../src/data/timer/analyse';
-import { quiescentAmps } from '../../src/data/timer/chipCurves';
-import { CHIPS } from '../../src/data/timer/chips';
-import { answersOf } from '../../src/data/timer/figures';
+import { analyse } from '../../src/data/results/analyse';
+import { quiescentAmps } from '../../src/data/parts/chipCurves';
+import { CHIPS } from '../../src/data/parts/chips';
+import { answersOf } from '../../src/data/results/figures';
 import { NO_PARASITICS } from '../../src/data/timer/parasitics';
 import { formulaModel } from '../../src/data/timer/formula';
-import { pwmFilter } from '../../src/data/timer/pwmFilter';
+import { pwmFilter } from '../../src/data/results/pwmFilter';
 import { realModel } from '../../src/data/timer/realParts';
 import further from '../fixtures/circuits.json';
 import references from '../fixtures/real-parts.json';

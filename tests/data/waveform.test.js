@@ -5,8 +5,8 @@ import { caughtOnEdge, heldSpan, moveView, timeAt, WHOLE_VIEW } from '../../src/
 import { lanesOf } from '../../src/data/drawings/lanes';
 import { curvePoints, squarePoints } from '../../src/data/drawings/traces';
 import { drawWaveform } from '../../src/data/drawings/waveform';
-import { analyse } from '../../src/data/timer/analyse';
-import { scopeOf } from '../../src/data/timer/scope';
+import { analyse } from '../../src/data/results/analyse';
+import { scopeOf } from '../../src/data/traces/scope';
 import { intervalsBetween, momentAt } from '../../src/data/timer/timeline';
 import { circuit, logUniform, randomCircuit, wordsIn } from '../support/circuits';
 

@@ -1,6 +1,6 @@
 import { faultText } from '../../src/data/locales/findingText';
 import { missText } from '../../src/data/locales/targetText';
-import { pwmFilter } from '../../src/data/timer/pwmFilter';
+import { pwmFilter } from '../../src/data/results/pwmFilter';
 import { formatEnds, formatRough } from '../../src/data/values/format';
 import { HOUR, MINUTE } from '../../src/data/values/units';
 import { circuit, wordsIn } from '../support/circuits';

@@ -1,6 +1,6 @@
 import { currentsOf } from '../../src/data/circuits/currents';
 import { netlistOf } from '../../src/data/exports/netlist';
-import { analyse } from '../../src/data/timer/analyse';
+import { analyse } from '../../src/data/results/analyse';
 import { circuit, VARIANTS } from '../support/circuits';
 import { simulate } from '../support/ngspice';
 

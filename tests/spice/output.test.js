@@ -3,11 +3,11 @@ import { randomLcg } from 'd3-random';
 import { timesOf } from '../../src/data/timer/times';
 import { CIRCUIT_IDS } from '../../src/data/circuits/table';
 import { netlistOf } from '../../src/data/exports/netlist';
-import { analyse } from '../../src/data/timer/analyse';
-import { CHIP_IDS } from '../../src/data/timer/chips';
-import { answersOf } from '../../src/data/timer/figures';
-import { LED_COLOURS } from '../../src/data/timer/load';
-import { filteredVolts, pwmFilter } from '../../src/data/timer/pwmFilter';
+import { analyse } from '../../src/data/results/analyse';
+import { CHIP_IDS } from '../../src/data/parts/chips';
+import { answersOf } from '../../src/data/results/figures';
+import { LED_COLOURS } from '../../src/data/parts/load';
+import { filteredVolts, pwmFilter } from '../../src/data/results/pwmFilter';
 import { circuit, errorPct, LOADS, logUniform, pickFrom } from '../support/circuits';
 import { simulate } from '../support/ngspice';
 

@@ -1,8 +1,8 @@
 import { cross } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { netlistOf } from '../../src/data/exports/netlist';
-import { analyse } from '../../src/data/timer/analyse';
-import { CHIP_IDS } from '../../src/data/timer/chips';
+import { analyse } from '../../src/data/results/analyse';
+import { CHIP_IDS } from '../../src/data/parts/chips';
 import { unitModel } from '../../src/data/tolerance/units';
 import { errorPct, logUniform, randomCircuit } from '../support/circuits';
 import { simulate } from '../support/ngspice';

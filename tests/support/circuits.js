@@ -1,6 +1,6 @@
 import { CIRCUIT_IDS, TOPOLOGIES } from '../../src/data/circuits/table';
 import { createTranslator } from '../../src/data/locales/words';
-import { CHIP_IDS, CHIPS } from '../../src/data/timer/chips';
+import { CHIP_IDS, CHIPS } from '../../src/data/parts/chips';
 
 /** A circuit as the app first shows it, with changes. */
 export function circuit({ chip = 'NE555', circuit: id = 'classic', ...changes } = {}) {

@@ -1,7 +1,7 @@
 import { TOPOLOGIES } from '../../src/data/circuits/table';
 import { formulaModel } from '../../src/data/timer/formula';
 import { realModel } from '../../src/data/timer/realParts';
-import { warningsOf } from '../../src/data/timer/warnings';
+import { warningsOf } from '../../src/data/warnings/warnings';
 import { standardValues } from '../../src/data/values/series';
 
 function wantedPhases({ quantity, value, duty }) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { chipOf, circuitFormOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
-import { HALVES } from '../../data/timer/chips';
+import { HALVES } from '../../data/parts/chips';
 import { Choice } from '../controls/Choice';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { warningText } from '../../data/locales/warningText';
-import { kindOfWarning } from '../../data/timer/warnings';
+import { kindOfWarning } from '../../data/warnings/warnings';
 import type { Circuit } from '../../types/circuit';
 import type { Analysis, Warning } from '../../types/timer';
 import { Button } from '../controls/Button';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { usualValuesText } from '../../data/locales/names';
-import { CAPACITOR_KINDS, DIELECTRICS } from '../../data/timer/capacitors';
+import { CAPACITOR_KINDS, DIELECTRICS } from '../../data/parts/capacitors';
 import type { Dielectric } from '../../types/circuit';
 import { Choice } from './Choice';
 import { useWords } from './words';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf, supplyOf, typedSupplyOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
-import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
+import { CHIP_IDS, CHIPS } from '../../data/parts/chips';
 import { formatPart } from '../../data/values/format';
 import { Button } from '../controls/Button';
 import { FieldLabel } from '../controls/FieldLabel';

@@ -4,7 +4,7 @@ import { topologyOf, typedSupplyOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
 import { resultsOf } from '../../data/forms/results';
 import { figureText } from '../../data/locales/names';
-import { CHIP_IDS, CHIPS } from '../../data/timer/chips';
+import { CHIP_IDS, CHIPS } from '../../data/parts/chips';
 import { clamp } from '../../data/values/clamp';
 import { formatPart } from '../../data/values/format';
 import type { Chip, ChipId } from '../../types/chip';

@@ -4,7 +4,7 @@ import { circuitsOn } from '../../data/circuits/table';
 import { GRID } from '../../data/drawings/layouts/layout';
 import { drawSchematic } from '../../data/drawings/schematic';
 import { withTopology } from '../../data/forms/edits';
-import { CHIPS } from '../../data/timer/chips';
+import { CHIPS } from '../../data/parts/chips';
 import type { Topology } from '../../types/circuit';
 import { Icon } from '../controls/Icon';
 import { Picture } from '../controls/Picture';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf } from '../../data/forms/designer';
 import { figureLabel } from '../../data/locales/names';
-import { figureNames } from '../../data/timer/figures';
+import { figureNames } from '../../data/results/figures';
 import type { Topology } from '../../types/circuit';
 import type { Answer, Figures } from '../../types/timer';
 import { ANSWERS, useLeads } from '../circuit/LeadKey';

@@ -4,7 +4,7 @@ import { capacitorOf, circuitFormOf } from '../../data/forms/designer';
 import { withOwn } from '../../data/forms/edits';
 import { C_TOLERANCE } from '../../data/forms/tolerance';
 import { partText } from '../../data/locales/names';
-import { dielectricOf, kindOf, tolerancePctOf } from '../../data/timer/capacitors';
+import { dielectricOf, kindOf, tolerancePctOf } from '../../data/parts/capacitors';
 import { entryOf } from '../../data/values/entry';
 import { formatPart } from '../../data/values/format';
 import { ToleranceInput } from '../circuit/ToleranceInput';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
 import { namedPartText } from '../../data/locales/names';
-import { fittedParts, refOf } from '../../data/timer/parts';
+import { fittedParts, refOf } from '../../data/parts/timingParts';
 import type { Circuit } from '../../types/circuit';
 import type { Size } from '../../types/drawing';
 import { RunningSchematic } from '../circuit/RunningSchematic';

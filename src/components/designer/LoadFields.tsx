@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { circuitFormOf } from '../../data/forms/designer';
 import { LOAD_KINDS, type LoadChange, withLoad } from '../../data/forms/load';
-import { LED_COLOURS, LOAD_ENDS } from '../../data/timer/load';
+import { LED_COLOURS, LOAD_ENDS } from '../../data/parts/load';
 import { Choice } from '../controls/Choice';
 import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';

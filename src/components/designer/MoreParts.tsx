@@ -6,7 +6,7 @@ import { withOwn } from '../../data/forms/edits';
 import { OPTIONAL_INPUTS, optionalInputsOf } from '../../data/forms/optionalInputs';
 import { fieldLabel } from '../../data/locales/names';
 import type { Words } from '../../data/locales/words';
-import { refOf } from '../../data/timer/parts';
+import { refOf } from '../../data/parts/timingParts';
 import type { OptionalInput, Topology } from '../../types/circuit';
 import type { DesignerForm } from '../../types/forms';
 import { Choice } from '../controls/Choice';

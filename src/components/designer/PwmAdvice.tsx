@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { resultsOf } from '../../data/forms/results';
 import { signalOf } from '../../data/forms/signal';
 import { filterText } from '../../data/locales/resultText';
-import { leadTimes } from '../../data/timer/scope';
+import { leadTimes } from '../../data/traces/scope';
 import { Button } from '../controls/Button';
 import { Heading, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';

@@ -6,7 +6,7 @@ import { faultText, pinText } from '../../data/locales/findingText';
 import { setupText } from '../../data/locales/names';
 import { checklistOf } from '../../data/measuring/checklist';
 import { pinReadings } from '../../data/measuring/pins';
-import { limitCouldStall } from '../../data/timer/leakage';
+import { limitCouldStall } from '../../data/warnings/leakage';
 import type { PinReading } from '../../types/measuring';
 import { WarningNote } from '../circuit/WarningNote';
 import { FormScroll } from '../controls/FormScroll';

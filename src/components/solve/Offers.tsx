@@ -12,12 +12,12 @@ import {
   missText,
   obstacleText,
 } from '../../data/locales/targetText';
+import { refOf } from '../../data/parts/timingParts';
 import { keepsRange } from '../../data/solving/dimmerRange';
 import { changesSomething, missPct, type Problem } from '../../data/solving/problem';
-import { withCures } from '../../data/timer/cures';
-import { refOf } from '../../data/timer/parts';
 import { otherAnswer } from '../../data/timer/times';
-import { kindOfWarning } from '../../data/timer/warnings';
+import { withCures } from '../../data/warnings/cures';
+import { kindOfWarning } from '../../data/warnings/warnings';
 import type { Offer, Solution } from '../../types/solve';
 import type { Target } from '../../types/target';
 import type { Warning } from '../../types/timer';

@@ -12,7 +12,7 @@ import {
   nextSpeed,
   paceFor,
   trackOf,
-} from '../../data/timer/playback';
+} from '../../data/traces/playback';
 import type { Frame, Pace, Scope, Track } from '../../types/scope';
 
 interface PlayerState {

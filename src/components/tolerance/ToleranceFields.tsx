@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { circuitFormOf } from '../../data/forms/designer';
 import { withOwn, withTolerance } from '../../data/forms/edits';
 import { statedBothWays, toleranceEntries, toleranceRules, withSign } from '../../data/forms/tolerance';
-import { dielectricOf } from '../../data/timer/capacitors';
+import { dielectricOf } from '../../data/parts/capacitors';
 import type { Circuit } from '../../types/circuit';
 import type { ToleranceField } from '../../types/forms';
 import type { Entry } from '../../types/values';

@@ -1,5 +1,5 @@
 import type { Topology } from '../../types/circuit';
-import { NO_PARTS, withPot } from '../timer/parts';
+import { NO_PARTS, withPot } from '../parts/timingParts';
 import { timingLeg } from './components';
 
 /** C charges through R1 and R2, and discharges through R2. */

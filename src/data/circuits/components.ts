@@ -1,7 +1,7 @@
 import type { Circuit, ResistorName } from '../../types/circuit';
 import type { Net, PartRole, Ref, WiredPart } from '../../types/wiring';
-import { DIODE } from '../timer/diode';
-import { refOf } from '../timer/parts';
+import { DIODE } from '../parts/diode';
+import { refOf } from '../parts/timingParts';
 
 type Nets = [Net, Net];
 

@@ -1,10 +1,10 @@
 import { least, sum } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { ChipPin, Net, PartRole, WiredPart } from '../../types/wiring';
-import { DIODE, junctionVolts } from '../timer/diode';
+import { DIODE, junctionVolts } from '../parts/diode';
+import { drivenWhile } from '../parts/load';
 import { atLeastContact } from '../timer/drive';
 import { thresholdVolts } from '../timer/levels';
-import { drivenWhile } from '../timer/load';
 import { glows } from '../timer/output';
 import { wiringOf } from './wiring';
 

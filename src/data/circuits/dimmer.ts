@@ -1,5 +1,5 @@
 import type { Paths, Topology } from '../../types/circuit';
-import { NO_PARTS } from '../timer/parts';
+import { NO_PARTS } from '../parts/timingParts';
 import { diode, pot, resistor } from './components';
 import { type Branch, steered } from './steered';
 

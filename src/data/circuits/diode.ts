@@ -1,5 +1,5 @@
 import type { Paths, Topology } from '../../types/circuit';
-import { NO_PARTS, withPot } from '../timer/parts';
+import { NO_PARTS, withPot } from '../parts/timingParts';
 import { classic } from './classic';
 import { diode as diodePart } from './components';
 

@@ -1,6 +1,6 @@
 import type { Circuit, Topology } from '../../types/circuit';
+import { MIN_USUAL_OHMS } from '../parts/timingParts';
 import { formulaTimes } from '../timer/formula';
-import { MIN_USUAL_OHMS } from '../timer/parts';
 import { standardValues } from '../values/series';
 import { capacitor, diode, resistor, timingLeg } from './components';
 import { mono, PULL_UP_OHMS } from './mono';

@@ -1,5 +1,5 @@
 import type { Topology } from '../../types/circuit';
-import { NO_PARTS, withPot } from '../timer/parts';
+import { NO_PARTS, withPot } from '../parts/timingParts';
 import { classic } from './classic';
 import { timingLeg } from './components';
 

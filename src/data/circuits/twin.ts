@@ -1,5 +1,5 @@
 import type { Topology } from '../../types/circuit';
-import { withPot } from '../timer/parts';
+import { withPot } from '../parts/timingParts';
 import { diode, timingLeg } from './components';
 import { diode as oneDiode } from './diode';
 import { type Branch, steered } from './steered';

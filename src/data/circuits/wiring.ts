@@ -1,8 +1,8 @@
 import type { Half } from '../../types/chip';
 import type { Circuit } from '../../types/circuit';
 import type { ChipPin, Net, PinName, WiredPart, Wiring } from '../../types/wiring';
-import { isPolarised } from '../timer/capacitors';
-import { FLYBACK_DIODE } from '../timer/diode';
+import { isPolarised } from '../parts/capacitors';
+import { FLYBACK_DIODE } from '../parts/diode';
 import { capacitor, resistor } from './components';
 
 /** In DIP-8 order, so that pin 1 is first. */

@@ -10,14 +10,14 @@ import { partValue, setupText } from '../locales/names';
 import { markedText } from '../locales/resultText';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
-import { dielectricOf, isUsualValue } from '../timer/capacitors';
-import { USUAL_WATTS, wattsIn } from '../timer/dissipation';
-import { loadWatts } from '../timer/loadWarning';
-import { fittedParts, potEnds, refOf } from '../timer/parts';
+import { dielectricOf, isUsualValue } from '../parts/capacitors';
+import { fittedParts, potEnds, refOf } from '../parts/timingParts';
 import { resistorTolerancePct } from '../tolerance/units';
 import { formatPart } from '../values/format';
 import { oneLine } from '../values/name';
 import { isOnePercent, snap } from '../values/series';
+import { USUAL_WATTS, wattsIn } from '../warnings/dissipation';
+import { loadWatts } from '../warnings/loadWarning';
 
 /** A design to export, with the tolerances that its parts are to be ordered in. */
 export interface Exported {

@@ -23,11 +23,11 @@ import { buildNotes, filterText, markedText, spreadText, verdictText } from '../
 import { envelopeText, toleranceSummary, variableLabel } from '../locales/toleranceSummary';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
-import { answersOf, figureNames } from '../timer/figures';
-import { fittedParts, quantityOf } from '../timer/parts';
-import { scopeOf } from '../timer/scope';
+import { fittedParts, quantityOf } from '../parts/timingParts';
+import { answersOf, figureNames } from '../results/figures';
 import { mainQuantity, timesOf, usualTerms } from '../timer/times';
 import { envelopeOf } from '../tolerance/corners';
+import { scopeOf } from '../traces/scope';
 import { formatPart, formatResult } from '../values/format';
 import { oneLine } from '../values/name';
 import { bomOf } from './bom';

@@ -1,7 +1,7 @@
 import type { CurrentCurve } from '../../types/chip';
 import type { Setup } from '../../types/circuit';
 import { PIN_NAMES } from '../circuits/wiring';
-import { quiescentAmps } from '../timer/chipCurves';
+import { quiescentAmps } from '../parts/chipCurves';
 import { METER_OHMS } from '../timer/output';
 import { parasiticsOf } from '../timer/parasitics';
 

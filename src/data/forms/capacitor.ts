@@ -2,7 +2,7 @@ import type { Dielectric } from '../../types/circuit';
 import type { CapacitorForm, Outcome } from '../../types/forms';
 import type { JunkCap } from '../../types/saved';
 import type { FieldRule } from '../../types/values';
-import { dielectricOf, successionOf } from '../timer/capacitors';
+import { dielectricOf, successionOf } from '../parts/capacitors';
 import { entryOf, readField, valueOf } from '../values/entry';
 import { mapOutcome, readForm } from './outcome';
 import { CAPACITOR } from './rules';

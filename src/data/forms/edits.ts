@@ -3,8 +3,8 @@ import type { CircuitForm, DesignerField, DesignerForm, ToleranceField } from '.
 import type { Settings } from '../../types/saved';
 import type { Entry, FieldRule, Series } from '../../types/values';
 import { FIRST_CIRCUITS, forEachCircuit, TOPOLOGIES } from '../circuits/table';
-import { CHIPS } from '../timer/chips';
-import { PART_NAMES, quantityOf } from '../timer/parts';
+import { CHIPS } from '../parts/chips';
+import { PART_NAMES, quantityOf } from '../parts/timingParts';
 import { entryOf, settledEntry } from '../values/entry';
 import { recordOf } from '../values/recordOf';
 import { circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyIn, topologyOf } from './designer';

@@ -1,5 +1,5 @@
 import type { DesignerForm, GoalForm, SignalForm, SolveForm } from '../../types/forms';
-import { leadTimes } from '../timer/scope';
+import { leadTimes } from '../traces/scope';
 import { circuitFormOf, topologyOf } from './designer';
 import { withOwn } from './edits';
 import { resultsOf } from './results';

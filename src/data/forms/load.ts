@@ -1,9 +1,9 @@
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Entry } from '../../types/values';
-import { ledResistor } from '../timer/loadWarning';
 import { clamp } from '../values/clamp';
 import { EMPTY, entryOf } from '../values/entry';
 import { orE24 } from '../values/series';
+import { ledResistor } from '../warnings/loadWarning';
 import { chipOf, circuitFormOf, loadChoices, topologyOf, typedSupplyOf } from './designer';
 import { withOwn } from './edits';
 

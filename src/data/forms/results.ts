@@ -1,11 +1,11 @@
 import { circuitFormOf, readDesigner, topologyOf } from '../../data/forms/designer';
-import { analyse } from '../../data/timer/analyse';
-import { answersOf } from '../../data/timer/figures';
-import { scopeOf, leadTimes } from '../../data/timer/scope';
 import type { Circuit } from '../../types/circuit';
 import type { DesignerField, DesignerForm, Outcome } from '../../types/forms';
 import type { Scope } from '../../types/scope';
 import type { Analysis, Both, Figures, Terms } from '../../types/timer';
+import { analyse } from '../results/analyse';
+import { answersOf } from '../results/figures';
+import { scopeOf, leadTimes } from '../traces/scope';
 import { termsOf } from './terms';
 
 /** All but `outcome` and `terms` are present only when the fields are `ready`. */

@@ -1,7 +1,7 @@
 import type { Chip } from '../../types/chip';
 import type { CircuitForm } from '../../types/forms';
 import type { FieldRule } from '../../types/values';
-import { MAX_FARADS, MAX_OHMS, MIN_FARADS, MIN_OHMS } from '../timer/parts';
+import { MAX_FARADS, MAX_OHMS, MIN_FARADS, MIN_OHMS } from '../parts/timingParts';
 import * as units from '../values/units';
 
 export const RESISTOR: FieldRule = {

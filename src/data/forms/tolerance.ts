@@ -2,7 +2,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Outcome, ToleranceField, ToleranceForm } from '../../types/forms';
 import type { Tolerances } from '../../types/tolerance';
 import type { Entry, FieldRule } from '../../types/values';
-import { kindOf } from '../timer/capacitors';
+import { kindOf } from '../parts/capacitors';
 import { entryOf, readField, valueOf } from '../values/entry';
 import { mapOutcome, readForm } from './outcome';
 

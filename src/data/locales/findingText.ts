@@ -1,8 +1,8 @@
 import type { Circuit } from '../../types/circuit';
 import type { Diagnosis, Fault, PinVolts, Suspect } from '../../types/measuring';
 import { PIN_NAMES, wiringOf } from '../circuits/wiring';
+import { refOf } from '../parts/timingParts';
 import { triggerVolts } from '../timer/levels';
-import { refOf } from '../timer/parts';
 import { formatChange, formatRough } from '../values/format';
 import { recordOf } from '../values/recordOf';
 import { partText } from './names';

@@ -5,8 +5,8 @@ import type { Analysis, Answer, Figures, Terms, Times } from '../../types/timer'
 import type { ColourCode, NumberStyle, Series } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { CIRCUIT_IDS } from '../circuits/table';
-import { FIGURE_QUANTITIES } from '../timer/figures';
-import { isPart, quantityOf, refOf } from '../timer/parts';
+import { isPart, quantityOf, refOf } from '../parts/timingParts';
+import { FIGURE_QUANTITIES } from '../results/figures';
 import { cycleTime, dutyPct, leadOf, timesOf, timingOf, usualTerms } from '../timer/times';
 import {
   DASH,

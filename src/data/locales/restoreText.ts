@@ -1,10 +1,10 @@
 import type { Design, JunkCap, Settings } from '../../types/saved';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
 import { TOLERANCE_FIELDS, toleranceEntries, toleranceFormOf } from '../forms/tolerance';
+import { dielectricOf } from '../parts/capacitors';
+import { fittedParts, refOf } from '../parts/timingParts';
 import { circuitOf, leadIn } from '../saved/designs';
 import type { Conflict, Restore, Restored } from '../saved/restore';
-import { dielectricOf } from '../timer/capacitors';
-import { fittedParts, refOf } from '../timer/parts';
 import { textUnder } from '../values/entry';
 import { formatPart } from '../values/format';
 import { languageName } from './languageName';

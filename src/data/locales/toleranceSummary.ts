@@ -1,12 +1,12 @@
 import type { Circuit } from '../../types/circuit';
 import type { Sensitivity, ToleranceRun } from '../../types/tolerance';
 import type { Quantity } from '../../types/values';
-import { figureNames } from '../timer/figures';
-import { leakMatters, limitCouldStall } from '../timer/leakage';
-import { refOf } from '../timer/parts';
+import { refOf } from '../parts/timingParts';
+import { figureNames } from '../results/figures';
 import { isSlow, mainQuantity } from '../timer/times';
 import { chipDriftPpm, chipErrorPct, resistorTolerancePct } from '../tolerance/units';
 import { formatChange, formatEnds, formatPart, formatResult, formatRough } from '../values/format';
+import { leakMatters, limitCouldStall } from '../warnings/leakage';
 import { figureLabel } from './names';
 import { markedText } from './resultText';
 import type { Words } from './words';

@@ -1,8 +1,8 @@
 import type { Circuit } from '../../types/circuit';
 import type { Cure, Warning } from '../../types/timer';
 import type { Quantity } from '../../types/values';
-import { CHIPS } from '../timer/chips';
-import { refOf } from '../timer/parts';
+import { CHIPS } from '../parts/chips';
+import { refOf } from '../parts/timingParts';
 import { mainQuantity } from '../timer/times';
 import { formatRough } from '../values/format';
 import { partStyle } from './names';

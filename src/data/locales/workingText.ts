@@ -1,7 +1,7 @@
 import type { Circuit } from '../../types/circuit';
 import type { Analysis, Figures } from '../../types/timer';
-import { refOf } from '../timer/parts';
-import { type CycleStep, type PhaseStep, stepsOf } from '../timer/steps';
+import { refOf } from '../parts/timingParts';
+import { type CycleStep, type PhaseStep, stepsOf } from '../results/steps';
 import { formatPart, formatTo, unitFor } from '../values/format';
 import { figureLabel, figureText, partText } from './names';
 import type { Words } from './words';

@@ -2,7 +2,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Fault, Symptom } from '../../types/measuring';
 import type { PartRole } from '../../types/wiring';
 import { wiringOf } from '../circuits/wiring';
-import { isPolarised } from '../timer/capacitors';
+import { isPolarised } from '../parts/capacitors';
 
 /** What can keep this circuit from running, by what the user sees. The wiring comes before a faulty part. */
 export function checklistOf(circuit: Circuit, couldLeak: boolean): [Symptom, Fault[]][] {

@@ -2,15 +2,15 @@ import { groups, sort } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Diagnosis, Reading, Suspect, SuspectName } from '../../types/measuring';
 import type { Parasitics } from '../../types/physics';
+import { tolerancePctOf } from '../parts/capacitors';
+import { MAX_FARADS, MIN_FARADS, PART_NAMES } from '../parts/timingParts';
 import { crossing } from '../solving/roots';
-import { tolerancePctOf } from '../timer/capacitors';
-import { soundLeakSiemens } from '../timer/leakage';
 import { controlTooLow } from '../timer/levels';
 import { parasiticsOf } from '../timer/parasitics';
-import { MAX_FARADS, MIN_FARADS, PART_NAMES } from '../timer/parts';
 import { realModel } from '../timer/realParts';
 import { cycleOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
+import { soundLeakSiemens } from '../warnings/leakage';
 import { type Fit, fitOf, fits, isMatch, misfit } from './fit';
 import { asMeasured, type Mistake, mistakesOf, wiringMistakes } from './mistakes';
 

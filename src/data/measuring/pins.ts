@@ -4,10 +4,10 @@ import type { PinReading, PinVolts } from '../../types/measuring';
 import type { Analysis, Arc } from '../../types/timer';
 import type { Net } from '../../types/wiring';
 import { wiringOf } from '../circuits/wiring';
+import { asBuilt } from '../parts/timingParts';
 import { thresholdVolts, triggerVolts } from '../timer/levels';
 import { outputLevel } from '../timer/output';
 import { parasiticsOf } from '../timer/parasitics';
-import { asBuilt } from '../timer/parts';
 import { arcVolts } from '../timer/timeline';
 import { timesOf, timingOf } from '../timer/times';
 

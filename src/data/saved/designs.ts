@@ -8,7 +8,7 @@ import { startingForm, withCircuit } from '../forms/edits';
 import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
 import { readyValue } from '../forms/outcome';
 import { toleranceFormOf, toleranceOverrides } from '../forms/tolerance';
-import { CHIPS } from '../timer/chips';
+import { CHIPS } from '../parts/chips';
 import { recordOf } from '../values/recordOf';
 import { SETTINGS } from './formats';
 import { IMPLIED_CIRCUITS, topologyIn } from './schemas';

@@ -9,9 +9,9 @@ import { withGoal } from '../forms/goal';
 import { readyValue } from '../forms/outcome';
 import { resultsOf } from '../forms/results';
 import { mainField, readMain, readSignal } from '../forms/signal';
-import { leadTimes } from '../timer/scope';
 import { cycleOf } from '../timer/target';
 import { cycleTime } from '../timer/times';
+import { leadTimes } from '../traces/scope';
 
 /** Release 1.1 took Solve's target as the goal while the circuit was within this share of it. */
 const STILL_THE_GOAL = 0.15;

@@ -1,7 +1,7 @@
 import type { Capacitor } from '../../types/reverse';
 import type { JunkCap, RecordSet } from '../../types/saved';
 import type { Services } from '../../types/services';
-import { MAX_FARADS, MIN_FARADS } from '../timer/parts';
+import { MAX_FARADS, MIN_FARADS } from '../parts/timingParts';
 
 export interface Identified {
   readonly id: string;

@@ -3,10 +3,10 @@ import type { CircuitId, Mode, Topology } from '../../types/circuit';
 import type { Design, JunkCap, Settings } from '../../types/saved';
 import type { Tolerances } from '../../types/tolerance';
 import { CIRCUIT_IDS, MODES, TOPOLOGIES } from '../circuits/table';
-import { DIELECTRICS } from '../timer/capacitors';
-import { CHIP_IDS, HALVES } from '../timer/chips';
-import { LED_COLOURS, LOAD_ENDS } from '../timer/load';
-import { optionalResistors } from '../timer/parts';
+import { DIELECTRICS } from '../parts/capacitors';
+import { CHIP_IDS, HALVES } from '../parts/chips';
+import { LED_COLOURS, LOAD_ENDS } from '../parts/load';
+import { optionalResistors } from '../parts/timingParts';
 import { SERIES_CHOICES } from '../values/series';
 
 export const LANGUAGE_CHOICES = ['system', 'en', 'es'] as const;

@@ -1,11 +1,11 @@
 import type { Circuit, Parts, ResistorName, Setup } from '../../types/circuit';
 import type { Capacitor, ReverseRow } from '../../types/reverse';
 import type { Answer, Times, TimingModel } from '../../types/timer';
+import { MIN_USUAL_OHMS, NO_PARTS } from '../parts/timingParts';
 import { formulaModel } from '../timer/formula';
-import { leakageWarnings } from '../timer/leakage';
-import { MIN_USUAL_OHMS, NO_PARTS } from '../timer/parts';
 import { realModel } from '../timer/realParts';
-import { speedWarning } from '../timer/warnings';
+import { leakageWarnings } from '../warnings/leakage';
+import { speedWarning } from '../warnings/warnings';
 
 /** The values to try for each resistor, in rising order. */
 export type ResistorLists = Readonly<Record<ResistorName, readonly number[]>>;

@@ -2,10 +2,10 @@ import FlatQueue from 'flatqueue';
 import type { CircuitId, Mode, Topology } from '../../types/circuit';
 import type { Capacitor, ReverseQuery, ReverseResult, ReverseRow } from '../../types/reverse';
 import { TOPOLOGIES } from '../circuits/table';
-import { MAX_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
+import { MAX_OHMS, MIN_USUAL_OHMS } from '../parts/timingParts';
 import { phasesOf } from '../timer/target';
-import { warningsOf } from '../timer/warnings';
 import { standardValues } from '../values/series';
+import { warningsOf } from '../warnings/warnings';
 import {
   type Box,
   isSingle,

@@ -2,6 +2,8 @@ import { bisectLeft, bisectRight, cross } from 'd3-array';
 import FlatQueue from 'flatqueue';
 import type { Parts, ResistorName } from '../../types/circuit';
 import type { Offer } from '../../types/solve';
+import { successionOf } from '../parts/capacitors';
+import { optionalResistors } from '../parts/timingParts';
 import {
   type Box,
   type ErrorBound,
@@ -15,8 +17,6 @@ import {
   upperHalf,
 } from '../search/boxes';
 import { ERROR_RESOLUTION } from '../search/ranking';
-import { successionOf } from '../timer/capacitors';
-import { optionalResistors } from '../timer/parts';
 import { bestOhmsBetween, CAPACITORS, type Candidate, isUsersOwn, orderingFor, tierOf } from './ordering';
 import { avoidable, changesSomething, MOST_ROWS, type Problem } from './problem';
 

@@ -1,5 +1,5 @@
 import type { PartName } from '../../types/circuit';
-import { MAX_FARADS, MIN_FARADS } from '../timer/parts';
+import { MAX_FARADS, MIN_FARADS } from '../parts/timingParts';
 import { standardValues } from '../values/series';
 import type { Start } from './problem';
 

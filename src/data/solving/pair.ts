@@ -2,7 +2,7 @@ import { cross, least, sort } from 'd3-array';
 import type { Parts } from '../../types/circuit';
 import type { Chosen, Obstacle } from '../../types/solve';
 import type { Times } from '../../types/timer';
-import { MAX_OHMS, MIN_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
+import { MAX_OHMS, MIN_OHMS, MIN_USUAL_OHMS } from '../parts/timingParts';
 import { dutyPct } from '../timer/times';
 import { neighbours } from '../values/series';
 import { isNear, MARGINS, type Problem, tidied } from './problem';

@@ -3,12 +3,20 @@ import type { Obstacle, Offer } from '../../types/solve';
 import type { Target } from '../../types/target';
 import type { Answer, Times, Warning } from '../../types/timer';
 import type { ResistorSeries } from '../../types/values';
+import {
+  MAX_FARADS,
+  MAX_OHMS,
+  MIN_FARADS,
+  MIN_OHMS,
+  PART_NAMES,
+  potEnds,
+  withParts,
+} from '../parts/timingParts';
 import { type Models, modelsOf } from '../search/boxes';
 import { worstMiss } from '../search/ranking';
 import { controlTooLow } from '../timer/levels';
-import { MAX_FARADS, MAX_OHMS, MIN_FARADS, MIN_OHMS, PART_NAMES, potEnds, withParts } from '../timer/parts';
 import { cycleTime } from '../timer/times';
-import { STANDING_WARNINGS, warningsOf } from '../timer/warnings';
+import { STANDING_WARNINGS, warningsOf } from '../warnings/warnings';
 
 /** A target counts as met within this share of it. */
 const MET = 5e-4;

@@ -3,7 +3,7 @@ import type { ResistorName } from '../../types/circuit';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
 import type { Range } from '../../types/tolerance';
-import { NO_PARTS } from '../timer/parts';
+import { NO_PARTS } from '../parts/timingParts';
 import { cycleOf, phasesOf } from '../timer/target';
 import type { Limits } from './bestOffers';
 import type { Problem } from './problem';

@@ -1,5 +1,5 @@
 import { least, range } from 'd3-array';
-import { MAX_OHMS, MIN_OHMS, MIN_USUAL_OHMS } from '../timer/parts';
+import { MAX_OHMS, MIN_OHMS, MIN_USUAL_OHMS } from '../parts/timingParts';
 
 type Curve = (value: number) => number;
 

@@ -2,9 +2,9 @@ import { greatest } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Parasitics } from '../../types/physics';
 import type { Cause, Departure, Times } from '../../types/timer';
+import { asBuilt } from '../parts/timingParts';
 import { formulaTimes } from './formula';
 import { NO_PARASITICS, leakageAlone } from './parasitics';
-import { asBuilt } from './parts';
 import { realModel } from './realParts';
 
 const STANDS_OUT_PCT = 5;

@@ -1,8 +1,8 @@
 import type { Setup } from '../../types/circuit';
 import type { ChargePath, Drive, Parasitics, Segment } from '../../types/physics';
-import { NO_DIODE } from './diode';
+import { NO_DIODE } from '../parts/diode';
+import { MIN_OHMS } from '../parts/timingParts';
 import { thresholdVolts } from './levels';
-import { MIN_OHMS } from './parts';
 
 /** Across a diode that has no resistor beside it. SPICE adds a like conductance for the same reason. */
 export const OPEN_OHMS = 1e14;

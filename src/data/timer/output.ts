@@ -3,10 +3,10 @@ import type { CurrentCurve } from '../../types/chip';
 import type { Setup } from '../../types/circuit';
 import type { OutputStage, Segment } from '../../types/physics';
 import type { Levels } from '../../types/timer';
+import { extended } from '../parts/chipCurves';
+import { chordsOf } from '../parts/diode';
+import { drivenWhile, loadCurve } from '../parts/load';
 import { clamp } from '../values/clamp';
-import { extended } from './chipCurves';
-import { chordsOf } from './diode';
-import { drivenWhile, loadCurve } from './load';
 
 /** A meter is taken to be on the output, since a bipolar one has no high level of its own without some load. */
 export const METER_OHMS = 10e6;

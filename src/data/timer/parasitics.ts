@@ -1,8 +1,8 @@
 import type { Chip } from '../../types/chip';
 import type { Setup } from '../../types/circuit';
 import type { Parasitics } from '../../types/physics';
-import { held, transistorOhms } from './chipCurves';
-import { DIODE, diodeOf } from './diode';
+import { held, transistorOhms } from '../parts/chipCurves';
+import { DIODE, diodeOf } from '../parts/diode';
 import { outputStage } from './output';
 
 /** Under a microvolt forward. */

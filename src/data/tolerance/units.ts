@@ -1,10 +1,10 @@
 import type { Circuit } from '../../types/circuit';
 import type { Stall, Times, Timing, TimingModel } from '../../types/timer';
 import type { BuiltUnit, Tolerances, Variable } from '../../types/tolerance';
-import { held } from '../timer/chipCurves';
-import { DIODE, diodeAt, diodeOf } from '../timer/diode';
+import { held } from '../parts/chipCurves';
+import { DIODE, diodeAt, diodeOf } from '../parts/diode';
+import { fittedParts } from '../parts/timingParts';
 import { parasiticsOf } from '../timer/parasitics';
-import { fittedParts } from '../timer/parts';
 import { realModel } from '../timer/realParts';
 import { isOnePercent } from '../values/series';
 

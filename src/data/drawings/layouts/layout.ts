@@ -1,7 +1,7 @@
 import type { Circuit, ResistorName } from '../../../types/circuit';
 import type { Point, Size } from '../../../types/drawing';
 import type { Net, PinName, Ref } from '../../../types/wiring';
-import { refOf } from '../../timer/parts';
+import { refOf } from '../../parts/timingParts';
 
 /** Layouts are drawn on this grid, which is then stretched to the room there is. Symbols and text keep their size. */
 export const GRID = { width: 320, height: 230 };

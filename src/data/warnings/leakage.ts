@@ -1,15 +1,15 @@
 import type { Circuit } from '../../types/circuit';
 import type { Times, Warning } from '../../types/timer';
-import { isPolarised, leakageLimit } from './capacitors';
-import { extended } from './chipCurves';
-import { DIODE } from './diode';
-import { atLeastContact } from './drive';
-import { thresholdVolts, triggerVolts } from './levels';
-import { outputLevel } from './output';
-import { NO_PARASITICS, leakageAlone, parasiticsOf } from './parasitics';
-import { asBuilt, potEnds } from './parts';
-import { realModel } from './realParts';
-import { cycleTime } from './times';
+import { isPolarised, leakageLimit } from '../parts/capacitors';
+import { extended } from '../parts/chipCurves';
+import { DIODE } from '../parts/diode';
+import { asBuilt, potEnds } from '../parts/timingParts';
+import { atLeastContact } from '../timer/drive';
+import { thresholdVolts, triggerVolts } from '../timer/levels';
+import { outputLevel } from '../timer/output';
+import { NO_PARASITICS, leakageAlone, parasiticsOf } from '../timer/parasitics';
+import { realModel } from '../timer/realParts';
+import { cycleTime } from '../timer/times';
 
 const MAX_SHIFT = 0.03;
 /** Assumed: a sound electrolytic or tantalum leaks as a resistor of this over C. */

@@ -1,17 +1,17 @@
 import { sort } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Analysis, Times } from '../../types/timer';
-import { tolerancePctOf } from './capacitors';
-import { withCures } from './cures';
-import { departureOf } from './departure';
-import { formulaModel } from './formula';
-import { leakyTimes, soundLeakSiemens } from './leakage';
-import { controlTooLow } from './levels';
-import { parasiticsOf } from './parasitics';
-import { asBuilt, potEnds } from './parts';
-import { realModel } from './realParts';
-import { cycleTime, timesOf } from './times';
-import { warningsOf } from './warnings';
+import { tolerancePctOf } from '../parts/capacitors';
+import { asBuilt, potEnds } from '../parts/timingParts';
+import { departureOf } from '../timer/departure';
+import { formulaModel } from '../timer/formula';
+import { controlTooLow } from '../timer/levels';
+import { parasiticsOf } from '../timer/parasitics';
+import { realModel } from '../timer/realParts';
+import { cycleTime, timesOf } from '../timer/times';
+import { withCures } from '../warnings/cures';
+import { leakyTimes, soundLeakSiemens } from '../warnings/leakage';
+import { warningsOf } from '../warnings/warnings';
 
 /** Both answers for a circuit, how they differ, and its warnings. */
 export function analyse(circuit: Circuit): Analysis {

@@ -1,9 +1,9 @@
 import type { Frame, Pace, Scope, Track } from '../../types/scope';
+import { drivenWhile } from '../parts/load';
+import { momentAt } from '../timer/timeline';
+import { cycleTime } from '../timer/times';
 import { fromDigits } from '../values/units';
-import { drivenWhile } from './load';
 import { leadTimes } from './scope';
-import { momentAt } from './timeline';
-import { cycleTime } from './times';
 
 /** The least time for which a phase is lit. A whole cycle shorter than this is a blur. */
 const FLASH_MS = 50;

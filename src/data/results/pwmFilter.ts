@@ -1,9 +1,9 @@
 import { range } from 'd3-array';
 import type { Setup } from '../../types/circuit';
 import type { PwmFilter, Times } from '../../types/timer';
+import { outputLevel } from '../timer/output';
+import { dutyPct } from '../timer/times';
 import { standardValues } from '../values/series';
-import { outputLevel } from './output';
-import { dutyPct } from './times';
 
 const RIPPLE = 0.01;
 /** A slower signal is used as pulses, by a flasher or a servo at 50 Hz, and a filter would ruin it. */

@@ -2,10 +2,10 @@ import { sum } from 'd3-array';
 import type { Circuit } from '../../types/circuit';
 import type { Interval, Scope, Timeline } from '../../types/scope';
 import type { Analysis, Answer, Stall, Times, Timing } from '../../types/timer';
-import { standsOut } from './departure';
-import { atLeastContact } from './drive';
-import { asBuilt } from './parts';
-import { leadOf, otherAnswer, timingOf } from './times';
+import { asBuilt } from '../parts/timingParts';
+import { standsOut } from '../timer/departure';
+import { atLeastContact } from '../timer/drive';
+import { leadOf, otherAnswer, timingOf } from '../timer/times';
 
 const PERIODS = 3;
 /** The time between triggers, as a multiple of the longest pulse or trigger. */

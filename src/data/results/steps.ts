@@ -1,9 +1,9 @@
 import { range } from 'd3-array';
 import type { Circuit, PartName } from '../../types/circuit';
 import type { Analysis } from '../../types/timer';
+import { fittedParts } from '../parts/timingParts';
 import { RESULT_DIGITS } from '../values/format';
 import { figuresOf } from './figures';
-import { fittedParts } from './parts';
 
 /** One line of the formula. Its operands are rounded to `digits`, and still give the result as it is shown. */
 interface Line {

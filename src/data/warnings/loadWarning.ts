@@ -1,12 +1,12 @@
 import type { Setup } from '../../types/circuit';
 import type { Warning } from '../../types/timer';
 import type { ResistorSeries } from '../../types/values';
+import { extended } from '../parts/chipCurves';
+import { drivenWhile, LEDS, loadCurve } from '../parts/load';
+import { MAX_OHMS } from '../parts/timingParts';
+import { drivenAmps, dropAt } from '../timer/output';
 import { standardValues } from '../values/series';
-import { extended } from './chipCurves';
 import { USUAL_WATTS } from './dissipation';
-import { drivenWhile, LEDS, loadCurve } from './load';
-import { drivenAmps, dropAt } from './output';
-import { MAX_OHMS } from './parts';
 
 const USUAL_LED_AMPS = 0.01;
 const LEAST_LED_AMPS = 0.001;

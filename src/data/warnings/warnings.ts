@@ -1,15 +1,15 @@
 import { greatest } from 'd3-array';
 import type { Circuit, Setup } from '../../types/circuit';
 import type { Stall, Times, TimingModel, Warning } from '../../types/timer';
+import { asBuilt, fittedParts, MIN_USUAL_OHMS, potEnds } from '../parts/timingParts';
+import { formulaTimes } from '../timer/formula';
+import { controlTooLow, thresholdVolts, triggerVolts } from '../timer/levels';
+import { outputLevel } from '../timer/output';
+import { realModel } from '../timer/realParts';
+import { cycleTime } from '../timer/times';
 import { pinStress, USUAL_WATTS, wattsIn } from './dissipation';
-import { formulaTimes } from './formula';
 import { leakageWarnings } from './leakage';
-import { controlTooLow, thresholdVolts, triggerVolts } from './levels';
 import { loadWarning } from './loadWarning';
-import { outputLevel } from './output';
-import { asBuilt, fittedParts, MIN_USUAL_OHMS, potEnds } from './parts';
-import { realModel } from './realParts';
-import { cycleTime } from './times';
 
 /** The gravest comes first. */
 const ORDER: readonly Warning['code'][] = [

@@ -1,9 +1,9 @@
 import type { ResistorName } from '../../types/circuit';
 import type { Solution } from '../../types/solve';
 import type { Times } from '../../types/timer';
+import { MAX_OHMS } from '../parts/timingParts';
 import type { ErrorBound } from '../search/boxes';
 import { errorBound } from '../search/ranking';
-import { MAX_OHMS } from '../timer/parts';
 import { cycleTime, dutyPct } from '../timer/times';
 import { clamp } from '../values/clamp';
 import { recordOf } from '../values/recordOf';

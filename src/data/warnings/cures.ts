@@ -1,10 +1,10 @@
 import type { Circuit } from '../../types/circuit';
 import type { Cure, Warning } from '../../types/timer';
-import { CHIPS } from './chips';
-import { controlTooLow } from './levels';
+import { CHIPS } from '../parts/chips';
+import { MIN_USUAL_OHMS } from '../parts/timingParts';
+import { controlTooLow } from '../timer/levels';
+import { realModel } from '../timer/realParts';
 import { ledResistors } from './loadWarning';
-import { MIN_USUAL_OHMS } from './parts';
-import { realModel } from './realParts';
 import { kindOfWarning, warningsOf } from './warnings';
 
 const TRANSISTOR: Cure = { transistor: true };

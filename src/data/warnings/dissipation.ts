@@ -1,10 +1,10 @@
 import type { Circuit, PartName } from '../../types/circuit';
-import { transistorOhms } from './chipCurves';
-import { atLeastContact } from './drive';
-import { formulaTimes } from './formula';
-import { thresholdVolts, triggerVolts } from './levels';
-import { outputLevel } from './output';
-import { MIN_OHMS } from './parts';
+import { transistorOhms } from '../parts/chipCurves';
+import { MIN_OHMS } from '../parts/timingParts';
+import { atLeastContact } from '../timer/drive';
+import { formulaTimes } from '../timer/formula';
+import { thresholdVolts, triggerVolts } from '../timer/levels';
+import { outputLevel } from '../timer/output';
 
 /** What a common resistor takes. */
 export const USUAL_WATTS = 0.25;

@@ -2,11 +2,11 @@ import { greatest } from 'd3-array';
 import type { Circuit, Topology } from '../../types/circuit';
 import type { Analysis, Both, Figures, Phase, Timing } from '../../types/timer';
 import type { Quantity } from '../../types/values';
-import { quiescentAmps } from './chipCurves';
-import { drivenWhile } from './load';
-import { acrossLoad } from './output';
-import { asBuilt } from './parts';
-import { dutyPct, timesOf } from './times';
+import { quiescentAmps } from '../parts/chipCurves';
+import { drivenWhile } from '../parts/load';
+import { asBuilt } from '../parts/timingParts';
+import { acrossLoad } from '../timer/output';
+import { dutyPct, timesOf } from '../timer/times';
 
 export const FIGURE_QUANTITIES: Readonly<Record<keyof Figures, Quantity>> = {
   frequency: 'frequency',
