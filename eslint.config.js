@@ -9,6 +9,7 @@ const DATA_LAYERS = [
   'drawings',
   'locales',
   'saved',
+  'designer',
   'forms',
   'measuring',
   'solving',

@@ -1,6 +1,6 @@
-import { circuitFormOf, readDesigner } from '../../src/data/forms/designer';
-import { startingForm } from '../../src/data/forms/edits';
-import { resultsOf } from '../../src/data/forms/results';
+import { circuitFormOf, readDesigner } from '../../src/data/designer/form';
+import { startingForm } from '../../src/data/designer/edits';
+import { resultsOf } from '../../src/data/designer/results';
 import { checkedCircuitOf, contentsOf, isUnchanged, withDesign } from '../../src/data/saved/designs';
 import { SETTINGS } from '../../src/data/saved/formats';
 import first from '../fixtures/stored-1.0.json';

@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { CIRCUIT_IDS, circuitsOn, MODES, TOPOLOGIES } from '../../src/data/circuits/table';
-import { circuitFormOf, circuitIdOf, readDesigner, rulesOf, setupOf } from '../../src/data/forms/designer';
+import { circuitFormOf, circuitIdOf, readDesigner, rulesOf, setupOf } from '../../src/data/designer/form';
 import {
   isUnused,
   withEntry,
@@ -9,14 +9,14 @@ import {
   withOwn,
   withTolerance,
   withTopology,
-} from '../../src/data/forms/edits';
-import { withAsked, withMeasuredC, withReading } from '../../src/data/forms/goal';
-import { withLoad } from '../../src/data/forms/load';
+} from '../../src/data/designer/edits';
+import { withAsked, withMeasuredC, withReading } from '../../src/data/designer/goal';
+import { withLoad } from '../../src/data/designer/load';
 import { readyValue } from '../../src/data/forms/outcome';
 import { STARTING_REVERSE } from '../../src/data/forms/reverse';
-import { withReverseRow, withSolved } from '../../src/data/forms/rows';
+import { withReverseRow, withSolved } from '../../src/data/designer/rows';
 import { NO_SIGNAL } from '../../src/data/forms/signal';
-import { solveForm, startOf } from '../../src/data/forms/solve';
+import { solveForm, startOf } from '../../src/data/designer/solve';
 import { contentsOf, withDesign } from '../../src/data/saved/designs';
 import { SEARCHED_CIRCUITS } from '../../src/data/search/reverse';
 import { problemOf } from '../../src/data/solving/problem';

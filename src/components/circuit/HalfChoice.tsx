@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { chipOf, circuitFormOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
+import { withOwn } from '../../data/designer/edits';
+import { chipOf, circuitFormOf } from '../../data/designer/form';
 import { HALVES } from '../../data/parts/chips';
 import { Choice } from '../controls/Choice';
 import { useWords } from '../controls/words';

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { withOwn } from '../../data/designer/edits';
+import { circuitFormOf } from '../../data/designer/form';
+import { resultsOf } from '../../data/designer/results';
 import { drawTraceKey } from '../../data/drawings/traceKey';
-import { circuitFormOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
-import { resultsOf } from '../../data/forms/results';
 import type { Answer } from '../../types/timer';
 import { Picture } from '../controls/Picture';
 import { SMALL, Txt } from '../controls/Txt';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { circuitFormOf } from '../../data/forms/designer';
-import { withTolerance } from '../../data/forms/edits';
+import { withTolerance } from '../../data/designer/edits';
+import { circuitFormOf } from '../../data/designer/form';
 import type { ToleranceField } from '../../types/forms';
 import type { Entry, FieldRule } from '../../types/values';
 import { NumberField } from '../controls/NumberField';

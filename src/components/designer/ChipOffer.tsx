@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf, supplyOf, typedSupplyOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
+import { withOwn } from '../../data/designer/edits';
+import { circuitFormOf, supplyOf, typedSupplyOf } from '../../data/designer/form';
 import { CHIP_IDS, CHIPS } from '../../data/parts/chips';
 import { formatPart } from '../../data/values/format';
 import { Button } from '../controls/Button';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { topologyOf, typedSupplyOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
-import { resultsOf } from '../../data/forms/results';
+import { withOwn } from '../../data/designer/edits';
+import { topologyOf, typedSupplyOf } from '../../data/designer/form';
+import { resultsOf } from '../../data/designer/results';
 import { figureText } from '../../data/locales/names';
 import { CHIP_IDS, CHIPS } from '../../data/parts/chips';
 import { clamp } from '../../data/values/clamp';

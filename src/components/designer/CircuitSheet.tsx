@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitsOn } from '../../data/circuits/table';
+import { withTopology } from '../../data/designer/edits';
 import { GRID } from '../../data/drawings/layouts/layout';
 import { drawSchematic } from '../../data/drawings/schematic';
-import { withTopology } from '../../data/forms/edits';
 import { CHIPS } from '../../data/parts/chips';
 import type { Topology } from '../../types/circuit';
 import { Icon } from '../controls/Icon';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf, hasPot } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
+import { withOwn } from '../../data/designer/edits';
+import { circuitFormOf, hasPot } from '../../data/designer/form';
 import { seriesName } from '../../data/locales/names';
 import { SERIES_CHOICES } from '../../data/values/series';
 import type { Topology } from '../../types/circuit';

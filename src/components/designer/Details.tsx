@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf } from '../../data/forms/designer';
+import { circuitFormOf } from '../../data/designer/form';
 import { figureLabel } from '../../data/locales/names';
 import { figureNames } from '../../data/results/figures';
 import type { Topology } from '../../types/circuit';

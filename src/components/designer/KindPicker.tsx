@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
-import { capacitorOf, circuitFormOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
+import { withOwn } from '../../data/designer/edits';
+import { capacitorOf, circuitFormOf } from '../../data/designer/form';
 import { C_TOLERANCE } from '../../data/forms/tolerance';
 import { partText } from '../../data/locales/names';
 import { dielectricOf, kindOf, tolerancePctOf } from '../../data/parts/capacitors';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { circuitFormOf } from '../../data/forms/designer';
-import { LOAD_KINDS, type LoadChange, withLoad } from '../../data/forms/load';
+import { circuitFormOf } from '../../data/designer/form';
+import { LOAD_KINDS, type LoadChange, withLoad } from '../../data/designer/load';
 import { LED_COLOURS, LOAD_ENDS } from '../../data/parts/load';
 import { Choice } from '../controls/Choice';
 import { Txt } from '../controls/Txt';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { shortedPin } from '../../data/forms/shortedPin';
+import { shortedPin } from '../../data/designer/shortedPin';
 import { problemText } from '../../data/locales/problemText';
 import { readField } from '../../data/values/entry';
 import type { DesignerField } from '../../types/forms';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { circuitFormOf, entryAt, hasPot } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
+import { withOwn } from '../../data/designer/edits';
+import { circuitFormOf, entryAt, hasPot } from '../../data/designer/form';
 import { OPTIONAL_INPUTS, optionalInputsOf } from '../../data/forms/optionalInputs';
 import { fieldLabel } from '../../data/locales/names';
 import type { Words } from '../../data/locales/words';

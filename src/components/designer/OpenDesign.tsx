@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf } from '../../data/forms/designer';
-import { resultsOf } from '../../data/forms/results';
+import { circuitFormOf } from '../../data/designer/form';
+import { resultsOf } from '../../data/designer/results';
 import { isUnchanged } from '../../data/saved/designs';
 import { Icon } from '../controls/Icon';
 import { Txt } from '../controls/Txt';

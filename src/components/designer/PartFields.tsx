@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { rulesOf } from '../../data/forms/designer';
+import { rulesOf } from '../../data/designer/form';
 import type { ResistorName } from '../../types/circuit';
 import { Bands } from '../circuit/Bands';
 import { useWords } from '../controls/words';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { resultsOf } from '../../data/forms/results';
+import { resultsOf } from '../../data/designer/results';
 import { signalOf } from '../../data/forms/signal';
 import { filterText } from '../../data/locales/resultText';
 import { leadTimes } from '../../data/traces/scope';

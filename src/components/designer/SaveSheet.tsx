@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { circuitFormOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
+import { withOwn } from '../../data/designer/edits';
+import { circuitFormOf } from '../../data/designer/form';
 import { isSuggestedName, suggestedName } from '../../data/locales/names';
 import { contentsOf, isSameCircuit, roomFor } from '../../data/saved/designs';
 import { newRecord, withRecord } from '../../data/saved/records';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { entryAt, rulesOf, topologyOf } from '../../data/designer/form';
+import { resultsOf } from '../../data/designer/results';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
-import { entryAt, rulesOf, topologyOf } from '../../data/forms/designer';
-import { resultsOf } from '../../data/forms/results';
 import { stopsOf } from '../../data/forms/stops';
 import { endsLines, partStyle } from '../../data/locales/names';
 import { asBuilt } from '../../data/parts/timingParts';

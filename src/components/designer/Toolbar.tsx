@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { chipOf, circuitFormOf } from '../../data/forms/designer';
-import { resultsOf } from '../../data/forms/results';
+import { chipOf, circuitFormOf } from '../../data/designer/form';
+import { resultsOf } from '../../data/designer/results';
 import { chipText } from '../../data/locales/names';
 import { roomFor } from '../../data/saved/designs';
 import type { Topology } from '../../types/circuit';

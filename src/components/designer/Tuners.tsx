@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { entryAt, supplyOf } from '../../data/forms/designer';
-import { withEntry } from '../../data/forms/edits';
+import { withEntry } from '../../data/designer/edits';
+import { entryAt, supplyOf } from '../../data/designer/form';
 import { snappingFor, stopFrom, stopsOf } from '../../data/forms/stops';
 import { partStyle } from '../../data/locales/names';
 import { entryOf, valueOf } from '../../data/values/entry';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { rebuiltAs } from '../../data/forms/edits';
+import { rebuiltAs } from '../../data/designer/edits';
 import { WarningNotes } from '../circuit/WarningNote';
 import { Button } from '../controls/Button';
 import { useWords } from '../controls/words';

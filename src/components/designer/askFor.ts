@@ -1,4 +1,4 @@
-import { topologyOf } from '../../data/forms/designer';
+import { topologyOf } from '../../data/designer/form';
 import { optionalInputsOf } from '../../data/forms/optionalInputs';
 import type { Topology } from '../../types/circuit';
 import type { DesignerField } from '../../types/forms';

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { circuitIdOf } from '../../data/forms/designer';
+import { circuitIdOf } from '../../data/designer/form';
 import { usePalette } from '../controls/theme';
 import { Designer } from '../screens/Designer';
 import { Export } from '../screens/Export';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { circuitFormOf } from '../../data/forms/designer';
-import { withMeasuredC } from '../../data/forms/goal';
+import { circuitFormOf } from '../../data/designer/form';
+import { withMeasuredC } from '../../data/designer/goal';
 import { partText } from '../../data/locales/names';
 import { usableC } from '../../data/measuring/diagnose';
 import { refOf } from '../../data/parts/timingParts';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { goalOf, withGoal } from '../../data/forms/goal';
-import { takesDuty } from '../../data/forms/solve';
+import { goalOf, withGoal } from '../../data/designer/goal';
+import { takesDuty } from '../../data/designer/solve';
 import { timesText } from '../../data/locales/names';
 import { timesOf } from '../../data/timer/times';
 import { textUnder } from '../../data/values/entry';

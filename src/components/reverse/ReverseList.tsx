@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { loadOf } from '../../data/forms/designer';
-import { withReverseRow } from '../../data/forms/rows';
+import { loadOf } from '../../data/designer/form';
+import { withReverseRow } from '../../data/designer/rows';
 import { achievedText, missText } from '../../data/locales/targetText';
 import { dielectricOf } from '../../data/parts/capacitors';
 import { fittedParts } from '../../data/parts/timingParts';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { topologyOf } from '../../data/forms/designer';
+import { topologyOf } from '../../data/designer/form';
 import { FormScroll } from '../controls/FormScroll';
 import { Pane } from '../controls/Pane';
 import { useSize } from '../controls/useSize';

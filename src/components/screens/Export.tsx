@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { circuitFormOf } from '../../data/designer/form';
 import { bomOf, type Exported } from '../../data/exports/bom';
 import { fileName, type TextExport, textFile } from '../../data/exports/files';
 import { reportOf } from '../../data/exports/report';
-import { circuitFormOf } from '../../data/forms/designer';
 import { toleranceOverrides, usualTolerances } from '../../data/forms/tolerance';
 import { isSuggestedName, suggestedName } from '../../data/locales/names';
 import { markedText } from '../../data/locales/resultText';

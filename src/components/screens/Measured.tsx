@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf } from '../../data/forms/designer';
-import { withOwn } from '../../data/forms/edits';
-import { withReading } from '../../data/forms/goal';
+import { withOwn } from '../../data/designer/edits';
+import { circuitFormOf } from '../../data/designer/form';
+import { withReading } from '../../data/designer/goal';
 import { mainField, mainRule, readMeasured } from '../../data/forms/signal';
 import { partText } from '../../data/locales/names';
 import { ruleFor, valueOf } from '../../data/values/entry';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { draftOf } from '../../data/forms/draft';
-import { resultsOf } from '../../data/forms/results';
+import { draftOf } from '../../data/designer/draft';
+import { resultsOf } from '../../data/designer/results';
 import { faultText, pinText } from '../../data/locales/findingText';
 import { setupText } from '../../data/locales/names';
 import { checklistOf } from '../../data/measuring/checklist';

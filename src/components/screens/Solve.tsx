@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf, topologyOf } from '../../data/forms/designer';
-import { withTopology } from '../../data/forms/edits';
-import { withAsked } from '../../data/forms/goal';
-import { problemIn, solveForm } from '../../data/forms/solve';
+import { withTopology } from '../../data/designer/edits';
+import { circuitFormOf, topologyOf } from '../../data/designer/form';
+import { withAsked } from '../../data/designer/goal';
+import { problemIn, solveForm } from '../../data/designer/solve';
 import { partText, setupText } from '../../data/locales/names';
 import type { Topology } from '../../types/circuit';
 import type { SolveForm } from '../../types/forms';

@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { circuitFormOf } from '../../data/forms/designer';
+import { circuitFormOf } from '../../data/designer/form';
 import { envelopeText } from '../../data/locales/toleranceSummary';
 import { cornersOf, envelopeOf } from '../../data/tolerance/corners';
 import { scopeOf } from '../../data/traces/scope';

@@ -1,8 +1,8 @@
 import { least } from 'd3-array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { withSolved } from '../../data/designer/rows';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
-import { withSolved } from '../../data/forms/rows';
 import { namedPartsText } from '../../data/locales/names';
 import {
   achievedText,

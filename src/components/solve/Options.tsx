@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { circuitFormOf } from '../../data/forms/designer';
-import { chosenParts, partChoices, problemIn } from '../../data/forms/solve';
+import { circuitFormOf } from '../../data/designer/form';
+import { chosenParts, partChoices, problemIn } from '../../data/designer/solve';
 import { refOf } from '../../data/parts/timingParts';
 import type { Start } from '../../data/solving/problem';
 import type { PartName, Topology } from '../../types/circuit';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
+import { chosenParts, takesDuty } from '../../data/designer/solve';
 import { dutyRule, mainField, mainRule } from '../../data/forms/signal';
-import { chosenParts, takesDuty } from '../../data/forms/solve';
 import type { Words } from '../../data/locales/words';
 import { ANY_DUTY, openDutyOf } from '../../data/solving/duty';
 import type { Problem } from '../../data/solving/problem';

@@ -1,5 +1,5 @@
-import { withNewDesign } from '../../data/forms/edits';
-import { displacedBy } from '../../data/forms/rows';
+import { withNewDesign } from '../../data/designer/edits';
+import { displacedBy } from '../../data/designer/rows';
 import { rowUsedText } from '../../data/locales/targetText';
 import type { Words } from '../../data/locales/words';
 import type { DesignerForm } from '../../types/forms';

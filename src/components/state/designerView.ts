@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
+import { circuitFormOf, circuitIdOf, entryAt, rulesOf } from '../../data/designer/form';
+import { resultsOf } from '../../data/designer/results';
+import type { DesignerStore } from '../../data/designer/store';
 import { heldSpan } from '../../data/drawings/timeView';
-import { circuitFormOf, circuitIdOf, entryAt, rulesOf } from '../../data/forms/designer';
-import type { DesignerStore } from '../../data/forms/designerStore';
-import { resultsOf } from '../../data/forms/results';
 import type { CircuitId } from '../../types/circuit';
 import type { DesignerField, DesignerForm } from '../../types/forms';
 import type { Scope } from '../../types/scope';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { circuitFormOf } from '../../data/forms/designer';
+import { circuitFormOf } from '../../data/designer/form';
+import { type Results, resultsOf } from '../../data/designer/results';
 import { readyValue } from '../../data/forms/outcome';
-import { type Results, resultsOf } from '../../data/forms/results';
 import { readTolerance } from '../../data/forms/tolerance';
 import { linkedDesign } from '../../data/saved/designs';
 import type { Circuit } from '../../types/circuit';

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
-import { circuitFormOf } from '../../data/forms/designer';
-import { withOwn, withTolerance } from '../../data/forms/edits';
+import { withOwn, withTolerance } from '../../data/designer/edits';
+import { circuitFormOf } from '../../data/designer/form';
 import { statedBothWays, toleranceEntries, toleranceRules, withSign } from '../../data/forms/tolerance';
 import { dielectricOf } from '../../data/parts/capacitors';
 import type { Circuit } from '../../types/circuit';

@@ -1,6 +1,6 @@
 import { CIRCUIT_IDS } from '../circuits/table';
-import { circuitIdOf } from '../forms/designer';
-import { withDefaults } from '../forms/edits';
+import { withDefaults } from '../designer/edits';
+import { circuitIdOf } from '../designer/form';
 import type { UserData } from './backup';
 import type { Forms } from './work';
 

@@ -11,7 +11,7 @@ import type {
 import type { StoredDesigner, StoredWork } from '../../types/saved';
 import type { Entry } from '../../types/values';
 import { circuitsOn, forEachCircuit, MODES } from '../circuits/table';
-import { LOAD_KINDS } from '../forms/load';
+import { LOAD_KINDS } from '../designer/load';
 import { OPTIONAL_INPUT_NAMES } from '../forms/optionalInputs';
 import { NO_SIGNAL, STARTING_SOLVE } from '../forms/signal';
 import { TOLERANCE_FIELDS } from '../forms/tolerance';

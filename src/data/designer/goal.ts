@@ -1,9 +1,9 @@
 import type { DesignerForm, GoalForm, SignalForm, SolveForm } from '../../types/forms';
+import { mainField, signalOf, STARTING_SOLVE } from '../forms/signal';
 import { leadTimes } from '../traces/scope';
-import { circuitFormOf, topologyOf } from './designer';
 import { withOwn } from './edits';
+import { circuitFormOf, topologyOf } from './form';
 import { resultsOf } from './results';
-import { mainField, signalOf, STARTING_SOLVE } from './signal';
 
 const goalIn = ({ kind, rate, pulse, duty, end }: GoalForm): GoalForm => ({ kind, rate, pulse, duty, end });
 

@@ -4,8 +4,8 @@ import { clamp } from '../values/clamp';
 import { EMPTY, entryOf } from '../values/entry';
 import { orE24 } from '../values/series';
 import { ledResistor } from '../warnings/loadWarning';
-import { chipOf, circuitFormOf, loadChoices, topologyOf, typedSupplyOf } from './designer';
 import { withOwn } from './edits';
+import { chipOf, circuitFormOf, loadChoices, topologyOf, typedSupplyOf } from './form';
 
 export const LOAD_KINDS: readonly CircuitForm['loadKind'][] = ['none', 'led', 'resistor', 'coil'];
 

@@ -2,7 +2,7 @@ import type { DesignerField, DesignerForm } from '../../types/forms';
 import { DUAL_PINS, PIN_NAMES } from '../circuits/wiring';
 import { valueOf } from '../values/entry';
 import { parseEntry } from '../values/parse';
-import { chipOf, circuitFormOf, topologyOf } from './designer';
+import { chipOf, circuitFormOf, topologyOf } from './form';
 
 /** The discharge pin's number, if this field is its pull-up and was typed as 0. */
 export function shortedPin(form: DesignerForm, field: DesignerField): number | undefined {

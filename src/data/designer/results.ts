@@ -1,4 +1,3 @@
-import { circuitFormOf, readDesigner, topologyOf } from '../../data/forms/designer';
 import type { Circuit } from '../../types/circuit';
 import type { DesignerField, DesignerForm, Outcome } from '../../types/forms';
 import type { Scope } from '../../types/scope';
@@ -6,6 +5,7 @@ import type { Analysis, Both, Figures, Terms } from '../../types/timer';
 import { analyse } from '../results/analyse';
 import { answersOf } from '../results/figures';
 import { scopeOf, leadTimes } from '../traces/scope';
+import { circuitFormOf, readDesigner, topologyOf } from './form';
 import { termsOf } from './terms';
 
 /** All but `outcome` and `terms` are present only when the fields are `ready`. */

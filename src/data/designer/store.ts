@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CircuitId } from '../../types/circuit';
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import { TOPOLOGIES } from '../circuits/table';
-import { circuitIdOf } from './designer';
 import { withDraftsSettled } from './edits';
+import { circuitIdOf } from './form';
 import { reconciled, restored } from './lifetimes';
 
 const UNDO_DEPTH = 50;

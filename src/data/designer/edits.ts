@@ -3,14 +3,14 @@ import type { CircuitForm, DesignerField, DesignerForm, ToleranceField } from '.
 import type { Settings } from '../../types/saved';
 import type { Entry, FieldRule, Series } from '../../types/values';
 import { FIRST_CIRCUITS, forEachCircuit, TOPOLOGIES } from '../circuits/table';
+import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
+import { NO_SIGNAL, STARTING_SOLVE } from '../forms/signal';
+import { snappingFor } from '../forms/stops';
 import { CHIPS } from '../parts/chips';
 import { PART_NAMES, quantityOf } from '../parts/timingParts';
 import { entryOf, settledEntry } from '../values/entry';
 import { recordOf } from '../values/recordOf';
-import { circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyIn, topologyOf } from './designer';
-import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
-import { NO_SIGNAL, STARTING_SOLVE } from './signal';
-import { snappingFor } from './stops';
+import { circuitFormOf, circuitIdOf, entryAt, rulesOf, supplyIn, topologyOf } from './form';
 
 export type Defaults = Pick<Settings, 'defaultChipId' | 'defaultSeries'>;
 

@@ -1,10 +1,10 @@
 import type { Topology } from '../../types/circuit';
 import type { CircuitForm } from '../../types/forms';
 import type { Terms, Times } from '../../types/timer';
+import { readyValue } from '../forms/outcome';
+import { readSignal } from '../forms/signal';
 import { cycleTime, usualTerms } from '../timer/times';
 import { unitSize } from '../values/units';
-import { readyValue } from './outcome';
-import { readSignal } from './signal';
 import { takesDuty } from './solve';
 
 /** Past this, nobody counts beats. */

@@ -1,7 +1,7 @@
 import type { Circuit } from '../../types/circuit';
 import type { DesignerForm } from '../../types/forms';
-import { capacitorOf, chipOf, circuitFormOf, loadOf, rulesOf, topologyOf } from './designer';
-import { readForm, readyValue } from './outcome';
+import { readForm, readyValue } from '../forms/outcome';
+import { capacitorOf, chipOf, circuitFormOf, loadOf, rulesOf, topologyOf } from './form';
 
 interface Draft {
   readonly circuit: Circuit;

@@ -3,15 +3,15 @@ import type { DesignerForm, ReverseForm, SolveForm } from '../../types/forms';
 import type { Capacitor } from '../../types/reverse';
 import type { Displaced } from '../../types/solve';
 import type { Series } from '../../types/values';
+import { STARTING_SOLVE } from '../forms/signal';
+import { withoutCapacitor } from '../forms/tolerance';
 import { dielectricOf, isUsualValue } from '../parts/capacitors';
 import { STANDARD_CAPACITORS } from '../search/reverse';
 import { entryOf } from '../values/entry';
 import { snap } from '../values/series';
-import { capacitorOf, circuitFormOf, circuitIdOf, hasPot } from './designer';
 import { isUnused, partEntries, rebuiltAs } from './edits';
+import { capacitorOf, circuitFormOf, circuitIdOf, hasPot } from './form';
 import { withGoal } from './goal';
-import { STARTING_SOLVE } from './signal';
-import { withoutCapacitor } from './tolerance';
 
 /** A row sets the timing parts and the goal, and leaves the chip, the supply and the load as they are. */
 function withRow(form: DesignerForm, circuit: Circuit, series: Series, asked: SolveForm): DesignerForm {

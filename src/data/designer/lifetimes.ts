@@ -3,16 +3,16 @@ import type { PartName } from '../../types/circuit';
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import type { Entry, Quantity, Series } from '../../types/values';
 import { forEachCircuit } from '../circuits/table';
+import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from '../forms/optionalInputs';
+import { NO_SIGNAL } from '../forms/signal';
+import { snappingFor } from '../forms/stops';
+import { withoutCapacitor } from '../forms/tolerance';
 import { dielectricOf, successionOf } from '../parts/capacitors';
 import { PART_NAMES, quantityOf } from '../parts/timingParts';
 import { valueOf } from '../values/entry';
 import { parseEntry } from '../values/parse';
 import { snap } from '../values/series';
-import { capacitorOf, faradsOf, loadChoices } from './designer';
-import { OPTIONAL_INPUT_NAMES, OPTIONAL_INPUTS } from './optionalInputs';
-import { NO_SIGNAL } from './signal';
-import { snappingFor } from './stops';
-import { withoutCapacitor } from './tolerance';
+import { capacitorOf, faradsOf, loadChoices } from './form';
 
 /** All that something rests on. It ends when any of this changes. */
 type Basis = (own: CircuitForm) => unknown[];

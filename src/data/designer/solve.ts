@@ -2,6 +2,7 @@ import type { PartName, Topology } from '../../types/circuit';
 import type { DesignerForm, GoalForm, Outcome, SolveForm } from '../../types/forms';
 import type { Solution } from '../../types/solve';
 import type { Target } from '../../types/target';
+import { readMain, readSignal } from '../forms/signal';
 import { fittedParts, quantityOf } from '../parts/timingParts';
 import { type Problem, problemOf, type Start } from '../solving/problem';
 import { solveRange, type Span } from '../solving/solveRange';
@@ -9,9 +10,8 @@ import { solveValue } from '../solving/solveValue';
 import { cycleOf, phasesOf } from '../timer/target';
 import { entryOf } from '../values/entry';
 import { orE24 } from '../values/series';
-import { circuitFormOf, readDesigner, topologyOf } from './designer';
 import { withEntry } from './edits';
-import { readMain, readSignal } from './signal';
+import { circuitFormOf, readDesigner, topologyOf } from './form';
 
 /** The Designer's circuit, with a usual value standing in for each part that is empty. */
 export function startOf(form: DesignerForm, empty: readonly PartName[] = []): Start | undefined {
