@@ -16,11 +16,11 @@ import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner, useIsPro, useOpenDesign } from '../state/hooks';
 import { useRoutes } from '../state/routes';
-import { ChipSheet } from './ChipSheet';
-import { CircuitSheet } from './CircuitSheet';
-import { MenuSheet } from './MenuSheet';
 import { TOOLBAR_HEIGHT } from './room';
-import { SaveSheet } from './SaveSheet';
+import { ChipSheet } from './sheets/ChipSheet';
+import { CircuitSheet } from './sheets/CircuitSheet';
+import { MenuSheet } from './sheets/MenuSheet';
+import { SaveSheet } from './sheets/SaveSheet';
 
 type OpenSheet =
   { readonly kind: 'chip' | 'circuit' | 'menu' } | { readonly kind: 'save'; readonly analysis: Analysis };

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, type IconName } from '../controls/Icon';
-import { Row } from '../controls/Row';
-import { Sheet } from '../controls/Sheet';
-import { Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { startNewDesign } from '../state/actions';
-import { useAppState } from '../state/appState';
-import { useIsPro } from '../state/hooks';
-import { type PageName, useRoutes } from '../state/routes';
+import { Icon, type IconName } from '../../controls/Icon';
+import { Row } from '../../controls/Row';
+import { Sheet } from '../../controls/Sheet';
+import { Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { startNewDesign } from '../../state/actions';
+import { useAppState } from '../../state/appState';
+import { useIsPro } from '../../state/hooks';
+import { type PageName, useRoutes } from '../../state/routes';
 
 type Item = (PageName & IconName) | 'new' | 'redo';
 

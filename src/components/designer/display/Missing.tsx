@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { shortedPin } from '../../data/designer/shortedPin';
-import { problemText } from '../../data/locales/problemText';
-import { readField } from '../../data/values/entry';
-import type { DesignerField } from '../../types/forms';
-import { Button } from '../controls/Button';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
-import { askFor } from './askFor';
-import { useFieldState } from './CircuitField';
+import { shortedPin } from '../../../data/designer/shortedPin';
+import { problemText } from '../../../data/locales/problemText';
+import { readField } from '../../../data/values/entry';
+import type { DesignerField } from '../../../types/forms';
+import { Button } from '../../controls/Button';
+import { DISPLAY_TEXT_SCALE } from '../../controls/theme';
+import { Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { useAppState } from '../../state/appState';
+import { useDesigner } from '../../state/hooks';
+import { askFor } from '../fields/askFor';
+import { useFieldState } from '../fields/CircuitField';
 
 /** Names the field that keeps the results back, says why, and leads there. No keyboard can hide it here. */
 export function Missing({

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { entryAt, rulesOf, topologyOf } from '../../data/designer/form';
-import { resultsOf } from '../../data/designer/results';
-import { ANSWER_INKS } from '../../data/drawings/traceKey';
-import { stopsOf } from '../../data/forms/stops';
-import { endsLines, partStyle } from '../../data/locales/names';
-import { asBuilt } from '../../data/parts/timingParts';
-import { formulaTimes } from '../../data/timer/formula';
-import { controlTooLow } from '../../data/timer/levels';
-import { realModel } from '../../data/timer/realParts';
-import { formatRough } from '../../data/values/format';
-import type { DesignerForm } from '../../types/forms';
-import type { Answer, Times } from '../../types/timer';
-import { ANSWERS } from '../circuit/LeadKey';
-import { SMALL, Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { useDesigner } from '../state/hooks';
+import { entryAt, rulesOf, topologyOf } from '../../../data/designer/form';
+import { resultsOf } from '../../../data/designer/results';
+import { ANSWER_INKS } from '../../../data/drawings/traceKey';
+import { stopsOf } from '../../../data/forms/stops';
+import { endsLines, partStyle } from '../../../data/locales/names';
+import { asBuilt } from '../../../data/parts/timingParts';
+import { formulaTimes } from '../../../data/timer/formula';
+import { controlTooLow } from '../../../data/timer/levels';
+import { realModel } from '../../../data/timer/realParts';
+import { formatRough } from '../../../data/values/format';
+import type { DesignerForm } from '../../../types/forms';
+import type { Answer, Times } from '../../../types/timer';
+import { ANSWERS } from '../../circuit/LeadKey';
+import { SMALL, Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { useDesigner } from '../../state/hooks';
 
 type SliderField = 'wiper' | 'vctl';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { rebuiltAs } from '../../data/designer/edits';
-import { WarningNotes } from '../circuit/WarningNote';
-import { Button } from '../controls/Button';
-import { useWords } from '../controls/words';
-import { replaceCircuit } from '../state/actions';
-import { useAppState } from '../state/appState';
-import { useResults } from '../state/hooks';
+import { rebuiltAs } from '../../../data/designer/edits';
+import { WarningNotes } from '../../circuit/WarningNote';
+import { Button } from '../../controls/Button';
+import { useWords } from '../../controls/words';
+import { replaceCircuit } from '../../state/actions';
+import { useAppState } from '../../state/appState';
+import { useResults } from '../../state/hooks';
 
 export function Warnings(): ReactNode {
   const { t } = useWords();

@@ -1,15 +1,15 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { textWidth } from '../../data/drawings/shapes';
-import { ANSWER_INKS } from '../../data/drawings/traceKey';
-import { formatClock } from '../../data/values/format';
-import type { Answer, Terms } from '../../types/timer';
-import { ANSWERS, LeadKey, useLeads } from '../circuit/LeadKey';
-import { Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { useResults } from '../state/hooks';
-import { Figure, useFigureText } from './Figure';
-import { figuresOnDisplay } from './room';
+import { textWidth } from '../../../data/drawings/shapes';
+import { ANSWER_INKS } from '../../../data/drawings/traceKey';
+import { formatClock } from '../../../data/values/format';
+import type { Answer, Terms } from '../../../types/timer';
+import { ANSWERS, LeadKey, useLeads } from '../../circuit/LeadKey';
+import { Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { useResults } from '../../state/hooks';
+import { Figure, useFigureText } from '../Figure';
+import { figuresOnDisplay } from '../room';
 
 const MARGIN = 12;
 /** The width of the answer that does not lead. */

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitsOn } from '../../data/circuits/table';
-import { withTopology } from '../../data/designer/edits';
-import { GRID } from '../../data/drawings/layouts/layout';
-import { drawSchematic } from '../../data/drawings/schematic';
-import { CHIPS } from '../../data/parts/chips';
-import type { Topology } from '../../types/circuit';
-import { Icon } from '../controls/Icon';
-import { Picture } from '../controls/Picture';
-import { Row } from '../controls/Row';
-import { Sheet } from '../controls/Sheet';
-import { Hint, Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { useAppState } from '../state/appState';
+import { circuitsOn } from '../../../data/circuits/table';
+import { withTopology } from '../../../data/designer/edits';
+import { GRID } from '../../../data/drawings/layouts/layout';
+import { drawSchematic } from '../../../data/drawings/schematic';
+import { CHIPS } from '../../../data/parts/chips';
+import type { Topology } from '../../../types/circuit';
+import { Icon } from '../../controls/Icon';
+import { Picture } from '../../controls/Picture';
+import { Row } from '../../controls/Row';
+import { Sheet } from '../../controls/Sheet';
+import { Hint, Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { useAppState } from '../../state/appState';
 
 function Thumbnail({ topology }: { readonly topology: Topology }): ReactNode {
   const circuit = { ...topology.defaults, topology, chip: CHIPS.NE555, half: 'A', vcc: 9 } as const;

@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from 'react';
-import { withOwn } from '../../data/designer/edits';
-import { circuitFormOf } from '../../data/designer/form';
-import { isSuggestedName, suggestedName } from '../../data/locales/names';
-import { contentsOf, isSameCircuit, roomFor } from '../../data/saved/designs';
-import { newRecord, withRecord } from '../../data/saved/records';
-import { oneLine } from '../../data/values/name';
-import type { Design } from '../../types/saved';
-import type { Analysis } from '../../types/timer';
-import { useWords } from '../controls/words';
-import { type NameAction, NameSheet } from '../saved/NameSheet';
-import { useAppState } from '../state/appState';
-import { useDesigner, useIsPro, useOpenDesign, useTerms } from '../state/hooks';
-import { updateRecord } from '../state/recordActions';
-import { useRoutes } from '../state/routes';
+import { withOwn } from '../../../data/designer/edits';
+import { circuitFormOf } from '../../../data/designer/form';
+import { isSuggestedName, suggestedName } from '../../../data/locales/names';
+import { contentsOf, isSameCircuit, roomFor } from '../../../data/saved/designs';
+import { newRecord, withRecord } from '../../../data/saved/records';
+import { oneLine } from '../../../data/values/name';
+import type { Design } from '../../../types/saved';
+import type { Analysis } from '../../../types/timer';
+import { useWords } from '../../controls/words';
+import { type NameAction, NameSheet } from '../../saved/NameSheet';
+import { useAppState } from '../../state/appState';
+import { useDesigner, useIsPro, useOpenDesign, useTerms } from '../../state/hooks';
+import { updateRecord } from '../../state/recordActions';
+import { useRoutes } from '../../state/routes';
 
 export function SaveSheet({
   analysis,

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
-import { namedPartText } from '../../data/locales/names';
-import { fittedParts, refOf } from '../../data/parts/timingParts';
-import type { Circuit } from '../../types/circuit';
-import type { Size } from '../../types/drawing';
-import { RunningSchematic } from '../circuit/RunningSchematic';
-import { useWords } from '../controls/words';
-import { useAppState } from '../state/appState';
-import { askFor } from './askFor';
+import { namedPartText } from '../../../data/locales/names';
+import { fittedParts, refOf } from '../../../data/parts/timingParts';
+import type { Circuit } from '../../../types/circuit';
+import type { Size } from '../../../types/drawing';
+import { RunningSchematic } from '../../circuit/RunningSchematic';
+import { useWords } from '../../controls/words';
+import { useAppState } from '../../state/appState';
+import { askFor } from '../fields/askFor';
 
 const TARGET = 44;
 

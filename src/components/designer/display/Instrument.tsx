@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { sharedRoom } from '../../data/drawings/sharedRoom';
-import type { Topology } from '../../types/circuit';
-import type { Size } from '../../types/drawing';
-import { Display } from '../controls/Display';
-import { Pane } from '../controls/Pane';
-import { useSize } from '../controls/useSize';
-import { Playback } from '../running/Playback';
-import { useAppState } from '../state/appState';
-import { useResults } from '../state/hooks';
+import { sharedRoom } from '../../../data/drawings/sharedRoom';
+import type { Topology } from '../../../types/circuit';
+import type { Size } from '../../../types/drawing';
+import { Display } from '../../controls/Display';
+import { Pane } from '../../controls/Pane';
+import { useSize } from '../../controls/useSize';
+import { Playback } from '../../running/Playback';
+import { useAppState } from '../../state/appState';
+import { useResults } from '../../state/hooks';
+import { AROUND_GRAPH, type DisplayRoom } from '../room';
 import { DisplayKeys } from './DisplayKeys';
 import { LiveGraph } from './LiveGraph';
 import { LiveSchematic } from './LiveSchematic';
 import { Missing } from './Missing';
 import { Readout } from './Readout';
-import { AROUND_GRAPH, type DisplayRoom } from './room';
 import { Slot } from './Slot';
 
 /** The schematic, and the graph where both fit. */

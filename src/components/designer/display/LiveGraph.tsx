@@ -2,15 +2,15 @@ import { type ReactNode, useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
-import { heldSpan } from '../../data/drawings/timeView';
-import { plotFraction } from '../../data/drawings/waveform';
-import type { Size } from '../../types/drawing';
-import { Graph } from '../circuit/Graph';
-import { sidewaysDrag } from '../controls/Adjustable';
-import { Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { type AppState, useAppState } from '../state/appState';
-import { useRoutes } from '../state/routes';
+import { heldSpan } from '../../../data/drawings/timeView';
+import { plotFraction } from '../../../data/drawings/waveform';
+import type { Size } from '../../../types/drawing';
+import { Graph } from '../../circuit/Graph';
+import { sidewaysDrag } from '../../controls/Adjustable';
+import { Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { type AppState, useAppState } from '../../state/appState';
+import { useRoutes } from '../../state/routes';
 
 const CLICK_AFTER_MS = 50;
 /** Fit is offered once the time scale is out by half again. */

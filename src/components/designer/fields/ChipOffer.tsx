@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withOwn } from '../../data/designer/edits';
-import { circuitFormOf, supplyOf, typedSupplyOf } from '../../data/designer/form';
-import { CHIP_IDS, CHIPS } from '../../data/parts/chips';
-import { formatPart } from '../../data/values/format';
-import { Button } from '../controls/Button';
-import { FieldLabel } from '../controls/FieldLabel';
-import { useWords } from '../controls/words';
-import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { withOwn } from '../../../data/designer/edits';
+import { circuitFormOf, supplyOf, typedSupplyOf } from '../../../data/designer/form';
+import { CHIP_IDS, CHIPS } from '../../../data/parts/chips';
+import { formatPart } from '../../../data/values/format';
+import { Button } from '../../controls/Button';
+import { FieldLabel } from '../../controls/FieldLabel';
+import { useWords } from '../../controls/words';
+import { useAppState } from '../../state/appState';
+import { useDesigner } from '../../state/hooks';
 
 /** Where the supply is outside the chip's range, the chips that run there. */
 export function ChipOffer(): ReactNode {

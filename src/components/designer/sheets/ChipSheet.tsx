@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withOwn } from '../../data/designer/edits';
-import { topologyOf, typedSupplyOf } from '../../data/designer/form';
-import { resultsOf } from '../../data/designer/results';
-import { figureText } from '../../data/locales/names';
-import { CHIP_IDS, CHIPS } from '../../data/parts/chips';
-import { clamp } from '../../data/values/clamp';
-import { formatPart } from '../../data/values/format';
-import type { Chip, ChipId } from '../../types/chip';
-import { Icon } from '../controls/Icon';
-import { Row } from '../controls/Row';
-import { Sheet } from '../controls/Sheet';
-import { Hint, Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { withOwn } from '../../../data/designer/edits';
+import { topologyOf, typedSupplyOf } from '../../../data/designer/form';
+import { resultsOf } from '../../../data/designer/results';
+import { figureText } from '../../../data/locales/names';
+import { CHIP_IDS, CHIPS } from '../../../data/parts/chips';
+import { clamp } from '../../../data/values/clamp';
+import { formatPart } from '../../../data/values/format';
+import type { Chip, ChipId } from '../../../types/chip';
+import { Icon } from '../../controls/Icon';
+import { Row } from '../../controls/Row';
+import { Sheet } from '../../controls/Sheet';
+import { Hint, Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { useAppState } from '../../state/appState';
+import { useDesigner } from '../../state/hooks';
 
 /** What the present circuit does on a chip, or why it cannot run there. */
 function OnChip({ chip }: { readonly chip: Chip }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { rulesOf } from '../../data/designer/form';
-import type { ResistorName } from '../../types/circuit';
-import { Bands } from '../circuit/Bands';
-import { useWords } from '../controls/words';
-import { useDesigner } from '../state/hooks';
+import { rulesOf } from '../../../data/designer/form';
+import type { ResistorName } from '../../../types/circuit';
+import { Bands } from '../../circuit/Bands';
+import { useWords } from '../../controls/words';
+import { useDesigner } from '../../state/hooks';
 import { CircuitField, useFieldState } from './CircuitField';
 import { SliderEnds } from './SliderEnds';
 import { LevelTuner, PartTuner } from './Tuners';

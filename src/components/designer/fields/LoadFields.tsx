@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { circuitFormOf } from '../../data/designer/form';
-import { LOAD_KINDS, type LoadChange, withLoad } from '../../data/designer/load';
-import { LED_COLOURS, LOAD_ENDS } from '../../data/parts/load';
-import { Choice } from '../controls/Choice';
-import { Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { circuitFormOf } from '../../../data/designer/form';
+import { LOAD_KINDS, type LoadChange, withLoad } from '../../../data/designer/load';
+import { LED_COLOURS, LOAD_ENDS } from '../../../data/parts/load';
+import { Choice } from '../../controls/Choice';
+import { Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { useAppState } from '../../state/appState';
+import { useDesigner } from '../../state/hooks';
+import { useFigureText } from '../Figure';
 import { CircuitField } from './CircuitField';
-import { useFigureText } from './Figure';
 import { PartTuner } from './Tuners';
 
 const FIELD_LABELS = { led: 'ledResistor', resistor: 'resistance', coil: 'coilResistance' } as const;

@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
-import { withOwn } from '../../data/designer/edits';
-import { capacitorOf, circuitFormOf } from '../../data/designer/form';
-import { C_TOLERANCE } from '../../data/forms/tolerance';
-import { partText } from '../../data/locales/names';
-import { dielectricOf, kindOf, tolerancePctOf } from '../../data/parts/capacitors';
-import { entryOf } from '../../data/values/entry';
-import { formatPart } from '../../data/values/format';
-import { ToleranceInput } from '../circuit/ToleranceInput';
-import { DielectricChoice } from '../controls/DielectricChoice';
-import { Icon } from '../controls/Icon';
-import { Sheet } from '../controls/Sheet';
-import { Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { withOwn } from '../../../data/designer/edits';
+import { capacitorOf, circuitFormOf } from '../../../data/designer/form';
+import { C_TOLERANCE } from '../../../data/forms/tolerance';
+import { partText } from '../../../data/locales/names';
+import { dielectricOf, kindOf, tolerancePctOf } from '../../../data/parts/capacitors';
+import { entryOf } from '../../../data/values/entry';
+import { formatPart } from '../../../data/values/format';
+import { ToleranceInput } from '../../circuit/ToleranceInput';
+import { DielectricChoice } from '../../controls/DielectricChoice';
+import { Icon } from '../../controls/Icon';
+import { Sheet } from '../../controls/Sheet';
+import { Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { useAppState } from '../../state/appState';
+import { useDesigner } from '../../state/hooks';
 
 const useCapacitor = <Picked,>(pick: (capacitor: ReturnType<typeof capacitorOf>) => Picked): Picked =>
   useDesigner((form) => pick(capacitorOf(circuitFormOf(form))));

@@ -1,8 +1,8 @@
-import { topologyOf } from '../../data/designer/form';
-import { optionalInputsOf } from '../../data/forms/optionalInputs';
-import type { Topology } from '../../types/circuit';
-import type { DesignerField } from '../../types/forms';
-import type { AppState } from '../state/appState';
+import { topologyOf } from '../../../data/designer/form';
+import { optionalInputsOf } from '../../../data/forms/optionalInputs';
+import type { Topology } from '../../../types/circuit';
+import type { DesignerField } from '../../../types/forms';
+import type { AppState } from '../../state/appState';
 
 /** The fields that wait behind one row. */
 export const optionalFields = (topology: Topology): DesignerField[] => [

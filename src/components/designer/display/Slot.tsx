@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { verdictText } from '../../data/locales/resultText';
-import { standsOut } from '../../data/timer/departure';
-import { unbroken } from '../../data/values/format';
-import { Icon } from '../controls/Icon';
-import { Txt } from '../controls/Txt';
-import { useWords } from '../controls/words';
-import { Story } from '../running/Story';
-import { useAppState } from '../state/appState';
-import { useIsRunning, useResults } from '../state/hooks';
-import { SpreadText } from './Figure';
+import { verdictText } from '../../../data/locales/resultText';
+import { standsOut } from '../../../data/timer/departure';
+import { unbroken } from '../../../data/values/format';
+import { Icon } from '../../controls/Icon';
+import { Txt } from '../../controls/Txt';
+import { useWords } from '../../controls/words';
+import { Story } from '../../running/Story';
+import { useAppState } from '../../state/appState';
+import { useIsRunning, useResults } from '../../state/hooks';
+import { SpreadText } from '../Figure';
 
 /** Its lines have fixed heights, so the text cannot grow. The table and Steps say the same at any size. */
 const LINE = { size: 'custom', allowFontScaling: false, className: 'shrink text-[12px] leading-4' } as const;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { Topology } from '../../types/circuit';
-import { useIsEditing } from '../controls/UnitKeys';
-import { PlayKeys } from '../running/PlayKeys';
+import type { Topology } from '../../../types/circuit';
+import { useIsEditing } from '../../controls/UnitKeys';
+import { PlayKeys } from '../../running/PlayKeys';
 
 interface DisplayKeysProps {
   readonly topology: Topology;
