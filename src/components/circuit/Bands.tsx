@@ -5,8 +5,8 @@ import { bandsText } from '../../data/locales/names';
 import { colourCode } from '../../data/values/colourCode';
 import { isOnePercent } from '../../data/values/series';
 import type { BandColour, ColourCode, Series } from '../../types/values';
+import { Txt } from '../controls/content/Txt';
 import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 
 const PAINTS: Readonly<Record<BandColour, string>> = {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { drawWaveform, type WaveformFrame } from '../../data/drawings/waveform';
 import { scopeText } from '../../data/locales/resultText';
 import type { Scope } from '../../types/scope';
-import { Picture } from '../controls/Picture';
+import { Picture } from '../controls/content/Picture';
 import { useWords } from '../controls/words';
 import { Playhead } from '../running/Playhead';
 import { useIsRunning } from '../state/hooks';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { withOwn } from '../../data/designer/edits';
 import { chipOf, circuitFormOf } from '../../data/designer/form';
 import { HALVES } from '../../data/parts/chips';
-import { Choice } from '../controls/Choice';
+import { Choice } from '../controls/inputs/Choice';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Hint, Txt } from '../controls/Txt';
+import { Hint, Txt } from '../controls/content/Txt';
 
 interface HeadlineProps {
   readonly testID: string;

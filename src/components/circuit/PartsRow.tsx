@@ -6,8 +6,8 @@ import { drawsText } from '../../data/locales/targetText';
 import type { Circuit } from '../../types/circuit';
 import type { Tunable } from '../../types/solve';
 import type { Answer, Warning } from '../../types/timer';
-import { Row } from '../controls/Row';
-import { Hint, Txt } from '../controls/Txt';
+import { Hint, Txt } from '../controls/content/Txt';
+import { Row } from '../controls/layout/Row';
 import { useWords } from '../controls/words';
 
 interface PartsRowProps {

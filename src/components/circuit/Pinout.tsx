@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PIN_NAMES } from '../../data/circuits/wiring';
 import { drawPinout, DUAL_PIN_NAMES } from '../../data/drawings/pinout';
-import { Plate } from '../controls/Plate';
+import { Plate } from '../controls/content/Plate';
 import { useWords } from '../controls/words';
 
 /** The package from above: eight pins, or a dual timer's fourteen. */

@@ -5,7 +5,7 @@ import { sheetFor } from '../../data/drawings/sheet';
 import type { Circuit } from '../../types/circuit';
 import type { Size } from '../../types/drawing';
 import type { Ref } from '../../types/wiring';
-import { Picture } from '../controls/Picture';
+import { Picture } from '../controls/content/Picture';
 import { useWords } from '../controls/words';
 import { LitPaths } from '../running/LitPaths';
 import { useIsRunning } from '../state/hooks';

@@ -7,7 +7,7 @@ import { drawSchematic } from '../../data/drawings/schematic';
 import { partValue, setupText } from '../../data/locales/names';
 import { clamp } from '../../data/values/clamp';
 import type { Circuit } from '../../types/circuit';
-import { Plate } from '../controls/Plate';
+import { Plate } from '../controls/content/Plate';
 import { useWords } from '../controls/words';
 
 const STRETCH = 1.45;

@@ -3,8 +3,8 @@ import { dutyRule, mainField, mainRule } from '../../data/forms/signal';
 import type { Topology } from '../../types/circuit';
 import type { SignalForm } from '../../types/forms';
 import type { Answer } from '../../types/timer';
-import { Choice } from '../controls/Choice';
-import { NumberField, type NumberFieldProps } from '../controls/NumberField';
+import { Choice } from '../controls/inputs/Choice';
+import { NumberField, type NumberFieldProps } from '../controls/inputs/NumberField';
 import { useWords } from '../controls/words';
 
 interface SignalFieldProps extends Partial<

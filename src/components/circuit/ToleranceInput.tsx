@@ -3,7 +3,7 @@ import { withTolerance } from '../../data/designer/edits';
 import { circuitFormOf } from '../../data/designer/form';
 import type { ToleranceField } from '../../types/forms';
 import type { Entry, FieldRule } from '../../types/values';
-import { NumberField } from '../controls/NumberField';
+import { NumberField } from '../controls/inputs/NumberField';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 

@@ -3,8 +3,8 @@ import { warningText } from '../../data/locales/warningText';
 import { kindOfWarning } from '../../data/warnings/warnings';
 import type { Circuit } from '../../types/circuit';
 import type { Analysis, Warning } from '../../types/timer';
-import { Button } from '../controls/Button';
-import { Caution } from '../controls/Caution';
+import { Caution } from '../controls/content/Caution';
+import { Button } from '../controls/keys/Button';
 import { useWords } from '../controls/words';
 import { useRoutes } from '../state/routes';
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Row } from '../controls/Row';
-import { Txt } from '../controls/Txt';
+import { Txt } from '../controls/content/Txt';
+import { Row } from '../controls/layout/Row';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useIsPro } from '../state/hooks';

@@ -3,7 +3,7 @@ import { figureText } from '../../data/locales/names';
 import { spreadText } from '../../data/locales/resultText';
 import { unbroken } from '../../data/values/format';
 import type { Answer, Figures } from '../../types/timer';
-import { Txt, type TxtProps } from '../controls/Txt';
+import { Txt, type TxtProps } from '../controls/content/Txt';
 import { useWords } from '../controls/words';
 import { useResults } from '../state/hooks';
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { circuitFormOf } from '../../data/designer/form';
 import { resultsOf } from '../../data/designer/results';
 import { isUnchanged } from '../../data/saved/designs';
-import { Icon } from '../controls/Icon';
-import { Txt } from '../controls/Txt';
+import { Icon } from '../controls/content/Icon';
+import { Txt } from '../controls/content/Txt';
 import { useWords } from '../controls/words';
 import { useDesigner, useOpenDesign } from '../state/hooks';
 

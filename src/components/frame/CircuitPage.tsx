@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { setupText } from '../../data/locales/names';
 import type { Analysis } from '../../types/timer';
-import { EmptyState } from '../controls/EmptyState';
+import { EmptyState } from '../controls/content/EmptyState';
 import { useWords } from '../controls/words';
 import { useResults } from '../state/hooks';
 import { goHome, type PageName, useRoutes } from '../state/routes';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
-import { Button } from '../controls/Button';
-import { EmptyState } from '../controls/EmptyState';
+import { EmptyState } from '../controls/content/EmptyState';
+import { Button } from '../controls/keys/Button';
 import { useWords } from '../controls/words';
 import { startNewDesign } from '../state/actions';
 import { useAppState } from '../state/appState';

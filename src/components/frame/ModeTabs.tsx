@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MODES } from '../../data/circuits/table';
 import type { Mode } from '../../types/circuit';
-import { Picture } from '../controls/Picture';
+import { Picture } from '../controls/content/Picture';
+import { Txt } from '../controls/content/Txt';
 import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 

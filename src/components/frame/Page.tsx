@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../controls/Button';
-import { KeyboardAvoidingView } from '../controls/keyboard';
-import { useTapGuard } from '../controls/TapGuard';
-import { SMALL, Txt } from '../controls/Txt';
-import { UnitKeys } from '../controls/UnitKeys';
+import { SMALL, Txt } from '../controls/content/Txt';
+import { UnitKeys } from '../controls/inputs/UnitKeys';
+import { IconButton } from '../controls/keys/Button';
+import { KeyboardAvoidingView } from '../controls/layout/keyboard';
+import { useTapGuard } from '../controls/layout/TapGuard';
 import { useWords } from '../controls/words';
 import { type PageName, useRoutes } from '../state/routes';
 

@@ -7,9 +7,9 @@ import { formatRough } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
 import type { Reading, Suspect } from '../../types/measuring';
 import { Headline } from '../circuit/Headline';
-import { Caution } from '../controls/Caution';
-import { Link } from '../controls/Link';
-import { Txt } from '../controls/Txt';
+import { Caution } from '../controls/content/Caution';
+import { Txt } from '../controls/content/Txt';
+import { Link } from '../controls/keys/Link';
 import { useWords } from '../controls/words';
 import { Check } from './Check';
 

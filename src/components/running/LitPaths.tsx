@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { drawLitPaths } from '../../data/drawings/litPaths';
 import type { Circuit } from '../../types/circuit';
 import type { Size } from '../../types/drawing';
-import { Picture } from '../controls/Picture';
+import { Picture } from '../controls/content/Picture';
 import { OWN_LAYER } from '../controls/theme';
 import { useAppState } from '../state/appState';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { conflictTexts, settingsText } from '../../data/locales/restoreText';
 import type { Restore } from '../../data/saved/restore';
-import { Button } from '../controls/Button';
-import { Sheet } from '../controls/Sheet';
-import { Hint, Txt } from '../controls/Txt';
+import { Hint, Txt } from '../controls/content/Txt';
+import { Button } from '../controls/keys/Button';
+import { Sheet } from '../controls/layout/Sheet';
 import { useWords } from '../controls/words';
 
 const MOST_NAMED = 20;

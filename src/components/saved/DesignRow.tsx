@@ -9,10 +9,10 @@ import { checkedCircuitOf, circuitOf, leadIn, withDesign } from '../../data/save
 import { formulaTimes } from '../../data/timer/formula';
 import { timesOf, timingOf, usualTerms } from '../../data/timer/times';
 import type { Design } from '../../types/saved';
-import { IconButton } from '../controls/Button';
-import { Icon } from '../controls/Icon';
-import { Row } from '../controls/Row';
-import { Hint, Txt } from '../controls/Txt';
+import { Icon } from '../controls/content/Icon';
+import { Hint, Txt } from '../controls/content/Txt';
+import { IconButton } from '../controls/keys/Button';
+import { Row } from '../controls/layout/Row';
 import { useWords } from '../controls/words';
 import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';

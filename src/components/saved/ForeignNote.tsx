@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Hint } from '../controls/Txt';
+import { Hint } from '../controls/content/Txt';
 import { useWords } from '../controls/words';
 
 /** Says that a list holds records which this release cannot show. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { PersistedStore } from '../../data/saved/persistedStore';
-import { EmptyState } from '../controls/EmptyState';
+import { EmptyState } from '../controls/content/EmptyState';
 import { useWords } from '../controls/words';
 
 /** Stands in for a list that looks empty only because it could not be read. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import config from '../../../app.json';
-import { FormScroll } from '../controls/FormScroll';
-import { Prose } from '../controls/Prose';
-import { Txt } from '../controls/Txt';
+import { Prose } from '../controls/content/Prose';
+import { Txt } from '../controls/content/Txt';
+import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
 import { Page } from '../frame/Page';
 

@@ -5,8 +5,8 @@ import type { Circuit } from '../../types/circuit';
 import { HalfChoice } from '../circuit/HalfChoice';
 import { Pinout } from '../circuit/Pinout';
 import { SchematicSheet } from '../circuit/SchematicSheet';
-import { FormScroll } from '../controls/FormScroll';
-import { Heading, Hint } from '../controls/Txt';
+import { Heading, Hint } from '../controls/content/Txt';
+import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
 import { CircuitPage } from '../frame/CircuitPage';
 

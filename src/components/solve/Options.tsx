@@ -8,7 +8,7 @@ import type { Start } from '../../data/solving/problem';
 import type { PartName, Topology } from '../../types/circuit';
 import type { SolveForm } from '../../types/forms';
 import { AimChoice } from '../circuit/SignalFields';
-import { Choice } from '../controls/Choice';
+import { Choice } from '../controls/inputs/Choice';
 import { useWords } from '../controls/words';
 import { useDesigner } from '../state/hooks';
 

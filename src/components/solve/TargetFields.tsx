@@ -7,9 +7,9 @@ import type { Problem } from '../../data/solving/problem';
 import { formatRough } from '../../data/values/format';
 import type { SolveForm } from '../../types/forms';
 import { DutyField, MainField } from '../circuit/SignalFields';
-import { NumberField } from '../controls/NumberField';
-import { Pair } from '../controls/Pair';
-import { Hint } from '../controls/Txt';
+import { Hint } from '../controls/content/Txt';
+import { NumberField } from '../controls/inputs/NumberField';
+import { Pair } from '../controls/layout/Pair';
 import { useWords } from '../controls/words';
 import type { Asking } from './Options';
 

@@ -8,11 +8,11 @@ import { formatRounded } from '../../data/values/format';
 import type { Circuit } from '../../types/circuit';
 import type { ToleranceRun } from '../../types/tolerance';
 import { Headline } from '../circuit/Headline';
-import { Caution } from '../controls/Caution';
-import { Plate } from '../controls/Plate';
-import { CELL, TableHead, TableRow } from '../controls/TableRow';
+import { Caution } from '../controls/content/Caution';
+import { Plate } from '../controls/content/Plate';
+import { Heading, Hint, Txt } from '../controls/content/Txt';
+import { CELL, TableHead, TableRow } from '../controls/layout/TableRow';
 import { DISPLAY_TEXT_SCALE } from '../controls/theme';
-import { Heading, Hint, Txt } from '../controls/Txt';
 import { useWords } from '../controls/words';
 
 export function RunResults({

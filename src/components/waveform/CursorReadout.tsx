@@ -8,7 +8,7 @@ import { formatMoment, formatResult, formatVolts } from '../../data/values/forma
 import type { Scope } from '../../types/scope';
 import type { Answer } from '../../types/timer';
 import { ANSWERS, LeadKey } from '../circuit/LeadKey';
-import { SMALL, Txt } from '../controls/Txt';
+import { SMALL, Txt } from '../controls/content/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 

@@ -12,10 +12,10 @@ import {
 import { clamp } from '../../data/values/clamp';
 import { formatResult, formatRough } from '../../data/values/format';
 import type { Scope } from '../../types/scope';
-import { IconButton } from '../controls/Button';
-import { Choice } from '../controls/Choice';
-import { Slider } from '../controls/Slider';
-import { Txt } from '../controls/Txt';
+import { Txt } from '../controls/content/Txt';
+import { Choice } from '../controls/inputs/Choice';
+import { Slider } from '../controls/inputs/Slider';
+import { IconButton } from '../controls/keys/Button';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { CURSORS, moveCursor } from '../state/viewport';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Topology } from '../../../types/circuit';
-import { useIsEditing } from '../../controls/UnitKeys';
+import { useIsEditing } from '../../controls/inputs/UnitKeys';
 import { PlayKeys } from '../../running/PlayKeys';
 
 interface DisplayKeysProps {

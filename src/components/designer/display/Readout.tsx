@@ -5,7 +5,7 @@ import { ANSWER_INKS } from '../../../data/drawings/traceKey';
 import { formatClock } from '../../../data/values/format';
 import type { Answer, Terms } from '../../../types/timer';
 import { ANSWERS, LeadKey, useLeads } from '../../circuit/LeadKey';
-import { Txt } from '../../controls/Txt';
+import { Txt } from '../../controls/content/Txt';
 import { useWords } from '../../controls/words';
 import { useResults } from '../../state/hooks';
 import { Figure, useFigureText } from '../Figure';

@@ -11,7 +11,7 @@ import { readField, valueOf } from '../../../data/values/entry';
 import { snap } from '../../../data/values/series';
 import type { DesignerField } from '../../../types/forms';
 import type { Entry, FieldRule, Series } from '../../../types/values';
-import { NumberField, type NumberFieldProps } from '../../controls/NumberField';
+import { NumberField, type NumberFieldProps } from '../../controls/inputs/NumberField';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
 import { useDesigner } from '../../state/hooks';

@@ -6,7 +6,7 @@ import { seriesName } from '../../../data/locales/names';
 import { SERIES_CHOICES } from '../../../data/values/series';
 import type { Topology } from '../../../types/circuit';
 import { HalfChoice } from '../../circuit/HalfChoice';
-import { Choice } from '../../controls/Choice';
+import { Choice } from '../../controls/inputs/Choice';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
 import { useDesigner } from '../../state/hooks';

@@ -8,10 +8,10 @@ import { dielectricOf, kindOf, tolerancePctOf } from '../../../data/parts/capaci
 import { entryOf } from '../../../data/values/entry';
 import { formatPart } from '../../../data/values/format';
 import { ToleranceInput } from '../../circuit/ToleranceInput';
-import { DielectricChoice } from '../../controls/DielectricChoice';
-import { Icon } from '../../controls/Icon';
-import { Sheet } from '../../controls/Sheet';
-import { Txt } from '../../controls/Txt';
+import { Icon } from '../../controls/content/Icon';
+import { Txt } from '../../controls/content/Txt';
+import { DielectricChoice } from '../../controls/inputs/DielectricChoice';
+import { Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
 import { useDesigner } from '../../state/hooks';

@@ -13,7 +13,7 @@ import { formatRough } from '../../../data/values/format';
 import type { DesignerForm } from '../../../types/forms';
 import type { Answer, Times } from '../../../types/timer';
 import { ANSWERS } from '../../circuit/LeadKey';
-import { SMALL, Txt } from '../../controls/Txt';
+import { SMALL, Txt } from '../../controls/content/Txt';
 import { useWords } from '../../controls/words';
 import { useDesigner } from '../../state/hooks';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { rebuiltAs } from '../../../data/designer/edits';
 import { WarningNotes } from '../../circuit/WarningNote';
-import { Button } from '../../controls/Button';
+import { Button } from '../../controls/keys/Button';
 import { useWords } from '../../controls/words';
 import { replaceCircuit } from '../../state/actions';
 import { useAppState } from '../../state/appState';

@@ -6,11 +6,11 @@ import { GRID } from '../../../data/drawings/layouts/layout';
 import { drawSchematic } from '../../../data/drawings/schematic';
 import { CHIPS } from '../../../data/parts/chips';
 import type { Topology } from '../../../types/circuit';
-import { Icon } from '../../controls/Icon';
-import { Picture } from '../../controls/Picture';
-import { Row } from '../../controls/Row';
-import { Sheet } from '../../controls/Sheet';
-import { Hint, Txt } from '../../controls/Txt';
+import { Icon } from '../../controls/content/Icon';
+import { Picture } from '../../controls/content/Picture';
+import { Hint, Txt } from '../../controls/content/Txt';
+import { Row } from '../../controls/layout/Row';
+import { Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, type IconName } from '../../controls/Icon';
-import { Row } from '../../controls/Row';
-import { Sheet } from '../../controls/Sheet';
-import { Txt } from '../../controls/Txt';
+import { Icon, type IconName } from '../../controls/content/Icon';
+import { Txt } from '../../controls/content/Txt';
+import { Row } from '../../controls/layout/Row';
+import { Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
 import { startNewDesign } from '../../state/actions';
 import { useAppState } from '../../state/appState';

@@ -1,11 +1,11 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp } from '../../data/values/clamp';
+import { clamp } from '../../../data/values/clamp';
+import { useSize } from '../layout/useSize';
+import { useStable } from '../useStable';
 import { Adjustable, type Adjusted, sidewaysDrag } from './Adjustable';
 import { useEndEntry } from './UnitKeys';
-import { useSize } from './useSize';
-import { useStable } from './useStable';
 
 const THUMB = 22;
 

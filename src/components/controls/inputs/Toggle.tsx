@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon } from './Icon';
-import { Txt } from './Txt';
-import { useWords } from './words';
+import { Icon } from '../content/Icon';
+import { Txt } from '../content/Txt';
+import { useWords } from '../words';
 
 interface ToggleProps {
   readonly testID: string;

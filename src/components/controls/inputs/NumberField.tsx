@@ -1,17 +1,24 @@
 import { type ReactNode, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, type TextInput } from 'react-native';
-import { partStyle } from '../../data/locales/names';
-import { problemText } from '../../data/locales/problemText';
-import type { Words } from '../../data/locales/words';
-import { fromKeypad, readField, ruleFor, settledEntry, textUnder, typedEntry } from '../../data/values/entry';
-import { formatPart } from '../../data/values/format';
-import { numberIn } from '../../data/values/parse';
-import { snap } from '../../data/values/series';
-import type { Entry, FieldRule, ParseResult, Series, Unit } from '../../types/values';
+import { partStyle } from '../../../data/locales/names';
+import { problemText } from '../../../data/locales/problemText';
+import type { Words } from '../../../data/locales/words';
+import {
+  fromKeypad,
+  readField,
+  ruleFor,
+  settledEntry,
+  textUnder,
+  typedEntry,
+} from '../../../data/values/entry';
+import { formatPart } from '../../../data/values/format';
+import { numberIn } from '../../../data/values/parse';
+import { snap } from '../../../data/values/series';
+import type { Entry, FieldRule, ParseResult, Series, Unit } from '../../../types/values';
+import { useStable } from '../useStable';
+import { useWords } from '../words';
 import { Field, type FieldProps } from './Field';
 import { useUnitKeys } from './UnitKeys';
-import { useStable } from './useStable';
-import { useWords } from './words';
 
 export interface NumberFieldProps extends Pick<
   FieldProps,

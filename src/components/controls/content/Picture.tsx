@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
-import { paintOf } from '../../data/drawings/paint';
-import type { Drawing, Label, Palette, Stroke } from '../../types/drawing';
-import { FONTS, usePalette } from './theme';
+import { paintOf } from '../../../data/drawings/paint';
+import type { Drawing, Label, Palette, Stroke } from '../../../types/drawing';
+import { FONTS, usePalette } from '../theme';
 
 // Shapes arrive as flat props, so that one which an edit did not move is not rendered again.
 const PaintedStroke = memo(function PaintedStroke({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { Txt } from '../content/Txt';
 import { FieldLabel } from './FieldLabel';
-import { Txt } from './Txt';
 
 interface ChoiceProps<Option extends string> {
   /** Each option's test ID is `<id>-<option>`. */

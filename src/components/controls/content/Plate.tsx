@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Drawing } from '../../types/drawing';
+import type { Drawing } from '../../../types/drawing';
+import { useSize } from '../layout/useSize';
 import { Picture } from './Picture';
-import { useSize } from './useSize';
 
 interface PlateProps {
   readonly testID?: string;

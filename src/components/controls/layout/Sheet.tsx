@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode, RefObject } from 'react';
 import { Modal, Pressable, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './Button';
+import { Txt } from '../content/Txt';
+import { UnitKeys, UnitKeysProvider } from '../inputs/UnitKeys';
+import { IconButton } from '../keys/Button';
+import { useWords } from '../words';
 import { FormScroll } from './FormScroll';
 import { KeyboardAvoidingView } from './keyboard';
 import { Guarded, useTapGuard } from './TapGuard';
-import { Txt } from './Txt';
-import { UnitKeys, UnitKeysProvider } from './UnitKeys';
-import { useWords } from './words';
 
 interface SheetProps {
   readonly title: string;

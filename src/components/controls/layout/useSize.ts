@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
-import type { Size } from '../../types/drawing';
+import type { Size } from '../../../types/drawing';
 
 /** A view's size from its `onLayout`. Until that arrives, a guess made from the window's. */
 export function useSize(guess: (window: Size) => Size): [Size, (event: LayoutChangeEvent) => void] {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { UNIT_KEYS_HEIGHT } from '../inputs/UnitKeys';
 import { KeyboardScroll, type KeyboardScrollProps } from './keyboard';
-import { UNIT_KEYS_HEIGHT } from './UnitKeys';
 
 interface FormScrollProps extends Pick<KeyboardScrollProps, 'ref'> {
   readonly className?: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Icon, type IconName } from './Icon';
-import { Txt } from './Txt';
+import { Icon, type IconName } from '../content/Icon';
+import { Txt } from '../content/Txt';
 
 interface DisplayKeyProps {
   readonly testID: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Icon } from './Icon';
-import { Txt } from './Txt';
+import { Icon } from '../content/Icon';
+import { Txt } from '../content/Txt';
 
 interface LinkProps {
   readonly testID: string;

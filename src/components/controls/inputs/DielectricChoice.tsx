@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { usualValuesText } from '../../data/locales/names';
-import { CAPACITOR_KINDS, DIELECTRICS } from '../../data/parts/capacitors';
-import type { Dielectric } from '../../types/circuit';
+import { usualValuesText } from '../../../data/locales/names';
+import { CAPACITOR_KINDS, DIELECTRICS } from '../../../data/parts/capacitors';
+import type { Dielectric } from '../../../types/circuit';
+import { useWords } from '../words';
 import { Choice } from './Choice';
-import { useWords } from './words';
 
 interface DielectricChoiceProps {
   readonly id: string;

@@ -1,9 +1,9 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type FocusEvent, Platform, TextInput, type TextInputProps, View } from 'react-native';
+import { Txt, TYPE } from '../content/Txt';
+import { useKeypadGuard } from '../layout/TapGuard';
+import { useAnnouncement } from '../useAnnouncement';
 import { FieldLabel } from './FieldLabel';
-import { useKeypadGuard } from './TapGuard';
-import { Txt, TYPE } from './Txt';
-import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The input's test ID is `input-<id>` unless one is given, and the error's is `error-<id>`. */

@@ -1,11 +1,11 @@
 import { createContext, type PropsWithChildren, type ReactNode, use, useEffect, useState } from 'react';
 import { Keyboard, Platform, Pressable, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import type { Unit } from '../../types/values';
-import { IconButton } from './Button';
-import { DISPLAY_TEXT_SCALE } from './theme';
-import { Txt } from './Txt';
-import { useWords } from './words';
+import type { Unit } from '../../../types/values';
+import { Txt } from '../content/Txt';
+import { IconButton } from '../keys/Button';
+import { DISPLAY_TEXT_SCALE } from '../theme';
+import { useWords } from '../words';
 
 export const UNIT_KEYS_HEIGHT = 48;
 

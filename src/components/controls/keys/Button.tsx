@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import type { Ink } from '../../types/drawing';
-import { Icon, type IconName } from './Icon';
-import { Txt } from './Txt';
+import type { Ink } from '../../../types/drawing';
+import { Icon, type IconName } from '../content/Icon';
+import { Txt } from '../content/Txt';
 
 const LOOKS = {
   primary: { box: 'border-accent bg-accent', ink: 'onAccent' },

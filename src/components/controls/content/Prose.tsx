@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { withMarks } from '../../data/values/format';
+import { withMarks } from '../../../data/values/format';
+import { useWords } from '../words';
 import { Txt, type TxtProps } from './Txt';
-import { useWords } from './words';
 
 /** Paragraphs of text. Their numbers take the region's decimal mark. */
 export function Prose({ text, ...look }: TxtProps & { readonly text: string }): ReactNode {

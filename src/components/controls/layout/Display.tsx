@@ -1,8 +1,8 @@
 import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { cssVariables, DARK } from '../../data/drawings/palette';
-import { PaletteOverride } from './theme';
+import { cssVariables, DARK } from '../../../data/drawings/palette';
+import { PaletteOverride } from '../theme';
 
 const DARK_VARIABLES = vars(cssVariables(DARK));
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Txt } from './Txt';
+import { Txt } from '../content/Txt';
 
 interface FieldLabelProps {
   readonly label: string;

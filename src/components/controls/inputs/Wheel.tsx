@@ -1,11 +1,11 @@
 import { range } from 'd3-array';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { line } from '../../data/drawings/shapes';
-import type { Drawing } from '../../types/drawing';
+import { line } from '../../../data/drawings/shapes';
+import type { Drawing } from '../../../types/drawing';
+import { Picture } from '../content/Picture';
+import { useStable } from '../useStable';
 import { Adjustable, type Adjusted, sidewaysDrag } from './Adjustable';
-import { Picture } from './Picture';
-import { useStable } from './useStable';
 
 /** The drag for one step: wide enough for a thumb to land on any one value. */
 const PITCH = 12;

@@ -39,8 +39,8 @@ import Zap from 'lucide-react-native/icons/zap';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode } from 'react';
-import type { Ink } from '../../types/drawing';
-import { usePalette } from './theme';
+import type { Ink } from '../../../types/drawing';
+import { usePalette } from '../theme';
 
 // Imported one by one, since the package's root adds megabytes.
 const ICONS = {

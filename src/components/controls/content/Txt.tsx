@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { unbroken } from '../../data/values/format';
-import { DISPLAY_TEXT_SCALE, FONTS } from './theme';
+import { unbroken } from '../../../data/values/format';
+import { DISPLAY_TEXT_SCALE, FONTS } from '../theme';
 
 const SIZES = {
   caption: 'text-xs',

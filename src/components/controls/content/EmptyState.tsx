@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from './Button';
+import { Button } from '../keys/Button';
 import { Txt } from './Txt';
 
 interface EmptyStateProps {
