@@ -24,7 +24,7 @@ export type ToleranceField = Exclude<keyof Tolerances, 'tcCBothWays'>;
 /** Only the fields that the user set. The rest follow the capacitor's kind, or a fixed default. */
 export type ToleranceForm = Readonly<Partial<Record<ToleranceField, Entry>>>;
 
-/** All that one circuit owns. `data/forms/lifetimes.ts` says when each thing ends. */
+/** All that one circuit owns. `data/designer/lifetimes.ts` says when each field is cleared. */
 export interface CircuitForm extends Readonly<Record<DesignerField, Entry>> {
   readonly chipId: ChipId;
   readonly half: Half;

@@ -53,7 +53,7 @@ export const startingForm = (defaults: Defaults): DesignerForm => ({
   circuits: forEachCircuit((id) => startingCircuit(id, defaults)),
 });
 
-/** Changes the chosen circuit's own fields. */
+/** Changes fields of the circuit on screen. */
 export const withOwn = (form: DesignerForm, changes: Partial<CircuitForm>): DesignerForm => ({
   ...form,
   circuits: { ...form.circuits, [circuitIdOf(form)]: { ...circuitFormOf(form), ...changes } },
@@ -65,7 +65,7 @@ export const withEntry = (form: DesignerForm, field: DesignerField, entry: Entry
 export const withTolerance = (form: DesignerForm, field: ToleranceField, entry: Entry): DesignerForm =>
   withOwn(form, { tolerances: { ...circuitFormOf(form).tolerances, [field]: entry } });
 
-/** As if the user had left the field that they are typing in. */
+/** Finishes any value that is being typed, as leaving its field would. */
 export function withDraftsSettled(form: DesignerForm): DesignerForm {
   const { series, tolerances } = circuitFormOf(form);
   let settled = form;
@@ -84,15 +84,15 @@ export function showing(form: DesignerForm, id: CircuitId): DesignerForm {
   return { ...form, mode, tabs: { ...form.tabs, [mode]: id } };
 }
 
-/** Shows a circuit with nothing left of what it held. */
+/** Overwrites a circuit whole, and shows it. */
 const replaced = (form: DesignerForm, id: CircuitId, own: CircuitForm): DesignerForm => ({
   ...showing(form, id),
   circuits: { ...form.circuits, [id]: { ...own, generation: form.circuits[id].generation + 1 } },
 });
 
 /**
- * The present design as a new build of circuit `id`, with some changes. What was read belongs to the old
- * build, and the link to a saved design stays with its own circuit.
+ * Copies the circuit on screen into circuit `id`, with some changes. The bench reading is cleared, and the link
+ * to a saved design is kept only if `id` is the same circuit.
  */
 export function rebuiltAs(form: DesignerForm, id: CircuitId, changes?: Partial<CircuitForm>): DesignerForm {
   const own = circuitFormOf(form);
@@ -104,7 +104,7 @@ export function rebuiltAs(form: DesignerForm, id: CircuitId, changes?: Partial<C
   });
 }
 
-/** Whether a circuit holds nothing of the user's. Its chip, supply and series do not count. */
+/** Whether a circuit still has its starting parts and nothing added. Changing its chip, supply or series is not use. */
 export function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
   const first = partEntries(TOPOLOGIES[id].defaults);
   const own = circuits[id];
@@ -119,7 +119,7 @@ export function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
   );
 }
 
-/** Switches circuit. An unused one takes the chip and supply, and within a family the whole design. */
+/** Switches circuit. An unused one copies the present chip and supply, or the whole design if both are monostables. */
 export function withTopology(form: DesignerForm, id: CircuitId): DesignerForm {
   if (id === circuitIdOf(form) || !isUnused(form, id)) return showing(form, id);
   const { family } = topologyOf(form);
@@ -146,7 +146,7 @@ export function withNewDesign(form: DesignerForm, defaults: Defaults): DesignerF
   return replaced(form, id, { ...startingCircuit(id, defaults), chipId: chipFor(own, defaults), half, vcc });
 }
 
-/** A changed default replaces the old one in a circuit that is unused and still has it. */
+/** Applies a new default chip or series to an unused circuit that still has the old default. */
 export function withDefaults(form: DesignerForm, id: CircuitId, old: Defaults, now: Defaults): DesignerForm {
   if (!isUnused(form, id)) return form;
   const own = form.circuits[id];

@@ -14,7 +14,7 @@ import { parseEntry } from '../values/parse';
 import { snap } from '../values/series';
 import { capacitorOf, faradsOf, loadChoices } from './form';
 
-/** All that something rests on. It ends when any of this changes. */
+/** The values that a field depends on. A reading, for one, is only true of the build that it was taken from. */
 type Basis = (own: CircuitForm) => unknown[];
 
 /** By value, so that retyping 10 kΩ as 10000 changes nothing. */
@@ -53,23 +53,24 @@ const design: Basis = (own) => [
 interface Lifetime {
   readonly name: keyof CircuitForm;
   readonly basis: Basis;
-  /** What is left when it ends. */
-  readonly ended?: unknown;
+  /** Its value once cleared. */
+  readonly cleared?: unknown;
 }
 
 const LIFETIMES: readonly Lifetime[] = [
   { name: 'goal', basis: timingParts },
-  { name: 'reading', basis: build, ended: NO_SIGNAL },
+  { name: 'reading', basis: build, cleared: NO_SIGNAL },
 ];
 
-const holds = (basis: Basis, one: CircuitForm, other: CircuitForm): boolean =>
+const isUnchanged = (basis: Basis, one: CircuitForm, other: CircuitForm): boolean =>
   one === other || shallow(basis(one), basis(other));
 
+/** When C or its kind changes, clears what described the old capacitor: its measured value, tolerance and tempco. */
 function withOwnCapacitor(old: CircuitForm, own: CircuitForm): CircuitForm {
   if (own.c === old.c && own.dielectric === old.dielectric && own.formerC === undefined) return own;
   const farads = faradsOf(own);
   const formerC = old.formerC ?? faradsOf(old) ?? farads ?? 0;
-  // On the way to 470 nF lies 470, which is in µF and must not cost the kind.
+  // While 470 nF is being typed, 470 reads as 470 µF. So only a finished value can reset the kind.
   const settled = own.c.draft ? undefined : farads;
   const { dielectric, sameKind, samePart } = successionOf(
     { c: formerC, dielectric: old.dielectric },
@@ -85,18 +86,18 @@ function withOwnCapacitor(old: CircuitForm, own: CircuitForm): CircuitForm {
 }
 
 /**
- * Ends all that a change has left without its basis. Every change passes through here, so none has to clear
- * anything itself. What a change sets anew stands, as the goal does when Solve changes the parts.
+ * Clears the goal, the reading and C's details where an edit has changed what they depend on. A field that the
+ * same edit sets is kept. A circuit that was replaced whole, and so has a new `generation`, is left as it came.
  */
 export function reconciled(before: DesignerForm, after: DesignerForm): DesignerForm {
   const circuits = forEachCircuit((id) => {
     const [old, own] = [before.circuits[id], after.circuits[id]];
     if (own.generation !== old.generation) return own;
     return LIFETIMES.reduce(
-      (left, { name, basis, ended }) =>
-        own[name] === ended || own[name] !== old[name] || holds(basis, old, own)
+      (left, { name, basis, cleared }) =>
+        own[name] === cleared || own[name] !== old[name] || isUnchanged(basis, old, own)
           ? left
-          : { ...left, [name]: ended },
+          : { ...left, [name]: cleared },
       withOwnCapacitor(old, own),
     );
   });
@@ -109,12 +110,15 @@ const OUTSIDE_UNDO: readonly Lifetime[] = [
   { name: 'designId', basis: design },
 ];
 
-/** A circuit from the undo history. What is no step of its own stays as it is now, wherever it still applies. */
+/**
+ * Undo's result. Typing a target or a reading, and saving, are not undo steps, so each keeps its present value
+ * if it is still true of the older circuit. Otherwise the older value returns, as a reading does after a slip of R1.
+ */
 export function restored(now: CircuitForm, then: CircuitForm): CircuitForm {
   if (then.generation !== now.generation) return then;
   return OUTSIDE_UNDO.reduce(
     (merged, { name, basis }) =>
-      then[name] !== now[name] && holds(basis, now, then) ? { ...merged, [name]: now[name] } : merged,
+      then[name] !== now[name] && isUnchanged(basis, now, then) ? { ...merged, [name]: now[name] } : merged,
     then,
   );
 }

@@ -11,7 +11,7 @@ const UNDO_DEPTH = 50;
 type Change = (form: DesignerForm) => DesignerForm;
 type Readable<State> = Omit<StoreApi<State>, 'setState'>;
 
-/** An edit changes one circuit, and may bring it onto its tab. This is how both were before. */
+/** One undo step: the circuit that an edit changed, and the circuit chosen on each tab, as they were before it. */
 interface Step {
   readonly id: CircuitId;
   readonly own: CircuitForm;
@@ -27,18 +27,18 @@ const steppedTo = (form: DesignerForm, { id, own, tabs }: Step): DesignerForm =>
   circuits: { ...form.circuits, [id]: restored(form.circuits[id], own) },
 });
 
-/** In both, the nearest step comes last. */
+/** Two stacks, each with its top last. */
 type UndoHistory = Readonly<Record<'past' | 'future', readonly Step[]>>;
 
 /** It has no `setState`, so that no change can get round the lifetimes or the history. */
 export interface DesignerStore extends Readable<DesignerForm> {
   readonly history: Readable<UndoHistory>;
   /**
-   * One step that can be undone, in the circuit that it leaves on show. Edits in a row with the same `gesture` are one step, and each starts again from
-   * the state before the first, so a value that is only passed on the way ends nothing.
+   * Makes one undo step, in the circuit that is on screen afterwards. Edits in a row with the same `gesture` share
+   * a step, and each is applied to the state before the first. So a drag that returns to its start clears nothing.
    */
   readonly edit: (change: Change, gesture?: object) => void;
-  /** A change that is no step: the tab, a link to a saved design, or text on another screen. */
+  /** A change that undo skips: the tab, a link to a saved design, or text on another screen. */
   readonly amend: (change: Change) => void;
   readonly undo: () => void;
   readonly redo: () => void;
@@ -59,7 +59,7 @@ const NO_HISTORY: UndoHistory = { past: [], future: [] };
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
-/** Deep equality in which a field that has ended equals one that was never set. */
+/** Deep equality in which an undefined field equals a missing one. */
 const isSame = (one: unknown, other: unknown): boolean =>
   one === other ||
   (isRecord(one) &&
@@ -81,7 +81,7 @@ export function createDesignerStore(first: DesignerForm): DesignerStore {
     setState(next, true);
   }
 
-  /** Ends the step under way, and gives the state that it leaves. */
+  /** Finishes the gesture under way, with any value that is being typed, and gives the state after it. */
   function atRest(): DesignerForm {
     const changed = underWay && withDraftsSettled(underWay.changed);
     if (changed !== underWay?.changed) apply({ ...underWay!, changed: changed! });

@@ -10,15 +10,15 @@ interface OptionalInputSpec {
   readonly quantity: Quantity;
   /** Its name in a stored design. */
   readonly storedAs: keyof Design;
-  /** Nothing until keys of its own have brought it in, where it has them. */
+  /** The field's limits. Gives nothing while the field is hidden, as the load's is until a kind of load is chosen. */
   readonly rule: (chip: Chip, vcc: number | undefined, own: CircuitForm) => FieldRule | undefined;
-  /** Absent where every circuit takes it. */
+  /** Which circuits have this field. Without it, all do. */
   readonly suits?: (topology: Topology) => boolean;
-  /** Set where it has a slider: where that rests while the field is empty. */
+  /** Gives the field a slider, which sits at this value while the field is empty. */
   readonly restsAt?: (vcc: number) => number;
 }
 
-/** Forms, stored designs, the Designer and the report all read this. Each also has `field.<name>`  among the strings. */
+/** The Designer's fields that may be left empty. Each one's label is the string `field.<name>`. */
 export const OPTIONAL_INPUTS: Readonly<Record<OptionalInput, OptionalInputSpec>> = {
   vctl: {
     quantity: 'voltage',
