@@ -119,7 +119,7 @@ export function isUnused({ circuits }: DesignerForm, id: CircuitId): boolean {
   );
 }
 
-/** Switches circuit. An unused one copies the present chip and supply, or the whole design if both are monostables. */
+/** Switches circuit. An unused one copies the present chip and supply, or the whole design if both are of one `family`. */
 export function withTopology(form: DesignerForm, id: CircuitId): DesignerForm {
   if (id === circuitIdOf(form) || !isUnused(form, id)) return showing(form, id);
   const { family } = topologyOf(form);
