@@ -6,6 +6,7 @@ import { SETTINGS } from '../../src/data/saved/formats';
 import first from '../fixtures/stored-1.0.json';
 import second from '../fixtures/stored-1.1.json';
 import third from '../fixtures/stored-1.2.json';
+import fourth from '../fixtures/stored-1.3.json';
 import { design as stored } from '../support/records';
 
 const opened = (design) => withDesign(startingForm(SETTINGS.empty), design);
@@ -18,13 +19,16 @@ test('designs of release 1.0 open as the circuits that they were', () => {
   ]);
 });
 
-test.each([...first.designs, ...second.designs])('“$name” is saved again as it was opened', (design) => {
-  const { id, name, createdAt, updatedAt, ...contents } = design;
-  const form = opened(design);
-  const [circuit, own] = [readDesigner(form).value, circuitFormOf(form)];
-  expect(contentsOf(circuit, own)).toEqual(contents);
-  expect(isUnchanged(design, circuit, own)).toBe(true);
-});
+test.each([...first.designs, ...second.designs, ...fourth.designs])(
+  '“$name” is saved again as it was opened',
+  (design) => {
+    const { id, name, createdAt, updatedAt, ...contents } = design;
+    const form = opened(design);
+    const [circuit, own] = [readDesigner(form).value, circuitFormOf(form)];
+    expect(contentsOf(circuit, own)).toEqual(contents);
+    expect(isUnchanged(design, circuit, own)).toBe(true);
+  },
+);
 
 describe.each([1e-300, 1e-15, 1e15, 1e300])('a stored value of %p', (absurd) => {
   test.each(['vcc', 'r1', 'r2', 'c', 'pot', 'pwmControl', 'load'])(
@@ -45,6 +49,8 @@ describe.each([1e-300, 1e-15, 1e15, 1e300])('a stored value of %p', (absurd) => 
 
 test('every design that a release stored is in range', () => {
   expect(
-    [first, second, third].flatMap(({ designs }) => designs).filter((each) => !checkedCircuitOf(each)),
+    [first, second, third, fourth]
+      .flatMap(({ designs }) => designs)
+      .filter((each) => !checkedCircuitOf(each)),
   ).toEqual([]);
 });

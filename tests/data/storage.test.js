@@ -5,6 +5,7 @@ import { withoutRecord, withRecord } from '../../src/data/saved/records';
 import first from '../fixtures/stored-1.0.json';
 import second from '../fixtures/stored-1.1.json';
 import third from '../fixtures/stored-1.2.json';
+import fourth from '../fixtures/stored-1.3.json';
 import { memoryStorage } from '../support/memoryStorage';
 import { capacitor, design, designs } from '../support/records';
 
@@ -33,6 +34,7 @@ test.each([
   ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.0', format, first]),
   ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.1', format, second]),
   ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.2', format, third]),
+  ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.3', format, fourth]),
 ])('%s as format %s stored it opens whole, and is written back the same', async (_, __, format, released) => {
   const storage = memoryStorage(released);
   const persisted = await open(storage, format);

@@ -1,6 +1,7 @@
 import { CIRCUIT_IDS } from '../../src/data/circuits/table';
 import second from '../fixtures/stored-1.1.json';
 import third from '../fixtures/stored-1.2.json';
+import fourth from '../fixtures/stored-1.3.json';
 import { memoryStorage } from '../support/memoryStorage';
 import { openWork } from '../support/work';
 
@@ -56,6 +57,15 @@ test('the work of format 1.2 opens whole, and gives its chip and supply to every
   expect([work.reverse.getState(), work.troubles]).toEqual([third.work.reverse, []]);
   for (const id of CIRCUIT_IDS)
     expect(work.designer.getState().circuits[id]).toMatchObject({ chipId, half, vcc });
+});
+
+test('the work of format 1.3 opens whole, and is written back the same', async () => {
+  const storage = memoryStorage(fourth);
+  const work = await openWork(storage);
+  expect({ designer: work.designer.getState(), reverse: work.reverse.getState() }).toEqual(fourth.work);
+  work.designer.amend((same) => same);
+  await work.close();
+  expect([storage.json('work'), work.troubles]).toEqual([fourth.work, []]);
 });
 
 const pathsIn = (value) =>
