@@ -36,6 +36,32 @@ const zones = [
   })),
 ];
 
+/** `locales` only words finished results. Beyond types, it may import just these tables and conversions. */
+const FOR_LOCALES = {
+  'circuits/table': ['CIRCUIT_IDS'],
+  'circuits/wiring': ['PIN_NAMES', 'wiringOf'],
+  'parts/capacitors': ['dielectricOf'],
+  'parts/chips': ['CHIPS'],
+  'parts/timingParts': ['fittedParts', 'isPart', 'quantityOf', 'refOf'],
+  'results/figures': ['FIGURE_QUANTITIES', 'figureNames'],
+  'timer/target': ['inTermsOf'],
+  'timer/times': [
+    'cycleTime',
+    'dutyPct',
+    'isSlow',
+    'leadOf',
+    'mainQuantity',
+    'timesOf',
+    'timingOf',
+    'usualTerms',
+  ],
+};
+const CALCULATING = DATA_LAYERS.slice(DATA_LAYERS.indexOf('measuring'), DATA_LAYERS.indexOf('values'));
+const onlyWords = {
+  allowTypeImports: true,
+  message: 'Work it out in its own layer, and pass the result in.',
+};
+
 // Node and Chromium have these, so no test would notice them.
 const NOT_IN_HERMES = [
   ...['toSorted', 'formatToParts'].map((property) => ({ property })),
@@ -71,6 +97,30 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo*'] },
+      ],
+    },
+  },
+  {
+    files: ['src/data/locales/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: Object.entries(FOR_LOCALES).map(([file, allowImportNames]) => ({
+            name: `../${file}`,
+            allowImportNames,
+            ...onlyWords,
+          })),
+          patterns: [
+            {
+              group: [
+                ...CALCULATING.map((layer) => `../${layer}/*`),
+                ...Object.keys(FOR_LOCALES).map((file) => `!../${file}`),
+              ],
+              ...onlyWords,
+            },
+          ],
+        },
       ],
     },
   },

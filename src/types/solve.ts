@@ -16,6 +16,12 @@ export interface Offer {
   readonly warnings: readonly Warning[];
 }
 
+/** A resistor that is not standard, as two that are. */
+export interface InSeries {
+  readonly part: PartName;
+  readonly pair: readonly [number, number];
+}
+
 export interface Obstacle {
   readonly reason:
     | 'tooFast'

@@ -159,8 +159,18 @@ export interface Analysis {
   readonly warnings: readonly Warning[];
 }
 
+/** Real parts at their quickest and slowest, over C's tolerance of `pct`, with and without its leak. */
+export interface Spread {
+  readonly pct: number;
+  readonly quickest: Times;
+  readonly slowest: Times;
+  readonly leakMatters: boolean;
+}
+
 export interface PwmFilter {
   readonly ohms: number;
   readonly farads: number;
   readonly settling: number;
+  /** The steady voltage that it gives. */
+  readonly volts: number;
 }

@@ -63,4 +63,10 @@ export interface ToleranceRun extends MonteCarlo {
   readonly sensitivities: readonly Sensitivity[];
   /** The least and the most, as the tempcos go one way or the other. */
   readonly driftPctPerC?: Range;
+  readonly chipErrorPct: number;
+  readonly chipDriftPpm?: number;
+  /** The resistors that are taken at 1 %, because their values are sold no looser. */
+  readonly onePercent: readonly PartName[];
+  /** What C's leak, which the run leaves out, could do. */
+  readonly leak?: 'stall' | 'shift';
 }

@@ -3,8 +3,9 @@ import { spreadText } from '../../src/data/locales/resultText';
 import { reportOf } from '../../src/data/exports/report';
 import { usualTolerances } from '../../src/data/forms/tolerance';
 import { toleranceSummary } from '../../src/data/locales/toleranceSummary';
+import { spreadOf } from '../../src/data/results/spread';
 import { runTolerance } from '../../src/data/tolerance/monteCarlo';
-import { analyse, timesAcrossTolerance } from '../../src/data/results/analyse';
+import { analyse } from '../../src/data/results/analyse';
 import { CHIP_IDS } from '../../src/data/parts/chips';
 import {
   leakageWarnings,
@@ -67,17 +68,18 @@ test('the datasheet’s limit could stall a minute, but not 20 s or a C that is 
 
 test('the range of ten minutes runs from a tight, small C to a leaky, large one', () => {
   // 12 minutes is a time constant of 655.4 s, which the leak takes to 493.6 s with a target of 0.753 Vcc.
-  const { quickest, slowest } = timesAcrossTolerance(pulse(600));
+  const { quickest, slowest } = spreadOf(analyse(pulse(600)));
   expect(quickest.high / 480).toBeCloseTo(1, 2);
   expect(slowest.high / 1068).toBeCloseTo(1, 2);
-  expect(spreadText(analyse(pulse(1200)), wordsIn('en'))).toMatch(/and its leak: .* and it may stall$/);
+  const long = analyse(pulse(1200));
+  expect(spreadText(long, spreadOf(long), wordsIn('en'))).toMatch(/and its leak: .* and it may stall$/);
 });
 
 test('the range shows that a leak shortens the diode circuit’s period', () => {
   const tried = circuit({ circuit: 'diode', r1: 13e3, r2: 560e3, c: 1500e-6 });
   const period = ({ high, low }) => high + low;
   const tight = period(realModel(tried).times(tried));
-  const { quickest, slowest } = timesAcrossTolerance(tried);
+  const { quickest, slowest } = spreadOf(analyse(tried));
   expect(period(quickest) / tight).toBeLessThan(0.65);
   expect(period(slowest) / tight).toBeCloseTo(1.2, 3);
 });

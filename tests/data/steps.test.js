@@ -5,6 +5,7 @@ import { figureText } from '../../src/data/locales/names';
 import { symbolsText, workingSteps } from '../../src/data/locales/workingText';
 import { analyse } from '../../src/data/results/analyse';
 import { answersOf } from '../../src/data/results/figures';
+import { stepsOf } from '../../src/data/results/steps';
 import { formulaModel } from '../../src/data/timer/formula';
 import { circuit, pickFrom, randomCircuit, wordsIn } from '../support/circuits';
 
@@ -41,7 +42,7 @@ test.each(CIRCUIT_IDS)(
         real: { kind: 'unknown' },
       };
       const words = wordsIn(pickFrom(random, ['en', 'es']), pickFrom(random, ['prefixed', 'base']));
-      for (const { name, values, result } of workingSteps(analysis, words)) {
+      for (const { name, values, result } of workingSteps(stepsOf(analysis), analysis.circuit, words)) {
         const shown = calculate(result);
         const digits = parseFloat(result.replace(',', '.'));
         const allowed = digits ? (halfOfFourthDigit(digits) * shown) / digits : 0;
@@ -56,7 +57,8 @@ test.each(CIRCUIT_IDS)(
 
 test('times carry a fifth digit, since four would not add up', () => {
   // ln 2 × 11 kΩ × 470 nF is 3.58357 ms, and ln 2 × 10 kΩ × 470 nF is 3.25779 ms.
-  const lines = workingSteps(analyse(circuit({ c: 470e-9 })), wordsIn('en'));
+  const tried = circuit({ c: 470e-9 });
+  const lines = workingSteps(stepsOf(analyse(tried)), tried, wordsIn('en'));
   expect(lines.slice(2, 4).map(({ symbols, values, result }) => [symbols, values, result])).toEqual([
     ['T = tHigh + tLow', '3.5836 ms + 3.2578 ms', '6.841 ms'],
     ['f = 1 / T', '1 / 6.8414 ms', '146.2 Hz'],

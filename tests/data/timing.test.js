@@ -4,6 +4,7 @@ import { analyse } from '../../src/data/results/analyse';
 import { quiescentAmps } from '../../src/data/parts/chipCurves';
 import { CHIPS } from '../../src/data/parts/chips';
 import { answersOf } from '../../src/data/results/figures';
+import { spreadOf } from '../../src/data/results/spread';
 import { NO_PARASITICS } from '../../src/data/timer/parasitics';
 import { formulaModel } from '../../src/data/timer/formula';
 import { pwmFilter } from '../../src/data/results/pwmFilter';
@@ -120,7 +121,7 @@ describe('real parts', () => {
       const quick = realModel(tried).times(tried, tried);
       const { real } = answersOf(analysis);
       seen.add(analysis.real.reason ?? analysis.real.kind);
-      expect(verdictText(analysis, words) + spreadText(analysis, words)).not.toMatch(
+      expect(verdictText(analysis, words) + spreadText(analysis, spreadOf(analysis), words)).not.toMatch(
         /NaN|Infinity|undefined/,
       );
       if (analysis.real.kind === 'unknown') continue;
@@ -173,7 +174,8 @@ describe('the cause line', () => {
   });
 
   test('the range for a 20 % capacitor holds the 7.4 s that a 56 kΩ, 100 µF build measured', () => {
-    const text = spreadText(analyse(circuit({ circuit: 'mono', r1: 56e3, c: 100e-6 })), wordsIn('en'));
+    const analysis = analyse(circuit({ circuit: 'mono', r1: 56e3, c: 100e-6 }));
+    const text = spreadText(analysis, spreadOf(analysis), wordsIn('en'));
     expect(text).toMatch(/^With C ±20 %, expect 4\.9\d s to 7\.4\d? s$/);
   });
 });
@@ -232,12 +234,12 @@ test('the PWM filter holds ripple to 1 % with little to spare', () => {
   const random = randomLcg(3);
   for (let run = 0; run < 200; run += 1) {
     const [high, low] = [logUniform(random, 1e-6, 0.005), logUniform(random, 1e-6, 0.005)];
-    const { ohms, farads, settling } = pwmFilter({ high, low });
+    const { ohms, farads, settling } = pwmFilter(circuit(), { high, low });
     const rise = (time) => -Math.expm1(-time / (ohms * farads));
     const ripple = (rise(high) * rise(low)) / rise(high + low);
     expect(ripple).toBeLessThanOrEqual(0.01);
     expect(ripple).toBeGreaterThan(0.003);
     expect(rise(settling)).toBeCloseTo(0.99, 9);
   }
-  expect(pwmFilter({ high: 0.5, low: 0.5 })).toBeUndefined();
+  expect(pwmFilter(circuit(), { high: 0.5, low: 0.5 })).toBeUndefined();
 });

@@ -1,6 +1,8 @@
 import { faultText } from '../../src/data/locales/findingText';
 import { missText } from '../../src/data/locales/targetText';
 import { pwmFilter } from '../../src/data/results/pwmFilter';
+import { worstMiss } from '../../src/data/search/ranking';
+import { triggerVolts } from '../../src/data/timer/levels';
 import { formatEnds, formatRough } from '../../src/data/values/format';
 import { HOUR, MINUTE } from '../../src/data/values/units';
 import { circuit, wordsIn } from '../support/circuits';
@@ -34,7 +36,8 @@ test.each([
   [0.5, 0.5, 'On target'],
 ])('for 1 Hz at half duty, %d s high and %d s low read “%s”', (high, low, text) => {
   const target = { quantity: 'frequency', value: 1, duty: { quantity: 'percent', value: 50 } };
-  expect(missText(target, circuit().topology, { high, low }, words)).toBe(text);
+  const { topology } = circuit();
+  expect(missText(worstMiss(target, topology, { high, low }), target, topology, words)).toBe(text);
 });
 
 test.each([
@@ -43,9 +46,10 @@ test.each([
   [{ chip: 'NE556', half: 'B' }, true, 'Pin 8 must fall under 3 V'],
   [{ vcc: 0 }, false, 'Pin 2 must fall under a third of the supply'],
 ])('the trigger of a monostable with %j is told by its pin and level', (changes, hasVolts, text) => {
-  expect(faultText('weakTrigger', circuit({ circuit: 'mono', ...changes }), hasVolts, words)).toContain(text);
+  const tried = circuit({ circuit: 'mono', ...changes });
+  expect(faultText('weakTrigger', tried, hasVolts ? triggerVolts(tried) : undefined, words)).toContain(text);
 });
 
 test('a servo’s signal is offered no filter', () => {
-  expect(pwmFilter({ high: 1.5e-3, low: 18.5e-3 })).toBeUndefined();
+  expect(pwmFilter(circuit(), { high: 1.5e-3, low: 18.5e-3 })).toBeUndefined();
 });

@@ -7,7 +7,7 @@ import { analyse } from '../../src/data/results/analyse';
 import { CHIP_IDS } from '../../src/data/parts/chips';
 import { answersOf } from '../../src/data/results/figures';
 import { LED_COLOURS } from '../../src/data/parts/load';
-import { filteredVolts, pwmFilter } from '../../src/data/results/pwmFilter';
+import { pwmFilter } from '../../src/data/results/pwmFilter';
 import { circuit, errorPct, LOADS, logUniform, pickFrom } from '../support/circuits';
 import { simulate } from '../support/ngspice';
 
@@ -53,8 +53,8 @@ test.each(cross(CIRCUIT_IDS, LOADS))(
 test('the PWM filter holds the average that its advice gives', () => {
   const tried = circuit({ circuit: 'diode' });
   const times = timesOf(analyse(tried).real);
-  const filter = pwmFilter(times);
-  const volts = filteredVolts(tried, times, filter);
+  const filter = pwmFilter(tried, times);
+  const { volts } = filter;
   const period = times.high + times.low;
   const { measured } = run(
     tried,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ANSWER_INKS } from '../../data/drawings/traceKey';
 import { fieldLabel, settingText } from '../../data/locales/names';
 import { drawsText } from '../../data/locales/targetText';
+import { supplyAmps } from '../../data/results/figures';
 import type { Circuit } from '../../types/circuit';
 import type { Tunable } from '../../types/solve';
 import type { Answer, Warning } from '../../types/timer';
@@ -51,6 +52,8 @@ export function PartsRow({
   ...row
 }: PartsRowProps): ReactNode {
   const words = useWords();
+  const amps = supplyAmps(circuit);
+  const draws = amps !== undefined && drawsText(amps, circuit.topology, words);
   const cautions = [
     ...(caution ? [caution] : []),
     ...new Set(warnings.map(({ code }) => words.t(`warningName.${code}`))),
@@ -69,10 +72,7 @@ export function PartsRow({
         </View>
         <Txt size="small" ink={ANSWER_INKS[aim]} bold figures>{`${gives} `}</Txt>
         {miss && <Txt size="small" figures>{`${miss} `}</Txt>}
-        <Txt
-          size="caption"
-          ink="muted"
-        >{`${[...notes, drawsText(circuit, words)].filter(Boolean).join('. ')}. `}</Txt>
+        <Txt size="caption" ink="muted">{`${[...notes, draws].filter(Boolean).join('. ')}. `}</Txt>
         {cautions.length > 0 && (
           <Txt size="small" ink="caution" bold>
             {cautions.join(' · ')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { figureText } from '../../data/locales/names';
 import { spreadText } from '../../data/locales/resultText';
+import { spreadOf } from '../../data/results/spread';
 import { unbroken } from '../../data/values/format';
 import type { Answer, Figures } from '../../types/timer';
 import { Txt, type TxtProps } from '../controls/content/Txt';
@@ -41,5 +42,5 @@ export function Figure({ answer, name, isRepeat, ...look }: FigureProps): ReactN
 export function SpreadText(): string | undefined {
   const words = useWords();
   const { analysis, terms } = useResults((results) => results);
-  return analysis && unbroken(spreadText(analysis, words, terms));
+  return analysis && unbroken(spreadText(analysis, spreadOf(analysis), words, terms));
 }

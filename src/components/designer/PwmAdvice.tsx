@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { resultsOf } from '../../data/designer/results';
 import { signalOf } from '../../data/forms/signal';
 import { filterText } from '../../data/locales/resultText';
+import { pwmFilter } from '../../data/results/pwmFilter';
+import { timesOf } from '../../data/timer/times';
 import { leadTimes } from '../../data/traces/scope';
 import { Heading, Txt } from '../controls/content/Txt';
 import { Button } from '../controls/keys/Button';
@@ -14,13 +16,13 @@ import { useRoutes } from '../state/routes';
 function Filter(): ReactNode {
   const words = useWords();
   const analysis = useResults((results) => results.analysis);
-  const text = analysis?.real.kind === 'running' && filterText(analysis.circuit, analysis.real, words);
+  const filter = analysis?.real.kind === 'running' && pwmFilter(analysis.circuit, timesOf(analysis.real));
   return (
-    text && (
+    filter && (
       <>
         <Heading>{words.t('designer.filterTitle')}</Heading>
         <Txt testID="pwm-filter" size="small">
-          {text}
+          {filterText(filter, words)}
         </Txt>
       </>
     )

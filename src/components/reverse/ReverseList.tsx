@@ -6,6 +6,7 @@ import { withReverseRow } from '../../data/designer/rows';
 import { achievedText, missText } from '../../data/locales/targetText';
 import { dielectricOf } from '../../data/parts/capacitors';
 import { fittedParts } from '../../data/parts/timingParts';
+import { worstMiss } from '../../data/search/ranking';
 import { reverseSearch } from '../../data/search/reverse';
 import type { Circuit } from '../../types/circuit';
 import type { ReverseQuery } from '../../types/reverse';
@@ -53,7 +54,7 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
           parts={fittedParts(circuit)}
           aim={aim}
           gives={achievedText(target, circuit.topology, times, words)}
-          miss={missText(target, circuit.topology, times, words)}
+          miss={missText(worstMiss(target, circuit.topology, times), target, circuit.topology, words)}
           notes={[
             (circuit.dielectric || circuit.c >= NAMED_FROM_FARADS) &&
               t(`dielectric.${dielectricOf(circuit)}`),

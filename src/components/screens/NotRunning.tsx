@@ -6,6 +6,7 @@ import { faultText, pinText } from '../../data/locales/findingText';
 import { setupText } from '../../data/locales/names';
 import { checklistOf } from '../../data/measuring/checklist';
 import { pinReadings } from '../../data/measuring/pins';
+import { triggerVolts } from '../../data/timer/levels';
 import { limitCouldStall } from '../../data/warnings/leakage';
 import type { PinReading } from '../../types/measuring';
 import { WarningNote } from '../circuit/WarningNote';
@@ -42,7 +43,7 @@ export function NotRunning(): ReactNode {
             <Heading>{t(`symptom.${symptom}`)}</Heading>
             {faults.map((fault) => (
               <Txt key={fault} testID={`fault-${fault}`} size="small">
-                {faultText(fault, circuit, hasVolts, words)}
+                {faultText(fault, circuit, hasVolts ? triggerVolts(circuit) : undefined, words)}
               </Txt>
             ))}
             {symptom === 'hot' && warning && (

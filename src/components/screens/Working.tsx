@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { spreadText, verdictText } from '../../data/locales/resultText';
 import { symbolsText, workingSteps } from '../../data/locales/workingText';
+import { spreadOf } from '../../data/results/spread';
+import { stepsOf } from '../../data/results/steps';
 import { unbroken } from '../../data/values/format';
 import type { Analysis } from '../../types/timer';
 import { SchematicSheet } from '../circuit/SchematicSheet';
@@ -18,7 +20,7 @@ function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { t } = words;
   const { circuit, departure, warnings } = analysis;
   const { topology } = circuit;
-  const spread = spreadText(analysis, words, useTerms());
+  const spread = spreadText(analysis, spreadOf(analysis), words, useTerms());
   return (
     <FormScroll typed={false} className="gap-2 py-4">
       <View className="gap-5 px-4">
@@ -32,7 +34,7 @@ function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
           <Txt testID="working-symbols" size="small" className="py-1">
             {symbolsText(circuit, words)}
           </Txt>
-          {workingSteps(analysis, words).map(({ name, label, symbols, values, result }) => (
+          {workingSteps(stepsOf(analysis), circuit, words).map(({ name, label, symbols, values, result }) => (
             <View key={name} accessible className="border-b border-line py-1.5">
               <Hint>{`${label}: ${symbols} `}</Hint>
               <Txt size="small" figures>

@@ -8,13 +8,14 @@ import {
   achievedText,
   adviceText,
   endsText,
-  inSeriesTexts,
+  inSeriesText,
   missText,
   obstacleText,
 } from '../../data/locales/targetText';
 import { refOf } from '../../data/parts/timingParts';
+import { worstMiss } from '../../data/search/ranking';
 import { keepsRange } from '../../data/solving/dimmerRange';
-import { changesSomething, missPct, type Problem } from '../../data/solving/problem';
+import { changesSomething, missPct, type Problem, seriesPairs } from '../../data/solving/problem';
 import { otherAnswer } from '../../data/timer/times';
 import { withCures } from '../../data/warnings/cures';
 import { kindOfWarning } from '../../data/warnings/warnings';
@@ -63,11 +64,17 @@ function OfferRow({ offer, isExact, target, problem, isRange, said }: OfferRowPr
       parts={changed}
       aim={problem.aim}
       gives={isRange ? endsText(target, offer, words) : achievedText(target, topology, times, words)}
-      miss={isRange ? t('solve.covers') : isExact ? undefined : missText(target, topology, times, words)}
+      miss={
+        isRange
+          ? t('solve.covers')
+          : isExact
+            ? undefined
+            : missText(worstMiss(target, topology, times), target, topology, words)
+      }
       notes={[
         topology !== problem.circuit.topology && t('solve.toDiode'),
         problem.measured && changed.includes('c') && t('solve.newC'),
-        ...inSeriesTexts(offer, problem.series, words),
+        ...seriesPairs(offer, problem.series).map((pair) => inSeriesText(pair, topology, words)),
         isRange &&
           circuit.potOn !== problem.circuit.potOn &&
           t('solve.potOn', { part: refOf(circuit.potOn, topology) }),

@@ -25,6 +25,8 @@ import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
 import { fittedParts, quantityOf } from '../parts/timingParts';
 import { answersOf, figureNames } from '../results/figures';
+import { pwmFilter } from '../results/pwmFilter';
+import { spreadOf } from '../results/spread';
 import { mainQuantity, timesOf, usualTerms } from '../timer/times';
 import { envelopeOf } from '../tolerance/corners';
 import { scopeOf } from '../traces/scope';
@@ -109,7 +111,11 @@ function results(analysis: Analysis, words: Words): Markup {
     t('designer.potAt', { pct: 100 * index }),
     ...columns.map((column) => column[index]!.join(' · ')),
   ]);
-  const notes = paragraphs(verdictText(analysis, words), spreadText(analysis, words), t('export.estimate'));
+  const notes = paragraphs(
+    verdictText(analysis, words),
+    spreadText(analysis, spreadOf(analysis), words),
+    t('export.estimate'),
+  );
   return section(
     t('export.results'),
     table(['', t('answer.formula'), t('answer.real')], [...rows, ...ends]),
@@ -186,8 +192,7 @@ export function reportOf(
   const { t, language } = words;
   const { circuit, real, warnings } = analysis;
   const bom = bomOf({ name, analysis, tolerances: run.tolerances }, words);
-  const filter =
-    circuit.topology.filtered && real.kind === 'running' ? filterText(circuit, real, words) : undefined;
+  const filter = circuit.topology.filtered && real.kind === 'running' && pwmFilter(circuit, timesOf(real));
   const sections = [
     inputs(circuit, words),
     results(analysis, words),
@@ -197,7 +202,7 @@ export function reportOf(
         paragraphs(...warnings.map((warning) => warningText(warning, circuit, words))),
       ),
     waveform(analysis, lead, run, words),
-    filter !== undefined && section(t('designer.filterTitle'), paragraphs(filter)),
+    filter && section(t('designer.filterTitle'), paragraphs(filterText(filter, words))),
     section(
       t('screen.schematic'),
       svgOf(drawSchematic(circuit, { width: 440, height: 310 }, words)),

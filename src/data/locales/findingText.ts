@@ -2,7 +2,6 @@ import type { Circuit } from '../../types/circuit';
 import type { Diagnosis, Fault, PinVolts, Suspect } from '../../types/measuring';
 import { PIN_NAMES, wiringOf } from '../circuits/wiring';
 import { refOf } from '../parts/timingParts';
-import { triggerVolts } from '../timer/levels';
 import { formatChange, formatRough } from '../values/format';
 import { recordOf } from '../values/recordOf';
 import { partText } from './names';
@@ -43,12 +42,17 @@ export function offText(farads: number, { c }: Circuit, words: Words): string {
 }
 
 /** Something to check, by the pin numbers of this chip. */
-export function faultText(fault: Fault, circuit: Circuit, hasVolts: boolean, { t, style }: Words): string {
+export function faultText(
+  fault: Fault,
+  circuit: Circuit,
+  triggerLevel: number | undefined,
+  { t, style }: Words,
+): string {
   const { pins } = wiringOf(circuit);
   return t(`fault.${fault}`, {
     ...recordOf(PIN_NAMES, (name) => pins.find((pin) => pin.name === name)?.number ?? name),
     r: refOf('r1', circuit.topology),
-    level: hasVolts ? formatRough(triggerVolts(circuit), 'voltage', style) : t('notRunning.usualLevel'),
+    level: triggerLevel ? formatRough(triggerLevel, 'voltage', style) : t('notRunning.usualLevel'),
   });
 }
 

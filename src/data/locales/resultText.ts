@@ -1,14 +1,10 @@
 import type { Circuit } from '../../types/circuit';
 import type { Scope } from '../../types/scope';
-import type { Analysis, Terms, Timing } from '../../types/timer';
+import type { Analysis, PwmFilter, Spread, Terms } from '../../types/timer';
 import { wiringOf } from '../circuits/wiring';
-import { tolerancePctOf } from '../parts/capacitors';
-import { timesAcrossTolerance } from '../results/analyse';
-import { filteredVolts, pwmFilter } from '../results/pwmFilter';
 import { inTermsOf } from '../timer/target';
 import { cycleTime, timesOf, usualTerms } from '../timer/times';
 import { formatEnds, formatPart, formatResult, formatRough, formatRounded } from '../values/format';
-import { leakMatters } from '../warnings/leakage';
 import { mainFigureText, partText } from './names';
 import { stallText } from './warningText';
 import type { Words } from './words';
@@ -36,15 +32,20 @@ export function verdictText({ circuit, real, departure }: Analysis, words: Words
 }
 
 /** What the capacitor's tolerance and leak do to real parts, or the measurement that has replaced it. */
-export function spreadText({ circuit, real }: Analysis, words: Words, terms?: Terms): string {
+export function spreadText(
+  { circuit, real }: Analysis,
+  spread: Spread | undefined,
+  words: Words,
+  terms?: Terms,
+): string {
   const { t, style } = words;
   const { topology, measuredC } = circuit;
   if (measuredC) return t('verdict.measured', { c: partText('c', measuredC, words) });
-  if (real.kind !== 'running') return '';
+  if (!spread || real.kind !== 'running') return '';
   const told = terms ?? usualTerms(topology, timesOf(real));
   const quantity = told.main === 'frequency' ? 'frequency' : 'time';
-  const { quickest, slowest } = timesAcrossTolerance(circuit);
-  const pct = formatPart(tolerancePctOf(circuit), 'count', style);
+  const { quickest, slowest } = spread;
+  const pct = formatPart(spread.pct, 'count', style);
   if (cycleTime(topology, slowest) === Infinity)
     return t('leak.toStall', { pct, from: mainFigureText(told, quickest, style, formatRough) });
   const ends = told.main === 'frequency' ? [slowest, quickest] : [quickest, slowest];
@@ -55,18 +56,16 @@ export function spreadText({ circuit, real }: Analysis, words: Words, terms?: Te
     formatRough,
     told.unit,
   );
-  return from === to ? '' : t(leakMatters(circuit) ? 'leak.spread' : 'verdict.spread', { pct, from, to });
+  return from === to ? '' : t(spread.leakMatters ? 'leak.spread' : 'verdict.spread', { pct, from, to });
 }
 
-export function filterText(circuit: Circuit, timing: Timing, words: Words): string | undefined {
+export function filterText(filter: PwmFilter, words: Words): string {
   const { t, style } = words;
-  const filter = pwmFilter(timesOf(timing));
-  if (!filter) return undefined;
   return t('designer.filter', {
     r: partText('r1', filter.ohms, words),
     c: partText('c', filter.farads, words),
     settling: formatResult(filter.settling, 'time', style),
-    average: formatRough(filteredVolts(circuit, timesOf(timing), filter), 'voltage', style),
+    average: formatRough(filter.volts, 'voltage', style),
   });
 }
 

@@ -1,16 +1,12 @@
 import type { Circuit, Topology } from '../../types/circuit';
-import type { Displaced, Obstacle, Offer } from '../../types/solve';
+import type { Displaced, InSeries, Obstacle, Offer } from '../../types/solve';
 import type { Target } from '../../types/target';
 import type { Times } from '../../types/timer';
-import type { ResistorSeries } from '../../types/values';
-import { asBuilt, refOf } from '../parts/timingParts';
-import { figuresOf } from '../results/figures';
-import { worstMiss } from '../search/ranking';
-import { realModel } from '../timer/realParts';
+import { refOf } from '../parts/timingParts';
+import type { Miss } from '../search/ranking';
 import { inTermsOf } from '../timer/target';
 import { cycleTime, dutyPct } from '../timer/times';
 import { formatEnds, formatResult, formatRough, formatRounded } from '../values/format';
-import { snap, twoInSeries } from '../values/series';
 import { fieldLabel, namedPartsText, partStyle, partText, settingText } from './names';
 import type { Words } from './words';
 
@@ -29,8 +25,12 @@ export function achievedText(target: Target, topology: Topology, times: Times, w
 }
 
 /** Which figure is furthest off, and which way: "Low time 1.8 % short". */
-export function missText(target: Target, topology: Topology, times: Times, { t, style }: Words): string {
-  const { figure, pct } = worstMiss(target, topology, times);
+export function missText(
+  { figure, pct }: Miss,
+  target: Target,
+  topology: Topology,
+  { t, style }: Words,
+): string {
   const main = topology.oneShot ? 'pulse' : target.quantity === 'time' ? 'period' : 'frequency';
   const size = Math.abs(pct);
   const rounded = Number(size.toFixed(size < 1 ? 2 : 1));
@@ -53,19 +53,8 @@ export function endsText(target: Target, { circuit: { topology }, ends }: Offer,
   return `${duty} · ${main}`;
 }
 
-/** The supply current of some parts, if they run. */
-export function drawsText(circuit: Circuit, { t, style }: Words): string | undefined {
-  const built = asBuilt(circuit);
-  const timing = realModel(built).timing(built);
-  if (timing.kind !== 'running') return undefined;
-  return t(circuit.topology.oneShot ? 'reverse.drawsAtRest' : 'reverse.draws', {
-    current: formatRough(
-      figuresOf(built, timing)[circuit.topology.oneShot ? 'supplyDischarging' : 'supplyAverage'],
-      'current',
-      style,
-    ),
-  });
-}
+export const drawsText = (amps: number, { oneShot }: Topology, { t, style }: Words): string =>
+  t(oneShot ? 'reverse.drawsAtRest' : 'reverse.draws', { current: formatRough(amps, 'current', style) });
 
 export function obstacleText({ reason, cycle, duty }: Obstacle, target: Target, { t, style }: Words): string {
   const nearest = cycle
@@ -74,16 +63,10 @@ export function obstacleText({ reason, cycle, duty }: Obstacle, target: Target, 
   return t(`solve.obstacle.${reason}`) + (nearest ? ` ${t('solve.nearest', { nearest })}` : '');
 }
 
-/** The two standard resistors that make up each resistor of an offer that is not standard. */
-export const inSeriesTexts = ({ circuit, changed }: Offer, series: ResistorSeries, words: Words): string[] =>
-  circuit.topology.resistors.flatMap((part) => {
-    const ohms = circuit[part];
-    const pair =
-      changed.includes(part) && ohms > 0 && snap(ohms, series) !== ohms && twoInSeries(ohms, series);
-    if (!pair) return [];
-    const [first = '', second = ''] = pair.map((value) => partText(part, value, words));
-    return words.t('solve.inSeries', { part: refOf(part, circuit.topology), first, second });
-  });
+export function inSeriesText({ part, pair }: InSeries, topology: Topology, words: Words): string {
+  const [first = '', second = ''] = pair.map((ohms) => partText(part, ohms, words));
+  return words.t('solve.inSeries', { part: refOf(part, topology), first, second });
+}
 
 /** An offer that changes one thing, in a sentence. */
 export function adviceText(

@@ -4,9 +4,7 @@ import type { Quantity } from '../../types/values';
 import { refOf } from '../parts/timingParts';
 import { figureNames } from '../results/figures';
 import { isSlow, mainQuantity } from '../timer/times';
-import { chipDriftPpm, chipErrorPct, resistorTolerancePct } from '../tolerance/units';
 import { formatChange, formatEnds, formatPart, formatResult, formatRough } from '../values/format';
-import { leakMatters, limitCouldStall } from '../warnings/leakage';
 import { figureLabel } from './names';
 import { markedText } from './resultText';
 import type { Words } from './words';
@@ -75,7 +73,9 @@ export function envelopeText(circuit: Circuit, corners: ToleranceRun['corners'],
   return [words.t('waveform.band', { span }), markedText(circuit, words)].filter(Boolean).join('. ');
 }
 
-function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, style }: Words): string {
+function conditionsText(circuit: Circuit, run: ToleranceRun, { t, style }: Words): string {
+  const { tolerances, chipDriftPpm: drift } = run;
+  const chip = circuit.chip.name;
   const part = (value: number, quantity: Quantity): string => formatPart(value, quantity, style);
   const parts = t('tolerance.conditions', {
     r: part(tolerances.rTolPct, 'percent'),
@@ -84,15 +84,12 @@ function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, sty
     to: part(tolerances.tempMax, 'temperature'),
     tcR: part(Math.abs(tolerances.tcRppm), 'tempco'),
     tcC: (tolerances.tcCBothWays ? '±' : '') + part(tolerances.tcCppm, 'tempco'),
-    chip: circuit.chip.name,
-    error: part(chipErrorPct(circuit), 'percent'),
+    chip,
+    error: part(run.chipErrorPct, 'percent'),
   });
-  const [chip, drift] = [circuit.chip.name, chipDriftPpm(circuit)];
   return [
     parts,
-    ...circuit.topology.resistors
-      .filter((name) => resistorTolerancePct(circuit[name], tolerances) !== tolerances.rTolPct)
-      .map((name) => t('tolerance.onePercent', { part: refOf(name, circuit.topology) })),
+    ...run.onePercent.map((name) => t('tolerance.onePercent', { part: refOf(name, circuit.topology) })),
     circuit.pot > 0 && t('tolerance.potCondition', { p: part(tolerances.potTolPct, 'percent') }),
     drift
       ? t('tolerance.chipDrift', { chip, drift: formatRough(drift, 'tempco', style) })
@@ -101,12 +98,6 @@ function conditionsText(circuit: Circuit, { tolerances }: ToleranceRun, { t, sty
   ]
     .filter(Boolean)
     .join(' ');
-}
-
-function leakText(circuit: Circuit, { t }: Words): string | undefined {
-  const marked = { ...circuit, measuredC: undefined };
-  if (limitCouldStall(marked)) return `${t('leak.leftOut')} ${t('leak.limit')}`;
-  return leakMatters(marked) ? t('leak.leftOut') : undefined;
 }
 
 /** A tolerance run in words, for the screen and the report. */
@@ -158,7 +149,7 @@ export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Wor
             runs: tolerances.runs,
           })
         : undefined,
-    leak: leakText(circuit, words),
+    leak: run.leak && t('leak.leftOut') + (run.leak === 'stall' ? ` ${t('leak.limit')}` : ''),
     drift:
       driftPctPerC &&
       t('tolerance.driftValue', {

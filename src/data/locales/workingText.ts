@@ -1,7 +1,7 @@
 import type { Circuit } from '../../types/circuit';
-import type { Analysis, Figures } from '../../types/timer';
+import type { Figures } from '../../types/timer';
 import { refOf } from '../parts/timingParts';
-import { type CycleStep, type PhaseStep, stepsOf } from '../results/steps';
+import type { CycleStep, PhaseStep } from '../results/steps';
 import { formatPart, formatTo, unitFor } from '../values/format';
 import { figureLabel, figureText, partText } from './names';
 import type { Words } from './words';
@@ -54,11 +54,15 @@ function cycleText({ name, operands, digits }: CycleStep, { t, style }: Words): 
 }
 
 /** The formula's steps, with the circuit's own values in them. */
-export const workingSteps = (analysis: Analysis, words: Words): StepText[] =>
-  stepsOf(analysis).map((step) => ({
+export const workingSteps = (
+  steps: readonly (PhaseStep | CycleStep)[],
+  circuit: Circuit,
+  words: Words,
+): StepText[] =>
+  steps.map((step) => ({
     name: step.name,
-    label: figureLabel(step.name, analysis.circuit.topology, words),
-    ...('resistors' in step ? phaseText(step, analysis.circuit, words) : cycleText(step, words)),
+    label: figureLabel(step.name, circuit.topology, words),
+    ...('resistors' in step ? phaseText(step, circuit, words) : cycleText(step, words)),
     result: figureText(step.name, step.result, words.style),
   }));
 

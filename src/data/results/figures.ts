@@ -6,6 +6,7 @@ import { quiescentAmps } from '../parts/chipCurves';
 import { drivenWhile } from '../parts/load';
 import { asBuilt } from '../parts/timingParts';
 import { acrossLoad } from '../timer/output';
+import { realModel } from '../timer/realParts';
 import { dutyPct, timesOf } from '../timer/times';
 
 export const FIGURE_QUANTITIES: Readonly<Record<keyof Figures, Quantity>> = {
@@ -95,6 +96,14 @@ export function figuresOf(circuit: Circuit, timing: Timing): Figures {
     loadVolts: loadAmps ? acrossLoad(circuit, outputVolts[drivenWhile(circuit)]) : null,
     loadCurrent: loadAmps ? Math.max(loadAmps.high, loadAmps.low) : null,
   };
+}
+
+/** The supply current of real parts, if they run: the average, or a monostable's at rest. */
+export function supplyAmps(circuit: Circuit): number | undefined {
+  const built = asBuilt(circuit);
+  const timing = realModel(built).timing(built);
+  if (timing.kind !== 'running') return undefined;
+  return figuresOf(built, timing)[circuit.topology.oneShot ? 'supplyDischarging' : 'supplyAverage'];
 }
 
 export const answersOf = ({ circuit, formula, real }: Analysis): Both<Figures> => ({

@@ -13,21 +13,27 @@ const PREFERRED_OHMS = 10e3;
 const CAPACITORS = standardValues('E6', 100e-12, 100e-6);
 const RESISTORS = standardValues('E12', PREFERRED_OHMS, 10e6);
 
-/** The standard RC low-pass that holds ripple to 1 % of the swing; none if the signal is too slow for one. */
-export function pwmFilter({ high, low }: Times): PwmFilter | undefined {
-  if (high + low > 1 / LEAST_HERTZ) return undefined;
-  // Peak-to-peak ripple is at most D·(1 − D)·T / RC of the swing.
-  const tau = (high * low) / (high + low) / RIPPLE;
-  const farads = CAPACITORS.findLast((value) => value * PREFERRED_OHMS <= tau) ?? CAPACITORS[0]!;
-  const ohms = RESISTORS.find((value) => value * farads >= tau)!;
-  return { ohms, farads, settling: ohms * farads * Math.log(1 / RIPPLE) };
-}
-
 /** The filter's resistor loads the output, which lowers a bipolar chip's high level. */
-export function filteredVolts(setup: Setup, times: Times, { ohms }: PwmFilter): number {
+function filteredVolts(setup: Setup, times: Times, ohms: number): number {
   const share = dutyPct(times) / 100;
   const driven = (volts: number): number =>
     share * outputLevel(setup, 'high', ohms, volts) + (1 - share) * outputLevel(setup, 'low', ohms, volts);
   // The output is at least as stiff as the filter, so each round at least halves the error.
   return range(16).reduce(driven, 0);
+}
+
+/** The standard RC low-pass that holds ripple to 1 % of the swing; none if the signal is too slow for one. */
+export function pwmFilter(setup: Setup, times: Times): PwmFilter | undefined {
+  const { high, low } = times;
+  if (high + low > 1 / LEAST_HERTZ) return undefined;
+  // Peak-to-peak ripple is at most D·(1 − D)·T / RC of the swing.
+  const tau = (high * low) / (high + low) / RIPPLE;
+  const farads = CAPACITORS.findLast((value) => value * PREFERRED_OHMS <= tau) ?? CAPACITORS[0]!;
+  const ohms = RESISTORS.find((value) => value * farads >= tau)!;
+  return {
+    ohms,
+    farads,
+    settling: ohms * farads * Math.log(1 / RIPPLE),
+    volts: filteredVolts(setup, times, ohms),
+  };
 }

@@ -54,7 +54,7 @@ export function errorBound(
   };
 }
 
-interface Miss {
+export interface Miss {
   readonly figure: 'main' | 'high' | 'low';
   readonly pct: number;
 }

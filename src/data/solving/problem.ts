@@ -1,5 +1,5 @@
 import type { Circuit, PartName, Parts } from '../../types/circuit';
-import type { Obstacle, Offer } from '../../types/solve';
+import type { InSeries, Obstacle, Offer } from '../../types/solve';
 import type { Target } from '../../types/target';
 import type { Answer, Times, Warning } from '../../types/timer';
 import type { ResistorSeries } from '../../types/values';
@@ -16,6 +16,7 @@ import { type Models, modelsOf } from '../search/boxes';
 import { worstMiss } from '../search/ranking';
 import { controlTooLow } from '../timer/levels';
 import { cycleTime } from '../timer/times';
+import { snap, twoInSeries } from '../values/series';
 import { STANDING_WARNINGS, warningsOf } from '../warnings/warnings';
 
 /** A target counts as met within this share of it. */
@@ -109,6 +110,15 @@ export const changesSomething = ({ changed }: Offer): boolean => changed.length 
 
 export const missPct = (target: Target, { circuit, times }: Offer): number =>
   Math.abs(worstMiss(target, circuit.topology, times).pct);
+
+/** The resistors that an offer changes to a value outside the series. */
+export const seriesPairs = ({ circuit, changed }: Offer, series: ResistorSeries): InSeries[] =>
+  circuit.topology.resistors.flatMap((part) => {
+    const ohms = circuit[part];
+    const pair =
+      changed.includes(part) && ohms > 0 && snap(ohms, series) !== ohms && twoInSeries(ohms, series);
+    return pair ? { part, pair } : [];
+  });
 
 /** The warnings that other timing parts might clear. */
 export const avoidable = ({ warnings }: Offer): Warning[] =>

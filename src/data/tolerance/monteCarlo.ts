@@ -2,8 +2,9 @@ import type { Circuit } from '../../types/circuit';
 import type { MonteCarlo, ToleranceRun, Tolerances } from '../../types/tolerance';
 import { realModel } from '../timer/realParts';
 import { cycleTime, mainFigure } from '../timer/times';
+import { leakMatters, limitCouldStall } from '../warnings/leakage';
 import { cornersOf, driftPctPerC, sensitivitiesOf } from './corners';
-import { type Offsets, unitModel, unitsOf } from './units';
+import { chipDriftPpm, chipErrorPct, type Offsets, resistorTolerancePct, unitModel, unitsOf } from './units';
 
 /** A quarter of a frame, so that touches and drawing get their turn between slices. */
 const SLICE_MS = 4;
@@ -63,6 +64,7 @@ export async function runTolerance(
 ): Promise<ToleranceRun | undefined> {
   const drawn = await monteCarlo(circuit, tolerances, controls);
   const nominal = realModel(circuit).times(circuit);
+  const marked = { ...circuit, measuredC: undefined };
   const runs = cycleTime(circuit.topology, nominal) < Infinity;
   return (
     drawn && {
@@ -72,6 +74,12 @@ export async function runTolerance(
       corners: cornersOf(circuit, tolerances),
       sensitivities: sensitivitiesOf(circuit, tolerances),
       driftPctPerC: driftPctPerC(circuit, tolerances),
+      chipErrorPct: chipErrorPct(circuit),
+      chipDriftPpm: chipDriftPpm(circuit),
+      onePercent: circuit.topology.resistors.filter(
+        (name) => resistorTolerancePct(circuit[name], tolerances) !== tolerances.rTolPct,
+      ),
+      leak: limitCouldStall(marked) ? 'stall' : leakMatters(marked) ? 'shift' : undefined,
     }
   );
 }
