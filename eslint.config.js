@@ -48,6 +48,7 @@ const FOR_LOCALES = {
   'timer/times': [
     'cycleTime',
     'dutyPct',
+    'figureIn',
     'isSlow',
     'leadOf',
     'mainQuantity',

@@ -1,6 +1,6 @@
 import type { Chip, Half } from './chip';
 import type { ChargePath, Drive } from './physics';
-import type { Network } from './wiring';
+import type { Net, WiredPart } from './wiring';
 
 /** A tab of the Designer. */
 export type Mode = 'astable' | 'mono' | 'pwm';
@@ -46,14 +46,14 @@ export interface Topology {
   readonly paths: Paths;
   /** C is fed from the output, so the output's level and resistance set the timing. */
   readonly fedFromOutput?: boolean;
-  /** The circuit to offer where the output cannot do that. */
+  /** The circuit to offer where the output is too weak to feed C. */
   readonly outputCure?: Topology;
 
   /** The output is meant to be averaged. */
   readonly filtered?: boolean;
   /** A long trigger holds the output high. */
   readonly triggerHolds?: boolean;
-  /** The circuits to offer when it does. */
+  /** The circuits to offer when a trigger outlasts the pulse. */
   readonly heldTriggerCures?: readonly CircuitId[];
   /** The time constant with which TRIG recovers while the trigger is still low. */
   readonly triggerRecovery?: (circuit: Circuit) => number;
@@ -61,7 +61,10 @@ export interface Topology {
   readonly diodeMistakes?: readonly Paths[];
   /** The circuit to offer for a duty under 50 %. */
   readonly lowDutyCure?: CircuitId;
-  readonly network: (circuit: Circuit) => Network;
+  /** Where a monostable's trigger comes in, unless it has its own button. */
+  readonly input?: Net;
+  /** What it adds to the parts that every circuit has. */
+  readonly wiredParts: (circuit: Circuit) => WiredPart[];
 }
 
 /** The control voltage, how long a monostable's trigger lasts, and the resistance on the output. */

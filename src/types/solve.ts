@@ -3,7 +3,7 @@ import type { Times, Warning } from './timer';
 
 export type Tunable = PartName | 'wiper';
 
-/** What a row can take away: one of the shown circuit's things, or all the work in another circuit. */
+/** What applying a row can remove: an input of the shown circuit, or the edits in another circuit. */
 export type Displaced = 'pot' | 'vctl' | 'trigger' | 'measuredC' | 'work';
 
 export interface Offer {

@@ -77,7 +77,7 @@ export interface Figures {
   readonly loadCurrent: number | null;
 }
 
-/** How a circuit's figures are told. */
+/** Which figure a circuit's results lead with, and in what unit. */
 export interface Terms {
   readonly main: 'frequency' | 'period' | 'high';
   /** Of the main figure, where that was asked for in bpm, minutes or hours. */

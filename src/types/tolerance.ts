@@ -49,13 +49,10 @@ export interface Sensitivity {
   readonly pct: number;
 }
 
-export interface MonteCarlo {
+export interface ToleranceRun {
   /** The main figure of each run that did not stall. */
   readonly samples: readonly number[];
   readonly stalled: number;
-}
-
-export interface ToleranceRun extends MonteCarlo {
   readonly tolerances: Tolerances;
   /** The main figure with every part at its marked value; absent if that stalls. */
   readonly nominal?: number;

@@ -50,21 +50,11 @@ export type WiredPart = {
   | { readonly kind: 'button' }
 );
 
-/** What one circuit adds to the wiring that they all share. */
-export interface Network {
-  readonly triggerPin: Net;
-  readonly dischargePin: Net;
-  readonly parts: readonly WiredPart[];
-  /** Where a monostable's trigger comes in, unless it has its own button. */
-  readonly input?: Net;
-}
-
 export interface Wiring {
   readonly pins: readonly ChipPin[];
   /** The inputs of an NE556's unused half. */
   readonly sparePins: readonly ChipPin[];
   readonly parts: readonly WiredPart[];
-  readonly input?: Net;
   /** The nets that leave the circuit, besides the supply. */
   readonly ports: readonly Net[];
 }

@@ -1,7 +1,6 @@
 import { conflictTexts } from '../../src/data/locales/restoreText';
 import { backupOf } from '../../src/data/saved/backup';
-import { DESIGNS, SETTINGS } from '../../src/data/saved/formats';
-import { STOCK } from '../../src/data/saved/junkbox';
+import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
 import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import { openBackup, restoreBackup } from '../../src/data/saved/restore';
 import released from '../fixtures/stored-1.1.json';
@@ -11,7 +10,7 @@ import { capacitor, design, designs, PRO } from '../support/records';
 
 async function phone(stored) {
   const storage = memoryStorage(stored);
-  const stores = [DESIGNS, STOCK, SETTINGS].map((format) =>
+  const stores = [DESIGNS, JUNKBOX, SETTINGS].map((format) =>
     createPersistedStore(format, { storage, now: () => 42 }, () => undefined),
   );
   await Promise.all(stores.map((persisted) => persisted.load()));

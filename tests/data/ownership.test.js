@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 import { randomLcg } from 'd3-random';
-import { CIRCUIT_IDS, circuitsOn, MODES, TOPOLOGIES } from '../../src/data/circuits/table';
+import { CIRCUIT_IDS, circuitsOn, MODES, FIRST_CIRCUITS, TOPOLOGIES } from '../../src/data/circuits/table';
 import { circuitFormOf, circuitIdOf, readDesigner, rulesOf, setupOf } from '../../src/data/designer/form';
 import {
   isUnused,
@@ -18,7 +18,6 @@ import { withReverseRow, withSolved } from '../../src/data/designer/rows';
 import { NO_SIGNAL } from '../../src/data/forms/signal';
 import { solveForm, startOf } from '../../src/data/designer/solve';
 import { contentsOf, withDesign } from '../../src/data/saved/designs';
-import { SEARCHED_CIRCUITS } from '../../src/data/search/reverse';
 import { problemOf } from '../../src/data/solving/problem';
 import { DIELECTRICS } from '../../src/data/parts/capacitors';
 import { CHIP_IDS } from '../../src/data/parts/chips';
@@ -77,7 +76,7 @@ function actionsOn({ designer, settings }, saved, random) {
       })),
     tried: () => designer.amend((form) => withAsked(form, signal())),
     reverse() {
-      const topology = TOPOLOGIES[SEARCHED_CIRCUITS[designer.getState().mode]];
+      const topology = TOPOLOGIES[FIRST_CIRCUITS[designer.getState().mode]];
       const setup = setupOf(designer.getState(), topology);
       const row = { ...setup, ...topology.defaults, r1: pick([15e3, 56e3]) };
       if (setup) designer.edit((form) => withReverseRow(form, row, 'E24', STARTING_REVERSE));

@@ -1,5 +1,4 @@
-import { DESIGNS, SETTINGS } from '../../src/data/saved/formats';
-import { STOCK } from '../../src/data/saved/junkbox';
+import { DESIGNS, JUNKBOX, SETTINGS } from '../../src/data/saved/formats';
 import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import { withoutRecord, withRecord } from '../../src/data/saved/records';
 import first from '../fixtures/stored-1.0.json';
@@ -31,10 +30,10 @@ async function open(storage, format = DESIGNS) {
 }
 
 test.each([
-  ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.0', format, first]),
-  ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.1', format, second]),
-  ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.2', format, third]),
-  ...[DESIGNS, STOCK, SETTINGS].map((format) => [format.key, '1.3', format, fourth]),
+  ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.0', format, first]),
+  ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.1', format, second]),
+  ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.2', format, third]),
+  ...[DESIGNS, JUNKBOX, SETTINGS].map((format) => [format.key, '1.3', format, fourth]),
 ])('%s as format %s stored it opens whole, and is written back the same', async (_, __, format, released) => {
   const storage = memoryStorage(released);
   const persisted = await open(storage, format);
@@ -168,7 +167,7 @@ test('Junkbox rows of one value and kind are joined when read and when changed, 
   const row = (id, quantity, note) => ({ ...capacitor(1e-7, quantity), id, note });
   const ceramic = { ...capacitor(1e-7), dielectric: 'ceramic' };
   const storage = memoryStorage({ junkcaps: [row('a', 2, 'Bag'), ceramic, row('b', 3, 'Box')] });
-  const persisted = await open(storage, STOCK);
+  const persisted = await open(storage, JUNKBOX);
   expect(persisted.value()).toEqual([row('a', 5, 'Bag; Box'), ceramic]);
   await persisted.save(row('c', 100_000, 'Bag'));
   expect(storage.json('junkcaps')).toEqual([row('a', 100_005, 'Bag; Box'), ceramic]);

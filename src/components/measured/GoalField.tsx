@@ -5,7 +5,6 @@ import { takesDuty } from '../../data/designer/solve';
 import { timesText } from '../../data/locales/names';
 import { timesOf } from '../../data/timer/times';
 import { textUnder } from '../../data/values/entry';
-import { formatResult } from '../../data/values/format';
 import type { Analysis } from '../../types/timer';
 import { MainField } from '../circuit/SignalFields';
 import { Hint, Txt } from '../controls/content/Txt';
@@ -48,7 +47,7 @@ export function GoalField({ analysis: { circuit, real } }: { readonly analysis: 
         {real.kind === 'running' && (
           <Hint testID="measured-expected">
             {t('measured.expected', {
-              times: timesText(topology, timesOf(real), words, formatResult, terms),
+              times: timesText(topology, timesOf(real), words, terms),
             })}
           </Hint>
         )}

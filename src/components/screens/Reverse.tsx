@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { MODES, TOPOLOGIES } from '../../data/circuits/table';
+import { MODES, FIRST_CIRCUITS, TOPOLOGIES } from '../../data/circuits/table';
 import { circuitFormOf, setupOf } from '../../data/designer/form';
 import { standardCapacitorsFor } from '../../data/designer/rows';
 import { readReverse } from '../../data/forms/reverse';
 import { WINDOW } from '../../data/forms/rules';
 import { setupText } from '../../data/locales/names';
 import { capacitorsInStock } from '../../data/saved/records';
-import { SEARCHED_CIRCUITS } from '../../data/search/reverse';
 import { orE24 } from '../../data/values/series';
 import type { Setup } from '../../types/circuit';
 import type { ReverseForm } from '../../types/forms';
@@ -122,7 +121,7 @@ export function Reverse(): ReactNode {
   const { t } = words;
   const { designer } = useAppState().forms;
   const form = useDesigner((state) => state);
-  const setup = setupOf(form, TOPOLOGIES[SEARCHED_CIRCUITS[form.mode]]);
+  const setup = setupOf(form, TOPOLOGIES[FIRST_CIRCUITS[form.mode]]);
   return (
     <Page name="reverse" subtitle={setup && setupText(setup, words)}>
       <FormScroll className="gap-1 px-3 pt-2">

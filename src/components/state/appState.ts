@@ -2,9 +2,8 @@ import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { UserData } from '../../data/saved/backup';
 import { applyChangedDefaults } from '../../data/saved/defaults';
-import { DESIGNS, SETTINGS, WORK } from '../../data/saved/formats';
-import { STOCK } from '../../data/saved/junkbox';
-import { createPersistedStore, type PersistedStore, type TidyFormat } from '../../data/saved/persistedStore';
+import { DESIGNS, type Format, JUNKBOX, SETTINGS, WORK } from '../../data/saved/formats';
+import { createPersistedStore, type PersistedStore } from '../../data/saved/persistedStore';
 import { createPurchase, type Purchase } from '../../data/saved/purchase';
 import { createForms, type Forms, keepWork } from '../../data/saved/work';
 import type { StorageTrouble } from '../../types/saved';
@@ -40,7 +39,7 @@ export function createAppState(services: Services): AppState {
       undefined,
       trouble === 'unreadable' || trouble === 'writeFailed' ? retry : undefined,
     );
-  function persist<Value>(format: TidyFormat<Value>, onTrouble = report): PersistedStore<Value> {
+  function persist<Value>(format: Format<Value>, onTrouble = report): PersistedStore<Value> {
     const persisted = createPersistedStore(format, services, onTrouble, notices.withdraw);
     stores.push(persisted);
     // An edit of any kind is the moment to try the other stores' failed writes again.
@@ -52,7 +51,7 @@ export function createAppState(services: Services): AppState {
   const told = new Set<StorageTrouble>();
   const work = persist(WORK, (trouble) => told.size < told.add(trouble).size && report(trouble));
   const settings = persist(SETTINGS);
-  const data = { settings, designs: persist(DESIGNS), junkbox: persist(STOCK) };
+  const data = { settings, designs: persist(DESIGNS), junkbox: persist(JUNKBOX) };
   const forms = createForms();
   const view = createDesignerView(forms.designer);
 

@@ -9,17 +9,11 @@ const DEBOUNCE = { ohms: 100e3, farads: 100e-9 };
 export const button: Topology = {
   ...edge,
   id: 'button',
-  network(circuit) {
-    const network = edge.network(circuit);
-    return {
-      ...network,
-      input: undefined,
-      parts: [
-        ...network.parts,
-        resistor('R4', 'buttonPullUp', DEBOUNCE.ohms, 'vcc', 'in'),
-        capacitor('C5', 'debounce', DEBOUNCE.farads, ['in', 'gnd']),
-        { kind: 'button', ref: 'S1', role: 'button', nets: ['in', 'gnd'] },
-      ],
-    };
-  },
+  input: undefined,
+  wiredParts: (circuit) => [
+    ...edge.wiredParts(circuit),
+    resistor('R4', 'buttonPullUp', DEBOUNCE.ohms, 'vcc', 'in'),
+    capacitor('C5', 'debounce', DEBOUNCE.farads, ['in', 'gnd']),
+    { kind: 'button', ref: 'S1', role: 'button', nets: ['in', 'gnd'] },
+  ],
 };

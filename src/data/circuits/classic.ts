@@ -19,9 +19,8 @@ export const classic: Topology = {
     charge: (parts, drive) => drive.dischargeOff(parts.c, withPot(parts, 'r1'), withPot(parts, 'r2')),
     discharge: (parts, drive) => drive.dischargeOn(parts.c, withPot(parts, 'r1'), withPot(parts, 'r2')),
   },
-  network: (circuit) => ({
-    triggerPin: 'cap',
-    dischargePin: 'disch',
-    parts: [...timingLeg(circuit, 'r1', 'vcc', 'disch'), ...timingLeg(circuit, 'r2', 'disch', 'cap')],
-  }),
+  wiredParts: (circuit) => [
+    ...timingLeg(circuit, 'r1', 'vcc', 'disch'),
+    ...timingLeg(circuit, 'r2', 'disch', 'cap'),
+  ],
 };

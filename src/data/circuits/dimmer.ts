@@ -27,15 +27,11 @@ export const dimmer: Topology = {
   ohms: (parts) => ({ charge: parts.r1 + towardsD1(parts), discharge: towardsD2(parts), pullUp: parts.r1 }),
   paths: steered(pullUp, towardsD1, towardsD2),
   diodeMistakes: [WIRES_FOR_DIODES, steered(pullUp, towardsD2, towardsD1)],
-  network: (circuit) => ({
-    triggerPin: 'cap',
-    dischargePin: 'disch',
-    parts: [
-      resistor('R1', 'timingResistor', circuit.r1, 'vcc', 'disch'),
-      pot(circuit.pot, 'cap', 'pota', 'potb'),
-      ...(circuit.r2 > 0 ? [resistor('R2', 'timingResistor', circuit.r2, 'back', 'potb')] : []),
-      diode('D1', 'steering', 'disch', 'pota'),
-      diode('D2', 'steering', circuit.r2 > 0 ? 'back' : 'potb', 'disch'),
-    ],
-  }),
+  wiredParts: (circuit) => [
+    resistor('R1', 'timingResistor', circuit.r1, 'vcc', 'disch'),
+    pot(circuit.pot, 'cap', 'pota', 'potb'),
+    ...(circuit.r2 > 0 ? [resistor('R2', 'timingResistor', circuit.r2, 'back', 'potb')] : []),
+    diode('D1', 'steering', 'disch', 'pota'),
+    diode('D2', 'steering', circuit.r2 > 0 ? 'back' : 'potb', 'disch'),
+  ],
 };

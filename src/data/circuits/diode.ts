@@ -25,8 +25,5 @@ export const diode: Topology = {
   },
   paths: pathsWithDiode('forward'),
   diodeMistakes: [classic.paths, pathsWithDiode('backward')],
-  network(circuit) {
-    const network = classic.network(circuit);
-    return { ...network, parts: [...network.parts, diodePart('D1', 'steering', 'disch', 'cap')] };
-  },
+  wiredParts: (circuit) => [...classic.wiredParts(circuit), diodePart('D1', 'steering', 'disch', 'cap')],
 };

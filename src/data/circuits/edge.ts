@@ -23,18 +23,14 @@ export const edge: Topology = {
     const { ohms, farads } = couplingFor(circuit);
     return ohms * farads;
   },
-  network(circuit) {
+  input: 'in',
+  wiredParts(circuit) {
     const { ohms, farads } = couplingFor(circuit);
-    return {
-      triggerPin: 'trig',
-      dischargePin: 'cap',
-      input: 'in',
-      parts: [
-        ...timingLeg(circuit, 'r1', 'vcc', 'cap'),
-        resistor('R3', 'pullUp', ohms, 'vcc', 'trig'),
-        capacitor('C4', 'coupling', farads, ['trig', 'in']),
-        diode('D1', 'clamp', 'trig', 'vcc'),
-      ],
-    };
+    return [
+      ...timingLeg(circuit, 'r1', 'vcc', 'cap'),
+      resistor('R3', 'pullUp', ohms, 'vcc', 'trig'),
+      capacitor('C4', 'coupling', farads, ['trig', 'in']),
+      diode('D1', 'clamp', 'trig', 'vcc'),
+    ];
   },
 };

@@ -20,10 +20,9 @@ export const mono: Topology = {
     charge: (parts, drive) => drive.dischargeOff(parts.c, withPot(parts, 'r1'), 0),
     discharge: (parts, drive) => drive.dischargeOn(parts.c, withPot(parts, 'r1'), 0),
   },
-  network: (circuit) => ({
-    triggerPin: 'trig',
-    dischargePin: 'cap',
-    input: 'trig',
-    parts: [...timingLeg(circuit, 'r1', 'vcc', 'cap'), resistor('R3', 'pullUp', PULL_UP_OHMS, 'vcc', 'trig')],
-  }),
+  input: 'trig',
+  wiredParts: (circuit) => [
+    ...timingLeg(circuit, 'r1', 'vcc', 'cap'),
+    resistor('R3', 'pullUp', PULL_UP_OHMS, 'vcc', 'trig'),
+  ],
 };

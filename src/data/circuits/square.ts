@@ -17,9 +17,5 @@ export const square: Topology = {
     charge: (parts, drive) => drive.outputHigh(parts.c, withPot(parts, 'r1')),
     discharge: (parts, drive) => drive.outputLow(parts.c, withPot(parts, 'r1')),
   },
-  network: (circuit) => ({
-    triggerPin: 'cap',
-    dischargePin: 'disch',
-    parts: timingLeg(circuit, 'r1', 'out', 'cap'),
-  }),
+  wiredParts: (circuit) => timingLeg(circuit, 'r1', 'out', 'cap'),
 };

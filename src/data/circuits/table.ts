@@ -21,7 +21,7 @@ export const TOPOLOGIES: Readonly<Record<CircuitId, Topology>> = {
 };
 export const CIRCUIT_IDS = Object.keys(TOPOLOGIES) as CircuitId[];
 
-/** The circuit that each tab opens on. */
+/** The circuit that each tab opens on, and that Reverse searches. */
 export const FIRST_CIRCUITS: Readonly<Record<Mode, CircuitId>> = {
   astable: 'classic',
   mono: 'mono',

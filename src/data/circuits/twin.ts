@@ -14,14 +14,10 @@ export const twin: Topology = {
   id: 'twin',
   paths: steered(viaR1, direct, viaR2),
   diodeMistakes: [steered(viaR1, viaR2, direct)],
-  network: (circuit) => ({
-    triggerPin: 'cap',
-    dischargePin: 'disch',
-    parts: [
-      ...timingLeg(circuit, 'r1', 'vcc', 'disch'),
-      ...timingLeg(circuit, 'r2', 'back', 'cap'),
-      diode('D1', 'steering', 'disch', 'cap'),
-      diode('D2', 'steering', 'back', 'disch'),
-    ],
-  }),
+  wiredParts: (circuit) => [
+    ...timingLeg(circuit, 'r1', 'vcc', 'disch'),
+    ...timingLeg(circuit, 'r2', 'back', 'cap'),
+    diode('D1', 'steering', 'disch', 'cap'),
+    diode('D2', 'steering', 'back', 'disch'),
+  ],
 };

@@ -41,29 +41,28 @@ function loadParts({ load, loadTo, led, coil }: Circuit): WiredPart[] {
 /** The one list of parts and nets behind the schematic, the bill of materials and the netlist. */
 export function wiringOf(circuit: Circuit): Wiring {
   const { topology, chip, half, vctl, c } = circuit;
-  const { triggerPin, dischargePin, parts, input } = topology.network(circuit);
+  const { oneShot, input } = topology;
   const driven = vctl !== undefined;
   const nets: Record<PinName, Net> = {
     GND: 'gnd',
-    TRIG: triggerPin,
+    TRIG: oneShot ? 'trig' : 'cap',
     OUT: 'out',
     RESET: 'vcc',
     CONT: 'ctl',
     THRES: 'cap',
-    DISCH: dischargePin,
+    DISCH: oneShot ? 'cap' : 'disch',
     VCC: 'vcc',
   };
   return {
     pins: pinsOn(nets, chip.dual ? DUAL_PINS[half] : undefined),
     sparePins: chip.dual ? pinsOn(SPARE_NETS, DUAL_PINS[half === 'A' ? 'B' : 'A']) : [],
     parts: [
-      ...parts,
+      ...topology.wiredParts(circuit),
       capacitor('C', 'timingCapacitor', c, ['cap', 'gnd'], isPolarised(circuit)),
       capacitor('C2', 'decoupling', 100e-9, ['vcc', 'gnd']),
       ...(driven ? [] : [capacitor('C3', 'control', 10e-9, ['ctl', 'gnd'])]),
       ...loadParts(circuit),
     ],
-    input,
     ports: ['out', ...(input ? [input] : []), ...(driven ? (['ctl'] as const) : [])],
   };
 }

@@ -6,7 +6,7 @@ import { clamp } from '../values/clamp';
 export const MAX_ZOOM = 1000;
 export const WHOLE_VIEW: TimeView = { zoom: 1, start: 0 };
 
-/** A scale holds while this many periods fit. At 1.25, the step from 10 to 22 µF still moves the trace. */
+/** The time axis is kept while this many periods fit on it. At 1.25, the step from 10 to 22 µF still moves the trace. */
 const [FEWEST_PERIODS, MOST_PERIODS] = [1.25, 8];
 /** A pulse takes two thirds of the time between triggers. */
 const [FEWEST_PULSES, MOST_PULSES] = [0.7, 2.5];

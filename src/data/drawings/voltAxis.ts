@@ -28,7 +28,7 @@ const labelled = ([lead, other]: readonly Trace[], vcc: number): Trace[] =>
     ? sort([lead!, other], ({ answer }) => answer)
     : [lead!];
 
-/** The labels that end at `x`, left of the lanes. Where two would collide, the earlier has the place. */
+/** The labels that end at `x`, left of the lanes. Where two would collide, the earlier one is kept. */
 export function voltLabels(
   scope: Scope,
   traces: readonly Trace[],

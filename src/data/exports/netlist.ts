@@ -122,7 +122,7 @@ function triggerLine(input: string, vcc: number, { idle, width, edge }: Pacing):
 export function netlistOf(analysis: Analysis, name: string): string {
   const { circuit, real, warnings } = analysis;
   const { topology, chip, vcc, vctl } = circuit;
-  const { pins, parts, input } = wiringOf(circuit);
+  const { pins, parts } = wiringOf(circuit);
   const timing =
     timingOf(analysis, 'real') ??
     formulaModel(circuit).timing({ ...asBuilt(circuit), r1: circuit.r1 || MIN_OHMS });
@@ -146,7 +146,7 @@ export function netlistOf(analysis: Analysis, name: string): string {
     '',
     `Vcc vcc 0 ${n(vcc)}`,
     ...(vctl === undefined ? [] : [`Vctl ctl 0 ${n(vctl)}`]),
-    ...(topology.oneShot ? [triggerLine(input ?? 'press', vcc, pacing)] : []),
+    ...(topology.oneShot ? [triggerLine(topology.input ?? 'press', vcc, pacing)] : []),
     `XU1 ${pins.map((pin) => node(pin.net)).join(' ')} ${chip.id}`,
     ...parts.flatMap((part) => partLines(part, circuit, edge)),
     ...(circuit.coil ? ["* RL is the coil's resistance; its inductance is left out"] : []),

@@ -7,7 +7,7 @@ import type { WiredPart } from '../../types/wiring';
 import { CIRCUIT_IDS } from '../circuits/table';
 import { isPart, quantityOf, refOf } from '../parts/timingParts';
 import { FIGURE_QUANTITIES } from '../results/figures';
-import { cycleTime, dutyPct, leadOf, timesOf, timingOf, usualTerms } from '../timer/times';
+import { cycleTime, dutyPct, figureIn, leadOf, timesOf, timingOf, usualTerms } from '../timer/times';
 import {
   DASH,
   type Format,
@@ -92,27 +92,18 @@ export const setupText = (setup: Setup, { t, style }: Words): string =>
     ' · ',
   );
 
-const figureIn = ({ main }: Terms, { high, low }: Times): number =>
-  ({ frequency: 1 / (high + low), period: high + low, high })[main];
-
 export const mainFigureText = (
   terms: Terms,
   times: Times,
   style: NumberStyle,
   format = formatResult,
-): string => format(figureIn(terms, times), FIGURE_QUANTITIES[terms.main], style, terms.unit);
+): string => format(figureIn(terms.main, times), FIGURE_QUANTITIES[terms.main], style, terms.unit);
 
 /** "6.870 Hz · 52.38 %", or a monostable's pulse. */
-export function timesText(
-  topology: Topology,
-  times: Times,
-  { style }: Words,
-  format = formatResult,
-  terms = usualTerms(topology, times),
-): string {
-  const main = mainFigureText(terms, times, style, format);
+export function timesText(topology: Topology, times: Times, { style }: Words, terms: Terms): string {
+  const main = mainFigureText(terms, times, style);
   if (topology.oneShot) return main;
-  return `${main} · ${terms.byHighTime ? format(times.high, 'time', style) : format(dutyPct(times), 'percent', style)}`;
+  return `${main} · ${terms.byHighTime ? formatResult(times.high, 'time', style) : formatResult(dutyPct(times), 'percent', style)}`;
 }
 
 /** The lines for each end of a slider. A circuit's own pot may drive a servo, so it gives the high time too. */
@@ -123,7 +114,7 @@ export function endsLines(
   format: Format,
   terms: Terms,
 ): string[][] {
-  const figures = ends.map((times) => times && figureIn(terms, times));
+  const figures = ends.map((times) => times && figureIn(terms.main, times));
   const mains = formatEnds(figures, FIGURE_QUANTITIES[terms.main], style, format, terms.unit);
   const highs = formatEnds(
     ends.map((times) => times?.high),

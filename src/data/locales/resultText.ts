@@ -99,7 +99,7 @@ export function scopeText({ circuit, stalls, lead: { answer, cycle } }: Scope, w
   return `${t(`answer.${answer}`)}. ${text}`;
 }
 
-/** For all that is about parts still to be bought. */
+/** Says that C counts at its marked value and not its measured one, as in the parts list and the tolerances. */
 export const markedText = ({ c, measuredC }: Circuit, words: Words): string | undefined =>
   measuredC === undefined
     ? undefined

@@ -21,7 +21,7 @@ export function storyText(
   return whole.length <= most ? whole : line('');
 }
 
-/** "4.50 V": its length holds as the playhead is dragged. */
+/** "4.50 V": always three digits, so that its width stays the same. */
 export const capacitorText = (volts: number, { style }: Words): string =>
   `${withMark(volts.toFixed(volts < 10 ? 2 : 1), style.mark)} V`;
 

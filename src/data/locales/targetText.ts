@@ -10,14 +10,15 @@ import { formatEnds, formatResult, formatRough, formatRounded } from '../values/
 import { fieldLabel, namedPartsText, partStyle, partText, settingText } from './names';
 import type { Words } from './words';
 
-/** A frequency, period or pulse, in the target's own terms. */
-const mainText = (target: Target, topology: Topology, times: Times, { style }: Words): string =>
-  formatResult(inTermsOf(target, cycleTime(topology, times)), target.quantity, style, target.unit);
-
-/** The same, with the duty or the high time. */
+/** The frequency, period or pulse in the target's own terms, with the duty or the high time. */
 export function achievedText(target: Target, topology: Topology, times: Times, words: Words): string {
   const { t, style } = words;
-  const main = mainText(target, topology, times, words);
+  const main = formatResult(
+    inTermsOf(target, cycleTime(topology, times)),
+    target.quantity,
+    style,
+    target.unit,
+  );
   if (topology.oneShot) return main;
   return target.duty?.quantity === 'time'
     ? `${main} · ${t('graph.high')} ${formatResult(times.high, 'time', style)}`

@@ -13,7 +13,7 @@ declare module 'i18next' {
 export interface Region {
   /** The only mark on a phone's keypad. */
   readonly mark: DecimalMark;
-  /** What its spreadsheets part columns at. */
+  /** The column separator that its spreadsheets expect. */
   readonly listSeparator: ',' | ';';
   /** The app's language with the device's region, for dates. */
   readonly tag: string;

@@ -5,13 +5,6 @@ import { bipolarOutput, cmosOutput } from './chipCurves';
 // SLFS043F and I (TLC555), Intersil FN2867.10 (ICM7555). "Graph" figures are read to about 3 % of scale.
 // Output curves are fitted to tables and graphs. Initial error is the maximum where a sheet gives one.
 
-export const CHIP_IDS = [
-  'NE555',
-  'NE556',
-  'LMC555',
-  'TLC555',
-  'ICM7555',
-] as const satisfies readonly ChipId[];
 export const HALVES = ['A', 'B'] as const;
 
 const flat = (figure: number): SupplyCurve => [[5, figure]];
@@ -175,3 +168,5 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
     driftPpm: { oneShot: ICM7555_DRIFT, oscillator: ICM7555_DRIFT },
   },
 };
+
+export const CHIP_IDS = Object.keys(CHIPS) as ChipId[];

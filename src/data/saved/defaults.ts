@@ -4,7 +4,7 @@ import { circuitIdOf } from '../designer/form';
 import type { UserData } from './backup';
 import type { Forms } from './work';
 
-/** Passes on a default that is changed, in Settings or by a backup. Only a change in the circuit shown is an undo step. */
+/** When Settings or a backup changes a default, gives it to the forms. Only the shown circuit gets an undo step. */
 export function applyChangedDefaults(
   { settings }: Pick<UserData, 'settings'>,
   { designer, reverse }: Forms,

@@ -60,7 +60,7 @@ export const contentsOf = (
   lead: own.lead === 'real' ? own.lead : undefined,
 });
 
-/** A measured C has no field in which to mend it, so one this many times from the marked value is not used. */
+/** A stored measured C is ignored if it is this many times the marked value, or less by as much. No field edits it. */
 const MEASURED_WITHIN = 1000;
 
 /** The values as stored, which may be out of range. To calculate with, use `checkedCircuitOf`. */
@@ -104,7 +104,7 @@ const BLANK_FORM = startingForm(SETTINGS.empty);
 export const checkedCircuitOf = (design: Design): Circuit | undefined =>
   readyValue(readDesigner(withDesign(BLANK_FORM, design)));
 
-/** A link to a design that is gone is no link. */
+/** The saved design with this ID; nothing if it has been deleted. */
 export const linkedDesign = (designs: readonly Design[], id?: string): Design | undefined =>
   id === undefined ? undefined : designs.find((design) => design.id === id);
 

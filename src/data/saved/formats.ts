@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Design, JunkCap, RecordSet, Settings, StoredWork } from '../../types/saved';
+import { withRowsJoined } from './junkbox';
 import { filled, salvaged } from './salvage';
 import { designSchema, junkCapSchema, type Schema, settingsFields } from './schemas';
 import { workSchema } from './workSchema';
@@ -11,6 +12,8 @@ export interface Format<Value> {
   /** Keeps all that is valid. `whole` is false if anything had to be left out. */
   readonly salvage: (json: unknown) => { value: Value; whole: boolean };
   readonly toJson: (value: Value) => unknown;
+  /** The store applies it to what it reads, and after every change. */
+  readonly tidy?: (value: Value) => Value;
 }
 
 function listOf<Item>(key: string, schema: Schema<Item>): Format<RecordSet<Item>> {
@@ -37,7 +40,7 @@ const objectIn = <Value>(key: string, schema: Schema<Value>): Format<Value> => (
 });
 
 export const DESIGNS = listOf<Design>('designs', designSchema);
-export const JUNKBOX = listOf<JunkCap>('junkcaps', junkCapSchema);
+export const JUNKBOX = { ...listOf<JunkCap>('junkcaps', junkCapSchema), tidy: withRowsJoined };
 export const WORK = objectIn<StoredWork>('work', workSchema);
 export const SETTINGS = objectIn(
   'settings',

@@ -1,7 +1,5 @@
 import { rollup } from 'd3-array';
 import type { JunkCap, RecordSet } from '../../types/saved';
-import { JUNKBOX } from './formats';
-import type { TidyFormat } from './persistedStore';
 
 type Stock = Omit<JunkCap, 'id' | 'createdAt'>;
 
@@ -18,6 +16,3 @@ export const withRowsJoined = ({ records, foreign }: RecordSet<JunkCap>): Record
   foreign,
   records: [...rollup(records, (alike) => alike.reduce(withStock), stockKey).values()],
 });
-
-/** The Junkbox as the app holds it: one row for each value and kind. */
-export const STOCK: TidyFormat<RecordSet<JunkCap>> = { ...JUNKBOX, tidy: withRowsJoined };

@@ -17,8 +17,9 @@ import { leadTimes } from '../traces/scope';
 const STILL_THE_GOAL = 0.15;
 
 /**
- * Gives a form of format 1.1 to the circuit shown if it is valid there, or else to `classic`. It held a pulse beside
- * its frequency, so the other kind of circuit gets it too where it is valid.
+ * Format 1.1 stored one Solve form and one reading for all circuits. This gives such a form to the circuit shown,
+ * or to `classic` if it is not valid there. It had fields for both a pulse and a frequency, so a monostable and an
+ * oscillator may both get it.
  */
 function handedOut(
   form: DesignerForm,

@@ -27,16 +27,11 @@ export interface PersistedStore<Value> {
   readonly catchUp: () => void;
 }
 
-export interface TidyFormat<Value> extends Format<Value> {
-  /** Applied to what is read and after every change, so that its rule always holds. */
-  readonly tidy?: Change<Value>;
-}
-
 const byteLength = (text: string): number => new TextEncoder().encode(text).length;
 
 /** Never writes over what it could not read, and keeps writes in order. */
 export function createPersistedStore<Value>(
-  { key, empty, salvage, toJson, tidy = (value) => value }: TidyFormat<Value>,
+  { key, empty, salvage, toJson, tidy = (value) => value }: Format<Value>,
   { storage, now }: Pick<Services, 'storage' | 'now'>,
   report: (trouble: StorageTrouble) => void,
   recovered?: (trouble: StorageTrouble) => void,

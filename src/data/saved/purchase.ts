@@ -18,7 +18,7 @@ export interface Purchase {
   readonly watch: () => () => void;
 }
 
-/** After this the keys work again. An answer that comes later still counts. */
+/** How long the buttons wait for the store before they work again. A later answer still counts. */
 const PATIENCE_MS = 30_000;
 
 const UNREACHABLE: BillingResult = { status: 'failed', reason: 'error' };
@@ -32,7 +32,7 @@ export function createPurchase(
 ): Purchase {
   const store = createStore<PurchaseState>(() => 'idle');
 
-  /** What was said of an earlier attempt would contradict the new state. */
+  /** Also withdraws the notices of earlier attempts, which would contradict the new state. */
   function moveTo(state: PurchaseState): void {
     NOTICES.forEach((notice) => withdraw(notice));
     store.setState(state);

@@ -43,7 +43,7 @@ export interface Restored {
   readonly left: Readonly<Record<'kept' | 'limit' | 'full' | 'foreign' | 'settings', number>>;
 }
 
-/** A schema gives every record's fields in one order. Saving a design again unchanged moves only its date. */
+/** A record as text for comparing. The schema puts its fields in one order, and the date of saving is left out. */
 const contentsIn = <Item>(format: Format<RecordSet<Item>>, item: Item): string =>
   JSON.stringify({ ...format.salvage([item]).value.records[0], updatedAt: undefined });
 

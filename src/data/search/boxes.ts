@@ -20,7 +20,7 @@ export interface Models {
   readonly formula: TimingModel;
   readonly real: TimingModel;
   readonly times: TimingModel['times'];
-  /** The bounds take only the second list to slow the discharge, so a lone resistor that does so goes there. */
+  /** The bounds assume that only R2 is in the discharge path. Where R1 is, the two lists change places. */
   readonly swapsLists: boolean;
   /** 1 where R2 is in the charging path, or else 0. */
   readonly r2Charges: number;
@@ -60,7 +60,7 @@ export const isSingle = (box: Box): boolean => box.first1 === box.last1 && box.f
 export function smallestCircuit(box: Box): Circuit {
   const { c, dielectric, measuredC } = box.capacitor;
   const { r1, r2, pot, wiper, potOn } = smallestParts(box);
-  // Spreading takes a third of a whole search without a JIT.
+  // The fields are listed, since `...setup` takes a third of a whole search without a JIT.
   const { topology, chip, half, vcc, vctl, trigger, load, loadTo, led, coil } = box.space.models.setup;
   return {
     topology,
@@ -154,7 +154,7 @@ export function upperHalf(box: Box): Box {
   return box.upper;
 }
 
-/** No circuit inside has fewer warnings. A pot's count at the end of its travel where each is worst. */
+/** No circuit inside has fewer warnings. With a pot, each is looked for at the end where it is worst. */
 export function leastWarnings(box: Box): number {
   const { setup, formula } = box.space.models;
   const { resistors, ownPot } = setup.topology;

@@ -77,7 +77,7 @@ function sortKey({ circuit, errorPct }: ReverseRow): number[] {
   const { topology, r1, c } = circuit;
   return [
     Math.round(errorPct / ERROR_RESOLUTION),
-    topology.network(circuit).parts.length,
+    topology.wiredParts(circuit).length,
     discomfort(circuit),
     c,
     r1,

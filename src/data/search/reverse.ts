@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import type { CircuitId, Mode, Topology } from '../../types/circuit';
+import type { Topology } from '../../types/circuit';
 import type { Capacitor, ReverseQuery, ReverseResult, ReverseRow } from '../../types/reverse';
 import { TOPOLOGIES } from '../circuits/table';
 import { MAX_OHMS, MIN_USUAL_OHMS } from '../parts/timingParts';
@@ -19,12 +19,6 @@ import {
 import { bestRows, ERROR_RESOLUTION, errorBound } from './ranking';
 
 export const STANDARD_CAPACITORS: readonly Capacitor[] = standardValues('E6', 1e-9, 1e-3).map((c) => ({ c }));
-/** The circuit that is searched for each tab. */
-export const SEARCHED_CIRCUITS: Readonly<Record<Mode, CircuitId>> = {
-  astable: 'classic',
-  mono: 'mono',
-  pwm: 'diode',
-};
 const MAX_ROWS = 10;
 const CLOSEST_ROWS = 3;
 
@@ -41,7 +35,7 @@ function rowAt(box: Box): ReverseRow {
   return (box.row = { circuit, errorPct: box.bound, times: box.leastDuty, warnings });
 }
 
-/** Errors up to this tie with `error`. */
+/** The largest error that counts as equal to `error`. */
 const tiedWith = (error: number): number => error * (1 + 1e-12) + 2 * ERROR_RESOLUTION;
 
 /** The rows found for one capacitor, and its boxes that wait for a later round. */

@@ -132,7 +132,7 @@ export function solveAny(problem: Problem, asked: Target): Offer[] {
   const within = (windowPct: number, among = families): Offer[] =>
     bestOffers(problem, among, demandOf(problem, target, windowPct));
 
-  // A warning that the build has already is no reason to take it apart.
+  // A row may keep the warnings that the fitted parts already have.
   const livedWith = problem.fitted().warnings.map(({ code }) => code);
   const serving = (offers: Offer[], goal = target): Offer[] =>
     offers.filter(

@@ -43,7 +43,7 @@ export interface Demand {
   readonly offer: (wired: Problem, changes: Partial<Parts>) => Offer | undefined;
 }
 
-/** The fitted capacitor, as no value, and each new one. */
+/** The capacitors to try. `undefined` stands for keeping the fitted one. */
 export function capacitorsFor({ circuit, empty, measured }: Problem): (number | undefined)[] {
   if (empty.includes('c')) return CAPACITORS;
   return [undefined, ...CAPACITORS.filter((c) => measured || c !== circuit.c)];

@@ -28,7 +28,7 @@ export interface Candidate extends Readonly<Partial<Record<PartName, number>>> {
 export const bestOhmsBetween = (least: number, most: number): number =>
   Math.max(least, Math.min(most, BEST_OHMS));
 
-/** A part at its circuit's starting value is nobody's choice, until a measured C shows that it has been built. */
+/** Whether the user chose a part: it is off its starting value, or a measured C shows that the circuit is built. */
 export const isUsersOwn = ({ circuit, empty }: Start, part: PartName): boolean =>
   circuit[part] > 0 &&
   !empty.includes(part) &&

@@ -25,11 +25,11 @@ const MET = 5e-4;
 export const limitsOf = (part: PartName): [min: number, max: number] =>
   part === 'c' ? [MIN_FARADS, MAX_FARADS] : [MIN_OHMS, MAX_OHMS];
 
-/** Standard parts within the first of a target are as good as exact, and within the second will do. */
+/** Standard parts within CLOSE_PCT of a target count as meeting it. Within WIDE_PCT they are still offered. */
 export const [CLOSE_PCT, WIDE_PCT] = [3, 5];
 export const MOST_ROWS = 3;
 
-/** Where solving starts. A usual value stands in for each `empty` part, and every row must find it. */
+/** Where solving starts. A usual value stands in for each `empty` part, and every row must give it a value. */
 export interface Start {
   readonly circuit: Circuit;
   readonly empty: readonly PartName[];
@@ -138,5 +138,5 @@ export function tidied(
 
 export const isNear = (actual: number, wanted: number): boolean => Math.abs(actual / wanted - 1) < MET;
 
-/** How far inside a limit to try, as factors, until a target there can be met. The first outlasts rounding. */
+/** Factors by which to step back from a limit, until a target can be met. The first allows for rounding. */
 export const MARGINS: readonly number[] = [1.002, 1.03, 1.3];

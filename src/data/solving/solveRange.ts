@@ -37,7 +37,7 @@ export interface Span {
   /** The periods or pulses at the two ends; with a `period`, the high times. */
   readonly shortest: number;
   readonly longest: number;
-  /** Set for a circuit's own pot, which holds it. */
+  /** Set for a circuit's own pot, along which the period must stay the same. */
   readonly period?: number;
   /** The ends were asked for as duties, and so are shares of whatever period the parts give. */
   readonly inPercent?: boolean;

@@ -6,17 +6,12 @@ import { asBuilt } from '../parts/timingParts';
 import { formulaTimes } from './formula';
 import { NO_PARASITICS, leakageAlone } from './parasitics';
 import { realModel } from './realParts';
+import { figureIn } from './times';
 
 const STANDS_OUT_PCT = 5;
 
 /** Whether the display gives the cause, and draws the answer that does not lead. */
 export const standsOut = ({ pct }: Departure): boolean => Math.abs(pct) > STANDS_OUT_PCT;
-
-const FIGURES: Readonly<Record<Departure['figure'], (times: Times) => number>> = {
-  frequency: ({ high, low }) => 1 / (high + low),
-  high: ({ high }) => high,
-  low: ({ low }) => low,
-};
 
 /** The times with each cause as the only one. */
 function timesByCause(circuit: Circuit, parasitics: Parasitics): [Cause, Times][] {
@@ -45,13 +40,13 @@ export function departureOf(
   real: Times,
 ): Departure {
   const pctOf = (name: Departure['figure']): number =>
-    100 * (FIGURES[name](real) / FIGURES[name](formula) - 1);
+    100 * (figureIn(name, real) / figureIn(name, formula) - 1);
   const names = circuit.topology.oneShot ? (['high'] as const) : (['frequency', 'high', 'low'] as const);
   const figure = greatest(names, (name) => Math.abs(pctOf(name)))!;
   const pct = pctOf(figure);
   const [cause] = greatest(
     timesByCause(circuit, parasitics),
-    ([, times]) => Math.sign(pct) * FIGURES[figure](times),
+    ([, times]) => Math.sign(pct) * figureIn(figure, times),
   )!;
   return { figure, pct, cause };
 }

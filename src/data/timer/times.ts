@@ -9,6 +9,9 @@ export const cycleTime = ({ oneShot }: Topology, { high, low }: Times): number =
 
 export const dutyPct = ({ high, low }: Times): number => (100 * high) / (high + low);
 
+export const figureIn = (name: Terms['main'] | 'low', { high, low }: Times): number =>
+  ({ frequency: 1 / (high + low), period: high + low, high, low })[name];
+
 /** The figure that a circuit is known by: its frequency, or a monostable's pulse length. */
 export const mainFigure = ({ oneShot }: Topology, { high, low }: Times): number =>
   oneShot ? high : 1 / (high + low);

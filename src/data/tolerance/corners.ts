@@ -3,9 +3,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Times, Timing } from '../../types/timer';
 import type { Corners, Range, Sensitivity, Tolerances } from '../../types/tolerance';
 import { cycleTime, dutyPct, mainFigure } from '../timer/times';
-import { CENTRED, NOMINAL_CELSIUS, type Offsets, unitModel, unitsOf, variablesOf } from './units';
-
-const all = (offset: number): Offsets => ({ r1: offset, r2: offset, pot: offset, c: offset, chip: offset });
+import { allAt, CENTRED, NOMINAL_CELSIUS, type Offsets, unitModel, unitsOf, variablesOf } from './units';
 
 function rangeOf(values: number[]): Range {
   const [min, max] = extent(values) as [number, number];
@@ -99,6 +97,6 @@ export function sensitivitiesOf(circuit: Circuit, limits: Tolerances): Sensitivi
 
 export function driftPctPerC(circuit: Circuit, limits: Tolerances): Range | undefined {
   const change = changeFromNominal(circuit, limits);
-  const changes = [-1, 1].map((way) => change(CENTRED, all(way), NOMINAL_CELSIUS + 1));
+  const changes = [-1, 1].map((way) => change(CENTRED, allAt(way), NOMINAL_CELSIUS + 1));
   return changes.every(Number.isFinite) ? rangeOf(changes as number[]) : undefined;
 }

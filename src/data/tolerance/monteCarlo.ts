@@ -1,5 +1,5 @@
 import type { Circuit } from '../../types/circuit';
-import type { MonteCarlo, ToleranceRun, Tolerances } from '../../types/tolerance';
+import type { ToleranceRun, Tolerances } from '../../types/tolerance';
 import { realModel } from '../timer/realParts';
 import { cycleTime, mainFigure } from '../timer/times';
 import { leakMatters, limitCouldStall } from '../warnings/leakage';
@@ -31,7 +31,7 @@ async function monteCarlo(
   circuit: Circuit,
   limits: Tolerances,
   controls: RunControls,
-): Promise<MonteCarlo | undefined> {
+): Promise<number[] | undefined> {
   const { now, onProgress, signal } = controls;
   const { topology } = circuit;
   const { times } = unitModel(circuit);
@@ -53,7 +53,7 @@ async function monteCarlo(
     } while (done < limits.runs && (done % RUNS_PER_CLOCK_CHECK !== 0 || now() < deadline));
     onProgress?.(done / limits.runs);
   }
-  return { samples, stalled: limits.runs - samples.length };
+  return samples;
 }
 
 /** The whole tolerance analysis, on the marked values. Gives nothing if cancelled. */
@@ -62,24 +62,24 @@ export async function runTolerance(
   tolerances: Tolerances,
   controls: RunControls,
 ): Promise<ToleranceRun | undefined> {
-  const drawn = await monteCarlo(circuit, tolerances, controls);
+  const samples = await monteCarlo(circuit, tolerances, controls);
+  if (!samples) return undefined;
   const nominal = realModel(circuit).times(circuit);
   const marked = { ...circuit, measuredC: undefined };
   const runs = cycleTime(circuit.topology, nominal) < Infinity;
-  return (
-    drawn && {
-      ...drawn,
-      tolerances,
-      nominal: runs ? mainFigure(circuit.topology, nominal) : undefined,
-      corners: cornersOf(circuit, tolerances),
-      sensitivities: sensitivitiesOf(circuit, tolerances),
-      driftPctPerC: driftPctPerC(circuit, tolerances),
-      chipErrorPct: chipErrorPct(circuit),
-      chipDriftPpm: chipDriftPpm(circuit),
-      onePercent: circuit.topology.resistors.filter(
-        (name) => resistorTolerancePct(circuit[name], tolerances) !== tolerances.rTolPct,
-      ),
-      leak: limitCouldStall(marked) ? 'stall' : leakMatters(marked) ? 'shift' : undefined,
-    }
-  );
+  return {
+    samples,
+    stalled: tolerances.runs - samples.length,
+    tolerances,
+    nominal: runs ? mainFigure(circuit.topology, nominal) : undefined,
+    corners: cornersOf(circuit, tolerances),
+    sensitivities: sensitivitiesOf(circuit, tolerances),
+    driftPctPerC: driftPctPerC(circuit, tolerances),
+    chipErrorPct: chipErrorPct(circuit),
+    chipDriftPpm: chipDriftPpm(circuit),
+    onePercent: circuit.topology.resistors.filter(
+      (name) => resistorTolerancePct(circuit[name], tolerances) !== tolerances.rTolPct,
+    ),
+    leak: limitCouldStall(marked) ? 'stall' : leakMatters(marked) ? 'shift' : undefined,
+  };
 }

@@ -12,7 +12,8 @@ export const NOMINAL_CELSIUS = 25;
 
 /** Where something sits in its tolerance, from −1 to 1. */
 export type Offsets = Readonly<Record<Variable, number>>;
-export const CENTRED: Offsets = { r1: 0, r2: 0, pot: 0, c: 0, chip: 0 };
+export const allAt = (at: number): Offsets => ({ r1: at, r2: at, pot: at, c: at, chip: at });
+export const CENTRED = allAt(0);
 
 export const variablesOf = (circuit: Circuit): Variable[] => [...fittedParts(circuit), 'chip'];
 
@@ -44,7 +45,7 @@ export function unitModel(circuit: Circuit): UnitModel {
 }
 
 /**
- * Gives the parts of one built unit. `drifts` places each tempco that is stated both ways. The chip's own error
+ * Gives the parts of one built unit. `drifts` gives the sign and share of each ± tempco. The chip's own error
  * and drift stretch both phases alike, as more capacitance does.
  */
 export function unitsOf(

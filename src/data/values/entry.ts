@@ -85,7 +85,7 @@ export function settledEntry(entry: Entry, rule: FieldRule, series: Series = 'no
   return { text: bothWays && quantity === 'tempco' ? `±${text}` : text, mark, marking };
 }
 
-/** Half of a number's last digit, as a share of it: ten times more for 6 than for 6.0. */
+/** Half a unit of a number's last digit, as a share of the number: ten times more for 6 than for 6.0. */
 export function coarsenessOf(entry: Entry): number {
   const digits = Number(numberIn(entry).replace(/e.*|\D/g, ''));
   return digits ? 0.5 / digits : 0;

@@ -65,8 +65,8 @@ function candidatesFor(warning: Warning, circuit: Circuit): Cure[] {
 }
 
 /**
- * Gives each warning the first cure that clears it and raises no other, found by trying them. All that the load
- * has a part in share one.
+ * Gives each warning the first cure that clears it and raises no other, found by trying them. The warnings
+ * that the load causes share one cure.
  */
 export function withCures(circuit: Circuit, warnings: readonly Warning[]): readonly Warning[] {
   if (warnings.length === 0) return warnings;
