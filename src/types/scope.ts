@@ -37,9 +37,8 @@ export interface Scope {
 
 /** What a timeline is doing at one time. */
 export interface Moment {
-  /** How many intervals came before this one, and how long it has lasted. */
+  /** How many intervals came before this one. */
   readonly index: number;
-  readonly elapsed: number;
   readonly isHigh: boolean;
   readonly output: number;
   readonly capacitor: number;

@@ -76,22 +76,3 @@ export type ParseResult =
       /** The text began with ±. */
       readonly bothWays?: boolean;
     };
-
-export type BandColour =
-  | 'black'
-  | 'brown'
-  | 'red'
-  | 'orange'
-  | 'yellow'
-  | 'green'
-  | 'blue'
-  | 'violet'
-  | 'grey'
-  | 'white'
-  | 'gold'
-  | 'silver';
-
-export interface ColourCode {
-  readonly bands: readonly [BandColour, BandColour, BandColour, BandColour];
-  readonly standard: boolean;
-}

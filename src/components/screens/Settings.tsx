@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { languageName } from '../../data/locales/languageName';
-import { seriesName } from '../../data/locales/names';
+import { languageName, seriesName } from '../../data/locales/names';
 import { CHIP_IDS } from '../../data/parts/chips';
 import { LANGUAGE_CHOICES, UNIT_STYLES } from '../../data/saved/schemas';
 import { formatPart } from '../../data/values/format';

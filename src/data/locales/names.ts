@@ -1,13 +1,15 @@
 import type { Circuit, PartName, Setup, Topology } from '../../types/circuit';
 import type { DesignerField } from '../../types/forms';
+import type { Settings } from '../../types/saved';
 import type { Tunable } from '../../types/solve';
 import type { Analysis, Answer, Figures, Terms, Times } from '../../types/timer';
-import type { ColourCode, NumberStyle, Series } from '../../types/values';
+import type { NumberStyle, Series } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { CIRCUIT_IDS } from '../circuits/table';
 import { isPart, quantityOf, refOf } from '../parts/timingParts';
 import { FIGURE_QUANTITIES } from '../results/figures';
 import { cycleTime, dutyPct, figureIn, leadOf, timesOf, timingOf, usualTerms } from '../timer/times';
+import type { ColourCode } from '../values/colourCode';
 import {
   DASH,
   type Format,
@@ -134,6 +136,12 @@ export function endsLines(
 
 export const bandsText = ({ bands }: ColourCode, { t }: Words): string =>
   bands.map((band) => t(`colour.${band}`)).join('-');
+
+/** Each language under its own name, so that it can be found from any other. */
+const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;
+
+export const languageName = (choice: Settings['language'], { t }: Words): string =>
+  choice === 'system' ? t('settings.system') : LANGUAGE_NAMES[choice];
 
 export const seriesName = (series: Series, { t }: Words): string =>
   series === 'none' ? t('series.none') : series;

@@ -7,8 +7,7 @@ import { circuitOf, leadIn } from '../saved/designs';
 import type { Conflict, Restore, Restored } from '../saved/restore';
 import { textUnder } from '../values/entry';
 import { formatPart } from '../values/format';
-import { languageName } from './languageName';
-import { loadText, namedPartsText, partText, seriesName, setupText } from './names';
+import { languageName, loadText, namedPartsText, partText, seriesName, setupText } from './names';
 import type { Words } from './words';
 
 /** "Units: Base units · Default chip: TLC555"; nothing if there are none. */

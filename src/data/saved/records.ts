@@ -15,30 +15,21 @@ export function newRecord({
   return { id: `${createdAt.toString(36)}-${random().toString(36).slice(2, 10)}`, createdAt };
 }
 
-/** Replaces the record with this ID, or adds it. */
-export const withRecord =
-  <Item extends Identified>(item: Item) =>
-  ({ records, foreign }: RecordSet<Item>): RecordSet<Item> => ({
-    foreign,
-    records: records.some(({ id }) => id === item.id)
-      ? records.map((old) => (old.id === item.id ? item : old))
-      : [...records, item],
-  });
+type Change<Item> = (set: RecordSet<Item>) => RecordSet<Item>;
 
-export const withoutRecord =
-  <Item extends Identified>(item: Item) =>
-  ({ records, foreign }: RecordSet<Item>): RecordSet<Item> => ({
-    foreign,
-    records: records.filter(({ id }) => id !== item.id),
-  });
-
-/** Takes some records out and puts others in. One with the ID of an old one takes its place. */
+/** Takes `old` out and puts `fresh` in. A fresh record replaces the one with its ID, or else goes last. */
 export const withReplaced =
-  <Item extends Identified>(old: readonly Item[], fresh: readonly Item[]) =>
-  (set: RecordSet<Item>): RecordSet<Item> => {
-    const gone = old.filter(({ id }) => !fresh.some((item) => item.id === id));
-    return [...gone.map(withoutRecord), ...fresh.map(withRecord)].reduce((left, change) => change(left), set);
+  <Item extends Identified>(old: readonly Item[], fresh: readonly Item[]): Change<Item> =>
+  ({ records, foreign }) => {
+    const byId = new Map(fresh.map((item) => [item.id, item]));
+    const kept = records.filter(({ id }) => byId.has(id) || !old.some((item) => item.id === id));
+    const added = fresh.filter(({ id }) => !records.some((item) => item.id === id));
+    return { foreign, records: [...kept.map((item) => byId.get(item.id) ?? item), ...added] };
   };
+
+export const withRecord = <Item extends Identified>(item: Item): Change<Item> => withReplaced([], [item]);
+
+export const withoutRecord = <Item extends Identified>(item: Item): Change<Item> => withReplaced([item], []);
 
 /** Those in stock whose value can be a timing capacitor's. */
 export const capacitorsInStock = (junkbox: readonly JunkCap[]): Capacitor[] =>

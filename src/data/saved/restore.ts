@@ -138,12 +138,8 @@ function putBack<Item extends Identified>(
   list: PersistedStore<RecordSet<Item>>,
   taken: readonly Conflict<Item>[],
 ): void {
-  list.update(
-    withReplaced(
-      [],
-      taken.map(({ here }) => here),
-    ),
-  );
+  const old = taken.map(({ here }) => here);
+  list.update(withReplaced([], old));
 }
 
 export async function restoreBackup(

@@ -57,13 +57,11 @@ export function momentAt({ opening, cycle, volts }: Timeline, time: number): Mom
     index += turns * cycle.length + place;
     interval = cycle[place]!;
   }
-  elapsed = Math.max(elapsed, 0);
   const { isHigh } = interval;
   return {
     index,
-    elapsed,
     isHigh,
     output: isHigh ? volts.high : volts.low,
-    capacitor: capacitorVolts(interval, elapsed),
+    capacitor: capacitorVolts(interval, Math.max(elapsed, 0)),
   };
 }

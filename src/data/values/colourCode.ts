@@ -1,7 +1,7 @@
-import type { BandColour, ColourCode, Series } from '../../types/values';
+import type { Series } from '../../types/values';
 import { orE24, snap } from './series';
 
-const DIGITS: readonly BandColour[] = [
+const DIGITS = [
   'black',
   'brown',
   'red',
@@ -12,7 +12,14 @@ const DIGITS: readonly BandColour[] = [
   'violet',
   'grey',
   'white',
-];
+] as const;
+
+export type BandColour = (typeof DIGITS)[number] | 'gold' | 'silver';
+
+export interface ColourCode {
+  readonly bands: readonly [BandColour, BandColour, BandColour, BandColour];
+  readonly standard: boolean;
+}
 
 /** The four bands of IEC 60062, for 1 Ω and up. A value with more than two digits is rounded half up. */
 export function colourCode(ohms: number, series: Series): ColourCode {
