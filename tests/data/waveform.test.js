@@ -3,7 +3,7 @@ import { randomLcg } from 'd3-random';
 import { horizontalTicks } from '../../src/data/drawings/axis';
 import { caughtOnEdge, heldSpan, moveView, timeAt, WHOLE_VIEW } from '../../src/data/drawings/timeView';
 import { lanesOf } from '../../src/data/drawings/lanes';
-import { curvePoints, squarePoints } from '../../src/data/drawings/traces';
+import { curvePoints, squarePoints } from '../../src/data/drawings/tracePoints';
 import { drawWaveform } from '../../src/data/drawings/waveform';
 import { analyse } from '../../src/data/results/analyse';
 import { scopeOf } from '../../src/data/traces/scope';

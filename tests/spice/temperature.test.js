@@ -3,7 +3,7 @@ import { randomLcg } from 'd3-random';
 import { netlistOf } from '../../src/data/exports/netlist';
 import { analyse } from '../../src/data/results/analyse';
 import { CHIP_IDS } from '../../src/data/parts/chips';
-import { unitModel } from '../../src/data/tolerance/units';
+import { unitModel } from '../../src/data/tolerance/builtUnit';
 import { errorPct, logUniform, randomCircuit } from '../support/circuits';
 import { simulate } from '../support/ngspice';
 

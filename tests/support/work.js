@@ -1,4 +1,4 @@
-import { applyChangedDefaults } from '../../src/data/saved/defaults';
+import { applyChangedDefaults } from '../../src/data/saved/changedDefaults';
 import { SETTINGS, WORK } from '../../src/data/saved/formats';
 import { createPersistedStore } from '../../src/data/saved/persistedStore';
 import { createForms, keepWork } from '../../src/data/saved/work';

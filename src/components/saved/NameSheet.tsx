@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
-import { MAX_NAME_LENGTH, nameProblem, oneLine } from '../../data/values/name';
+import { MAX_NAME_LENGTH, nameProblem, oneLine } from '../../data/values/designName';
 import type { Design } from '../../types/saved';
 import { Hint } from '../controls/content/Txt';
 import { Field } from '../controls/inputs/Field';

@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { CIRCUIT_IDS } from '../../data/circuits/table';
 import { PIN_NAMES } from '../../data/circuits/wiring';
-import { LOAD_DRAWINGS } from '../../data/drawings/loads';
+import { LOAD_DRAWINGS } from '../../data/drawings/guideLoads';
 import { Pinout } from '../circuit/Pinout';
 import { Plate } from '../controls/content/Plate';
 import { Prose } from '../controls/content/Prose';

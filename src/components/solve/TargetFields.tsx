@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { chosenParts, takesDuty } from '../../data/designer/solve';
 import { dutyRule, mainField, mainRule } from '../../data/forms/signal';
 import type { Words } from '../../data/locales/words';
-import { ANY_DUTY, openDutyOf } from '../../data/solving/duty';
+import { ANY_DUTY, openDutyOf } from '../../data/solving/openDuty';
 import type { Problem } from '../../data/solving/problem';
 import { formatRough } from '../../data/values/format';
 import type { SolveForm } from '../../types/forms';

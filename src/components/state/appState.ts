@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import type { UserData } from '../../data/saved/backup';
-import { applyChangedDefaults } from '../../data/saved/defaults';
+import { applyChangedDefaults } from '../../data/saved/changedDefaults';
 import { DESIGNS, type Format, JUNKBOX, SETTINGS, WORK } from '../../data/saved/formats';
 import { createPersistedStore, type PersistedStore } from '../../data/saved/persistedStore';
 import { createPurchase, type Purchase } from '../../data/saved/purchase';

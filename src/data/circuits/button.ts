@@ -1,6 +1,6 @@
 import type { Topology } from '../../types/circuit';
-import { capacitor, resistor } from './components';
 import { edge } from './edge';
+import { capacitor, resistor } from './wiredParts';
 
 /** After a release, IN takes about 10 ms to rise. A bounce finds it still low, and so makes no edge. */
 const DEBOUNCE = { ohms: 100e3, farads: 100e-9 };

@@ -1,6 +1,6 @@
 import type { Topology } from '../../types/circuit';
 import { NO_PARTS, withPot } from '../parts/timingParts';
-import { timingLeg } from './components';
+import { timingLeg } from './wiredParts';
 
 /** C charges through R1 and R2, and discharges through R2. */
 export const classic: Topology = {

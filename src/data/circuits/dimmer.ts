@@ -1,7 +1,7 @@
 import type { Paths, Topology } from '../../types/circuit';
 import { NO_PARTS } from '../parts/timingParts';
-import { diode, pot, resistor } from './components';
 import { type Branch, steered } from './steered';
+import { diode, pot, resistor } from './wiredParts';
 
 const pullUp: Branch = (parts) => parts.r1;
 

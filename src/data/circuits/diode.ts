@@ -1,7 +1,7 @@
 import type { Paths, Topology } from '../../types/circuit';
 import { NO_PARTS, withPot } from '../parts/timingParts';
 import { classic } from './classic';
-import { diode as diodePart } from './components';
+import { diode as diodePart } from './wiredParts';
 
 const pathsWithDiode = (way: 'forward' | 'backward'): Paths => ({
   charge: (parts, { dischargeOff, parasitics }) =>

@@ -2,8 +2,8 @@ import type { Circuit, Topology } from '../../types/circuit';
 import { MIN_USUAL_OHMS } from '../parts/timingParts';
 import { formulaTimes } from '../timer/formula';
 import { standardValues } from '../values/series';
-import { capacitor, diode, resistor, timingLeg } from './components';
 import { mono, PULL_UP_OHMS } from './mono';
+import { capacitor, diode, resistor, timingLeg } from './wiredParts';
 
 const COUPLING_CAPACITORS = standardValues('E6', 100e-12, 10e-9);
 

@@ -1,6 +1,6 @@
 import type { Topology } from '../../types/circuit';
 import { NO_PARTS, withPot } from '../parts/timingParts';
-import { resistor, timingLeg } from './components';
+import { resistor, timingLeg } from './wiredParts';
 
 export const PULL_UP_OHMS = 10e3;
 

@@ -1,7 +1,7 @@
 import type { Topology } from '../../types/circuit';
 import { NO_PARTS, withPot } from '../parts/timingParts';
 import { classic } from './classic';
-import { timingLeg } from './components';
+import { timingLeg } from './wiredParts';
 
 /** The output charges and discharges C through one resistor. The discharge pin is free. */
 export const square: Topology = {

@@ -1,8 +1,8 @@
 import type { Topology } from '../../types/circuit';
 import { withPot } from '../parts/timingParts';
-import { diode, timingLeg } from './components';
 import { diode as oneDiode } from './diode';
 import { type Branch, steered } from './steered';
+import { diode, timingLeg } from './wiredParts';
 
 const viaR1: Branch = (parts) => withPot(parts, 'r1');
 const viaR2: Branch = (parts) => withPot(parts, 'r2');

@@ -3,7 +3,7 @@ import type { Circuit } from '../../types/circuit';
 import type { ChipPin, Net, PinName, WiredPart, Wiring } from '../../types/wiring';
 import { isPolarised } from '../parts/capacitors';
 import { FLYBACK_DIODE } from '../parts/diode';
-import { capacitor, resistor } from './components';
+import { capacitor, resistor } from './wiredParts';
 
 /** In DIP-8 order, so that pin 1 is first. */
 export const PIN_NAMES: readonly PinName[] = ['GND', 'TRIG', 'OUT', 'RESET', 'CONT', 'THRES', 'DISCH', 'VCC'];

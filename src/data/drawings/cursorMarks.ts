@@ -5,7 +5,7 @@ import { momentAt } from '../timer/timeline';
 import { AXIS_TEXT } from './axis';
 import type { LaneOptions, Lanes } from './lanes';
 import { circle, labelStyle, line } from './shapes';
-import type { TimeWindow } from './traces';
+import type { TimeWindow } from './tracePoints';
 
 const cursorName = labelStyle(AXIS_TEXT, 'text', true);
 

@@ -6,7 +6,7 @@ import { clamp } from '../values/clamp';
 import type { Lanes } from './lanes';
 import { polyline, rectangle } from './shapes';
 import { BAND_STYLE } from './traceKey';
-import { curvePoints, squarePoints, type TimeWindow } from './traces';
+import { curvePoints, squarePoints, type TimeWindow } from './tracePoints';
 
 export const UNITS = [
   { name: 'fastest', ink: 'caution', dash: undefined },

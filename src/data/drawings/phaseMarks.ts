@@ -6,7 +6,7 @@ import { clamp } from '../values/clamp';
 import { formatResult } from '../values/format';
 import { AXIS_TEXT } from './axis';
 import { labelStyle, line, textWidth } from './shapes';
-import type { TimeWindow } from './traces';
+import type { TimeWindow } from './tracePoints';
 
 const GAP = 8;
 const markLabel = labelStyle(AXIS_TEXT, 'text');

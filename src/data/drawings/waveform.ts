@@ -10,7 +10,7 @@ import { type Lane, type LaneOptions, type Lanes, lanesOf } from './lanes';
 import { phaseMarks } from './phaseMarks';
 import { labelStyle, line, polyline, textWidth } from './shapes';
 import { ANSWER_INKS, traceStyle } from './traceKey';
-import { curvePoints, squarePoints, type TimeWindow } from './traces';
+import { curvePoints, squarePoints, type TimeWindow } from './tracePoints';
 import { switchingLevels, voltLabels } from './voltAxis';
 
 export interface WaveformFrame extends LaneOptions {

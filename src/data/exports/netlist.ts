@@ -9,7 +9,7 @@ import { formulaModel } from '../timer/formula';
 import { thresholdVolts } from '../timer/levels';
 import { parasiticsOf } from '../timer/parasitics';
 import { timingOf } from '../timer/times';
-import { oneLine } from '../values/name';
+import { oneLine } from '../values/designName';
 import { MIN_DELAY_STEPS, spiceChip, spiceNumber as n } from './spiceChip';
 
 const PERIODS = 5;

@@ -30,8 +30,8 @@ import { spreadOf } from '../results/spread';
 import { mainQuantity, timesOf, usualTerms } from '../timer/times';
 import { envelopeOf } from '../tolerance/corners';
 import { scopeOf } from '../traces/scope';
+import { oneLine } from '../values/designName';
 import { formatPart, formatResult } from '../values/format';
-import { oneLine } from '../values/name';
 import { bomOf } from './bom';
 import { type Markup, markup, svgOf } from './markup';
 

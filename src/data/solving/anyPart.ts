@@ -12,11 +12,11 @@ import { recordOf } from '../values/recordOf';
 import { POTS, snap, standardValues, twoInSeries } from '../values/series';
 import { bestOffers, capacitorsFor, type Demand, type Family, resistorListsFor } from './bestOffers';
 import { proportionateOhms, totalOhms } from './dimmerRange';
-import { ANY_DUTY, openDutyOf } from './duty';
 import { solvePart } from './onePart';
+import { ANY_DUTY, openDutyOf } from './openDuty';
 import { solvePair } from './pair';
 import { changesSomething, CLOSE_PCT, missPct, type Problem, problemOf, WIDE_PCT } from './problem';
-import { reachOf } from './reach';
+import { reachOf } from './resistorLimits';
 import { wiperChange } from './wiper';
 
 /** For a target that is too fast for any pot with its resistors in proportion. */

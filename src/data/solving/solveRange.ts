@@ -9,9 +9,9 @@ import { clamp } from '../values/clamp';
 import { recordOf } from '../values/recordOf';
 import { POTS, standardValues } from '../values/series';
 import { bestOffers, capacitorsFor, type Demand, type Family, resistorListsFor } from './bestOffers';
-import { ANY_DUTY } from './duty';
+import { ANY_DUTY } from './openDuty';
 import { limitsOf, type Problem } from './problem';
-import { LAG_SECONDS } from './reach';
+import { LAG_SECONDS } from './resistorLimits';
 
 /** How far the frequency may move along the travel of a circuit's own pot. */
 const STEADY_PCT = 5;

@@ -3,7 +3,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Times, Timing } from '../../types/timer';
 import type { Corners, Range, Sensitivity, Tolerances } from '../../types/tolerance';
 import { cycleTime, dutyPct, mainFigure } from '../timer/times';
-import { allAt, CENTRED, NOMINAL_CELSIUS, type Offsets, unitModel, unitsOf, variablesOf } from './units';
+import { allAt, CENTRED, NOMINAL_CELSIUS, type Offsets, unitModel, unitsOf, variablesOf } from './builtUnit';
 
 function rangeOf(values: number[]): Range {
   const [min, max] = extent(values) as [number, number];

@@ -3,8 +3,8 @@ import type { ToleranceRun, Tolerances } from '../../types/tolerance';
 import { realModel } from '../timer/realParts';
 import { cycleTime, mainFigure } from '../timer/times';
 import { leakMatters, limitCouldStall } from '../warnings/leakage';
+import { chipDriftPpm, chipErrorPct, type Offsets, resistorTolerancePct, unitModel, unitsOf } from './builtUnit';
 import { cornersOf, driftPctPerC, sensitivitiesOf } from './corners';
-import { chipDriftPpm, chipErrorPct, type Offsets, resistorTolerancePct, unitModel, unitsOf } from './units';
 
 /** A quarter of a frame, so that touches and drawing get their turn between slices. */
 const SLICE_MS = 4;

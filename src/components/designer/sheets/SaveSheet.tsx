@@ -4,7 +4,7 @@ import { circuitFormOf } from '../../../data/designer/form';
 import { isSuggestedName, suggestedName } from '../../../data/locales/names';
 import { contentsOf, isSameCircuit, roomFor } from '../../../data/saved/designs';
 import { newRecord, withRecord } from '../../../data/saved/records';
-import { oneLine } from '../../../data/values/name';
+import { oneLine } from '../../../data/values/designName';
 import type { Design } from '../../../types/saved';
 import type { Analysis } from '../../../types/timer';
 import { useWords } from '../../controls/words';
