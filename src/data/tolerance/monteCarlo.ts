@@ -3,7 +3,14 @@ import type { ToleranceRun, Tolerances } from '../../types/tolerance';
 import { realModel } from '../timer/realParts';
 import { cycleTime, mainFigure } from '../timer/times';
 import { leakMatters, limitCouldStall } from '../warnings/leakage';
-import { chipDriftPpm, chipErrorPct, type Offsets, resistorTolerancePct, unitModel, unitsOf } from './builtUnit';
+import {
+  chipDriftPpm,
+  chipErrorPct,
+  type Offsets,
+  resistorTolerancePct,
+  unitModel,
+  unitsOf,
+} from './builtUnit';
 import { cornersOf, driftPctPerC, sensitivitiesOf } from './corners';
 
 /** A quarter of a frame, so that touches and drawing get their turn between slices. */
