@@ -33,9 +33,9 @@ function Launch(): ReactNode {
     if (!loaded) return undefined;
     const stopWatching = purchase.watch();
     purchase.refresh();
-    // The system may end an app in the background without another word.
+    // The system may kill a background app without notice, so everything is written on leaving.
     const changes = AppState.addEventListener('change', (state) => {
-      player.store.setState({ away: state === 'background' });
+      player.store.setState({ inBackground: state === 'background' });
       if (state === 'active') return purchase.refresh();
       player.pause();
       loaded.writeAll();

@@ -6,7 +6,7 @@ import { type BandColour, type ColourCode, colourCode } from '../../data/values/
 import { isOnePercent } from '../../data/values/series';
 import type { Series } from '../../types/values';
 import { Txt } from '../controls/content/Txt';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
+import { DISPLAY_TEXT_SCALE, NARROW_WIDTH } from '../controls/theme';
 import { useWords } from '../controls/words';
 
 const PAINTS: Readonly<Record<BandColour, string>> = {
@@ -45,9 +45,6 @@ function Resistor({ bands }: Pick<ColourCode, 'bands'>): ReactNode {
   );
 }
 
-/** On a narrower screen, a value that is not standard has no room for its picture. */
-const ROOM_FOR_ALL = 360;
-
 interface BandsProps {
   readonly id: string;
   readonly ohms: number;
@@ -56,7 +53,7 @@ interface BandsProps {
 
 export function Bands({ id, ohms, series }: BandsProps): ReactNode {
   const words = useWords();
-  const narrow = useWindowDimensions().width < ROOM_FOR_ALL;
+  const narrow = useWindowDimensions().width < NARROW_WIDTH;
   const code = colourCode(ohms, series);
   const fiveBands = isOnePercent(ohms);
   const text = fiveBands

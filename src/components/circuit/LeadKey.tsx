@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { withOwn } from '../../data/designer/edits';
 import { circuitFormOf } from '../../data/designer/form';
 import { resultsOf } from '../../data/designer/results';
 import { drawTraceKey } from '../../data/drawings/traceKey';
@@ -8,12 +7,11 @@ import type { Answer } from '../../types/timer';
 import { Picture } from '../controls/content/Picture';
 import { SMALL, Txt } from '../controls/content/Txt';
 import { useWords } from '../controls/words';
-import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { useDesigner, useEditOwn } from '../state/hooks';
 
 export const ANSWERS = ['formula', 'real'] as const;
 
-/** A stall has a trace and no figures, so there the formula's figures lead. */
+/** Whether `answer` is shown large. If real parts stall they have no figures, so the formula is. */
 export const useLeads = (answer: Answer): boolean =>
   useDesigner((form) => {
     const { scope } = resultsOf(form);
@@ -22,7 +20,7 @@ export const useLeads = (answer: Answer): boolean =>
 
 interface LeadKeyProps {
   readonly answer: Answer;
-  /** The only answer drawn, where a graph sets the design's lead aside. */
+  /** Set when the graph draws only this answer, whichever one the user chose. */
   readonly alone?: Answer;
   readonly onPress?: () => void;
 }
@@ -30,7 +28,7 @@ interface LeadKeyProps {
 /** An answer's name, with a sample of its trace while that is on the graph. A tap makes it lead. */
 export function LeadKey({ answer, alone, onPress, children }: PropsWithChildren<LeadKeyProps>): ReactNode {
   const { t } = useWords();
-  const { designer } = useAppState().forms;
+  const editOwn = useEditOwn();
   const leadsDesign = useLeads(answer);
   const leads = alone ? alone === answer : leadsDesign;
   const isSolid = useDesigner((form) => (alone ?? resultsOf(form).scope?.lead.answer) === answer);
@@ -41,7 +39,7 @@ export function LeadKey({ answer, alone, onPress, children }: PropsWithChildren<
       role="radio"
       aria-checked={leads}
       onPress={() => {
-        designer.edit((form) => withOwn(form, { lead: answer }));
+        editOwn({ lead: answer });
         onPress?.();
       }}
       className="min-h-11 flex-1 justify-center active:opacity-60"

@@ -18,12 +18,12 @@ export function ToleranceInput({ field, id, entry, rule }: ToleranceInputProps):
   const { t } = useWords();
   const { designer } = useAppState().forms;
 
-  // A keypad has no ±, so it lasts through retyping, and through an empty field on the way.
+  // A keypad has no ± key, so the sign is remembered while the number is cleared and retyped.
   const [bothWays, setBothWays] = useState(false);
   if (entry.text !== '' && bothWays !== entry.text.startsWith('±')) setBothWays(!bothWays);
 
   function onChange(changed: Entry, visit: object): void {
-    // A field settles as it leaves the screen, when another kind of capacitor may have ended its value.
+    // A field commits its text on unmount. Ignore that if a change of capacitor kind has since reset the value.
     if (changed.draft || circuitFormOf(designer.getState()).tolerances[field] === entry)
       designer.edit((form) => withTolerance(form, field, changed), visit);
   }

@@ -18,5 +18,8 @@ export function usePalette(): Palette {
 /** Text on the display and the bars grows less than elsewhere, so that the fields keep their room. */
 export const DISPLAY_TEXT_SCALE = 1.3;
 
+/** A screen or column under this many points is narrow, and leaves out what is only an aid. */
+export const NARROW_WIDTH = 375;
+
 /** Lets a browser move or fade a view without painting again what lies under it. */
 export const OWN_LAYER = Platform.select({ web: { willChange: 'transform, opacity' } as ViewStyle });

@@ -34,7 +34,7 @@ export function PwmAdvice(): ReactNode {
   const { designer, reverse } = useAppState().forms;
   const routes = useRoutes();
 
-  // The lead's figures are what the user set out to get, so they become the target.
+  // The figures shown large on the display become the search's target.
   function findParts(): void {
     const { scope } = resultsOf(designer.getState());
     if (scope) reverse.setState(signalOf(scope.circuit.topology, leadTimes(scope), true));

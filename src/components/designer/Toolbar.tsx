@@ -11,7 +11,7 @@ import { Icon } from '../controls/content/Icon';
 import { Txt } from '../controls/content/Txt';
 import { useIsEditing } from '../controls/inputs/UnitKeys';
 import { IconButton } from '../controls/keys/Button';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
+import { DISPLAY_TEXT_SCALE, NARROW_WIDTH } from '../controls/theme';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner, useIsPro, useOpenDesign } from '../state/hooks';
@@ -32,9 +32,6 @@ interface PickerProps {
   readonly withArrow: boolean;
   readonly onPress: () => void;
 }
-
-/** Under these widths, Save is an icon and the pickers lose their arrows. */
-const [NARROW, NARROWEST] = [375, 350];
 
 function Picker({ label, text, withArrow, ...props }: PickerProps): ReactNode {
   return (
@@ -96,7 +93,7 @@ export function Toolbar({
   const chip = useDesigner((form) => chipText({ chip: chipOf(form), half: circuitFormOf(form).half }));
   const circuit = t(`circuit.${topology.id}.name`);
   const [sheet, setSheet] = useState<OpenSheet>();
-  const narrow = width < NARROW;
+  const narrow = width < NARROW_WIDTH;
   const close = (): void => setSheet(undefined);
   const open = (kind: 'chip' | 'circuit' | 'menu'): void => {
     Keyboard.dismiss();
@@ -122,14 +119,14 @@ export function Toolbar({
             testID="chip-picker"
             label={t('chip.choose', { chip })}
             text={chip}
-            withArrow={width >= NARROWEST}
+            withArrow={!narrow}
             onPress={() => open('chip')}
           />
           <Picker
             testID="circuit-picker"
             label={t('designer.chooseCircuit', { circuit })}
             text={circuit}
-            withArrow={width >= NARROWEST}
+            withArrow={!narrow}
             onPress={() => open('circuit')}
           />
           <View className="flex-1" />

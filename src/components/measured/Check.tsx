@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { circuitFormOf } from '../../data/designer/form';
 import { withMeasuredC } from '../../data/designer/goal';
 import { partText } from '../../data/locales/names';
 import { usableC } from '../../data/measuring/diagnose';
@@ -16,7 +15,7 @@ import { Button } from '../controls/keys/Button';
 import { useWords } from '../controls/words';
 import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { useOwn } from '../state/hooks';
 import { goHome, useRoutes } from '../state/routes';
 
 interface CheckProps {
@@ -24,7 +23,7 @@ interface CheckProps {
   readonly diagnosis: Diagnosis;
 }
 
-/** The last step, with the causes that no look at the board rules out. */
+/** Offers to use the measured C, and lists the causes that inspecting the board cannot rule out. */
 function UseIt({ circuit, diagnosis }: CheckProps): ReactNode {
   const words = useWords();
   const { t } = words;
@@ -60,11 +59,11 @@ function UseIt({ circuit, diagnosis }: CheckProps): ReactNode {
   );
 }
 
-/** A reading cannot prove a resistor right, so the user vouches for all but C. The tick lives only here. */
+/** A reading cannot tell a wrong resistor from a wrong C, so the user confirms the other parts. The tick is not saved. */
 export function Check({ circuit, diagnosis }: CheckProps): ReactNode {
   const words = useWords();
   const { t, style } = words;
-  const series = useDesigner((form) => circuitFormOf(form).series);
+  const series = useOwn('series');
   const [ticked, setTicked] = useState(false);
   const { topology, pot, wiper } = circuit;
   return (

@@ -16,7 +16,7 @@ interface PlayKeysProps {
   readonly withSchematic: boolean;
 }
 
-/** The five slots along the foot of a display. A run changes what two of them hold, and moves none. */
+/** The five keys under a display. During a run, Speed and Stop replace two of them. */
 export function PlayKeys({ topology, disabled, withSchematic }: PlayKeysProps): ReactNode {
   const words = useWords();
   const { t } = words;

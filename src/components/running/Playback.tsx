@@ -3,9 +3,8 @@ import { type ReactNode, useCallback, useEffect, useLayoutEffect } from 'react';
 import { type FrameInfo, useFrameCallback } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { WHOLE_VIEW } from '../../data/drawings/timeView';
-import type { Scope } from '../../types/scope';
 import { useAppState } from '../state/appState';
-import { isPlaying } from '../state/player';
+import { isPlaying, type ShownGraph } from '../state/player';
 import { useRoutes } from '../state/routes';
 
 function Clock(): ReactNode {
@@ -26,24 +25,16 @@ function Clock(): ReactNode {
 }
 
 function Playing(): ReactNode {
-  // A browser may refuse the lock, and then there is none to give back.
+  // A browser may refuse the wake lock, and releasing it would then warn.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return useStore(useAppState().player.store, ({ blurs }) => !blurs) && <Clock />;
+  return useStore(useAppState().player.store, ({ tooFast }) => !tooFast) && <Clock />;
 }
 
-/** Gives the player what a screen shows, and runs its clock. The run stops if the screen stays but its graph goes. */
-export function Playback({
-  scope,
-  span,
-  draft,
-}: {
-  readonly scope: Scope;
-  readonly span: number;
-  readonly draft?: boolean;
-}): ReactNode {
+/** Loads the graph into the player and runs the frame clock. Stops the run if the graph leaves the current screen. */
+export function Playback({ scope, span, draft }: ShownGraph): ReactNode {
   const routes = useRoutes();
   const { store, load, stop } = useAppState().player;
-  useLayoutEffect(() => load(scope, span, draft), [load, scope, span, draft]);
+  useLayoutEffect(() => load({ scope, span, draft }), [load, scope, span, draft]);
   useEffect(() => () => void (routes.isFocused() && stop()), [routes, stop]);
   return useStore(store, isPlaying) && <Playing />;
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { topologyOf } from '../../data/designer/form';
 import { FormScroll } from '../controls/layout/FormScroll';
 import { Pane } from '../controls/layout/Pane';
@@ -15,8 +14,7 @@ import { displayRoom, TOOLBAR_HEIGHT } from '../designer/room';
 import { Toolbar } from '../designer/Toolbar';
 import { TAB_BAR_HEIGHT } from '../frame/ModeTabs';
 import { SafeFrame } from '../frame/Page';
-import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { useDesigner, useView } from '../state/hooks';
 
 /**
  * The display stays put while the controls scroll under it or, on a wide screen, beside it.
@@ -26,12 +24,9 @@ export function Designer(): ReactNode {
   const topology = useDesigner(topologyOf);
   const window = useWindowDimensions();
   const [size, onLayout] = useSize(() => ({ width: window.width, height: window.height - TAB_BAR_HEIGHT }));
-  const renewals = useStore(useAppState().view.store, (state) => state.renewals);
-  const room = displayRoom(
-    size,
-    window,
-    useDesigner((form) => form.withSchematic),
-  );
+  const renewals = useView((state) => state.renewals);
+  const withSchematic = useDesigner((form) => form.withSchematic);
+  const room = displayRoom(size, window, withSchematic);
   const controlsWidth = room.wide ? size.width - room.width : size.width;
 
   return (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf } from '../../data/designer/form';
 import { bomOf, type Exported } from '../../data/exports/bom';
 import { fileName, type TextExport, textFile } from '../../data/exports/files';
 import { reportOf } from '../../data/exports/report';
@@ -17,7 +16,7 @@ import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
 import { CircuitPage } from '../frame/CircuitPage';
 import { useAppState } from '../state/appState';
-import { useDesigner, useIsPro, useOpenDesign, useTerms, useTolerances } from '../state/hooks';
+import { useIsPro, useOpenDesign, useOwn, useTerms, useTolerances } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 import { useShare } from '../state/useShare';
 
@@ -36,7 +35,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { circuit, warnings } = analysis;
   const [isPro, opened, tolerances] = [useIsPro(), useOpenDesign(), useTolerances(circuit)];
   const terms = useTerms();
-  const lead = useDesigner((form) => circuitFormOf(form).lead);
+  const lead = useOwn('lead');
   // A design's name holds only while the circuit is still the one that was saved.
   const isNamed =
     opened && isSameCircuit(opened, circuit) && !(circuit.measuredC && isSuggestedName(opened.name));
@@ -44,7 +43,7 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const name = isNamed
     ? opened.name
     : suggestedName(analysis, circuit.measuredC ? 'formula' : lead, words, terms);
-  const overrides = toleranceOverrides(useDesigner((form) => circuitFormOf(form).tolerances));
+  const overrides = toleranceOverrides(useOwn('tolerances'));
   const design: Exported = { name, analysis, tolerances: { ...usualTolerances(circuit), ...overrides } };
   const { busy, share } = useShare();
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { withOwn } from '../../data/designer/edits';
-import { circuitFormOf } from '../../data/designer/form';
 import { withReading } from '../../data/designer/goal';
 import { mainField, mainRule, readMeasured } from '../../data/forms/signal';
 import { partText } from '../../data/locales/names';
@@ -21,7 +20,7 @@ import { Findings } from '../measured/Findings';
 import { GoalField } from '../measured/GoalField';
 import { replaceCircuit } from '../state/actions';
 import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { useOwn } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 
 function InUse({ farads }: { readonly farads: number }): ReactNode {
@@ -49,7 +48,7 @@ function Bench({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const routes = useRoutes();
   const { t } = useWords();
   const { designer } = useAppState().forms;
-  const form = useDesigner((state) => circuitFormOf(state).reading);
+  const form = useOwn('reading');
   const onChange = (changes: Partial<SignalForm>): void =>
     designer.amend((state) => withReading(state, changes));
   const { topology, measuredC } = circuit;

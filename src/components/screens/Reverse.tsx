@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { MODES, FIRST_CIRCUITS, TOPOLOGIES } from '../../data/circuits/table';
-import { circuitFormOf, setupOf } from '../../data/designer/form';
+import { FIRST_CIRCUITS, MODES, TOPOLOGIES } from '../../data/circuits/table';
+import { setupOf } from '../../data/designer/form';
 import { standardCapacitorsFor } from '../../data/designer/rows';
 import { readReverse } from '../../data/forms/reverse';
 import { WINDOW } from '../../data/forms/rules';
@@ -26,7 +26,7 @@ import { Page } from '../frame/Page';
 import { ReverseList } from '../reverse/ReverseList';
 import { Unread } from '../saved/Unread';
 import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { useDesigner, useOwn } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 
 const SERIES = ['E12', 'E24'] as const;
@@ -65,7 +65,7 @@ function Search({ setup }: { readonly setup: Setup }): ReactNode {
   const { t } = useWords();
   const { reverse } = useAppState().forms;
   const form = useStore(reverse);
-  const designerSeries = useDesigner((state) => circuitFormOf(state).series);
+  const designerSeries = useOwn('series');
   const series = form.series ?? orE24(designerSeries);
   const { topology } = setup;
 

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { withTopology } from '../../data/designer/edits';
-import { circuitFormOf, topologyOf } from '../../data/designer/form';
+import { topologyOf } from '../../data/designer/form';
 import { withAsked } from '../../data/designer/goal';
 import { problemIn, solveForm } from '../../data/designer/solve';
 import { partText, setupText } from '../../data/locales/names';
@@ -17,13 +17,13 @@ import { Offers } from '../solve/Offers';
 import { type Asking, GoalChoice, Options, useAsked } from '../solve/Options';
 import { TargetFields } from '../solve/TargetFields';
 import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { useDesigner, useOwn } from '../state/hooks';
 
 /** The parts of the screen that follow each keystroke, with `children` between them. */
 function Asked({ ask, children }: PropsWithChildren<Asking>): ReactNode {
   const words = useWords();
   const { t } = words;
-  const form = useDesigner((state) => circuitFormOf(state).solve);
+  const form = useOwn('solve');
   const problem = useDesigner(problemIn);
   if (!problem) return null;
   const outcome = solveForm(form, problem);
@@ -51,7 +51,7 @@ function Solver({ topology }: { readonly topology: Topology }): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState().forms;
   const isRange = useAsked('kind') === 'range';
-  // A field settles as it leaves the screen, by when a row may have moved the design to another circuit.
+  // A field commits its text on unmount. Ignore that if a chosen row has since changed the circuit.
   const ask = (changes: Partial<SolveForm>): void =>
     designer.amend((state) => (topologyOf(state) === topology ? withAsked(state, changes) : state));
   return (

@@ -1,7 +1,6 @@
 import { type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { circuitFormOf } from '../../data/designer/form';
 import { envelopeText } from '../../data/locales/toleranceSummary';
 import { cornersOf, envelopeOf } from '../../data/tolerance/corners';
 import { scopeOf } from '../../data/traces/scope';
@@ -12,7 +11,7 @@ import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
 import { CircuitPage, ToDesigner } from '../frame/CircuitPage';
 import { useAppState } from '../state/appState';
-import { useDesigner, useIsPro, useTolerances } from '../state/hooks';
+import { useIsPro, useOwn, useTolerances } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 import { openOn } from '../state/viewport';
 import { CursorReadout } from '../waveform/CursorReadout';
@@ -27,7 +26,7 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
   const { circuit } = analysis;
   const { viewport } = useAppState();
   const tolerances = useTolerances(circuit);
-  const lead = useDesigner((form) => circuitFormOf(form).lead);
+  const lead = useOwn('lead');
   const fromPowerOn = useStore(viewport, (state) => state.fromPowerOn);
   const withEnvelope = useStore(viewport, (state) => state.withEnvelope) && isPro;
   const { width, height } = useWindowDimensions();
@@ -49,7 +48,7 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
     ? envelopeText(circuit, corners, words)
     : t(modelled ? 'waveform.badTolerances' : 'verdict.unknown');
 
-  // A free user's wish is kept, so that the envelope is on once Pro is bought.
+  // The setting is stored for a free user too, so that the envelope is on once Pro is bought.
   function askForEnvelope(on: boolean): void {
     viewport.setState({ withEnvelope: on });
     if (!isPro) routes.navigate('upgrade');

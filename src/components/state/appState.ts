@@ -23,9 +23,9 @@ export interface AppState extends UserData {
   readonly view: DesignerView;
   readonly viewport: Viewport;
   readonly player: Player;
-  /** The last tolerance run, with the inputs that it answers for. */
+  /** The last tolerance run, with the inputs it was computed from. */
   readonly lastRun: StoreApi<{ readonly inputs?: string; readonly run?: ToleranceRun }>;
-  /** Reads what is stored. Gives the way to write at once all that is not yet stored. */
+  /** Reads the stored data. Resolves to a function that writes all pending changes at once. */
   readonly load: () => Promise<() => void>;
 }
 

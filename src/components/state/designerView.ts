@@ -5,12 +5,12 @@ import type { DesignerStore } from '../../data/designer/store';
 import { heldSpan } from '../../data/drawings/timeView';
 import type { CircuitId } from '../../types/circuit';
 import type { DesignerField, DesignerForm } from '../../types/forms';
-import type { Scope } from '../../types/scope';
+import type { ShownGraph } from './player';
 
-/** How the Designer is being looked at. It outlasts a visit to another screen. */
+/** The Designer's view state, kept while another screen is open. */
 export interface DesignerViewState {
-  /** The last graph that there was, the time that it spans, and whether a field was being typed in. */
-  readonly graph?: { readonly scope: Scope; readonly span: number; readonly draft: boolean };
+  /** The last graph that could be drawn. */
+  readonly graph?: ShownGraph;
   /** The field that was touched last, and one that is asked to take focus. */
   readonly active?: DesignerField;
   readonly wanted?: DesignerField;
@@ -36,20 +36,20 @@ const isBeingTyped = (form: DesignerForm): boolean =>
 /** Holds the time scale through edits, so that the trace moves. */
 export function createDesignerView(designer: DesignerStore): DesignerView {
   const store = createStore<DesignerViewState>(() => ({ renewals: 0 }));
-  /** The span from before the typing began. On the way from 10 to 22 lies 2, which must not cost the scale. */
-  let rested: number | undefined;
+  /** The span before typing began. Typing 22 passes through 2, and that must not change the scale for good. */
+  let spanBeforeTyping: number | undefined;
 
   function rescale(form: DesignerForm, shown?: number): void {
     const { scope } = resultsOf(form);
     if (!scope) return;
-    const span = heldSpan(scope, rested, shown);
+    const span = heldSpan(scope, spanBeforeTyping, shown);
     const draft = isBeingTyped(form);
-    if (rested === undefined || !draft) rested = span;
+    if (spanBeforeTyping === undefined || !draft) spanBeforeTyping = span;
     store.setState({ graph: { scope, span, draft } });
   }
 
   function fit(): void {
-    rested = undefined;
+    spanBeforeTyping = undefined;
     store.setState({ graph: undefined });
     rescale(designer.getState());
   }

@@ -6,7 +6,7 @@ type Values = Readonly<Record<string, string | number>>;
 
 export interface Notice {
   readonly name: keyof Strings['notice'];
-  /** A function where they hold words, so that those follow the language. */
+  /** A function if the values are translated text, so that they follow a change of language. */
   readonly values?: Values | ((words: Words) => Values);
   readonly retry?: () => void;
   readonly brief?: boolean;

@@ -15,32 +15,39 @@ import {
 } from '../../data/traces/playback';
 import type { Frame, Pace, Scope, Track } from '../../types/scope';
 
+export interface ShownGraph {
+  readonly scope: Scope;
+  /** The seconds across the graph. */
+  readonly span: number;
+  /** True while a field is half typed. The speed that such a value needs is not remembered. */
+  readonly draft?: boolean;
+}
+
 interface PlayerState {
   readonly status: 'off' | 'playing' | 'paused';
   readonly speed: number;
-  /** The cycle plays too fast to follow, so no clock is needed. */
-  readonly blurs: boolean;
-  /** The frame as of the last key, drag or edit. It does not follow the clock. */
-  readonly told?: Frame;
-  /** A pulse has ended, or a stall has been reached. */
+  /** True when the cycle is too fast to see. A still average is shown, and the frame clock is off. */
+  readonly tooFast: boolean;
+  /** A copy of `frame` for React, taken after each key press, drag or edit, and not on every tick. */
+  readonly snapshot?: Frame;
+  /** True once a one-shot's pulse has ended or the capacitor has stalled. */
   readonly halted: boolean;
-  /** The app is in the background. */
-  readonly away: boolean;
+  readonly inBackground: boolean;
 }
 
 export const isPlaying = ({ status, halted }: PlayerState): boolean => status === 'playing' && !halted;
 
-export const pausedFrame = ({ status, told }: PlayerState): Frame | undefined =>
-  status === 'paused' ? told : undefined;
+export const pausedFrame = ({ status, snapshot }: PlayerState): Frame | undefined =>
+  status === 'paused' ? snapshot : undefined;
 
-/** The one clock. Whatever moves reads `frame`, which changes without rendering anything. */
+/** Plays the circuit's cycle. Animated views read `frame` on the UI thread, so playing causes no React renders. */
 export interface Player {
   readonly store: StoreApi<PlayerState>;
   readonly frame: SharedValue<Frame>;
-  /** A worklet that moves the frame on by some real time. */
+  /** A worklet that advances `frame` by `ms` of wall-clock time. */
   readonly advance: (ms: number) => void;
-  /** Says what is on screen, and how much time it spans. A `draft` is a value on its way, and costs no speed. */
-  readonly load: (scope: Scope, span: number, draft?: boolean) => void;
+  /** Sets the graph to play. A run in progress continues on it. */
+  readonly load: (graph: ShownGraph) => void;
   readonly toggle: () => void;
   readonly fire: () => void;
   readonly seek: (time: number) => void;
@@ -53,9 +60,9 @@ export function createPlayer(): Player {
   const store = createStore<PlayerState>(() => ({
     status: 'off',
     speed: 1,
-    blurs: false,
+    tooFast: false,
     halted: false,
-    away: false,
+    inBackground: false,
   }));
   const track = makeMutable<Track | undefined>(undefined);
   const frame = makeMutable<Frame>({
@@ -67,35 +74,38 @@ export function createPlayer(): Player {
     holdMs: 0,
     lamp: 0,
   });
-  let loaded: { readonly scope: Scope; readonly span: number; readonly draft?: boolean } | undefined;
-  /** As of the last value that was not a draft. */
-  let settled: Pace | undefined;
+  let loaded: ShownGraph | undefined;
+  /** The playback speed of the last fully typed circuit. The next edit keeps it if it still suits. */
+  let lastPace: Pace | undefined;
 
   const is = (status: PlayerState['status']): boolean => store.getState().status === status;
-  const tell = (told: Frame, halted: boolean): void => store.setState({ told, halted });
+  const publish = (snapshot: Frame, halted: boolean): void => store.setState({ snapshot, halted });
 
-  /** `to` runs on the thread that animates, since only that knows where the playhead is now. */
-  function move(status: PlayerState['status'], to = carriedTo): void {
+  /**
+   * Sets the status, rebuilds the track, and moves the playhead to where `to` says.
+   * `to` is a worklet, because only the UI thread has the current frame.
+   */
+  function update(status: PlayerState['status'], to = carriedTo): void {
     if (!loaded) return;
     const { scope, span, draft } = loaded;
     const starts = is('off');
-    const pace = paceFor(scope, starts ? undefined : settled);
-    if (starts || !draft) settled = pace;
-    const played = trackOf(scope, span, pace.speed);
-    const blurs = status === 'playing' && played.blur !== undefined;
-    track.set(played);
+    const pace = paceFor(scope, starts ? undefined : lastPace);
+    if (starts || !draft) lastPace = pace;
+    const current = trackOf(scope, span, pace.speed);
+    const tooFast = status === 'playing' && current.blur !== undefined;
+    track.set(current);
     frame.modify(<Now extends Frame>(now: Now): Now => {
       'worklet';
-      const moved = to(played, starts ? firstFrame(played) : now);
-      const next = blurs ? nextFrame(played, moved, 0) : moved;
-      scheduleOnRN(tell, next, isHalted(played, next));
+      const moved = to(current, starts ? firstFrame(current) : now);
+      const next = tooFast ? nextFrame(current, moved, 0) : moved;
+      scheduleOnRN(publish, next, isHalted(current, next));
       return next as Now;
     });
-    store.setState({ status, speed: pace.speed, blurs });
+    store.setState({ status, speed: pace.speed, tooFast });
   }
 
   function stop(): void {
-    store.setState({ status: 'off', halted: false, told: undefined });
+    store.setState({ status: 'off', halted: false, snapshot: undefined });
   }
 
   return {
@@ -103,35 +113,35 @@ export function createPlayer(): Player {
     frame,
     advance: (ms) => {
       'worklet';
-      const played = track.get()!;
-      const next = nextFrame(played, frame.get(), ms);
+      const current = track.get()!;
+      const next = nextFrame(current, frame.get(), ms);
       frame.set(next);
-      if (isHalted(played, next)) scheduleOnRN(tell, next, true);
+      if (isHalted(current, next)) scheduleOnRN(publish, next, true);
     },
-    load(scope, span, draft) {
-      // A run that has ended does not start again because a stall has come or gone.
-      if (store.getState().halted && scope.stalls !== loaded?.scope.stalls) stop();
-      loaded = { scope, span, draft };
-      if (!is('off')) move(store.getState().status);
+    load(graph) {
+      // If an edit adds or removes a stall after the run has ended, stop. Otherwise it would resume unasked.
+      if (store.getState().halted && graph.scope.stalls !== loaded?.scope.stalls) stop();
+      loaded = graph;
+      if (!is('off')) update(store.getState().status);
     },
     toggle() {
-      if (isPlaying(store.getState())) return move('paused');
-      move('playing', (played, now) => {
+      if (isPlaying(store.getState())) return update('paused');
+      update('playing', (current, now) => {
         'worklet';
-        return isHalted(played, now) ? firstFrame(played) : carriedTo(played, now);
+        return isHalted(current, now) ? firstFrame(current) : carriedTo(current, now);
       });
     },
-    fire: () => move('playing', afterTrigger),
+    fire: () => update('playing', afterTrigger),
     seek: (time) =>
-      move('paused', (played) => {
+      update('paused', (current) => {
         'worklet';
-        return frameAt(played, Math.min(Math.max(time, 0), played.span * AT_REST) / played.period);
+        return frameAt(current, Math.min(Math.max(time, 0), current.span * AT_REST) / current.period);
       }),
     stepSpeed() {
-      settled = { speed: nextSpeed(loaded!.scope, store.getState().speed), picked: true };
-      move(store.getState().status);
+      lastPace = { speed: nextSpeed(loaded!.scope, store.getState().speed), picked: true };
+      update(store.getState().status);
     },
-    pause: () => void (isPlaying(store.getState()) && move('paused')),
+    pause: () => void (isPlaying(store.getState()) && update('paused')),
     stop,
   };
 }

@@ -8,7 +8,7 @@ import { useAppState } from './appState';
 interface ToleranceRunner {
   /** From 0 to 1 while a run is under way. */
   readonly progress?: number;
-  /** Only while it still answers for this circuit and these tolerances. */
+  /** The last run, if it was computed from this circuit and these tolerances. */
   readonly run?: ToleranceRun;
   readonly start: () => Promise<void>;
   readonly cancel: () => void;

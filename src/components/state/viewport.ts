@@ -12,7 +12,7 @@ type Cursors = Readonly<Record<CursorName, number>>;
 
 /** How one circuit's graph is zoomed and measured. */
 interface Framing {
-  /** The zoom and the cursors last as long as the circuit's `timing`. */
+  /** The graph that the zoom and cursors were set on. They are reset when its `timing` changes. */
   readonly setFor?: {
     readonly id: CircuitId;
     readonly timing: string;
@@ -25,7 +25,7 @@ interface Framing {
 }
 
 interface ViewportState extends Framing {
-  /** Of the circuits that were shown earlier. */
+  /** The zoom and cursors of the circuits shown earlier. */
   readonly earlier: Readonly<Partial<Record<CircuitId, Framing>>>;
   readonly moving: CursorName;
   readonly fromPowerOn: boolean;

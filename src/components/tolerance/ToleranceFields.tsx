@@ -1,6 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { withOwn, withTolerance } from '../../data/designer/edits';
-import { circuitFormOf } from '../../data/designer/form';
+import { withTolerance } from '../../data/designer/edits';
 import { statedBothWays, toleranceEntries, toleranceRules, withSign } from '../../data/forms/tolerance';
 import { dielectricOf } from '../../data/parts/capacitors';
 import type { Circuit } from '../../types/circuit';
@@ -12,15 +11,13 @@ import { Toggle } from '../controls/inputs/Toggle';
 import { Pair } from '../controls/layout/Pair';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
-import { useDesigner } from '../state/hooks';
+import { useEditOwn, useOwn } from '../state/hooks';
 
 export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState().forms;
-  const entries = toleranceEntries(
-    useDesigner((form) => circuitFormOf(form).tolerances),
-    circuit,
-  );
+  const editOwn = useEditOwn();
+  const entries = toleranceEntries(useOwn('tolerances'), circuit);
   const rules = toleranceRules(entries);
   const field = (name: ToleranceField, id: string): ReactNode => (
     <ToleranceInput field={name} id={id} entry={entries[name]} rule={rules[name]} />
@@ -40,7 +37,7 @@ export function ToleranceFields({ circuit }: { readonly circuit: Circuit }): Rea
       <DielectricChoice
         id="kind"
         value={dielectricOf(circuit)}
-        onChange={(dielectric) => designer.edit((form) => withOwn(form, { dielectric }))}
+        onChange={(dielectric) => editOwn({ dielectric })}
       />
       <Pair>
         {field('rTolPct', 'r')}

@@ -41,7 +41,7 @@ interface Typing {
   readonly text: string;
 }
 
-/** How long text that may yet become valid keeps its error back. */
+/** How long to wait before showing an error for text that more typing could make valid. */
 const PAUSE_MS = 1200;
 
 /** A decimal keypad has no minus sign. */
@@ -84,7 +84,7 @@ export function NumberField({
   const keys = useUnitKeys();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!);
-  // Text that was never left, as when the app was closed on it, gets its unit here.
+  // Adds the unit to text whose edit never finished, as when the app was closed while typing.
   const entry = held.draft ? held : settledEntry(held, rule);
   const parsed = readField(entry, rule);
   const inForce = ruleFor(entry, rule);
@@ -115,7 +115,7 @@ export function NumberField({
   // A field that is taken off the screen is never told that it lost focus.
   useEffect(() => leave, [leave]);
 
-  // It does not wait for the blur, which comes late on a phone, and on Android not at all after a sheet.
+  // Ends the edit without waiting for the blur event, which comes late on a phone, and on Android not at all after a sheet.
   const end = useStable((unit?: Unit): void => {
     leave(unit);
     input.current?.blur();

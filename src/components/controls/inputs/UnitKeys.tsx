@@ -23,7 +23,7 @@ export const useUnitKeys = (): StoreApi<Keys | undefined> => use(KeysContext)!;
 
 export const useIsEditing = (): boolean => useStore(useUnitKeys(), (keys) => keys !== undefined);
 
-/** For a control that sets a value. On a phone, touching it leaves the focus where it was. */
+/** Returns a function that ends the current edit. On a phone, touching a slider or key does not blur the field. */
 export function useEndEntry(): () => void {
   const keys = useUnitKeys();
   return () => keys.getState()?.end();

@@ -13,7 +13,7 @@ interface SheetProps {
   readonly title: string;
   readonly onClose: () => void;
   /**
-   * A stray tap outside must not throw what is typed away. Such a sheet hangs from the top: the scroll view
+   * Set if the sheet has fields. A tap outside then does not close it, and it hangs from the top: the scroll view
    * measures a field before the keyboard opens, and would scroll it away if the keyboard then lifted it.
    */
   readonly holds?: 'text' | 'numbers';

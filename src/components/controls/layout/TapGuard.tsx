@@ -10,7 +10,7 @@ const REACH = 20;
 const KEYPAD_CLOSING_MS = Platform.OS === 'web' ? 0 : 450;
 
 interface Guard {
-  /** Where the shield stands, while it does. */
+  /** The area in which touches are blocked, if any. */
   readonly area: StoreApi<ViewStyle | undefined>;
   readonly noteTouch: (event: GestureResponderEvent) => false;
   readonly raise: () => void;
@@ -51,7 +51,7 @@ function createTapGuard(): Guard {
 
 const GuardContext = createContext<Guard | undefined>(undefined);
 
-/** Gives the way to make a second tap in the place of the last one do nothing. */
+/** Returns a function that briefly blocks touches around the last one, so that a double tap acts once. */
 export const useShield = (): (() => void) => use(GuardContext)!.raise;
 
 /** For a field: new touches are ignored while the keypad closes, unless another field keeps it open. */

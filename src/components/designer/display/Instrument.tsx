@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { sharedRoom } from '../../../data/drawings/sharedRoom';
 import type { Topology } from '../../../types/circuit';
 import type { Size } from '../../../types/drawing';
@@ -8,8 +7,7 @@ import { Display } from '../../controls/layout/Display';
 import { Pane } from '../../controls/layout/Pane';
 import { useSize } from '../../controls/layout/useSize';
 import { Playback } from '../../running/Playback';
-import { useAppState } from '../../state/appState';
-import { useResults } from '../../state/hooks';
+import { useResults, useView } from '../../state/hooks';
 import { AROUND_GRAPH, type DisplayRoom } from '../room';
 import { DisplayKeys } from './DisplayKeys';
 import { LiveGraph } from './LiveGraph';
@@ -26,7 +24,7 @@ function SchematicAndGraph({
   readonly room: Size;
   readonly drawable: boolean;
 }): ReactNode {
-  const last = useStore(useAppState().view.store, (state) => state.graph?.scope.circuit);
+  const last = useView((state) => state.graph?.scope.circuit);
   const circuit = useResults(({ analysis }) => analysis?.circuit) ?? last;
   if (!circuit) return null;
   const { schematic, graph } = sharedRoom(circuit, room);
@@ -41,7 +39,7 @@ function SchematicAndGraph({
 }
 
 function CurrentPlayback(): ReactNode {
-  const graph = useStore(useAppState().view.store, (state) => state.graph);
+  const graph = useView((state) => state.graph);
   return graph && <Playback {...graph} />;
 }
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
 import { heldSpan } from '../../../data/drawings/timeView';
 import { plotFraction } from '../../../data/drawings/waveform';
 import type { Size } from '../../../types/drawing';
@@ -10,6 +9,7 @@ import { Txt } from '../../controls/content/Txt';
 import { sidewaysDrag } from '../../controls/inputs/Adjustable';
 import { useWords } from '../../controls/words';
 import { type AppState, useAppState } from '../../state/appState';
+import { useView } from '../../state/hooks';
 import { useRoutes } from '../../state/routes';
 
 const CLICK_AFTER_MS = 50;
@@ -39,7 +39,7 @@ function FitKey(): ReactNode {
 }
 
 function HeldGraph(size: Size): ReactNode {
-  const graph = useStore(useAppState().view.store, (state) => state.graph);
+  const graph = useView((state) => state.graph);
   return graph && <Graph scope={graph.scope} to={graph.span} {...size} />;
 }
 
@@ -62,8 +62,7 @@ export function LiveGraph(size: Size): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
   const app = useAppState();
-  const isFitted = useStore(
-    app.view.store,
+  const isFitted = useView(
     ({ graph }) => !graph || Math.abs(Math.log2(graph.span / heldSpan(graph.scope))) < FITS_OCTAVES,
   );
   const drag = useMemo(() => scrubbing(app, size.width), [app, size.width]);

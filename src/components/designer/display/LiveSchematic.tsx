@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { useStore } from 'zustand';
 import { namedPartText } from '../../../data/locales/names';
 import { fittedParts, refOf } from '../../../data/parts/timingParts';
 import type { Circuit } from '../../../types/circuit';
@@ -8,6 +7,7 @@ import type { Size } from '../../../types/drawing';
 import { RunningSchematic } from '../../circuit/RunningSchematic';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
+import { useView } from '../../state/hooks';
 import { askFor } from '../fields/askFor';
 
 const TARGET = 44;
@@ -16,7 +16,7 @@ const TARGET = 44;
 export function LiveSchematic({ circuit, ...room }: Size & { readonly circuit: Circuit }): ReactNode {
   const words = useWords();
   const app = useAppState();
-  const active = useStore(app.view.store, (state) => (state.active === 'wiper' ? 'pot' : state.active));
+  const active = useView((state) => (state.active === 'wiper' ? 'pot' : state.active));
   const parts = fittedParts(circuit);
   const ringed = parts.find((part) => part === active);
   return (

@@ -13,7 +13,7 @@ import { useDesigner } from '../../state/hooks';
 import { askFor } from '../fields/askFor';
 import { useFieldState } from '../fields/CircuitField';
 
-/** Names the field that keeps the results back, says why, and leads there. No keyboard can hide it here. */
+/** Shown in the graph's place: names the empty or invalid field, says what is wrong, and focuses it on a tap. */
 export function Missing({
   kind,
   field,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { verdictText } from '../../../data/locales/resultText';
 import { standsOut } from '../../../data/timer/departure';
 import { unbroken } from '../../../data/values/format';
@@ -8,8 +7,7 @@ import { Icon } from '../../controls/content/Icon';
 import { Txt } from '../../controls/content/Txt';
 import { useWords } from '../../controls/words';
 import { Story } from '../../running/Story';
-import { useAppState } from '../../state/appState';
-import { useIsRunning, useResults } from '../../state/hooks';
+import { useIsRunning, useResults, useView } from '../../state/hooks';
 import { SpreadText } from '../Figure';
 
 /** Its lines have fixed heights, so the text cannot grow. The table and Steps say the same at any size. */
@@ -58,7 +56,7 @@ function Remark(): ReactNode {
 }
 
 function CurrentStory(): ReactNode {
-  const scope = useStore(useAppState().view.store, ({ graph }) => graph?.scope);
+  const scope = useView(({ graph }) => graph?.scope);
   return scope && <Story scope={scope} />;
 }
 

@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { withOwn } from '../../../data/designer/edits';
 import { circuitFormOf, supplyOf, typedSupplyOf } from '../../../data/designer/form';
 import { CHIP_IDS, CHIPS } from '../../../data/parts/chips';
 import { formatPart } from '../../../data/values/format';
 import { FieldLabel } from '../../controls/inputs/FieldLabel';
 import { Button } from '../../controls/keys/Button';
 import { useWords } from '../../controls/words';
-import { useAppState } from '../../state/appState';
-import { useDesigner } from '../../state/hooks';
+import { useDesigner, useEditOwn } from '../../state/hooks';
 
 /** Where the supply is outside the chip's range, the chips that run there. */
 export function ChipOffer(): ReactNode {
   const { t, style } = useWords();
-  const { designer } = useAppState().forms;
+  const editOwn = useEditOwn();
   const vcc = useDesigner((form) =>
     supplyOf(form) === undefined && circuitFormOf(form).vcc.draft !== 'waiting'
       ? typedSupplyOf(form)
@@ -31,7 +29,7 @@ export function ChipOffer(): ReactNode {
               testID={`use-${chipId}`}
               label={CHIPS[chipId].name}
               className="grow"
-              onPress={() => designer.edit((form) => withOwn(form, { chipId }))}
+              onPress={() => editOwn({ chipId })}
             />
           ))}
         </View>

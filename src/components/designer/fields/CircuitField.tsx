@@ -1,9 +1,8 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { withEntry } from '../../../data/designer/edits';
-import { circuitFormOf, entryAt, rulesOf, topologyOf } from '../../../data/designer/form';
+import { entryAt, rulesOf, topologyOf } from '../../../data/designer/form';
 import { WIPER } from '../../../data/forms/rules';
 import { snappingFor } from '../../../data/forms/stops';
 import { fieldLabel } from '../../../data/locales/names';
@@ -14,7 +13,7 @@ import type { Entry, FieldRule, Series } from '../../../types/values';
 import { NumberField, type NumberFieldProps } from '../../controls/inputs/NumberField';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
-import { useDesigner } from '../../state/hooks';
+import { useDesigner, useOwn, useView } from '../../state/hooks';
 
 export interface FieldState {
   readonly label: string;
@@ -25,14 +24,14 @@ export interface FieldState {
   readonly value?: number;
 }
 
-/** One of the Designer's fields. Edits to the others do not render its user again. */
+/** One of the Designer's fields. Edits to other fields do not render the caller again. */
 export function useFieldState(field: DesignerField): FieldState {
   const words = useWords();
   const topology = useDesigner(topologyOf);
   const entry = useDesigner((form) => entryAt(form, field));
   // A field that has just left the circuit is read once more before it is taken off the screen.
   const rule = useDesigner(useShallow((form) => rulesOf(form)[field] ?? WIPER));
-  const series = useDesigner((form) => circuitFormOf(form).series);
+  const series = useOwn('series');
   const typed = valueOf(readField(entry, rule));
   const value = typed && snap(typed, snappingFor(field, series));
   return { label: fieldLabel(field, topology, words), entry, rule, series, value };
@@ -48,7 +47,7 @@ export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode 
   const { forms, view } = useAppState();
   const { label, entry, rule, series } = useFieldState(field);
   const input = useRef<TextInput>(null);
-  const wanted = useStore(view.store, (state) => state.wanted === field);
+  const wanted = useView((state) => state.wanted === field);
   useEffect(() => {
     if (!wanted) return;
     input.current?.focus();
@@ -56,7 +55,7 @@ export function CircuitField({ field, ...props }: CircuitFieldProps): ReactNode 
   }, [wanted, view]);
 
   function onChange(changed: Entry, visit: object): void {
-    // A field settles as it leaves the screen, when the store has already done so and moved on.
+    // A field commits its text on unmount. Ignore that if the store already holds a newer entry.
     if (changed.draft || entryAt(forms.designer.getState(), field) === entry)
       forms.designer.edit((form) => withEntry(form, field, changed), visit);
   }

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { withOwn } from '../../../data/designer/edits';
 import { circuitFormOf, hasPot } from '../../../data/designer/form';
 import { seriesName } from '../../../data/locales/names';
 import { SERIES_CHOICES } from '../../../data/values/series';
@@ -8,8 +7,7 @@ import type { Topology } from '../../../types/circuit';
 import { HalfChoice } from '../../circuit/HalfChoice';
 import { Choice } from '../../controls/inputs/Choice';
 import { useWords } from '../../controls/words';
-import { useAppState } from '../../state/appState';
-import { useDesigner } from '../../state/hooks';
+import { useDesigner, useEditOwn, useOwn } from '../../state/hooks';
 import { ChipOffer } from './ChipOffer';
 import { CircuitField } from './CircuitField';
 import { MoreParts } from './MoreParts';
@@ -17,15 +15,15 @@ import { CapacitorField, PotField, ResistorField, WiperField } from './PartField
 
 function SeriesChoice(): ReactNode {
   const words = useWords();
-  const { designer } = useAppState().forms;
+  const editOwn = useEditOwn();
   return (
     <Choice
       id="series"
       label={words.t('series.label')}
       options={SERIES_CHOICES}
-      value={useDesigner((form) => circuitFormOf(form).series)}
+      value={useOwn('series')}
       name={(option) => seriesName(option, words)}
-      onChange={(series) => designer.edit((form) => withOwn(form, { series }))}
+      onChange={(series) => editOwn({ series })}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable } from 'react-native';
-import { withOwn } from '../../../data/designer/edits';
 import { capacitorOf, circuitFormOf } from '../../../data/designer/form';
 import { C_TOLERANCE } from '../../../data/forms/tolerance';
 import { partText } from '../../../data/locales/names';
@@ -13,15 +12,14 @@ import { Txt } from '../../controls/content/Txt';
 import { DielectricChoice } from '../../controls/inputs/DielectricChoice';
 import { Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
-import { useAppState } from '../../state/appState';
-import { useDesigner } from '../../state/hooks';
+import { useDesigner, useEditOwn, useOwn } from '../../state/hooks';
 
 const useCapacitor = <Picked,>(pick: (capacitor: ReturnType<typeof capacitorOf>) => Picked): Picked =>
   useDesigner((form) => pick(capacitorOf(circuitFormOf(form))));
 
 function KindSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
   const { t } = useWords();
-  const { designer } = useAppState().forms;
+  const editOwn = useEditOwn();
   const typed = useDesigner((form) => circuitFormOf(form).tolerances.cTolPct);
   const usual = entryOf(useCapacitor(kindOf).tolerancePct, 'percent');
   return (
@@ -29,7 +27,7 @@ function KindSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
       <DielectricChoice
         id="kind"
         value={useCapacitor(dielectricOf)}
-        onChange={(dielectric) => designer.edit((form) => withOwn(form, { dielectric }))}
+        onChange={(dielectric) => editOwn({ dielectric })}
       />
       <ToleranceInput field="cTolPct" id="c" entry={typed ?? usual} rule={C_TOLERANCE} />
     </Sheet>
@@ -41,7 +39,7 @@ export function KindPicker(): ReactNode {
   const words = useWords();
   const { t, style } = words;
   const [open, setOpen] = useState(false);
-  const measuredC = useDesigner((form) => circuitFormOf(form).measuredC);
+  const measuredC = useOwn('measuredC');
   const [kind, pct] = [t(`dielectric.${useCapacitor(dielectricOf)}`), useCapacitor(tolerancePctOf)];
   const wrong = useDesigner((form) => {
     const own = circuitFormOf(form);

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
-import { circuitFormOf } from '../../../data/designer/form';
 import { LOAD_KINDS, type LoadChange, withLoad } from '../../../data/designer/load';
 import { LED_COLOURS, LOAD_ENDS } from '../../../data/parts/load';
 import { Txt } from '../../controls/content/Txt';
 import { Choice } from '../../controls/inputs/Choice';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
-import { useDesigner } from '../../state/hooks';
+import { useOwn } from '../../state/hooks';
 import { useFigureText } from '../Figure';
 import { CircuitField } from './CircuitField';
 import { PartTuner } from './Tuners';
@@ -27,12 +25,7 @@ function Delivered(): ReactNode {
 export function LoadFields(): ReactNode {
   const { t } = useWords();
   const { designer } = useAppState().forms;
-  const [kind, to, colour] = useDesigner(
-    useShallow((form) => {
-      const { loadKind, loadTo, led } = circuitFormOf(form);
-      return [loadKind, loadTo, led] as const;
-    }),
-  );
+  const [kind, to, colour] = [useOwn('loadKind'), useOwn('loadTo'), useOwn('led')];
   const choose = (changes: LoadChange): void => designer.edit((form) => withLoad(form, changes));
   return (
     <>

@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
-import { withOwn } from '../../../data/designer/edits';
-import { circuitFormOf, entryAt, hasPot } from '../../../data/designer/form';
+import { entryAt, hasPot } from '../../../data/designer/form';
 import { OPTIONAL_INPUTS, optionalInputsOf } from '../../../data/forms/optionalInputs';
 import { fieldLabel } from '../../../data/locales/names';
 import type { Words } from '../../../data/locales/words';
@@ -14,7 +12,7 @@ import { Txt } from '../../controls/content/Txt';
 import { Choice } from '../../controls/inputs/Choice';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
-import { useDesigner } from '../../state/hooks';
+import { useDesigner, useEditOwn, useOwn, useView } from '../../state/hooks';
 import { optionalFields } from './askFor';
 import { CircuitField } from './CircuitField';
 import { KindPicker } from './KindPicker';
@@ -31,9 +29,9 @@ interface MorePartsProps {
 
 function SeriesPot({ topology, withWiper }: MorePartsProps): ReactNode {
   const { t } = useWords();
-  const { designer } = useAppState().forms;
+  const editOwn = useEditOwn();
   const fitted = useDesigner(hasPot);
-  const potOn = useDesigner((form) => circuitFormOf(form).potOn);
+  const potOn = useOwn('potOn');
   return (
     <>
       <PotField optional />
@@ -45,7 +43,7 @@ function SeriesPot({ topology, withWiper }: MorePartsProps): ReactNode {
           options={topology.resistors}
           value={potOn}
           name={(resistor) => refOf(resistor, topology)}
-          onChange={(chosen) => designer.edit((form) => withOwn(form, { potOn: chosen }))}
+          onChange={(chosen) => editOwn({ potOn: chosen })}
         />
       )}
     </>
@@ -82,8 +80,8 @@ const namesInUse = (form: DesignerForm, topology: Topology, words: Words): strin
     .join(', ');
 
 /**
- * The optional parts, behind one row. It stays open through clearing the last of them.
- * The warnings come as high as they can while staying under the fields that raise them, so that none moves as they come and go.
+ * The folding section of optional parts. It stays open when the last of them is cleared.
+ * Warnings go below the last visible field, so that no field moves when one appears.
  */
 export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
   const words = useWords();
@@ -92,7 +90,7 @@ export function MoreParts({ topology, withWiper }: MorePartsProps): ReactNode {
   const inUse = useDesigner((form) => namesInUse(form, topology, words));
   const [everUsed, setEverUsed] = useState(inUse !== '');
   if (inUse && !everUsed) setEverUsed(true);
-  const open = useStore(store, ({ moreOpen }) => moreOpen) ?? everUsed;
+  const open = useView(({ moreOpen }) => moreOpen) ?? everUsed;
 
   return (
     <View className="gap-1">

@@ -65,8 +65,8 @@ function End({ field, end }: EndProps): ReactNode {
 }
 
 /**
- * What the circuit gives at each end of a slider, under that end, once its field has a value. A wiper's keep
- * their room, since the pot's field may be under them.
+ * What the circuit gives at each end of a slider, under that end, once its field has a value. The wiper's
+ * figures always take up their space, so that the pot's field below them does not move.
  */
 export function SliderEnds({ field }: { readonly field: SliderField }): ReactNode {
   const hasValue = useDesigner((form) => field === 'wiper' || entryAt(form, field).text !== '');

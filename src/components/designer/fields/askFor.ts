@@ -4,7 +4,7 @@ import type { Topology } from '../../../types/circuit';
 import type { DesignerField } from '../../../types/forms';
 import type { AppState } from '../../state/appState';
 
-/** The fields that wait behind one row. */
+/** The fields in the folding section of optional parts. */
 export const optionalFields = (topology: Topology): DesignerField[] => [
   ...(topology.ownPot ? [] : (['pot', 'wiper'] as const)),
   ...optionalInputsOf(topology),

@@ -13,8 +13,7 @@ import { Hint, Txt } from '../../controls/content/Txt';
 import { Row } from '../../controls/layout/Row';
 import { Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
-import { useAppState } from '../../state/appState';
-import { useDesigner } from '../../state/hooks';
+import { useDesigner, useEditOwn } from '../../state/hooks';
 
 /** What the present circuit does on a chip, or why it cannot run there. */
 function OnChip({ chip }: { readonly chip: Chip }): ReactNode {
@@ -61,9 +60,9 @@ export function ChipSheet({
   readonly onClose: () => void;
 }): ReactNode {
   const { t, style } = useWords();
-  const { designer } = useAppState().forms;
+  const editOwn = useEditOwn();
   const choose = (chipId: ChipId): void => {
-    designer.edit((form) => withOwn(form, { chipId }));
+    editOwn({ chipId });
     onClose();
   };
   return (
