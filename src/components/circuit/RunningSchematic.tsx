@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { drawLitPaths } from '../../data/drawings/litPaths';
 import { drawSchematic, type Schematic } from '../../data/drawings/schematic';
 import { sheetFor } from '../../data/drawings/sheet';
 import type { Circuit } from '../../types/circuit';
@@ -7,7 +8,7 @@ import type { Size } from '../../types/drawing';
 import type { Ref } from '../../types/wiring';
 import { Picture } from '../controls/content/Picture';
 import { useWords } from '../controls/words';
-import { LitPaths } from '../running/LitPaths';
+import { InPhase } from '../running/InPhase';
 import { useIsRunning } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 
@@ -43,7 +44,9 @@ export function RunningSchematic({ circuit, ringed, children, ...room }: Running
           >
             {running &&
               [true, false].map((isHigh) => (
-                <LitPaths key={`${isHigh}`} circuit={circuit} isHigh={isHigh} sheet={sheet} width={width} />
+                <InPhase key={`${isHigh}`} testID={isHigh ? 'lit-charge' : 'lit-discharge'} isHigh={isHigh}>
+                  <Picture drawing={drawLitPaths(circuit, isHigh, sheet)} width={width} />
+                </InPhase>
               ))}
             <View>
               <Picture drawing={drawing} width={width} />

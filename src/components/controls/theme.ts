@@ -21,5 +21,12 @@ export const DISPLAY_TEXT_SCALE = 1.3;
 /** A screen or column under this many points is narrow, and leaves out what is only an aid. */
 export const NARROW_WIDTH = 375;
 
+export const disc = (size: number, backgroundColor: string): ViewStyle => ({
+  width: size,
+  height: size,
+  borderRadius: size,
+  backgroundColor,
+});
+
 /** Lets a browser move or fade a view without painting again what lies under it. */
 export const OWN_LAYER = Platform.select({ web: { willChange: 'transform, opacity' } as ViewStyle });

@@ -1,29 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { circuitFormOf } from '../../data/designer/form';
+import { topologyOf } from '../../data/designer/form';
 import { figureLabel } from '../../data/locales/names';
 import { figureNames } from '../../data/results/figures';
-import type { Topology } from '../../types/circuit';
 import type { Answer, Figures } from '../../types/timer';
 import { ANSWERS, useLeads } from '../circuit/LeadKey';
 import { Txt } from '../controls/content/Txt';
 import { CELL, TableHead, TableRow } from '../controls/layout/TableRow';
 import { useWords } from '../controls/words';
-import { useDesigner, useResults } from '../state/hooks';
+import { useDesigner, useOwn, useResults } from '../state/hooks';
 import { Figure, SpreadText } from './Figure';
-import { figuresOnDisplay } from './room';
+import { type DisplayRoom, figuresOnDisplay } from './room';
 
 /** The range, and every figure that the display does not give for both answers. */
-export function Details({
-  topology,
-  cramped,
-}: {
-  readonly topology: Topology;
-  readonly cramped: boolean;
-}): ReactNode {
+export function Details({ cramped }: Pick<DisplayRoom, 'cramped'>): ReactNode {
+  const topology = useDesigner(topologyOf);
   const words = useWords();
   const { t } = words;
-  const loaded = useDesigner((form) => circuitFormOf(form).loadKind !== 'none');
+  const loaded = useOwn('loadKind') !== 'none';
   const main = useResults(({ terms }) => terms.main);
   const lead = useLeads('real') ? 'real' : 'formula';
   const isShown = (answer: Answer, name: keyof Figures): boolean =>

@@ -1,29 +1,25 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { chipOf, circuitFormOf } from '../../data/designer/form';
+import { chipOf, circuitFormOf, circuitIdOf } from '../../data/designer/form';
 import { resultsOf } from '../../data/designer/results';
 import { chipText } from '../../data/locales/names';
 import { roomFor } from '../../data/saved/designs';
-import type { Topology } from '../../types/circuit';
-import type { Analysis } from '../../types/timer';
 import { Icon } from '../controls/content/Icon';
 import { Txt } from '../controls/content/Txt';
-import { useIsEditing } from '../controls/inputs/UnitKeys';
+import { HiddenWhileEditing } from '../controls/inputs/UnitKeys';
 import { IconButton } from '../controls/keys/Button';
+import type { Closable } from '../controls/layout/Sheet';
 import { DISPLAY_TEXT_SCALE, NARROW_WIDTH } from '../controls/theme';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { useDesigner, useIsPro, useOpenDesign } from '../state/hooks';
 import { useRoutes } from '../state/routes';
-import { TOOLBAR_HEIGHT } from './room';
+import { type DisplayRoom, TOOLBAR_HEIGHT } from './room';
 import { ChipSheet } from './sheets/ChipSheet';
 import { CircuitSheet } from './sheets/CircuitSheet';
 import { MenuSheet } from './sheets/MenuSheet';
 import { SaveSheet } from './sheets/SaveSheet';
-
-type OpenSheet =
-  { readonly kind: 'chip' | 'circuit' | 'menu' } | { readonly kind: 'save'; readonly analysis: Analysis };
 
 interface PickerProps {
   readonly testID: string;
@@ -76,28 +72,19 @@ function UndoKey(): ReactNode {
 }
 
 /** When `cramped`, the keys give their room to the field being edited, and an open sheet stays open. */
-export function Toolbar({
-  topology,
-  width,
-  cramped,
-}: {
-  readonly width: number;
-  readonly topology: Topology;
-  readonly cramped: boolean;
-}): ReactNode {
+export function Toolbar({ width, cramped }: Pick<DisplayRoom, 'width' | 'cramped'>): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
   const { forms, designs, notices } = useAppState();
-  const [isPro, opened, editing] = [useIsPro(), useOpenDesign(), useIsEditing()];
-  const chipId = useDesigner((form) => chipOf(form).id);
+  const [isPro, opened] = [useIsPro(), useOpenDesign()];
   const chip = useDesigner((form) => chipText({ chip: chipOf(form), half: circuitFormOf(form).half }));
-  const circuit = t(`circuit.${topology.id}.name`);
-  const [sheet, setSheet] = useState<OpenSheet>();
+  const circuit = t(`circuit.${useDesigner(circuitIdOf)}.name`);
+  const [sheet, setSheet] = useState<ReactNode>();
   const narrow = width < NARROW_WIDTH;
   const close = (): void => setSheet(undefined);
-  const open = (kind: 'chip' | 'circuit' | 'menu'): void => {
+  const open = (Opened: (props: Closable) => ReactNode): void => {
     Keyboard.dismiss();
-    setSheet({ kind });
+    setSheet(<Opened onClose={close} />);
   };
 
   function askToSave(): void {
@@ -108,26 +95,26 @@ export function Toolbar({
     if (!analysis) notices.show('cannotSave');
     else if (!opened && roomFor(designs.store.getState().records, isPro) === 0)
       routes.navigate('historyFull');
-    else setSheet({ kind: 'save', analysis });
+    else setSheet(<SaveSheet analysis={analysis} onClose={close} />);
   }
 
   return (
     <>
-      {!(cramped && editing) && (
+      <HiddenWhileEditing when={cramped}>
         <View className="flex-row items-center pl-1.5" style={{ height: TOOLBAR_HEIGHT }}>
           <Picker
             testID="chip-picker"
             label={t('chip.choose', { chip })}
             text={chip}
             withArrow={!narrow}
-            onPress={() => open('chip')}
+            onPress={() => open(ChipSheet)}
           />
           <Picker
             testID="circuit-picker"
             label={t('designer.chooseCircuit', { circuit })}
             text={circuit}
             withArrow={!narrow}
-            onPress={() => open('circuit')}
+            onPress={() => open(CircuitSheet)}
           />
           <View className="flex-1" />
           <UndoKey />
@@ -151,13 +138,15 @@ export function Toolbar({
               </Txt>
             </Pressable>
           )}
-          <IconButton testID="open-menu" icon="menu" label={t('action.menu')} onPress={() => open('menu')} />
+          <IconButton
+            testID="open-menu"
+            icon="menu"
+            label={t('action.menu')}
+            onPress={() => open(MenuSheet)}
+          />
         </View>
-      )}
-      {sheet?.kind === 'chip' && <ChipSheet chosen={chipId} onClose={close} />}
-      {sheet?.kind === 'circuit' && <CircuitSheet chosen={topology} onClose={close} />}
-      {sheet?.kind === 'menu' && <MenuSheet onClose={close} />}
-      {sheet?.kind === 'save' && <SaveSheet analysis={sheet.analysis} onClose={close} />}
+      </HiddenWhileEditing>
+      {sheet}
     </>
   );
 }

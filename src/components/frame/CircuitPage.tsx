@@ -27,16 +27,16 @@ export function ToDesigner({ id = 'needs-circuit', message }: ToDesignerProps): 
 
 interface CircuitPageProps {
   readonly name: PageName;
-  readonly children: (analysis: Analysis) => ReactNode;
+  readonly content: (props: { readonly analysis: Analysis }) => ReactNode;
 }
 
 /** A page about the Designer's circuit, which has nothing to show until that is valid. */
-export function CircuitPage({ name, children }: CircuitPageProps): ReactNode {
+export function CircuitPage({ name, content: Content }: CircuitPageProps): ReactNode {
   const words = useWords();
   const analysis = useResults((results) => results.analysis);
   return (
     <Page name={name} subtitle={analysis && setupText(analysis.circuit, words)}>
-      {analysis ? children(analysis) : <ToDesigner />}
+      {analysis ? <Content analysis={analysis} /> : <ToDesigner />}
     </Page>
   );
 }

@@ -21,22 +21,23 @@ import { Waveform } from '../screens/Waveform';
 import { Working } from '../screens/Working';
 import { useAppState } from '../state/appState';
 import type { Routes } from '../state/routes';
+import { CircuitPage } from './CircuitPage';
 import { ModeTabs } from './ModeTabs';
 
 const Tabs = createBottomTabNavigator<Routes>();
 
 const SCREENS: Readonly<Record<keyof Routes, ReactNode>> = {
   designer: <Designer />,
-  waveform: <Waveform />,
-  schematic: <Schematic />,
+  waveform: <CircuitPage name="waveform" content={Waveform} />,
+  schematic: <CircuitPage name="schematic" content={Schematic} />,
   solve: <Solve />,
-  measured: <Measured />,
-  working: <Working />,
+  measured: <CircuitPage name="measured" content={Measured} />,
+  working: <CircuitPage name="working" content={Working} />,
   notRunning: <NotRunning />,
   privacy: <Privacy />,
   reverse: <Reverse />,
   tolerance: <Tolerance />,
-  export: <Export />,
+  export: <CircuitPage name="export" content={Export} />,
   history: <History />,
   junkbox: <Junkbox />,
   guide: <Guide />,

@@ -8,7 +8,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Reading, Suspect } from '../../types/measuring';
 import { Headline } from '../circuit/Headline';
 import { Caution } from '../controls/content/Caution';
-import { Txt } from '../controls/content/Txt';
+import { Heading, Txt } from '../controls/content/Txt';
 import { Link } from '../controls/keys/Link';
 import { useWords } from '../controls/words';
 import { Check } from './Check';
@@ -56,15 +56,9 @@ export function Findings({ circuit, reading }: FindingsProps): ReactNode {
   const key = JSON.stringify([reading.quantity, reading.value, reading.duty, circuit.measuredC]);
   return (
     <View key={key} testID={`finding-${finding}`} className="gap-2">
-      <Txt
-        testID={finding === 'sound' ? 'suspect-tolerance' : undefined}
-        role="heading"
-        aria-level={2}
-        size="title"
-        bold
-      >
+      <Heading testID={finding === 'sound' ? 'suspect-tolerance' : undefined} size="title">
         {findingTitle(diagnosis, circuit, words)}
-      </Txt>
+      </Heading>
       {objection && (
         <Caution
           testID={`measured-objection-${objection}`}

@@ -7,7 +7,7 @@ import { plotOf, type WaveformFrame } from '../../data/drawings/waveform';
 import { capacitorText } from '../../data/locales/storyText';
 import type { Scope } from '../../types/scope';
 import { Txt } from '../controls/content/Txt';
-import { OWN_LAYER, usePalette } from '../controls/theme';
+import { disc, OWN_LAYER, usePalette } from '../controls/theme';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { pausedFrame } from '../state/player';
@@ -15,16 +15,13 @@ import { pausedFrame } from '../state/player';
 const DOT = 10;
 const TAG = { width: 52, height: 18, gap: 14 };
 
-function Dot({
-  lane,
-  of,
-  colour,
-  children,
-}: PropsWithChildren<{
+interface DotProps {
   readonly lane: Lane;
   readonly of: 'output' | 'capacitor';
-  readonly colour: string;
-}>): ReactNode {
+}
+
+function Dot({ lane, of, children }: PropsWithChildren<DotProps>): ReactNode {
+  const dot = disc(DOT, usePalette().caution);
   const { frame } = useAppState().player;
   const { top, topVolts } = lane;
   const perVolt = (lane.bottom - top) / (topVolts - lane.bottomVolts);
@@ -34,19 +31,7 @@ function Dot({
   return (
     <Animated.View
       testID={`dot-${of}`}
-      style={[
-        {
-          position: 'absolute',
-          left: (1 - DOT) / 2,
-          top: -DOT / 2,
-          width: DOT,
-          height: DOT,
-          borderRadius: DOT,
-          backgroundColor: colour,
-        },
-        OWN_LAYER,
-        moved,
-      ]}
+      style={[{ position: 'absolute', left: (1 - DOT) / 2, top: -DOT / 2 }, dot, OWN_LAYER, moved]}
     >
       {children}
     </Animated.View>
@@ -82,7 +67,6 @@ function Reading({ middle }: { readonly middle: number }): ReactNode {
 /** Views that move over the graph, since on Android a change inside an SVG redraws all of it. */
 export function Playhead({ scope, ...graph }: WaveformFrame & { readonly scope: Scope }): ReactNode {
   const { frame } = useAppState().player;
-  const colour = usePalette().caution;
   const {
     window: { from, to, x },
     lanes: { trigger, output, capacitor },
@@ -102,8 +86,8 @@ export function Playhead({ scope, ...graph }: WaveformFrame & { readonly scope: 
       style={[{ position: 'absolute', left: -0.5, width: 1, height: capacitor.bottom }, OWN_LAYER, moved]}
     >
       <View className="flex-1 bg-caution" style={{ marginTop: top }} />
-      <Dot lane={output} of="output" colour={colour} />
-      <Dot lane={capacitor} of="capacitor" colour={colour}>
+      <Dot lane={output} of="output" />
+      <Dot lane={capacitor} of="capacitor">
         <Reading middle={(from + to) / 2} />
       </Dot>
     </Animated.View>

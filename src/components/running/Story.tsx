@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { storyOf } from '../../data/circuits/story';
@@ -11,11 +11,12 @@ import { Txt } from '../controls/content/Txt';
 import { Adjustable } from '../controls/inputs/Adjustable';
 import { Pane } from '../controls/layout/Pane';
 import { useSize } from '../controls/layout/useSize';
-import { OWN_LAYER, usePalette } from '../controls/theme';
+import { disc, OWN_LAYER, usePalette } from '../controls/theme';
 import { useAnnouncement } from '../controls/useAnnouncement';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { pausedFrame } from '../state/player';
+import { InPhase } from './InPhase';
 
 const LAMP = 18;
 const LED_PAINTS: Readonly<Record<LedColour, string>> = {
@@ -30,37 +31,24 @@ const [LETTER_WIDTH, LINE_INSETS] = [6.05, 12];
 function Lamp({ circuit }: { readonly circuit: Circuit }): ReactNode {
   const { frame } = useAppState().player;
   const { caution } = usePalette();
+  const colour = circuit.led ? LED_PAINTS[circuit.led] : caution;
   const lights = glows(circuit);
   const shown = useAnimatedStyle(() => ({ opacity: lights ? frame.get().lamp : 0 }));
   return (
     <View className="rounded-full border border-edge p-px">
-      <Animated.View
-        testID="lamp"
-        style={[
-          {
-            width: LAMP,
-            height: LAMP,
-            borderRadius: LAMP,
-            backgroundColor: circuit.led ? LED_PAINTS[circuit.led] : caution,
-          },
-          OWN_LAYER,
-          shown,
-        ]}
-      />
+      <Animated.View testID="lamp" style={[disc(LAMP, colour), OWN_LAYER, shown]} />
     </View>
   );
 }
 
 /** One phase's sentence, lit in the colour of its path on the schematic. */
 function Line({ isHigh, text }: { readonly isHigh: boolean; readonly text: string }): ReactNode {
-  const { frame } = useAppState().player;
-  const shown = useAnimatedStyle(() => ({ opacity: frame.get().isHigh === isHigh ? 1 : 0 }));
   const phase = isHigh ? 'high' : 'low';
   return (
     <View className="h-4 max-w-full self-start px-1.5">
-      <Animated.View testID={`lit-${phase}`} style={[StyleSheet.absoluteFill, OWN_LAYER, shown]}>
+      <InPhase testID={`lit-${phase}`} isHigh={isHigh}>
         <View className={`flex-1 rounded opacity-30 ${isHigh ? 'bg-caution' : 'bg-accent'}`} />
-      </Animated.View>
+      </InPhase>
       <Txt testID={`story-${phase}`} size="caption" numberOfLines={1} allowFontScaling={false}>
         {text}
       </Txt>

@@ -19,19 +19,13 @@ import { Field } from '../controls/inputs/Field';
 import { NumberField } from '../controls/inputs/NumberField';
 import { Button } from '../controls/keys/Button';
 import { Pair } from '../controls/layout/Pair';
-import { Sheet } from '../controls/layout/Sheet';
+import { type Closable, Sheet } from '../controls/layout/Sheet';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 import { deleteRecord, updateRecord } from '../state/recordActions';
 
 /** Edits `cap`, or adds a capacitor if there is none. */
-export function CapacitorSheet({
-  cap,
-  onClose,
-}: {
-  readonly cap?: JunkCap;
-  readonly onClose: () => void;
-}): ReactNode {
+export function CapacitorSheet({ cap, onClose }: Closable & { readonly cap?: JunkCap }): ReactNode {
   const words = useWords();
   const { t } = words;
   const app = useAppState();

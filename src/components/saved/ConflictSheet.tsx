@@ -4,15 +4,14 @@ import { conflictTexts, settingsText } from '../../data/locales/restoreText';
 import type { Restore } from '../../data/saved/restore';
 import { Hint, Txt } from '../controls/content/Txt';
 import { Button } from '../controls/keys/Button';
-import { Sheet } from '../controls/layout/Sheet';
+import { type Closable, Sheet } from '../controls/layout/Sheet';
 import { useWords } from '../controls/words';
 
 const MOST_NAMED = 20;
 
-interface ConflictSheetProps {
+interface ConflictSheetProps extends Closable {
   readonly restore: Restore;
   readonly onChoose: (conflicts: 'take' | 'keep') => void;
-  readonly onClose: () => void;
 }
 
 export function ConflictSheet({ restore, onChoose, onClose }: ConflictSheetProps): ReactNode {

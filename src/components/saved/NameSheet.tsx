@@ -6,7 +6,7 @@ import type { Design } from '../../types/saved';
 import { Hint } from '../controls/content/Txt';
 import { Field } from '../controls/inputs/Field';
 import { Button } from '../controls/keys/Button';
-import { Sheet } from '../controls/layout/Sheet';
+import { type Closable, Sheet } from '../controls/layout/Sheet';
 import { useAnnouncement } from '../controls/useAnnouncement';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
@@ -17,7 +17,7 @@ export interface NameAction {
   readonly onSave: (name: string) => unknown;
 }
 
-interface NameSheetProps {
+interface NameSheetProps extends Closable {
   readonly title: string;
   readonly name: string;
   /** The saved design that is being renamed or saved again, and what to say while it keeps its name. */
@@ -25,7 +25,6 @@ interface NameSheetProps {
   readonly ownNameHint?: string;
   /** For the name as typed. The first is the main one, which the return key takes. */
   readonly actionsFor: (name: string) => readonly NameAction[];
-  readonly onClose: () => void;
 }
 
 export function NameSheet({

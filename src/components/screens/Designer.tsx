@@ -33,16 +33,16 @@ export function Designer(): ReactNode {
     <SafeFrame aboveTabs>
       <View onLayout={onLayout} className="flex-1 overflow-hidden">
         <View className={room.wide ? 'absolute right-0 z-10' : ''} style={{ width: controlsWidth }}>
-          <Toolbar topology={topology} width={controlsWidth} cramped={room.cramped && !room.wide} />
+          <Toolbar width={controlsWidth} cramped={room.cramped && !room.wide} />
         </View>
         <View className={`flex-1 ${room.wide ? 'flex-row' : ''}`}>
-          <Instrument topology={topology} {...room} />
+          <Instrument {...room} />
           <Pane className="flex-1" style={{ marginTop: room.wide ? TOOLBAR_HEIGHT : 0 }}>
             <FormScroll key={topology.id} className="gap-2 px-3 pt-1.5">
               <OpenDesign />
               <Controls key={renewals} topology={topology} />
               <AdBanner />
-              <Details topology={topology} cramped={room.cramped} />
+              <Details cramped={room.cramped} />
               {topology.filtered && <PwmAdvice />}
             </FormScroll>
           </Pane>

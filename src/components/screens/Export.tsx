@@ -14,7 +14,6 @@ import { Heading, Hint, Txt } from '../controls/content/Txt';
 import { Button } from '../controls/keys/Button';
 import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
-import { CircuitPage } from '../frame/CircuitPage';
 import { useAppState } from '../state/appState';
 import { useIsPro, useOpenDesign, useOwn, useTerms, useTolerances } from '../state/hooks';
 import { useRoutes } from '../state/routes';
@@ -26,7 +25,7 @@ const TEXT_EXPORTS: readonly (readonly [TextExport, testID: string])[] = [
   ['netlist', 'share-netlist'],
 ];
 
-function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
+export function Export({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const words = useWords();
   const { t } = words;
   const routes = useRoutes();
@@ -98,8 +97,4 @@ function Exports({ analysis }: { readonly analysis: Analysis }): ReactNode {
       </View>
     </FormScroll>
   );
-}
-
-export function Export(): ReactNode {
-  return <CircuitPage name="export">{(analysis) => <Exports analysis={analysis} />}</CircuitPage>;
 }

@@ -7,7 +7,7 @@ import { LOAD_DRAWINGS } from '../../data/drawings/guideLoads';
 import { Pinout } from '../circuit/Pinout';
 import { Plate } from '../controls/content/Plate';
 import { Prose } from '../controls/content/Prose';
-import { Txt } from '../controls/content/Txt';
+import { Heading, Txt } from '../controls/content/Txt';
 import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
 import { Page } from '../frame/Page';
@@ -25,9 +25,9 @@ function Section({ topic, onLayout, children }: PropsWithChildren<SectionProps>)
   const { t } = useWords();
   return (
     <View testID={`guide-${topic}`} onLayout={onLayout} className="gap-2">
-      <Txt role="heading" aria-level={2} size="title" ink="accent" bold>
+      <Heading size="title" ink="accent">
         {t(`guide.${topic}.title`)}
-      </Txt>
+      </Heading>
       {children}
       {topic !== 'pinout' && <Prose text={t(`guide.${topic}.body`)} />}
     </View>

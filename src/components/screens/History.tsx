@@ -31,17 +31,13 @@ export function History(): ReactNode {
   );
   const [renaming, setRenaming] = useState<Design>();
   const close = (): void => setRenaming(undefined);
-  const hint = [
-    t('history.hint'),
-    ...(isPro || !isRead
-      ? []
-      : [
-          t(saved.length > FREE_DESIGNS ? 'history.overLimit' : 'history.used', {
-            used: saved.length,
-            limit: FREE_DESIGNS,
-          }),
-        ]),
-  ].join(' ');
+  const rename = (design: Design, name: string): void =>
+    updateRecord(app, designs, [design], { ...design, name, updatedAt: services.now() }, name);
+  const usage = t(saved.length > FREE_DESIGNS ? 'history.overLimit' : 'history.used', {
+    used: saved.length,
+    limit: FREE_DESIGNS,
+  });
+  const hint = isPro || !isRead ? t('history.hint') : `${t('history.hint')} ${usage}`;
 
   return (
     <Page name="history">
@@ -62,18 +58,7 @@ export function History(): ReactNode {
           name={renaming.name}
           own={renaming}
           actionsFor={() => [
-            {
-              testID: 'save-confirm',
-              label: t('action.save'),
-              onSave: (name) =>
-                updateRecord(
-                  app,
-                  designs,
-                  [renaming],
-                  { ...renaming, name, updatedAt: services.now() },
-                  name,
-                ),
-            },
+            { testID: 'save-confirm', label: t('action.save'), onSave: (name) => rename(renaming, name) },
           ]}
           onClose={close}
         >

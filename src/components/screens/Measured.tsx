@@ -15,7 +15,6 @@ import { Link } from '../controls/keys/Link';
 import { FormScroll } from '../controls/layout/FormScroll';
 import { Pair } from '../controls/layout/Pair';
 import { useWords } from '../controls/words';
-import { CircuitPage } from '../frame/CircuitPage';
 import { Findings } from '../measured/Findings';
 import { GoalField } from '../measured/GoalField';
 import { replaceCircuit } from '../state/actions';
@@ -43,7 +42,7 @@ function InUse({ farads }: { readonly farads: number }): ReactNode {
   );
 }
 
-function Bench({ analysis }: { readonly analysis: Analysis }): ReactNode {
+export function Measured({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const { circuit } = analysis;
   const routes = useRoutes();
   const { t } = useWords();
@@ -92,8 +91,4 @@ function Bench({ analysis }: { readonly analysis: Analysis }): ReactNode {
       {measuredC !== undefined && <InUse farads={measuredC} />}
     </FormScroll>
   );
-}
-
-export function Measured(): ReactNode {
-  return <CircuitPage name="measured">{(analysis) => <Bench analysis={analysis} />}</CircuitPage>;
 }

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { buildNotes } from '../../data/locales/resultText';
-import type { Circuit } from '../../types/circuit';
+import type { Analysis } from '../../types/timer';
 import { HalfChoice } from '../circuit/HalfChoice';
 import { Pinout } from '../circuit/Pinout';
 import { SchematicSheet } from '../circuit/SchematicSheet';
 import { Heading, Hint } from '../controls/content/Txt';
 import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
-import { CircuitPage } from '../frame/CircuitPage';
 
-function Diagram({ circuit }: { readonly circuit: Circuit }): ReactNode {
+export function Schematic({ analysis: { circuit } }: { readonly analysis: Analysis }): ReactNode {
   const words = useWords();
 
   return (
@@ -26,8 +25,4 @@ function Diagram({ circuit }: { readonly circuit: Circuit }): ReactNode {
       </View>
     </FormScroll>
   );
-}
-
-export function Schematic(): ReactNode {
-  return <CircuitPage name="schematic">{({ circuit }) => <Diagram circuit={circuit} />}</CircuitPage>;
 }

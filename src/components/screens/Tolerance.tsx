@@ -12,7 +12,7 @@ import { RunResults } from '../tolerance/RunResults';
 import { ToleranceFields } from '../tolerance/ToleranceFields';
 import { Upgrade } from './Upgrade';
 
-function WorstCase({ circuit, warnings }: Pick<Analysis, 'circuit' | 'warnings'>): ReactNode {
+function WorstCase({ analysis: { circuit, warnings, real } }: { readonly analysis: Analysis }): ReactNode {
   const { t } = useWords();
   const cautions = <WarningNotes circuit={circuit} warnings={warnings} />;
   const tolerances = useTolerances(circuit);
@@ -21,6 +21,7 @@ function WorstCase({ circuit, warnings }: Pick<Analysis, 'circuit' | 'warnings'>
   // Results come into view after a run and on returning, but not when typing happens to bring them back.
   const reveal = useRef(run !== undefined);
 
+  if (real.kind === 'unknown') return <ToDesigner message={`${t('verdict.unknown')}.`} />;
   return (
     <FormScroll ref={scroll} className="gap-2 p-4 pt-2">
       <ToleranceFields circuit={circuit} />
@@ -73,17 +74,5 @@ function WorstCase({ circuit, warnings }: Pick<Analysis, 'circuit' | 'warnings'>
 
 /** A free user gets the offer instead, and this screen as soon as they buy. */
 export function Tolerance(): ReactNode {
-  const { t } = useWords();
-  if (!useIsPro()) return <Upgrade />;
-  return (
-    <CircuitPage name="tolerance">
-      {({ circuit, real, warnings }) =>
-        real.kind === 'unknown' ? (
-          <ToDesigner message={`${t('verdict.unknown')}.`} />
-        ) : (
-          <WorstCase circuit={circuit} warnings={warnings} />
-        )
-      }
-    </CircuitPage>
-  );
+  return useIsPro() ? <CircuitPage name="tolerance" content={WorstCase} /> : <Upgrade />;
 }

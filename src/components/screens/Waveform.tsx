@@ -9,7 +9,7 @@ import { Toggle } from '../controls/inputs/Toggle';
 import { Display } from '../controls/layout/Display';
 import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
-import { CircuitPage, ToDesigner } from '../frame/CircuitPage';
+import { ToDesigner } from '../frame/CircuitPage';
 import { useAppState } from '../state/appState';
 import { useIsPro, useOwn, useTolerances } from '../state/hooks';
 import { useRoutes } from '../state/routes';
@@ -18,7 +18,7 @@ import { CursorReadout } from '../waveform/CursorReadout';
 import { ScopeDisplay } from '../waveform/ScopeDisplay';
 import { ViewControls } from '../waveform/ViewControls';
 
-function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode {
+export function Waveform({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const words = useWords();
   const { t } = words;
   const routes = useRoutes();
@@ -90,8 +90,4 @@ function Oscilloscope({ analysis }: { readonly analysis: Analysis }): ReactNode 
       </View>
     </View>
   );
-}
-
-export function Waveform(): ReactNode {
-  return <CircuitPage name="waveform">{(analysis) => <Oscilloscope analysis={analysis} />}</CircuitPage>;
 }

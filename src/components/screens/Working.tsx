@@ -12,10 +12,9 @@ import { Prose } from '../controls/content/Prose';
 import { Heading, Hint, Txt } from '../controls/content/Txt';
 import { FormScroll } from '../controls/layout/FormScroll';
 import { useWords } from '../controls/words';
-import { CircuitPage } from '../frame/CircuitPage';
 import { useTerms } from '../state/hooks';
 
-function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
+export function Working({ analysis }: { readonly analysis: Analysis }): ReactNode {
   const words = useWords();
   const { t } = words;
   const { circuit, departure, warnings } = analysis;
@@ -64,8 +63,4 @@ function Explanation({ analysis }: { readonly analysis: Analysis }): ReactNode {
       <SchematicSheet circuit={circuit} />
     </FormScroll>
   );
-}
-
-export function Working(): ReactNode {
-  return <CircuitPage name="working">{(analysis) => <Explanation analysis={analysis} />}</CircuitPage>;
 }

@@ -1,22 +1,8 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import type { Strings } from '../../data/locales/languages';
 
-export type PageName =
-  | 'waveform'
-  | 'schematic'
-  | 'solve'
-  | 'measured'
-  | 'working'
-  | 'notRunning'
-  | 'reverse'
-  | 'tolerance'
-  | 'export'
-  | 'history'
-  | 'junkbox'
-  | 'guide'
-  | 'settings'
-  | 'privacy'
-  | 'upgrade';
+export type PageName = keyof Strings['screen'];
 
 /** `historyFull` is the Upgrade screen, opened by a save that the free tier has no room for. */
 export type Routes = Record<'designer' | Exclude<PageName, 'guide'> | 'historyFull', undefined> & {

@@ -16,7 +16,6 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Lock from 'lucide-react-native/icons/lock';
 import Menu from 'lucide-react-native/icons/menu';
 import Minus from 'lucide-react-native/icons/minus';
-import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
@@ -52,7 +51,6 @@ const ICONS = {
   open: ChevronDown,
   next: ChevronRight,
   fold: ChevronUp,
-  fit: MoveHorizontal,
   new: FilePlus,
   solve: Crosshair,
   measured: Gauge,

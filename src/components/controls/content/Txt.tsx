@@ -59,12 +59,8 @@ export function Txt({
   );
 }
 
-export function Heading({ children }: { readonly children: string }): ReactNode {
-  return (
-    <Txt role="heading" aria-level={2} bold>
-      {children}
-    </Txt>
-  );
+export function Heading(props: TxtProps): ReactNode {
+  return <Txt role="heading" aria-level={2} bold {...props} />;
 }
 
 export function Hint(props: TextProps): ReactNode {

@@ -23,6 +23,14 @@ export const useUnitKeys = (): StoreApi<Keys | undefined> => use(KeysContext)!;
 
 export const useIsEditing = (): boolean => useStore(useUnitKeys(), (keys) => keys !== undefined);
 
+/** Gives its room to the field being edited, `when` room is short. */
+export function HiddenWhileEditing({
+  when,
+  children,
+}: PropsWithChildren<{ readonly when: boolean }>): ReactNode {
+  return useIsEditing() && when ? null : children;
+}
+
 /** Returns a function that ends the current edit. On a phone, touching a slider or key does not blur the field. */
 export function useEndEntry(): () => void {
   const keys = useUnitKeys();

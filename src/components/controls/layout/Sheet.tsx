@@ -9,9 +9,12 @@ import { FormScroll } from './FormScroll';
 import { KeyboardAvoidingView } from './keyboard';
 import { Guarded, useTapGuard } from './TapGuard';
 
-interface SheetProps {
-  readonly title: string;
+export interface Closable {
   readonly onClose: () => void;
+}
+
+interface SheetProps extends Closable {
+  readonly title: string;
   /**
    * Set if the sheet has fields. A tap outside then does not close it, and it hangs from the top: the scroll view
    * measures a field before the keyboard opens, and would scroll it away if the keyboard then lifted it.
@@ -22,8 +25,6 @@ interface SheetProps {
   /** Focused once the sheet is up. `autoFocus` comes too early on Android, and selects nothing on iOS. */
   readonly firstField?: RefObject<TextInput | null>;
 }
-
-const ORIENTATIONS = ['portrait', 'landscape'] as const;
 
 export function Sheet({
   title,
@@ -42,7 +43,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={[...ORIENTATIONS]}
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
       onShow={() => firstField?.current?.focus()}

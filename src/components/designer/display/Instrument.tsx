@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { topologyOf } from '../../../data/designer/form';
 import { sharedRoom } from '../../../data/drawings/sharedRoom';
-import type { Topology } from '../../../types/circuit';
 import type { Size } from '../../../types/drawing';
+import { HiddenWhileEditing } from '../../controls/inputs/UnitKeys';
 import { Display } from '../../controls/layout/Display';
 import { Pane } from '../../controls/layout/Pane';
 import { useSize } from '../../controls/layout/useSize';
 import { Playback } from '../../running/Playback';
-import { useResults, useView } from '../../state/hooks';
+import { PlayKeys } from '../../running/PlayKeys';
+import { useDesigner, useResults, useView } from '../../state/hooks';
 import { AROUND_GRAPH, type DisplayRoom } from '../room';
-import { DisplayKeys } from './DisplayKeys';
 import { LiveGraph } from './LiveGraph';
 import { LiveSchematic } from './LiveSchematic';
 import { Missing } from './Missing';
@@ -17,22 +18,14 @@ import { Readout } from './Readout';
 import { Slot } from './Slot';
 
 /** The schematic, and the graph where both fit. */
-function SchematicAndGraph({
-  room,
-  drawable,
-}: {
-  readonly room: Size;
-  readonly drawable: boolean;
-}): ReactNode {
+function SchematicAndGraph({ drawable, ...room }: Size & { readonly drawable: boolean }): ReactNode {
   const last = useView((state) => state.graph?.scope.circuit);
   const circuit = useResults(({ analysis }) => analysis?.circuit) ?? last;
   if (!circuit) return null;
   const { schematic, graph } = sharedRoom(circuit, room);
   return (
     <>
-      <View style={schematic}>
-        <LiveSchematic circuit={circuit} {...schematic} />
-      </View>
+      <LiveSchematic circuit={circuit} {...schematic} />
       {drawable && graph && <LiveGraph {...graph} />}
     </>
   );
@@ -44,14 +37,8 @@ function CurrentPlayback(): ReactNode {
 }
 
 /** The readout over the graph and the schematic. While a value is half typed, the last picture stays, dimmed. */
-export function Instrument({
-  topology,
-  width,
-  height,
-  hasSlot,
-  withSchematic,
-  cramped,
-}: DisplayRoom & { readonly topology: Topology }): ReactNode {
+export function Instrument({ width, height, hasSlot, withSchematic, cramped }: DisplayRoom): ReactNode {
+  const topology = useDesigner(topologyOf);
   const kind = useResults(({ outcome }) => outcome.kind);
   const field = useResults(({ outcome }) => ('field' in outcome ? outcome.field : undefined));
   const drawable = useResults(({ outcome, scope }) => outcome.kind === 'waiting' || scope !== undefined);
@@ -69,19 +56,16 @@ export function Instrument({
           <View onLayout={onLayout} className={`flex-1 ${kind === 'waiting' ? 'opacity-40' : 'opacity-100'}`}>
             <View className="absolute inset-0 flex-row flex-wrap">
               {withSchematic ? (
-                <SchematicAndGraph room={room} drawable={drawable} />
+                <SchematicAndGraph {...room} drawable={drawable} />
               ) : (
                 drawable && <LiveGraph {...room} />
               )}
             </View>
           </View>
         )}
-        <DisplayKeys
-          topology={topology}
-          cramped={cramped}
-          withSchematic={withSchematic}
-          drawable={drawable}
-        />
+        <HiddenWhileEditing when={cramped}>
+          <PlayKeys topology={topology} disabled={!drawable} withSchematic={withSchematic} />
+        </HiddenWhileEditing>
       </Display>
     </Pane>
   );

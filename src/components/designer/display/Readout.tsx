@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { textWidth } from '../../../data/drawings/shapes';
 import { ANSWER_INKS } from '../../../data/drawings/traceKey';
 import { formatClock } from '../../../data/values/format';
-import type { Answer, Terms } from '../../../types/timer';
+import type { Answer } from '../../../types/timer';
 import { ANSWERS, LeadKey, useLeads } from '../../circuit/LeadKey';
 import { Txt } from '../../controls/content/Txt';
 import { useWords } from '../../controls/words';
 import { useResults } from '../../state/hooks';
 import { Figure, useFigureText } from '../Figure';
-import { figuresOnDisplay } from '../room';
+import { type DisplayRoom, figuresOnDisplay } from '../room';
 
 const MARGIN = 12;
 /** The width of the answer that does not lead. */
@@ -26,13 +26,8 @@ interface AnswerProps {
   readonly cramped: boolean;
 }
 
-function MainFigure({
-  answer,
-  leads,
-  width,
-  cramped,
-  name,
-}: AnswerProps & { readonly name: Terms['main'] }): ReactNode {
+function MainFigure({ answer, leads, width, cramped }: AnswerProps): ReactNode {
+  const name = useResults(({ terms }) => terms.main);
   const text = useFigureText(answer, name);
   const [largest, lineHeight] = cramped ? [24, 26] : [32, 34];
   return (
@@ -62,15 +57,7 @@ function PulseNote({ answer, leads }: AnswerProps): ReactNode {
   );
 }
 
-function Figures({
-  answer,
-  total,
-  cramped,
-}: {
-  readonly answer: Answer;
-  readonly total: number;
-  readonly cramped: boolean;
-}): ReactNode {
+function Figures({ answer, width: total, cramped }: Omit<AnswerProps, 'leads'>): ReactNode {
   const { t, style } = useWords();
   const leads = useLeads(answer);
   const width = leads ? total - OTHER_WIDTH : OTHER_WIDTH;
@@ -84,7 +71,7 @@ function Figures({
   return (
     <View className="flex-row" style={{ width }}>
       <LeadKey answer={answer}>
-        <MainFigure {...props} name={main} />
+        <MainFigure {...props} />
         {!cramped && (
           <View className="h-4 flex-row gap-1">
             {main === 'high' && <PulseNote {...props} />}
@@ -106,17 +93,11 @@ function Figures({
 }
 
 /** The lead's figures, large, beside the other answer's. A tap swaps their sizes, and not their places. */
-export function Readout({
-  width,
-  cramped,
-}: {
-  readonly width: number;
-  readonly cramped: boolean;
-}): ReactNode {
+export function Readout({ width, cramped }: Pick<DisplayRoom, 'width' | 'cramped'>): ReactNode {
   return (
     <View role="radiogroup" className="flex-row pt-1" style={{ paddingHorizontal: MARGIN }}>
       {ANSWERS.map((answer) => (
-        <Figures key={answer} answer={answer} total={width - 2 * MARGIN} cramped={cramped} />
+        <Figures key={answer} answer={answer} width={width - 2 * MARGIN} cramped={cramped} />
       ))}
     </View>
   );

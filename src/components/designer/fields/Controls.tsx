@@ -11,7 +11,8 @@ import { useDesigner, useEditOwn, useOwn } from '../../state/hooks';
 import { ChipOffer } from './ChipOffer';
 import { CircuitField } from './CircuitField';
 import { MoreParts } from './MoreParts';
-import { CapacitorField, PotField, ResistorField, WiperField } from './PartFields';
+import { PotField, ResistorField, WiperField } from './PartFields';
+import { PartTuner } from './Tuners';
 
 function SeriesChoice(): ReactNode {
   const words = useWords();
@@ -43,7 +44,7 @@ export function Controls({ topology }: { readonly topology: Topology }): ReactNo
       {wiperFirst && <WiperField />}
       {ownPot && <PotField />}
       {fieldsOf(resistors.filter((part) => !optional.includes(part)))}
-      <CapacitorField />
+      <CircuitField field="c" after={<PartTuner part="c" />} />
       {fieldsOf(optional)}
       <View className="flex-row flex-wrap gap-x-2">
         <View className="grow basis-24">

@@ -10,14 +10,14 @@ import { ToleranceInput } from '../../circuit/ToleranceInput';
 import { Icon } from '../../controls/content/Icon';
 import { Txt } from '../../controls/content/Txt';
 import { DielectricChoice } from '../../controls/inputs/DielectricChoice';
-import { Sheet } from '../../controls/layout/Sheet';
+import { type Closable, Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
 import { useDesigner, useEditOwn, useOwn } from '../../state/hooks';
 
 const useCapacitor = <Picked,>(pick: (capacitor: ReturnType<typeof capacitorOf>) => Picked): Picked =>
   useDesigner((form) => pick(capacitorOf(circuitFormOf(form))));
 
-function KindSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
+function KindSheet({ onClose }: Closable): ReactNode {
   const { t } = useWords();
   const editOwn = useEditOwn();
   const typed = useDesigner((form) => circuitFormOf(form).tolerances.cTolPct);

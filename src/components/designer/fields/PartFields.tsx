@@ -27,10 +27,6 @@ export function ResistorField({ part }: { readonly part: ResistorName }): ReactN
   );
 }
 
-export function CapacitorField(): ReactNode {
-  return <CircuitField field="c" after={<PartTuner part="c" />} />;
-}
-
 export function PotField({ optional }: { readonly optional?: boolean }): ReactNode {
   const { t } = useWords();
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { withOwn } from '../../../data/designer/edits';
-import { topologyOf, typedSupplyOf } from '../../../data/designer/form';
+import { chipOf, topologyOf, typedSupplyOf } from '../../../data/designer/form';
 import { resultsOf } from '../../../data/designer/results';
 import { figureText } from '../../../data/locales/names';
 import { CHIP_IDS, CHIPS } from '../../../data/parts/chips';
@@ -11,7 +11,7 @@ import type { Chip, ChipId } from '../../../types/chip';
 import { Icon } from '../../controls/content/Icon';
 import { Hint, Txt } from '../../controls/content/Txt';
 import { Row } from '../../controls/layout/Row';
-import { Sheet } from '../../controls/layout/Sheet';
+import { type Closable, Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
 import { useDesigner, useEditOwn } from '../../state/hooks';
 
@@ -52,13 +52,8 @@ function OnChip({ chip }: { readonly chip: Chip }): ReactNode {
   );
 }
 
-export function ChipSheet({
-  chosen,
-  onClose,
-}: {
-  readonly chosen: ChipId;
-  readonly onClose: () => void;
-}): ReactNode {
+export function ChipSheet({ onClose }: Closable): ReactNode {
+  const chosen = useDesigner(chipOf).id;
   const { t, style } = useWords();
   const editOwn = useEditOwn();
   const choose = (chipId: ChipId): void => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitsOn } from '../../../data/circuits/table';
 import { withTopology } from '../../../data/designer/edits';
+import { topologyOf } from '../../../data/designer/form';
 import { GRID } from '../../../data/drawings/layouts/layout';
 import { drawSchematic } from '../../../data/drawings/schematic';
 import { CHIPS } from '../../../data/parts/chips';
@@ -10,9 +11,10 @@ import { Icon } from '../../controls/content/Icon';
 import { Picture } from '../../controls/content/Picture';
 import { Hint, Txt } from '../../controls/content/Txt';
 import { Row } from '../../controls/layout/Row';
-import { Sheet } from '../../controls/layout/Sheet';
+import { type Closable, Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
+import { useDesigner } from '../../state/hooks';
 
 function Thumbnail({ topology }: { readonly topology: Topology }): ReactNode {
   const circuit = { ...topology.defaults, topology, chip: CHIPS.NE555, half: 'A', vcc: 9 } as const;
@@ -21,13 +23,8 @@ function Thumbnail({ topology }: { readonly topology: Topology }): ReactNode {
   return <Picture drawing={{ ...size, strokes: bold, labels: [] }} width={136} />;
 }
 
-export function CircuitSheet({
-  chosen,
-  onClose,
-}: {
-  readonly chosen: Topology;
-  readonly onClose: () => void;
-}): ReactNode {
+export function CircuitSheet({ onClose }: Closable): ReactNode {
+  const chosen = useDesigner(topologyOf);
   const { t } = useWords();
   const { designer } = useAppState().forms;
   return (

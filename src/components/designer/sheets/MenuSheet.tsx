@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, type IconName } from '../../controls/content/Icon';
-import { Txt } from '../../controls/content/Txt';
+import { Heading, Txt } from '../../controls/content/Txt';
 import { Row } from '../../controls/layout/Row';
-import { Sheet } from '../../controls/layout/Sheet';
+import { type Closable, Sheet } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
 import { startNewDesign } from '../../state/actions';
 import { useAppState } from '../../state/appState';
@@ -20,7 +20,7 @@ const GROUPS = {
   app: ['guide', 'settings', 'upgrade'],
 } as const satisfies Record<string, readonly Item[]>;
 
-function MenuItem({ item, onClose }: { readonly item: Item; readonly onClose: () => void }): ReactNode {
+function MenuItem({ item, onClose }: Closable & { readonly item: Item }): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
   const app = useAppState();
@@ -56,15 +56,15 @@ function MenuItem({ item, onClose }: { readonly item: Item; readonly onClose: ()
   );
 }
 
-export function MenuSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
+export function MenuSheet({ onClose }: Closable): ReactNode {
   const { t } = useWords();
   return (
     <Sheet title={t('action.menu')} onClose={onClose}>
       {(Object.keys(GROUPS) as (keyof typeof GROUPS)[]).map((group) => (
         <View key={group} className="pt-2">
-          <Txt role="heading" aria-level={2} size="caption" ink="muted" bold className="px-4">
+          <Heading size="caption" ink="muted" className="px-4">
             {t(`menu.${group}`)}
-          </Txt>
+          </Heading>
           <View className="flex-row flex-wrap">
             {GROUPS[group].map((item) => (
               <MenuItem key={item} item={item} onClose={onClose} />

@@ -7,6 +7,7 @@ import { newRecord, withRecord } from '../../../data/saved/records';
 import { oneLine } from '../../../data/values/designName';
 import type { Design } from '../../../types/saved';
 import type { Analysis } from '../../../types/timer';
+import type { Closable } from '../../controls/layout/Sheet';
 import { useWords } from '../../controls/words';
 import { type NameAction, NameSheet } from '../../saved/NameSheet';
 import { useAppState } from '../../state/appState';
@@ -14,13 +15,7 @@ import { useDesigner, useIsPro, useOpenDesign, useTerms } from '../../state/hook
 import { updateRecord } from '../../state/recordActions';
 import { useRoutes } from '../../state/routes';
 
-export function SaveSheet({
-  analysis,
-  onClose,
-}: {
-  readonly analysis: Analysis;
-  readonly onClose: () => void;
-}): ReactNode {
+export function SaveSheet({ analysis, onClose }: Closable & { readonly analysis: Analysis }): ReactNode {
   const words = useWords();
   const { t } = words;
   const routes = useRoutes();
