@@ -3,13 +3,12 @@ import { Txt } from '../controls/content/Txt';
 import { Row } from '../controls/layout/Row';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
-import { useIsPro } from '../state/hooks';
 import { useRoutes } from '../state/routes';
 
 /** An ad that comes later than this stays collapsed, and does not push the results about. */
 const PATIENCE_MS = 2000;
 
-function Banner(): ReactNode {
+export function AdBanner(): ReactNode {
   const { t } = useWords();
   const routes = useRoutes();
   const { ads } = useAppState().services;
@@ -43,9 +42,4 @@ function Banner(): ReactNode {
       </Txt>
     </Row>
   );
-}
-
-/** Pro never loads the slot. */
-export function AdBanner(): ReactNode {
-  return useIsPro() ? null : <Banner />;
 }

@@ -25,11 +25,11 @@ interface PickerProps {
   readonly testID: string;
   readonly label: string;
   readonly text: string;
-  readonly withArrow: boolean;
+  readonly narrow: boolean;
   readonly onPress: () => void;
 }
 
-function Picker({ label, text, withArrow, ...props }: PickerProps): ReactNode {
+function Picker({ label, text, narrow, ...props }: PickerProps): ReactNode {
   return (
     <Pressable
       {...props}
@@ -39,7 +39,7 @@ function Picker({ label, text, withArrow, ...props }: PickerProps): ReactNode {
     >
       <Txt
         size="custom"
-        ink={withArrow ? 'text' : 'accent'}
+        ink={narrow ? 'accent' : 'text'}
         bold
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
@@ -47,7 +47,7 @@ function Picker({ label, text, withArrow, ...props }: PickerProps): ReactNode {
       >
         {text}
       </Txt>
-      {withArrow && <Icon name="open" ink="accent" size={16} />}
+      {!narrow && <Icon name="open" ink="accent" size={16} />}
     </Pressable>
   );
 }
@@ -106,14 +106,14 @@ export function Toolbar({ width, cramped }: Pick<DisplayRoom, 'width' | 'cramped
             testID="chip-picker"
             label={t('chip.choose', { chip })}
             text={chip}
-            withArrow={!narrow}
+            narrow={narrow}
             onPress={() => open(ChipSheet)}
           />
           <Picker
             testID="circuit-picker"
             label={t('designer.chooseCircuit', { circuit })}
             text={circuit}
-            withArrow={!narrow}
+            narrow={narrow}
             onPress={() => open(CircuitSheet)}
           />
           <View className="flex-1" />

@@ -5,8 +5,7 @@ import { useStore } from 'zustand';
 import { MODES } from '../../data/circuits/table';
 import type { Mode } from '../../types/circuit';
 import { Picture } from '../controls/content/Picture';
-import { Txt } from '../controls/content/Txt';
-import { DISPLAY_TEXT_SCALE } from '../controls/theme';
+import { SMALL, Txt } from '../controls/content/Txt';
 import { useWords } from '../controls/words';
 import { useAppState } from '../state/appState';
 
@@ -50,7 +49,7 @@ export function ModeTabs({ state, insets }: BottomTabBarProps): ReactNode {
                 labels: [],
               }}
             />
-            <Txt size="caption" ink={ink} bold={selected} maxFontSizeMultiplier={DISPLAY_TEXT_SCALE}>
+            <Txt {...SMALL} ink={ink} bold={selected}>
               {t(`mode.${mode}`)}
             </Txt>
           </Pressable>

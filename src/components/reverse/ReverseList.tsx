@@ -14,10 +14,9 @@ import { PartsRow } from '../circuit/PartsRow';
 import { Caution } from '../controls/content/Caution';
 import { Hint } from '../controls/content/Txt';
 import { useWords } from '../controls/words';
-import { takeRow } from '../state/actions';
+import { useTakeRow } from '../state/actions';
 import { useAppState } from '../state/appState';
 import { useDesigner } from '../state/hooks';
-import { goHome, useRoutes } from '../state/routes';
 
 /** From here up, a capacitor's kind matters to whoever buys it. */
 const NAMED_FROM_FARADS = 1e-6;
@@ -25,7 +24,7 @@ const NAMED_FROM_FARADS = 1e-6;
 export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const routes = useRoutes();
+  const takeRow = useTakeRow();
   const app = useAppState();
   const { target, aim, series, setup } = query;
   const { rows, inWindow } = reverseSearch(query);
@@ -34,12 +33,10 @@ export function ReverseList({ query }: { readonly query: ReverseQuery }): ReactN
   const addsDiode = ({ topology }: Circuit): boolean => topology !== setup.topology;
   const allAddDiode = rows.every(({ circuit }) => addsDiode(circuit));
 
-  function load(circuit: Circuit): void {
-    takeRow(app, { circuit, changed: fittedParts(circuit) }, words, (form) =>
+  const load = (circuit: Circuit): void =>
+    takeRow({ circuit, changed: fittedParts(circuit) }, (form) =>
       withReverseRow(form, circuit, series, app.forms.reverse.getState()),
     );
-    goHome(routes);
-  }
 
   if (rows.length === 0) return <Caution testID="reverse-none" text={t('reverse.noDuty')} />;
   return (

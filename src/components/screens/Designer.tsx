@@ -14,7 +14,7 @@ import { displayRoom, TOOLBAR_HEIGHT } from '../designer/room';
 import { Toolbar } from '../designer/Toolbar';
 import { TAB_BAR_HEIGHT } from '../frame/ModeTabs';
 import { SafeFrame } from '../frame/Page';
-import { useDesigner, useView } from '../state/hooks';
+import { useDesigner, useIsPro, useView } from '../state/hooks';
 
 /**
  * The display stays put while the controls scroll under it or, on a wide screen, beside it.
@@ -22,6 +22,7 @@ import { useDesigner, useView } from '../state/hooks';
  */
 export function Designer(): ReactNode {
   const topology = useDesigner(topologyOf);
+  const isPro = useIsPro();
   const window = useWindowDimensions();
   const [size, onLayout] = useSize(() => ({ width: window.width, height: window.height - TAB_BAR_HEIGHT }));
   const renewals = useView((state) => state.renewals);
@@ -41,7 +42,7 @@ export function Designer(): ReactNode {
             <FormScroll key={topology.id} className="gap-2 px-3 pt-1.5">
               <OpenDesign />
               <Controls key={renewals} topology={topology} />
-              <AdBanner />
+              {!isPro && <AdBanner />}
               <Details cramped={room.cramped} />
               {topology.filtered && <PwmAdvice />}
             </FormScroll>

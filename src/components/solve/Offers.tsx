@@ -27,9 +27,7 @@ import { WarningNote } from '../circuit/WarningNote';
 import { Caution } from '../controls/content/Caution';
 import { Heading, Txt } from '../controls/content/Txt';
 import { useWords } from '../controls/words';
-import { takeRow } from '../state/actions';
-import { useAppState } from '../state/appState';
-import { goHome, useRoutes } from '../state/routes';
+import { useTakeRow } from '../state/actions';
 
 interface Asked {
   readonly target: Target;
@@ -47,15 +45,9 @@ interface OfferRowProps extends Asked {
 function OfferRow({ offer, isExact, target, problem, isRange, said }: OfferRowProps): ReactNode {
   const words = useWords();
   const { t } = words;
-  const routes = useRoutes();
-  const app = useAppState();
+  const takeRow = useTakeRow();
   const { circuit, changed, times, ends, warnings } = offer;
   const { topology } = circuit;
-
-  function apply(): void {
-    takeRow(app, offer, words, (form) => withSolved(form, circuit));
-    goHome(routes);
-  }
 
   return (
     <PartsRow
@@ -86,7 +78,7 @@ function OfferRow({ offer, isExact, target, problem, isRange, said }: OfferRowPr
           : undefined
       }
       warnings={warnings.filter(({ code }) => !said.some((warning) => warning.code === code))}
-      onPress={apply}
+      onPress={() => takeRow(offer, (form) => withSolved(form, circuit))}
     />
   );
 }

@@ -56,16 +56,15 @@ export function Options({ topology, ask }: Asking & { readonly topology: Topolog
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
       {!isFixed && (
-        <View className="grow">
-          <Choice<PartName | 'any'>
-            id="solve"
-            label={t(isRange ? 'designer.potOn' : 'solve.change')}
-            options={isRange ? parts : ['any', ...parts]}
-            value={chosen ?? 'any'}
-            name={(part) => (part === 'any' ? t('solve.any') : refOf(part, topology))}
-            onChange={(part) => ask({ part: part === 'any' ? undefined : part })}
-          />
-        </View>
+        <Choice<PartName | 'any'>
+          id="solve"
+          label={t(isRange ? 'designer.potOn' : 'solve.change')}
+          options={isRange ? parts : ['any', ...parts]}
+          value={chosen ?? 'any'}
+          name={(part) => (part === 'any' ? t('solve.any') : refOf(part, topology))}
+          onChange={(part) => ask({ part: part === 'any' ? undefined : part })}
+          className="grow"
+        />
       )}
       <AimChoice id="solve-aim" value={aim} onChange={(answer) => ask({ aim: answer })} />
     </View>

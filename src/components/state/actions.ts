@@ -1,18 +1,22 @@
 import { withNewDesign } from '../../data/designer/edits';
 import { displacedBy } from '../../data/designer/rows';
 import { rowUsedText } from '../../data/locales/targetText';
-import type { Words } from '../../data/locales/words';
 import type { DesignerForm } from '../../types/forms';
 import type { Offer } from '../../types/solve';
-import type { AppState } from './appState';
+import { useWords } from '../controls/words';
+import { type AppState, useAppState } from './appState';
 import type { Notice } from './notices';
+import { goHome, useRoutes } from './routes';
+
+type Change = (form: DesignerForm) => DesignerForm;
+type Row = Pick<Offer, 'circuit' | 'changed'>;
 
 /** Puts other parts into the Designer as one step, and says so. */
 export function replaceCircuit(
   { forms, view, notices }: AppState,
   notice: Notice['name'],
   name: string,
-  change: (form: DesignerForm) => DesignerForm,
+  change: Change,
 ): void {
   forms.designer.edit(change);
   view.renew();
@@ -22,13 +26,12 @@ export function replaceCircuit(
 export const startNewDesign = (app: AppState): void =>
   replaceCircuit(app, 'newDesign', '', (form) => withNewDesign(form, app.settings.store.getState()));
 
-/** Uses a row from Solve or the Reverse Designer, and names all that it replaces besides the parts. */
-export function takeRow(
-  app: AppState,
-  row: Pick<Offer, 'circuit' | 'changed'>,
-  words: Words,
-  change: (form: DesignerForm) => DesignerForm,
-): void {
-  const displaced = displacedBy(app.forms.designer.getState(), row.circuit);
-  replaceCircuit(app, 'applied', rowUsedText(row, displaced, words), change);
+/** Returns a function that puts a row from Solve or the Reverse Designer into the Designer, and goes there. */
+export function useTakeRow(): (row: Row, change: Change) => void {
+  const [app, words, routes] = [useAppState(), useWords(), useRoutes()];
+  return (row, change) => {
+    const displaced = displacedBy(app.forms.designer.getState(), row.circuit);
+    replaceCircuit(app, 'applied', rowUsedText(row, displaced, words), change);
+    goHome(routes);
+  };
 }

@@ -11,6 +11,7 @@ interface ChoiceProps<Option extends string> {
   /** Several, where one choice covers more than one option. */
   readonly value: Option | readonly Option[];
   readonly hideLabel?: boolean;
+  readonly className?: string;
   readonly onChange: (option: Option) => void;
   readonly name?: (option: Option) => string;
   /** A second, smaller line. */
@@ -24,13 +25,14 @@ export function Choice<Option extends string>({
   options,
   value,
   hideLabel,
+  className,
   onChange,
   name,
   detail,
 }: ChoiceProps<Option>): ReactNode {
   const chosen = (option: Option): boolean => [value].flat().some((each) => each === option);
   return (
-    <View>
+    <View className={className}>
       {!hideLabel && <FieldLabel label={label} />}
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
         {options.map((option) => (

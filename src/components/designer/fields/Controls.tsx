@@ -20,6 +20,7 @@ function SeriesChoice(): ReactNode {
   return (
     <Choice
       id="series"
+      className="grow-[1.8] basis-44"
       label={words.t('series.label')}
       options={SERIES_CHOICES}
       value={useOwn('series')}
@@ -50,9 +51,7 @@ export function Controls({ topology }: { readonly topology: Topology }): ReactNo
         <View className="grow basis-24">
           <CircuitField field="vcc" />
         </View>
-        <View className="grow-[1.8] basis-44">
-          <SeriesChoice />
-        </View>
+        <SeriesChoice />
       </View>
       <ChipOffer />
       <HalfChoice />

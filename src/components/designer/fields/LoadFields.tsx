@@ -41,29 +41,27 @@ export function LoadFields(): ReactNode {
         <>
           <View className="flex-row flex-wrap gap-x-3 gap-y-1">
             {kind === 'led' && (
-              <View className="grow">
-                <Choice
-                  id="led"
-                  label={t('load.colour')}
-                  hideLabel
-                  options={LED_COLOURS}
-                  value={colour}
-                  name={(option) => t(`load.${option}`)}
-                  onChange={(led) => choose({ led })}
-                />
-              </View>
-            )}
-            <View className="grow">
               <Choice
-                id="load-to"
-                label={t('load.to')}
+                id="led"
+                label={t('load.colour')}
                 hideLabel
-                options={LOAD_ENDS}
-                value={to}
+                options={LED_COLOURS}
+                value={colour}
                 name={(option) => t(`load.${option}`)}
-                onChange={(loadTo) => choose({ loadTo })}
+                onChange={(led) => choose({ led })}
+                className="grow"
               />
-            </View>
+            )}
+            <Choice
+              id="load-to"
+              label={t('load.to')}
+              hideLabel
+              options={LOAD_ENDS}
+              value={to}
+              name={(option) => t(`load.${option}`)}
+              onChange={(loadTo) => choose({ loadTo })}
+              className="grow"
+            />
           </View>
           <CircuitField
             field="load"
