@@ -19,7 +19,7 @@ export function usePalette(): Palette {
 export const DISPLAY_TEXT_SCALE = 1.3;
 
 /** A screen or column under this many points is narrow, and leaves out what is only an aid. */
-export const NARROW_WIDTH = 375;
+export const NARROW_WIDTH = 360;
 
 export const disc = (size: number, backgroundColor: string): ViewStyle => ({
   width: size,
