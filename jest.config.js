@@ -13,6 +13,7 @@ const ES_MODULES = [
   'standard-navigation',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULES.join('|')})`];
+const QUIET = '<rootDir>/tests/support/quiet.js';
 
 const onPhone = (platform) => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
@@ -21,11 +22,13 @@ const onPhone = (platform) => {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/app/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/app/setup.js'],
+    setupFilesAfterEnv: [QUIET, '<rootDir>/tests/app/setup.js'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns,
-    // React's scheduler runs on these, and would be left waiting on a fake one.
     fakeTimers: {
+      // Time passes only while a test waits, so no timer changes the screen behind its back.
+      enableGlobally: true,
+      // React's scheduler runs on these, and would be left waiting on a fake one.
       doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask', 'performance'],
     },
     moduleNameMapper: {
@@ -45,6 +48,7 @@ module.exports = {
       displayName: 'data',
       testMatch: ['<rootDir>/tests/{data,spice,project}/**/*.test.js'],
       setupFiles: ['<rootDir>/tests/support/seed.js'],
+      setupFilesAfterEnv: [QUIET],
       // Looking these up through Jest's sandbox makes the searches several times slower.
       sandboxInjectedGlobals: ['Math', 'Number', 'Infinity', 'Object', 'JSON'],
       transform: { '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },

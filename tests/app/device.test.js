@@ -16,8 +16,6 @@ const drag = (id, ...moves) =>
   gesture(id, [{ state: State.BEGAN, ...moves[0] }, { state: State.ACTIVE, ...moves[0] }, ...moves.slice(1)]);
 const propsOf = (id) => screen.getByTestId(id, { includeHiddenElements: true }).props;
 
-afterEach(() => jest.useRealTimers());
-
 test('a pinch zooms, a drag pans, and two taps reset only in one place', async () => {
   const app = await launch();
   await open(app, 'waveform');
@@ -28,7 +26,6 @@ test('a pinch zooms, a drag pans, and two taps reset only in one place', async (
   await drag('pan', { x: 300 }, { x: 100, numberOfPointers: 1 });
   expect(await app.path('trace-capacitor')).not.toBe(before);
 
-  jest.useFakeTimers();
   const tapAt = (x) => drag('tap', { x, y: 100 });
   await tapAt(100);
   await tapAt(300);
@@ -153,7 +150,6 @@ test('an ad that is slow leaves its slot collapsed', async () => {
   const app = await launch({
     services: { ads: { load: () => new Promise((resolve) => (arrive = resolve)) } },
   });
-  jest.useFakeTimers();
   await app.tap('tab-mono');
   await act(() => jest.advanceTimersByTimeAsync(2001));
   await act(async () => arrive('ready'));

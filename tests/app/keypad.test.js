@@ -3,11 +3,8 @@ import { StyleSheet } from 'react-native';
 import { keyIn } from '../acceptance/steps';
 import { launch } from './phone';
 
-afterEach(() => jest.useRealTimers());
-
 test('new touches are ignored for 450 ms as the keypad closes, but not when it passes to another field', async () => {
   const app = await launch();
-  jest.useFakeTimers();
   await app.type('input-r2', '470');
   await app.focus('input-r1');
   expect(await app.has('shield')).toBe(false);

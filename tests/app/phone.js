@@ -62,6 +62,7 @@ function modelFocus() {
 /** Any test fails if the app rewrites a field that keeps its focus. */
 async function asUser(action) {
   await act(async () => action());
+  await act(async () => jest.advanceTimersByTime(0));
   if (isShown(focused)) expect([focused.id, focused.node.props.value]).toEqual([focused.id, focused.text]);
 }
 

@@ -43,6 +43,8 @@ jest.mock('expo-sharing', () => ({
 }));
 
 require('react-native-reanimated').setUpTests();
+// Reanimated finishes loading on a timer, which loading the testing library would discard.
+jest.runOnlyPendingTimers();
 
 // The presets' own window is a tablet's.
 require('react-native').Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });

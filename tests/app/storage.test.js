@@ -3,13 +3,10 @@ import { memoryStorage } from '../support/memoryStorage';
 import { design, designs } from '../support/records';
 import { changeAppState, launch } from './phone';
 
-afterEach(() => jest.useRealTimers());
-
 test('an edit writes nothing, and going to the background writes it at once', async () => {
   const storage = memoryStorage();
   const app = await launch({ services: { storage } });
   const writes = jest.spyOn(storage, 'setItem');
-  jest.useFakeTimers();
   await fill(app, { r2: '47k' });
   expect(writes).not.toHaveBeenCalled();
   await changeAppState('background');
