@@ -19,6 +19,7 @@ export default defineConfig({
     locale: 'en-US',
     hasTouch: true,
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findProgram('chromium') },
+    // Without a graphics card, Chromium would emulate one at great cost.
+    launchOptions: { executablePath: findProgram('chromium'), args: ['--disable-gpu'] },
   },
 });

@@ -1,4 +1,5 @@
-import { flows } from '../acceptance/flows';
+import { Platform } from 'react-native';
+import { flowsOn } from '../acceptance/flows';
 import { launch } from './phone';
 
-test.each(Object.entries(flows(expect)))('%s', (_, flow) => flow(launch));
+test.each(flowsOn(Platform.OS, expect))('%s', (_, flow) => flow(launch));

@@ -1,6 +1,6 @@
 import { checks } from '../acceptance/checks';
-import { flows } from '../acceptance/flows';
+import { flowsOn } from '../acceptance/flows';
 import { expect, test } from './fixtures';
 
-for (const [title, run] of Object.entries({ ...checks(expect), ...flows(expect) }))
+for (const [title, run] of [...Object.entries(checks(expect)), ...flowsOn('web', expect)])
   test(title, ({ launch }) => run(launch));

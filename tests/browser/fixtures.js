@@ -19,11 +19,14 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  // Any test fails if the page throws, logs an error, or asks for anything outside its own origin.
+  // Any test fails if the page throws, logs a warning or an error, or asks for anything outside its own origin.
   async launch({ page, site }, provide) {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on(
+      'console',
+      (message) => ['warning', 'error'].includes(message.type()) && faults.push(message.text()),
+    );
     page.on('request', (request) => !request.url().includes(site) && faults.push(request.url()));
     await provide((options) => launchIn(page, site, options));
     expect(faults).toEqual([]);

@@ -12,9 +12,10 @@ import { cycleTime, dutyPct } from '../../src/data/timer/times';
 import { recordOf } from '../../src/data/values/recordOf';
 import { POTS, snap, standardValues } from '../../src/data/values/series';
 import { circuit, errorPct, logUniform, pickFrom } from '../support/circuits';
+import { THOROUGH } from '../support/depth';
 
-/** For each circuit. The published figures are from BUILDS=2000. */
-const BUILDS = Number(process.env.BUILDS ?? 150);
+/** For each circuit. The published figures are from a thorough run. */
+const BUILDS = THOROUGH ? 2000 : 150;
 const NO_POT = CIRCUIT_IDS.filter((id) => !TOPOLOGIES[id].ownPot);
 const problemOn = (tried) => problemOf({ circuit: tried, empty: [] }, 'real', 'E24');
 const timesOn = (tried) => realModel(tried).times(tried);

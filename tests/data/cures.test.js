@@ -5,8 +5,9 @@ import { analyse } from '../../src/data/results/analyse';
 import { CHIP_IDS, CHIPS } from '../../src/data/parts/chips';
 import { LED_COLOURS, LOAD_ENDS } from '../../src/data/parts/load';
 import { circuit, logUniform, pickFrom, randomCircuit, wordsIn } from '../support/circuits';
+import { THOROUGH } from '../support/depth';
 
-const RUNS = Number(process.env.CURE_RUNS ?? 15);
+const RUNS = THOROUGH ? 150 : 15;
 const words = wordsIn('en');
 
 const LOAD_KINDS = {

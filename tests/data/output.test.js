@@ -5,6 +5,7 @@ import { optionalResistors } from '../../src/data/parts/timingParts';
 import loads from '../fixtures/loads.json';
 import megohms from '../fixtures/megohms.json';
 import { circuit, errorPct, LOADS, logUniform, pickFrom, randomCircuit } from '../support/circuits';
+import { THOROUGH } from '../support/depth';
 
 const answers = (changes) => answersOf(analyse(circuit(changes)));
 const warning = (tried, wanted) => analyse(tried).warnings.find(({ code }) => code === wanted);
@@ -41,10 +42,12 @@ test.each(megohms)(
       const { real, formula } = answers({ ...values, c: 1e-6, ...changes });
       return (100 * real[phase]) / formula[phase];
     };
-    for (const [phase, pct] of Object.entries({ high: highPct, ...(lowPct && { low: lowPct }) }))
-      expect(
-        Math.abs(stretch({}, phase) - stretch({ r1: 1e4, r2: values.r2 ? 1e4 : 0 }, phase) - pct),
-      ).toBeLessThan(2.5);
+    for (const [phase, pct] of Object.entries({ high: highPct, ...(lowPct && { low: lowPct }) })) {
+      const longer = stretch({}, phase) - stretch({ r1: 1e4, r2: values.r2 ? 1e4 : 0 }, phase);
+      expect(Math.abs(longer - pct)).toBeLessThan(2.5);
+      // Most of the figures are under 2.5, and no change at all must not pass.
+      expect(longer / pct).toBeGreaterThan(0.5);
+    }
   },
 );
 
@@ -86,7 +89,7 @@ test('the discharge pin carries the 0.55 A that ngspice gives, with a fixed 1 Ω
 test('a harsher circuit never loses a warning about a pin, a small resistor or too heavy a load', () => {
   const random = randomLcg(0.2);
   const seen = new Set();
-  for (let run = 0; run < 2000; run += 1) {
+  for (let run = 0; run < (THOROUGH ? 2000 : 600); run += 1) {
     const tried = {
       ...randomCircuit(random, { ohms: [1, 1e4] }),
       ...pickFrom(random, LOADS),

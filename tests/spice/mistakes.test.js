@@ -7,6 +7,7 @@ import { analyse } from '../../src/data/results/analyse';
 import { answersOf } from '../../src/data/results/figures';
 import { standardValues } from '../../src/data/values/series';
 import { circuit, errorPct, logUniform, pickFrom } from '../support/circuits';
+import { THOROUGH } from '../support/depth';
 import { simulate } from '../support/ngspice';
 
 let random;
@@ -14,7 +15,7 @@ beforeEach(() => void (random = randomLcg(Number(process.env.SEED ?? 555))));
 
 const within = (share) => 1 + share * (2 * random() - 1);
 const TOLERANCES = { ceramic: 0.2, film: 0.1, electrolytic: 0.2 };
-const RUNS = 12;
+const RUNS = THOROUGH ? 12 : 5;
 
 function designed({ ids = CIRCUIT_IDS, ohms = [2e3, 100e3], farads = [10e-9, 10e-6], dielectric } = {}) {
   const id = pickFrom(random, ids);
