@@ -29,6 +29,8 @@ export interface BuiltUnit extends Parts {
 export interface Corners {
   readonly total: number;
   readonly stalled: number;
+  /** What C's leak, which the run leaves out, could do. */
+  readonly leak?: 'stall' | 'shift';
   /** Over the corners that run; absent when none does. */
   readonly running?: {
     /** The frequency, or a monostable's pulse. */
@@ -64,6 +66,4 @@ export interface ToleranceRun {
   readonly chipDriftPpm?: number;
   /** The resistors that are taken at 1 %, because their values are sold no looser. */
   readonly onePercent: readonly PartName[];
-  /** What C's leak, which the run leaves out, could do. */
-  readonly leak?: 'stall' | 'shift';
 }

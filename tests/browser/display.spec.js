@@ -93,3 +93,15 @@ test('a tablet opens on the schematic with the graph, and the choice outlasts a 
   await app.restart();
   expect(await app.has('live-schematic')).toBe(false);
 });
+
+test('where only one fits, Waveform opens on the graph whatever the Designer shows', async ({
+  page,
+  launch,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const app = await launch();
+  await app.tap('flip', 'open-menu', 'open-waveform');
+  await expect(page.getByTestId('graph')).toBeVisible();
+  await app.tap('flip');
+  await expect(page.getByTestId('graph')).toHaveCount(0);
+});

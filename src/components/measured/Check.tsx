@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { withMeasuredC } from '../../data/designer/goal';
-import { partText } from '../../data/locales/names';
+import { asTwoText, partText } from '../../data/locales/names';
 import { usableC } from '../../data/measuring/diagnose';
 import { refOf } from '../../data/parts/timingParts';
 import { formatRough } from '../../data/values/format';
@@ -59,11 +59,22 @@ function UseIt({ circuit, diagnosis }: CheckProps): ReactNode {
   );
 }
 
+/** What should be on the board. Rounded bands would make a correct pair of resistors look wrong. */
+function Expected({ id, ohms }: { readonly id: string; readonly ohms: number }): ReactNode {
+  const [pair, series] = [asTwoText(ohms, useWords()), useOwn('series')];
+  return pair ? (
+    <Txt size="caption" ink="muted" className="flex-1 text-right">
+      {pair}
+    </Txt>
+  ) : (
+    <Bands id={id} ohms={ohms} series={series} />
+  );
+}
+
 /** A reading cannot tell a wrong resistor from a wrong C, so the user confirms the other parts. The tick is not saved. */
 export function Check({ circuit, diagnosis }: CheckProps): ReactNode {
   const words = useWords();
   const { t, style } = words;
-  const series = useOwn('series');
   const [ticked, setTicked] = useState(false);
   const { topology, pot, wiper } = circuit;
   return (
@@ -76,7 +87,7 @@ export function Check({ circuit, diagnosis }: CheckProps): ReactNode {
             <Txt size="small" bold figures>
               {`${refOf(part, topology)} ${partText(part, circuit[part], words)} `}
             </Txt>
-            <Bands id={part} ohms={circuit[part]} series={series} />
+            <Expected id={part} ohms={circuit[part]} />
           </View>
         ))}
       {pot > 0 && (

@@ -14,10 +14,12 @@ interface PlayKeysProps {
   readonly topology: Topology;
   readonly disabled?: boolean;
   readonly withSchematic: boolean;
+  /** Takes the place of changing the stored choice. */
+  readonly onFlip?: () => void;
 }
 
 /** The five keys under a display. During a run, Speed and Stop replace two of them. */
-export function PlayKeys({ topology, disabled, withSchematic }: PlayKeysProps): ReactNode {
+export function PlayKeys({ topology, disabled, withSchematic, onFlip }: PlayKeysProps): ReactNode {
   const words = useWords();
   const { t } = words;
   const routes = useRoutes();
@@ -56,7 +58,9 @@ export function PlayKeys({ topology, disabled, withSchematic }: PlayKeysProps): 
         icon="schematic"
         label={t('play.circuit')}
         open={withSchematic}
-        onPress={() => forms.designer.amend((form) => ({ ...form, withSchematic: !withSchematic }))}
+        onPress={
+          onFlip ?? (() => forms.designer.amend((form) => ({ ...form, withSchematic: !withSchematic })))
+        }
       />
       {isOff ? (
         pageKey('working', t('play.working'))

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -63,7 +63,10 @@ export function ScopeDisplay({ scope, band, wide }: ScopeDisplayProps): ReactNod
   const [{ width, height }, onLayout] = useSize((window) => ({ ...window, height: window.height / 2 }));
   // The story's room is set aside first, so that a run never moves the schematic or takes the graph away.
   const shared = sharedRoom(scope.circuit, { width, height: height - STORY_HEIGHT });
-  const withSchematic = useDesigner((form) => form.withSchematic) ?? isRoomy(shared.graph);
+  const chosen = useDesigner((form) => form.withSchematic) ?? isRoomy(shared.graph);
+  // Where only one of them fits, this screen always opens on the graph.
+  const [insteadOfGraph, setInsteadOfGraph] = useState(false);
+  const withSchematic = shared.graph ? chosen : insteadOfGraph;
   const graph = withSchematic ? shared.graph : { width, height: height - STORY_HEIGHT };
   return (
     <Display className="flex-1">
@@ -96,7 +99,11 @@ export function ScopeDisplay({ scope, band, wide }: ScopeDisplayProps): ReactNod
           </Txt>
         </View>
       )}
-      <PlayKeys topology={scope.circuit.topology} withSchematic={withSchematic} />
+      <PlayKeys
+        topology={scope.circuit.topology}
+        withSchematic={withSchematic}
+        onFlip={shared.graph ? undefined : () => setInsteadOfGraph(!insteadOfGraph)}
+      />
     </Display>
   );
 }

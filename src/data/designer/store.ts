@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CircuitId } from '../../types/circuit';
+import type { CircuitId, Mode } from '../../types/circuit';
 import type { CircuitForm, DesignerForm } from '../../types/forms';
 import { TOPOLOGIES } from '../circuits/table';
 import { withDraftsSettled } from './edits';
@@ -16,9 +16,16 @@ interface Step {
   readonly id: CircuitId;
   readonly own: CircuitForm;
   readonly tabs: DesignerForm['tabs'];
+  /** The tab that the edit was made from, to which undo returns. */
+  readonly from: Mode;
 }
 
-const stepOf = ({ circuits, tabs }: DesignerForm, id: CircuitId): Step => ({ id, own: circuits[id], tabs });
+const stepOf = ({ circuits, tabs }: DesignerForm, id: CircuitId, from: Mode): Step => ({
+  id,
+  own: circuits[id],
+  tabs,
+  from,
+});
 
 const steppedTo = (form: DesignerForm, { id, own, tabs }: Step): DesignerForm => ({
   ...form,
@@ -75,7 +82,7 @@ export function createDesignerStore(first: DesignerForm): DesignerStore {
     underWay = edit;
     const { form, steps, changed } = edit;
     const next = reconciled(form, changed);
-    const step = stepOf(form, circuitIdOf(next));
+    const step = stepOf(form, circuitIdOf(next), form.mode);
     const undoesNothing = isSame(steppedTo(next, step), next);
     history.setState(undoesNothing ? steps : { past: [...steps.past, step].slice(-UNDO_DEPTH), future: [] });
     setState(next, true);
@@ -105,8 +112,11 @@ export function createDesignerStore(first: DesignerForm): DesignerStore {
     const steps = history.getState();
     const step = steps[from].at(-1);
     if (!step) return;
-    history.setState({ [from]: steps[from].slice(0, -1), [to]: [...steps[to], stepOf(form, step.id)] });
-    setState(steppedTo(form, step), true);
+    history.setState({
+      [from]: steps[from].slice(0, -1),
+      [to]: [...steps[to], stepOf(form, step.id, step.from)],
+    });
+    setState({ ...steppedTo(form, step), ...(from === 'past' && { mode: step.from }) }, true);
   }
 
   return {

@@ -6,7 +6,7 @@ import type { Tolerances } from '../../types/tolerance';
 import type { StandardSeries } from '../../types/values';
 import type { WiredPart } from '../../types/wiring';
 import { wiringOf } from '../circuits/wiring';
-import { partValue, setupText } from '../locales/names';
+import { asTwoText, partValue, setupText } from '../locales/names';
 import { markedText } from '../locales/resultText';
 import { warningText } from '../locales/warningText';
 import type { Words } from '../locales/words';
@@ -38,8 +38,8 @@ const POWER_RATINGS = [USUAL_WATTS, 0.5, 1, 2, 3, 5, 10, 25, 50, 100, 250, 500, 
 const MARGIN = 1.25;
 const RESISTOR_MARGIN = 2;
 
-const ratingFor = (watts: number, margin = RESISTOR_MARGIN): number | undefined =>
-  POWER_RATINGS.find((rating) => rating >= margin * watts);
+const ratingFor = (watts: number): number | undefined =>
+  POWER_RATINGS.find((rating) => rating >= RESISTOR_MARGIN * watts);
 
 function wattage(circuit: Circuit, part: PartName, { warnings }: Analysis): number | undefined {
   const staysLow = warnings.some(
@@ -49,11 +49,8 @@ function wattage(circuit: Circuit, part: PartName, { warnings }: Analysis): numb
   return ratingFor(watts);
 }
 
-function details(
-  part: WiredPart,
-  { analysis, tolerances }: Exported,
-  { t, style }: Words,
-): (string | false)[] {
+function details(part: WiredPart, { analysis, tolerances }: Exported, words: Words): (string | false)[] {
+  const { t, style } = words;
   const { circuit } = analysis;
   const timing = fittedParts(circuit).find((name) => refOf(name, circuit.topology) === part.ref);
   const within = (pct: number): string | false =>
@@ -69,10 +66,7 @@ function details(
   const power =
     timing && timing !== 'c'
       ? rated(wattage(circuit, timing, analysis), 'power')
-      : rated(
-          ratingFor(part.ref === 'RL' ? loadWatts(circuit) : 0, circuit.coil ? MARGIN : RESISTOR_MARGIN),
-          'power',
-        );
+      : rated(ratingFor(part.ref === 'RL' ? loadWatts(circuit) : 0), 'power');
 
   const offSeries = (value: number, series: StandardSeries): string | false =>
     snap(value, series) !== value && t('field.nonStandard');
@@ -92,15 +86,13 @@ function details(
       ];
     case 'resistor':
       if (part.role === 'load')
-        return [
-          circuit.coil === true && t('part.coil', { volts: formatPart(circuit.vcc, 'voltage', style) }),
-          power,
-        ];
+        return [circuit.coil ? t('part.coil', { volts: formatPart(circuit.vcc, 'voltage', style) }) : power];
       return [
         within(resistorTolerancePct(part.value, tolerances)),
         tempco(tolerances.tcRppm, true),
         power,
         !isOnePercent(part.value) && offSeries(part.value, 'E24'),
+        asTwoText(part.value, words) ?? false,
       ];
     case 'capacitor':
       return [

@@ -19,6 +19,7 @@ import {
   formatRounded,
   formatVolts,
 } from '../values/format';
+import { builtFromTwo } from '../values/series';
 import { HOUR } from '../values/units';
 import { en, es } from './languages';
 import type { Words } from './words';
@@ -142,6 +143,12 @@ const LANGUAGE_NAMES = { en: 'English', es: 'Español' } as const;
 
 export const languageName = (choice: Settings['language'], { t }: Words): string =>
   choice === 'system' ? t('settings.system') : LANGUAGE_NAMES[choice];
+
+/** "43 kΩ and 2.4 kΩ in series", for a resistance that is not sold. */
+export function asTwoText(ohms: number, words: Words): string | undefined {
+  const [first, second] = builtFromTwo(ohms)?.map((each) => partText('r1', each, words)) ?? [];
+  return first && second && words.t('field.asTwo', { first, second });
+}
 
 export const seriesName = (series: Series, { t }: Words): string =>
   series === 'none' ? t('series.none') : series;

@@ -27,8 +27,8 @@ export function verdictText({ circuit, real, departure }: Analysis, words: Words
         )
       : `${formatRough(1 + size / 100, 'count', style)}×`;
   const name = circuit.topology.oneShot ? 'pulse' : figure;
-  const way = pct === Infinity ? 'notZero' : pct > 0 ? 'up' : 'down';
-  return t(`verdict.${name}.${way}`, { change, cause: t(`cause.${cause}`) });
+  const key = pct === Infinity ? 'notZero' : (`${name}.${pct > 0 ? 'up' : 'down'}` as const);
+  return t(`verdict.${key}`, { change, cause: t(`cause.${cause}`) });
 }
 
 /** What the capacitor's tolerance and leak do to real parts, or the measurement that has replaced it. */

@@ -70,7 +70,10 @@ export function envelopeText(circuit: Circuit, corners: ToleranceRun['corners'],
   const limits =
     periodLimits(circuit, ends, words) ?? limitsText(ends, mainQuantity(circuit.topology), words);
   const span = spanText(limits, words);
-  return [words.t('waveform.band', { span }), markedText(circuit, words)].filter(Boolean).join('. ');
+  const notes = [markedText(circuit, words), corners.leak && words.t('leak.leftOut')]
+    .filter(Boolean)
+    .join(' ');
+  return [words.t('waveform.band', { span }), notes].filter(Boolean).join('. ');
 }
 
 function conditionsText(circuit: Circuit, run: ToleranceRun, { t, style }: Words): string {
@@ -149,7 +152,7 @@ export function toleranceSummary(circuit: Circuit, run: ToleranceRun, words: Wor
             runs: tolerances.runs,
           })
         : undefined,
-    leak: run.leak && t('leak.leftOut') + (run.leak === 'stall' ? ` ${t('leak.limit')}` : ''),
+    leak: corners.leak && t('leak.leftOut') + (corners.leak === 'stall' ? ` ${t('leak.limit')}` : ''),
     drift:
       driftPctPerC &&
       t('tolerance.driftValue', {

@@ -1,7 +1,9 @@
-import { range } from 'd3-array';
-import type { Setup } from '../../types/circuit';
+import { max, range } from 'd3-array';
+import type { Circuit, Setup } from '../../types/circuit';
 import type { PwmFilter, Times } from '../../types/timer';
+import { asBuilt } from '../parts/timingParts';
 import { outputLevel } from '../timer/output';
+import { realModel } from '../timer/realParts';
 import { dutyPct } from '../timer/times';
 import { standardValues } from '../values/series';
 
@@ -22,18 +24,29 @@ function filteredVolts(setup: Setup, times: Times, ohms: number): number {
   return range(16).reduce(driven, 0);
 }
 
-/** The standard RC low-pass that holds ripple to 1 % of the swing; none if the signal is too slow for one. */
-export function pwmFilter(setup: Setup, times: Times): PwmFilter | undefined {
-  const { high, low } = times;
-  if (high + low > 1 / LEAST_HERTZ) return undefined;
+const WIPER_STEPS = 10;
+
+/** The times along a pot's travel, where the circuit runs. */
+function timesAlongPot(circuit: Circuit): Times[] {
+  if (circuit.pot === 0) return [];
+  const [{ times }, built] = [realModel(circuit), asBuilt(circuit)];
+  return range(WIPER_STEPS + 1)
+    .map((step) => times({ ...built, wiper: step / WIPER_STEPS }))
+    .filter(({ high, low }) => high + low < Infinity);
+}
+
+/** The standard RC low-pass that holds ripple to 1 % of the swing, wherever a pot is turned; none if the signal is too slow for one. */
+export function pwmFilter(circuit: Circuit, times: Times): PwmFilter | undefined {
+  if (times.high + times.low > 1 / LEAST_HERTZ) return undefined;
   // Peak-to-peak ripple is at most D·(1 − D)·T / RC of the swing.
-  const tau = (high * low) / (high + low) / RIPPLE;
+  const tau =
+    max([times, ...timesAlongPot(circuit)], ({ high, low }) => (high * low) / (high + low))! / RIPPLE;
   const farads = CAPACITORS.findLast((value) => value * PREFERRED_OHMS <= tau) ?? CAPACITORS[0]!;
-  const ohms = RESISTORS.find((value) => value * farads >= tau)!;
+  const ohms = RESISTORS.find((value) => value * farads >= tau) ?? RESISTORS.at(-1)!;
   return {
     ohms,
     farads,
     settling: ohms * farads * Math.log(1 / RIPPLE),
-    volts: filteredVolts(setup, times, ohms),
+    volts: filteredVolts(circuit, times, ohms),
   };
 }

@@ -70,6 +70,10 @@ export function solveValue(problem: Problem, target: Target, part?: PartName): S
     otherExact,
     obstacle: obstacle ?? obstacleFor(target, exact),
     exact: exact && changesSomething(exact) ? exact : undefined,
-    standard: standard.filter(changesSomething).slice(0, MOST_ROWS - rows.length),
+    // If the fitted value is the nearest, every other is a step backwards.
+    standard:
+      closest && changesSomething(closest)
+        ? standard.filter(changesSomething).slice(0, MOST_ROWS - rows.length)
+        : [],
   };
 }

@@ -6,7 +6,7 @@ import { asBuilt } from '../parts/timingParts';
 import { formulaTimes } from './formula';
 import { NO_PARASITICS, leakageAlone } from './parasitics';
 import { realModel } from './realParts';
-import { figureIn } from './times';
+import { cycleTime, figureIn } from './times';
 
 const STANDS_OUT_PCT = 5;
 
@@ -42,7 +42,11 @@ export function departureOf(
   const pctOf = (name: Departure['figure']): number =>
     100 * (figureIn(name, real) / figureIn(name, formula) - 1);
   const names = circuit.topology.oneShot ? (['high'] as const) : (['frequency', 'high', 'low'] as const);
-  const figure = greatest(names, (name) => Math.abs(pctOf(name)))!;
+  // A phase that the formula gives as zero is infinitely far off, however brief. It counts only if the whole cycle is zero.
+  const counted = names.filter(
+    (name) => figureIn(name, formula) > 0 || cycleTime(circuit.topology, formula) === 0,
+  );
+  const figure = greatest(counted, (name) => Math.abs(pctOf(name)))!;
   const pct = pctOf(figure);
   const [cause] = greatest(
     timesByCause(circuit, parasitics),

@@ -3,6 +3,7 @@ import type { Circuit } from '../../types/circuit';
 import type { Times, Timing } from '../../types/timer';
 import type { Corners, Range, Sensitivity, Tolerances } from '../../types/tolerance';
 import { cycleTime, dutyPct, mainFigure } from '../timer/times';
+import { leakMatters, limitCouldStall } from '../warnings/leakage';
 import { allAt, CENTRED, NOMINAL_CELSIUS, type Offsets, unitModel, unitsOf, variablesOf } from './builtUnit';
 
 function rangeOf(values: number[]): Range {
@@ -33,7 +34,9 @@ export function cornersOf(circuit: Circuit, limits: Tolerances, model = unitMode
   });
   const duration = ({ times }: { times: Times }): number => cycleTime(topology, times);
   const running = corners.filter((corner) => duration(corner) < Infinity);
-  const counts = { total: corners.length, stalled: corners.length - running.length };
+  const marked = { ...circuit, measuredC: undefined };
+  const leak = limitCouldStall(marked) ? 'stall' : leakMatters(marked) ? 'shift' : undefined;
+  const counts = { total: corners.length, stalled: corners.length - running.length, leak } as const;
   if (running.length === 0) return counts;
   // On the way to a stall one phase grows without limit, and the duty has no limit on that side.
   const stalls = (phase: keyof Times): boolean => corners.some(({ times }) => times[phase] === Infinity);

@@ -2,7 +2,6 @@ import type { Circuit } from '../../types/circuit';
 import type { ToleranceRun, Tolerances } from '../../types/tolerance';
 import { realModel } from '../timer/realParts';
 import { cycleTime, mainFigure } from '../timer/times';
-import { leakMatters, limitCouldStall } from '../warnings/leakage';
 import {
   chipDriftPpm,
   chipErrorPct,
@@ -72,7 +71,6 @@ export async function runTolerance(
   const samples = await monteCarlo(circuit, tolerances, controls);
   if (!samples) return undefined;
   const nominal = realModel(circuit).times(circuit);
-  const marked = { ...circuit, measuredC: undefined };
   const runs = cycleTime(circuit.topology, nominal) < Infinity;
   return {
     samples,
@@ -87,6 +85,5 @@ export async function runTolerance(
     onePercent: circuit.topology.resistors.filter(
       (name) => resistorTolerancePct(circuit[name], tolerances) !== tolerances.rTolPct,
     ),
-    leak: limitCouldStall(marked) ? 'stall' : leakMatters(marked) ? 'shift' : undefined,
   };
 }

@@ -16,7 +16,7 @@ const [REAL_TIME_FROM_S, SHORTEST_PLAYED_S, LONGEST_PLAYED_S] = [1 / 3, 0.1, 100
 export function trackOf(scope: Scope, span: number, speed: number): Track {
   const { circuit, lead, period, stalls = false } = scope;
   const halts = circuit.topology.oneShot || stalls;
-  const lampWhile = circuit.led ? drivenWhile(circuit) : 'high';
+  const lampWhile = drivenWhile(circuit);
   const blurs = !halts && (1000 * period) / speed < FLASH_MS;
   return {
     timeline: lead,

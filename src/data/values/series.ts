@@ -75,3 +75,9 @@ export function isOnePercent(ohms: number): boolean {
     Number((10 ** (Math.round(96 * Math.log10(ohms)) / 96)).toPrecision(3)) === ohms
   );
 }
+
+/** The two resistors that make a value which is not sold, if two come within 0.5 %. */
+export function builtFromTwo(ohms: number): [number, number] | undefined {
+  const pair = snap(ohms, 'E24') === ohms || isOnePercent(ohms) ? undefined : twoInSeries(ohms, 'E24');
+  return pair && Math.abs((pair[0] + pair[1]) / ohms - 1) <= 0.005 ? pair : undefined;
+}

@@ -45,7 +45,8 @@ export function loadWarning(setup: Setup): Warning | false {
   const amps = drivenAmps(setup);
   const rating = drivenWhile(setup) === 'high' ? chip.maxSourceA : chip.maxPinA;
   if (load === 0 && amps >= LEAST_LED_AMPS) return { code, reason: 'bare', actual: amps, limit: rating };
-  if (amps > rating) return { code, reason: 'chip', actual: amps, limit: rating };
+  // An overloaded chip gives less than the load will take from the transistor that replaces it.
+  if (amps > rating) return { code, reason: 'chip', actual: led ? amps : vcc / load, limit: rating };
   if (!led) {
     const reason = coil ? 'coil' : 'weak';
     return amps * load < LEAST_SHARE[reason] * vcc && { code, reason, actual: amps * load, limit: vcc };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LOAD_KINDS, type LoadChange, withLoad } from '../../../data/designer/load';
 import { LED_COLOURS, LOAD_ENDS } from '../../../data/parts/load';
-import { Txt } from '../../controls/content/Txt';
+import { Hint, Txt } from '../../controls/content/Txt';
 import { Choice } from '../../controls/inputs/Choice';
 import { useWords } from '../../controls/words';
 import { useAppState } from '../../state/appState';
@@ -63,6 +63,7 @@ export function LoadFields(): ReactNode {
               className="grow"
             />
           </View>
+          {to === 'supply' && <Hint testID="load-inverted">{t('load.onWhileLow')}</Hint>}
           <CircuitField
             field="load"
             label={t(`load.${FIELD_LABELS[kind]}`)}

@@ -76,7 +76,7 @@ export const en = {
       note: 'At 0 % the wiper is at the D1 end of P, and the duty is lowest.',
       formula: 'tHigh = ln 2 · (R1 + w · P) · C\ntLow = ln 2 · (R2 + (1 − w) · P) · C',
       guide:
-        'Two diodes send the charge through one side of the pot and the discharge through the other, so the wiper w moves the duty and hardly the frequency. Both diodes drop voltage, and the formula runs 8 to 34 % fast.',
+        'Two diodes send the charge through one side of the pot and the discharge through the other, so the wiper w moves the duty and, by the formula, not the frequency. Both diodes drop voltage, so real parts run slower, most of all at the ends of the travel.',
     },
   },
 } as const satisfies { circuit: Record<CircuitId, CircuitText> };
@@ -154,7 +154,7 @@ export const es: Translated<typeof en> = {
       note: 'Al 0 % el cursor está en el extremo de P que da a D1, y el ciclo es mínimo.',
       formula: 'tAlto = ln 2 · (R1 + w · P) · C\ntBajo = ln 2 · (R2 + (1 − w) · P) · C',
       guide:
-        'Dos diodos llevan la carga por un lado del potenciómetro y la descarga por el otro, así que el cursor w cambia el ciclo y apenas la frecuencia. En ambos diodos cae tensión, y la fórmula da de un 8 a un 34 % más de frecuencia.',
+        'Dos diodos llevan la carga por un lado del potenciómetro y la descarga por el otro, así que el cursor w cambia el ciclo y, según la fórmula, no la frecuencia. En ambos diodos cae tensión, así que las piezas reales van más lentas, sobre todo en los extremos.',
     },
   },
 };

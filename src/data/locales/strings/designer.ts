@@ -56,27 +56,24 @@ export const en = {
     inUse: 'In use: {{parts}}',
   },
   verdict: {
+    notZero: '{{cause}} is all that sets the time',
     neverOscillates: 'Will not oscillate',
     neverTimesOut: 'Will not time out',
     frequency: {
       up: '{{cause}} makes it {{change}} faster',
       down: '{{cause}} makes it {{change}} slower',
-      notZero: '{{cause}} gives it a period',
     },
     high: {
       up: '{{cause}} keeps it high {{change}} longer',
       down: '{{cause}} cuts the high time by {{change}}',
-      notZero: '{{cause}} keeps it high for a moment',
     },
     low: {
       up: '{{cause}} keeps it low {{change}} longer',
       down: '{{cause}} cuts the low time by {{change}}',
-      notZero: '{{cause}} keeps it low for a moment',
     },
     pulse: {
       up: '{{cause}} makes the pulse {{change}} longer',
       down: '{{cause}} makes the pulse {{change}} shorter',
-      notZero: '{{cause}} leaves a brief pulse',
     },
     unknown: 'No real figure at this control voltage',
     spread: 'With C ±{{pct}} %, expect {{from}} to {{to}}',
@@ -127,6 +124,7 @@ export const en = {
     to: 'Goes',
     ground: 'To ground',
     supply: 'To supply',
+    onWhileLow: 'The load is on while the output is low.',
     colour: 'Colour',
     red: 'Red',
     green: 'Green',
@@ -198,27 +196,24 @@ export const es: Translated<typeof en> = {
     inUse: 'En uso: {{parts}}',
   },
   verdict: {
+    notZero: '{{cause}} es lo único que marca el tiempo',
     neverOscillates: 'No oscilará',
     neverTimesOut: 'No temporizará',
     frequency: {
       up: '{{cause}} lo hace {{change}} más rápido',
       down: '{{cause}} lo hace {{change}} más lento',
-      notZero: '{{cause}} le da un periodo',
     },
     high: {
       up: '{{cause}} lo deja en alto {{change}} más tiempo',
       down: '{{cause}} acorta el tiempo en alto un {{change}}',
-      notZero: '{{cause}} lo deja en alto un instante',
     },
     low: {
       up: '{{cause}} lo deja en bajo {{change}} más tiempo',
       down: '{{cause}} acorta el tiempo en bajo un {{change}}',
-      notZero: '{{cause}} lo deja en bajo un instante',
     },
     pulse: {
       up: '{{cause}} hace el pulso {{change}} más largo',
       down: '{{cause}} hace el pulso {{change}} más corto',
-      notZero: '{{cause}} deja un pulso breve',
     },
     unknown: 'Sin cifra real con esta tensión de control',
     spread: 'Con C ±{{pct}} %, dará de {{from}} a {{to}}',
@@ -269,6 +264,7 @@ export const es: Translated<typeof en> = {
     to: 'Va',
     ground: 'A masa',
     supply: 'A positivo',
+    onWhileLow: 'La carga se activa con la salida en bajo.',
     colour: 'Color',
     red: 'Rojo',
     green: 'Verde',

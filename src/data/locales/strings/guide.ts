@@ -34,7 +34,7 @@ export const en = {
         title: 'A relay or motor, on a transistor',
         coil: 'Relay or motor',
         label:
-          'Pin 3 goes through 1 kΩ to the base of a BC337, whose emitter is at ground. The load joins its collector to Vcc, with a 1N4001 across it, cathode to Vcc.',
+          'Pin 3 goes through 1 kΩ to the base of a BC337, whose emitter is at ground. The load joins its collector to Vcc, with a 1N4001 across it, cathode to Vcc. For fast PWM, use a Schottky such as the 1N5819.',
         body: 'The load is on while the output is high, and gets nearly all of the supply. This suits up to 150 mA; for more, use a logic-level MOSFET. The diode’s band goes to Vcc: it takes the coil’s kick at switch-off.\n\nFor a load that is on while the output is low, mirror it: a BC327 with its emitter at Vcc, and the load and diode to ground. An NE555 then needs 680 Ω from base to emitter, to turn it off.',
       },
       speaker: {
@@ -104,7 +104,7 @@ export const es: Translated<typeof en> = {
         title: 'Un relé o motor, con un transistor',
         coil: 'Relé o motor',
         label:
-          'El pin 3 va por 1 kΩ a la base de un BC337, con el emisor a masa. La carga une su colector con Vcc y lleva un 1N4001 en paralelo, con el cátodo a Vcc.',
+          'El pin 3 va por 1 kΩ a la base de un BC337, con el emisor a masa. La carga une su colector con Vcc y lleva un 1N4001 en paralelo, con el cátodo a Vcc. Para un PWM rápido, usa un Schottky como el 1N5819.',
         body: 'La carga se activa con la salida en alto y recibe casi toda la alimentación. Sirve hasta 150 mA; para más, usa un MOSFET de nivel lógico. La franja del diodo va a Vcc: absorbe el pico de la bobina al cortarla.\n\nPara que se active con la salida en bajo, inviértelo: un BC327 con el emisor a Vcc, y la carga y el diodo a masa. Un NE555 necesita entonces 680 Ω entre base y emisor para cortarlo.',
       },
       speaker: {

@@ -46,7 +46,7 @@ export const en = {
     outputTooLow: 'The output cannot charge C to the threshold. Lower R or the control voltage.',
   },
   loadWarning: {
-    chip: 'The load takes {{actual}}, and the {{chip}} allows {{limit}} this way.',
+    chip: 'The load calls for {{actual}}, and the {{chip}} allows {{limit}} this way.',
     led: 'The LED gets {{actual}}, and is rated for {{limit}}.',
     resistor: 'RL takes {{actual}}, and a common resistor {{limit}}.',
     dim: 'The LED gets under {{limit}}, and will hardly light.',
@@ -117,7 +117,7 @@ export const es: Translated<typeof en> = {
     outputTooLow: 'La salida no puede cargar C hasta el umbral. Baja R o la tensión de control.',
   },
   loadWarning: {
-    chip: 'La carga consume {{actual}} y el {{chip}} admite {{limit}} en este sentido.',
+    chip: 'La carga pide {{actual}} y el {{chip}} admite {{limit}} en este sentido.',
     led: 'El LED recibe {{actual}} y admite {{limit}}.',
     resistor: 'RL disipa {{actual}} y una resistencia común admite {{limit}}.',
     dim: 'El LED recibe menos de {{limit}} y apenas se encenderá.',
