@@ -14,7 +14,7 @@ import { POTS, snap, standardValues } from '../../src/data/values/series';
 import { circuit, errorPct, logUniform, pickFrom } from '../support/circuits';
 import { THOROUGH } from '../support/depth';
 
-/** For each circuit. The published figures are from a thorough run. */
+/** For each circuit. */
 const BUILDS = THOROUGH ? 2000 : 150;
 const NO_POT = CIRCUIT_IDS.filter((id) => !TOPOLOGIES[id].ownPot);
 const problemOn = (tried) => problemOf({ circuit: tried, empty: [] }, 'real', 'E24');

@@ -8,6 +8,7 @@ import { solveRange } from '../../src/data/solving/solveRange';
 import { solveValue } from '../../src/data/solving/solveValue';
 import { analyse } from '../../src/data/results/analyse';
 import { circuit, errorPct, logUniform, pickFrom, randomCircuit } from '../support/circuits';
+import { THOROUGH } from '../support/depth';
 
 /** As the Designer will show it, once the offer is applied. */
 function shown(tried, aim) {
@@ -47,7 +48,7 @@ describe.each(cross(CIRCUIT_IDS, ['real', 'formula']))('%s, aimed at %s', (id, a
   test('any target is solved, or gets its reason', () => {
     const random = randomLcg(seed + 1);
     const kinds = new Set();
-    for (let run = 0; run < 200; run += 1) {
+    for (let run = 0; run < (THOROUGH ? 200 : 80); run += 1) {
       const tried = randomCircuit(random, { circuit: id });
       const wanted = logUniform(random, 1e-7, 1e5);
       const { exact, obstacle, rows } = solveValue(
