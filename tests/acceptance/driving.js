@@ -42,7 +42,7 @@ export const driving = (expect) => ({
     await app.restart();
     await open(app, 'export');
     expect((await app.share('share-bom-text')).contents).toMatch(
-      /RL {2}1 × 100 Ω.*relay.*rated 2 W.*\nD3 {2}1 × 1N4001/,
+      /RL {2}1 × 100 Ω.*relay.*for 12 V\nD3 {2}1 × 1N4001/,
     );
   },
 
