@@ -1,6 +1,7 @@
 import type { Circuit } from '../../types/circuit';
 import type { Stall, Times, Timing, TimingModel } from '../../types/timer';
 import type { BuiltUnit, Tolerances, Variable } from '../../types/tolerance';
+import { wiringOf } from '../circuits/wiring';
 import { held } from '../parts/chipCurves';
 import { DIODE, diodeAt, diodeOf } from '../parts/diode';
 import { fittedParts } from '../parts/timingParts';
@@ -34,6 +35,7 @@ interface UnitModel {
 
 /** The real-parts model, with the steering diodes at each unit's temperature. */
 export function unitModel(circuit: Circuit): UnitModel {
+  if (!wiringOf(circuit).parts.some(({ role }) => role === 'steering')) return realModel(circuit);
   const parasitics = parasiticsOf(circuit);
   const models = new Map<number, TimingModel>();
   function at({ celsius }: BuiltUnit): TimingModel {
