@@ -42,6 +42,8 @@ const onPhone = (platform) => {
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // A worker that has grown large takes longer to exit than Jest waits.
+  workerIdleMemoryLimit: '400MB',
   testSequencer: '<rootDir>/tests/support/sequencer.js',
   projects: [
     {
