@@ -64,6 +64,8 @@ export interface ToleranceRun {
   readonly driftPctPerC?: Range;
   readonly chipErrorPct: number;
   readonly chipDriftPpm?: number;
+  /** Whether a diode's temperature is among what was varied. */
+  readonly countsDiode: boolean;
   /** The resistors that are taken at 1 %, because their values are sold no looser. */
   readonly onePercent: readonly PartName[];
 }

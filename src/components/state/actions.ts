@@ -1,14 +1,13 @@
 import { withNewDesign } from '../../data/designer/edits';
 import { displacedBy } from '../../data/designer/rows';
+import type { Change } from '../../data/designer/store';
 import { rowUsedText } from '../../data/locales/targetText';
-import type { DesignerForm } from '../../types/forms';
 import type { Offer } from '../../types/solve';
 import { useWords } from '../controls/words';
 import { type AppState, useAppState } from './appState';
 import type { Notice } from './notices';
 import { goHome, useRoutes } from './routes';
 
-type Change = (form: DesignerForm) => DesignerForm;
 type Row = Pick<Offer, 'circuit' | 'changed'>;
 
 /** Puts other parts into the Designer as one step, and says so. */

@@ -8,7 +8,7 @@ import { reconciled, restored } from './lifetimes';
 
 const UNDO_DEPTH = 50;
 
-type Change = (form: DesignerForm) => DesignerForm;
+export type Change = (form: DesignerForm) => DesignerForm;
 type Readable<State> = Omit<StoreApi<State>, 'setState'>;
 
 /** One undo step: the circuit that an edit changed, and the circuit chosen on each tab, as they were before it. */

@@ -97,7 +97,7 @@ function conditionsText(circuit: Circuit, run: ToleranceRun, { t, style }: Words
     drift
       ? t('tolerance.chipDrift', { chip, drift: formatRough(drift, 'tempco', style) })
       : t('tolerance.noChipDrift', { chip }),
-    circuit.topology.mode === 'pwm' && t('tolerance.diodeDrift'),
+    run.countsDiode && t('tolerance.diodeDrift'),
   ]
     .filter(Boolean)
     .join(' ');

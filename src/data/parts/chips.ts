@@ -170,3 +170,6 @@ export const CHIPS: Readonly<Record<ChipId, Chip>> = {
 };
 
 export const CHIP_IDS = Object.keys(CHIPS) as ChipId[];
+
+export const runsOn = (id: ChipId, vcc: number): boolean =>
+  vcc >= CHIPS[id].vccMin && vcc <= CHIPS[id].vccMax;

@@ -1,5 +1,6 @@
 import type { PartName } from '../../types/circuit';
 import { MAX_FARADS, MIN_FARADS } from '../parts/timingParts';
+import { clamp } from '../values/clamp';
 import { standardValues } from '../values/series';
 import type { Start } from './problem';
 
@@ -25,8 +26,7 @@ export interface Candidate extends Readonly<Partial<Record<PartName, number>>> {
 }
 
 /** The value in a range that the ordering likes best. */
-export const bestOhmsBetween = (least: number, most: number): number =>
-  Math.max(least, Math.min(most, BEST_OHMS));
+export const bestOhmsBetween = (least: number, most: number): number => clamp(BEST_OHMS, least, most);
 
 /** Whether the user chose a part: it is off its starting value, or a measured C shows that the circuit is built. */
 export const isUsersOwn = ({ circuit, empty }: Start, part: PartName): boolean =>

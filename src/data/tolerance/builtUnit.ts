@@ -28,6 +28,9 @@ export const chipDriftPpm = ({ chip, topology, vcc }: Circuit): number | undefin
 export const resistorTolerancePct = (ohms: number, { rTolPct }: Tolerances): number =>
   rTolPct > 1 && ohms > 0 && isOnePercent(ohms) ? 1 : rTolPct;
 
+export const hasSteeringDiode = (circuit: Circuit): boolean =>
+  wiringOf(circuit).parts.some(({ role }) => role === 'steering');
+
 interface UnitModel {
   readonly times: (unit: BuiltUnit) => Times;
   readonly timing: (unit: BuiltUnit) => Timing | Stall;
@@ -35,7 +38,7 @@ interface UnitModel {
 
 /** The real-parts model, with the steering diodes at each unit's temperature. */
 export function unitModel(circuit: Circuit): UnitModel {
-  if (!wiringOf(circuit).parts.some(({ role }) => role === 'steering')) return realModel(circuit);
+  if (!hasSteeringDiode(circuit)) return realModel(circuit);
   const parasitics = parasiticsOf(circuit);
   const models = new Map<number, TimingModel>();
   function at({ celsius }: BuiltUnit): TimingModel {

@@ -5,6 +5,7 @@ import { cycleTime, mainFigure } from '../timer/times';
 import {
   chipDriftPpm,
   chipErrorPct,
+  hasSteeringDiode,
   type Offsets,
   resistorTolerancePct,
   unitModel,
@@ -82,6 +83,7 @@ export async function runTolerance(
     driftPctPerC: driftPctPerC(circuit, tolerances),
     chipErrorPct: chipErrorPct(circuit),
     chipDriftPpm: chipDriftPpm(circuit),
+    countsDiode: hasSteeringDiode(circuit),
     onePercent: circuit.topology.resistors.filter(
       (name) => resistorTolerancePct(circuit[name], tolerances) !== tolerances.rTolPct,
     ),

@@ -1,6 +1,6 @@
 import type { Circuit } from '../../types/circuit';
 import type { Cure, Warning } from '../../types/timer';
-import { CHIPS } from '../parts/chips';
+import { CHIPS, runsOn } from '../parts/chips';
 import { MIN_USUAL_OHMS } from '../parts/timingParts';
 import { controlTooLow } from '../timer/levels';
 import { realModel } from '../timer/realParts';
@@ -28,9 +28,7 @@ const warningsAfter = (circuit: Circuit, cure: Cure): Warning[] => {
 };
 
 const otherChips = ({ chip, vcc }: Circuit): Cure[] =>
-  CMOS_CHIPS.filter((id) => id !== chip.id && CHIPS[id].vccMin <= vcc && vcc <= CHIPS[id].vccMax).map(
-    (id) => ({ chip: id }),
-  );
+  CMOS_CHIPS.filter((id) => id !== chip.id && runsOn(id, vcc)).map((id) => ({ chip: id }));
 
 const otherCircuits = ({ topology: { outputCure } }: Circuit): Cure[] =>
   outputCure ? [{ topology: outputCure }] : [];

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { circuitFormOf, supplyOf, typedSupplyOf } from '../../../data/designer/form';
-import { CHIP_IDS, CHIPS } from '../../../data/parts/chips';
+import { CHIP_IDS, CHIPS, runsOn } from '../../../data/parts/chips';
 import { formatPart } from '../../../data/values/format';
 import { FieldLabel } from '../../controls/inputs/FieldLabel';
 import { Button } from '../../controls/keys/Button';
@@ -17,7 +17,7 @@ export function ChipOffer(): ReactNode {
       ? typedSupplyOf(form)
       : undefined,
   );
-  const chips = CHIP_IDS.filter((id) => vcc && vcc >= CHIPS[id].vccMin && vcc <= CHIPS[id].vccMax);
+  const chips = CHIP_IDS.filter((id) => vcc && runsOn(id, vcc));
   return (
     chips.length > 0 && (
       <View>
